@@ -1,0 +1,74 @@
+import { z } from 'zod';
+import { cityIdSchema } from '../cities';
+import type { SpeedSource } from '../traffic-level';
+import { isoTimeSchema, type Endpoint } from './endpoint';
+
+/** The character that stands for each source in `Traffic.sources`. */
+export const SOURCE_CODES = { typical: 't', reported: 'r', live: 'l' } as const satisfies Record<SpeedSource, string>;
+export const CLOSED_SPEED = 0;
+
+const datasetVersionSchema = z.string().min(1).max(64);
+
+/** `speeds` and `sources` are in the order of the segments in the geometry of the same `datasetVersion`. */
+export const trafficSchema = z.object({
+  city: cityIdSchema,
+  datasetVersion: datasetVersionSchema,
+  isSample: z.boolean(),
+  updatedAt: isoTimeSchema,
+  /** Whole km/h. A closed segment has `CLOSED_SPEED`. */
+  speeds: z.array(z.number()),
+  sources: z.string(),
+});
+export type Traffic = z.infer<typeof trafficSchema>;
+
+export const trafficEndpoint = {
+  name: 'traffic',
+  method: 'GET',
+  requiresIdentity: false,
+  requestSchema: z.object({ city: cityIdSchema }),
+  responseSchema: trafficSchema,
+} satisfies Endpoint;
+
+/** One array per attribute, each with one entry per segment, which compresses better than one object per segment. */
+export const trafficGeometrySchema = z.object({
+  city: cityIdSchema,
+  datasetVersion: datasetVersionSchema,
+  polylines: z.array(z.string()),
+  /** An unnamed road has an empty name. */
+  names: z.array(z.string()),
+  freeFlowSpeeds: z.array(z.number()),
+  /** 0 for motorways and trunks, 1 for primary roads, 2 for secondary roads, 3 for ramps. */
+  ranks: z.array(z.number()),
+});
+export type TrafficGeometry = z.infer<typeof trafficGeometrySchema>;
+
+export const trafficGeometryEndpoint = {
+  name: 'getTrafficGeometry',
+  method: 'GET',
+  requiresIdentity: false,
+  requestSchema: z.object({ city: cityIdSchema, datasetVersion: datasetVersionSchema }),
+  responseSchema: trafficGeometrySchema,
+} satisfies Endpoint;
+
+export const MAX_SAMPLES_PER_BATCH = 20;
+export const MAX_SAMPLE_SPEED_KMH = 200;
+
+const speedSampleSchema = z.object({
+  segmentId: z.int().min(0),
+  speedKmh: z.number().min(0).max(MAX_SAMPLE_SPEED_KMH),
+  observedAt: isoTimeSchema,
+  /** True when the driver went through the segment from end to end. */
+  isTraversal: z.boolean().default(false),
+});
+export type SpeedSample = z.infer<typeof speedSampleSchema>;
+
+export const submitSpeedSamplesEndpoint = {
+  name: 'submitSpeedSamples',
+  method: 'POST',
+  requiresIdentity: true,
+  requestSchema: z.object({
+    datasetVersion: datasetVersionSchema,
+    samples: z.array(speedSampleSchema).min(1).max(MAX_SAMPLES_PER_BATCH),
+  }),
+  responseSchema: z.object({ acceptedCount: z.int() }),
+} satisfies Endpoint;

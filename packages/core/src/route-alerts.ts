@@ -1,0 +1,52 @@
+import { z } from 'zod';
+import { alertScheduleSchema } from './alert-policy';
+import { isoTimeSchema } from './api/endpoint';
+import { formatDuration } from './duration-text';
+import { polylineSchema } from './polyline';
+import { isolateBidi } from './text';
+import { MINUTE_MS } from './time';
+import { TRAFFIC_LEVEL_LABELS, trafficLevelSchema } from './traffic-level';
+
+export const MAX_NAME_LENGTH = 80;
+export const MAX_ALERT_AGE_MS = 30 * MINUTE_MS;
+
+/** What a registered user uploads for each route with notify on. firestore.rules allows the same fields. */
+export const monitoredRouteSchema = z.object({
+  name: z.string().min(1).max(MAX_NAME_LENGTH),
+  polyline: polylineSchema,
+  schedule: alertScheduleSchema.nullable(),
+});
+export type MonitoredRoute = z.infer<typeof monitoredRouteSchema>;
+
+const routeChangeSchema = z.object({
+  routeId: z.string(),
+  name: z.string(),
+  status: trafficLevelSchema,
+  delayS: z.number(),
+  /** True when typical speeds alone explain the status. */
+  isExpected: z.boolean(),
+});
+export type RouteChange = z.infer<typeof routeChangeSchema>;
+
+export const pushMessageSchema = z.object({
+  title: z.string(),
+  body: z.string(),
+  /** Lets the phone pass each route through its own cooldown. Empty in a message that is not about routes. */
+  changes: z.array(routeChangeSchema),
+  createdAt: isoTimeSchema,
+});
+export type PushMessage = z.infer<typeof pushMessageSchema>;
+
+function describeChange({ status, delayS, isExpected }: RouteChange): string {
+  if (status === 'grey') return 'جزء من المسار مغلق';
+  const label = TRAFFIC_LEVEL_LABELS[status];
+  const delay = formatDuration(delayS, 'genitive');
+  return isExpected ? `${label} متوقعة حسب المعتاد، بتأخير نحو ${delay}` : `${label} الآن، بتأخير ${delay}`;
+}
+
+/** Routes that worsen in the same check share one notification. */
+export function composeRouteAlert(changes: RouteChange[]): { title: string; body: string } {
+  if (changes.length === 1) return { title: isolateBidi(changes[0].name), body: describeChange(changes[0]) };
+  const lines = changes.map((change) => `${isolateBidi(change.name)}: ${describeChange(change)}`);
+  return { title: 'تغيّرت حالة مساراتك المفضلة', body: lines.join('\n') };
+}

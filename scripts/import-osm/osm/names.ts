@@ -1,0 +1,51 @@
+import { hasArabicLetter, toPlainLine, toWesternDigits } from '@darbak/core/text';
+import { getNameKey } from '@functions/search/normalize';
+import { compact, uniq } from 'es-toolkit';
+import type { OsmWay, Tags } from './elements';
+
+const NAME_KEYS = ['name', 'brand', 'official_name', 'alt_name', 'short_name', 'loc_name', 'old_name', 'int_name'];
+const LANGUAGE_SUFFIXES = [':ar', '', ':en'];
+const LEADING_LATIN = /^[a-z][^\u0621-\u064a]*[a-z.)][\s\-–|/,،]+(?=[\u0621-\u064a])/i;
+const TRAILING_LATIN = /[\s\-–|/,،(]+[a-z][^\u0621-\u064a]*$/i;
+const ROAD_SUFFIX = /\s(street|st|road|rd)\.?$/i;
+const MIN_TRANSLATION_LENGTH = 6;
+
+function listValues(tags: Tags, key: string): string[] {
+  const values = LANGUAGE_SUFFIXES.flatMap((suffix) => tags[key + suffix]?.split(';') ?? []);
+  return compact(values.map((value) => toWesternDigits(toPlainLine(value))));
+}
+
+/** Removes the Latin half of a name written in both scripts. A short Latin part, such as a gate letter, stays. */
+function removeTranslation(name: string): string {
+  const arabicPart = name.replace(LEADING_LATIN, '').replace(TRAILING_LATIN, '');
+  const isTranslation = name.length - arabicPart.length >= MIN_TRANSLATION_LENGTH && arabicPart.includes(' ');
+  return isTranslation ? arabicPart : name;
+}
+
+/** Returns the value of `key`, in Arabic when any of its language variants is. */
+export function getDisplayName(tags: Tags, key = 'name'): string | null {
+  const values = listValues(tags, key);
+  const arabicValue = values.find(hasArabicLetter);
+  return arabicValue ? removeTranslation(arabicValue) : (values[0] ?? null);
+}
+
+/** Returns every name of an element, with its display name first. */
+export function listNames(tags: Tags): string[] {
+  const displayNames = compact([getDisplayName(tags), getDisplayName(tags, 'brand')]);
+  const displayName = displayNames.find(hasArabicLetter) ?? displayNames[0];
+  return uniq(compact([displayName, ...NAME_KEYS.flatMap((key) => listValues(tags, key))]));
+}
+
+/** Gives a road that is named only in Latin letters the Arabic name that another piece of the same road has. */
+export function addMissingArabicNames(ways: OsmWay[]): OsmWay[] {
+  const getLatinKey = ({ tags }: OsmWay): string =>
+    tags.highway ? getNameKey((tags['name:en'] ?? tags.name ?? '').replace(ROAD_SUFFIX, '')) : '';
+  const hasArabicName = ({ tags }: OsmWay): boolean => hasArabicLetter(getDisplayName(tags) ?? '');
+  const arabicNames = new Map(ways.filter(hasArabicName).map((way) => [getLatinKey(way), getDisplayName(way.tags)]));
+  arabicNames.delete('');
+
+  return ways.map((way) => {
+    const arabicName = !hasArabicName(way) && arabicNames.get(getLatinKey(way));
+    return arabicName ? { ...way, tags: { ...way.tags, 'name:ar': arabicName } } : way;
+  });
+}

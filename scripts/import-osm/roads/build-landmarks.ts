@@ -1,0 +1,42 @@
+import type { LandmarkTable } from '@functions/dataset/dataset-files';
+import { getEdgeRoad, isMainRoad, type RoadGraph } from '@functions/dataset/road-graph';
+import { LANDMARK_UNIT_S } from '@functions/routing/landmarks';
+import { maxBy, range } from 'es-toolkit';
+import { buildShortestPathTree } from './shortest-path-tree';
+
+const LANDMARK_COUNT = 12;
+const MAX_VALUE = 0xffff;
+
+/** Landmarks give the best bounds from behind the origin or the destination, so they ring the city. */
+function selectLandmarks(graph: RoadGraph): number[] {
+  const mainEdges = range(graph.edgeLink.length).filter((edge) => isMainRoad(getEdgeRoad(graph, edge)));
+  return range(LANDMARK_COUNT).map((index) => {
+    const angleRad = (2 * Math.PI * index) / LANDMARK_COUNT;
+    const farthestEdge = maxBy(mainEdges, (edge) => {
+      const point = graph.linkFirstPoint[graph.edgeLink[edge]];
+      return graph.pointLat[point] * Math.cos(angleRad) + graph.pointLng[point] * Math.sin(angleRad);
+    });
+    return farthestEdge ?? 0;
+  });
+}
+
+function toTableValue(timeS: number): number {
+  return Math.min(MAX_VALUE, Math.round(timeS / LANDMARK_UNIT_S));
+}
+
+/** Times are measured between the starts of edges, as in the route search. */
+export function buildLandmarks(graph: RoadGraph): LandmarkTable {
+  const { edgeFreeFlowS } = graph;
+  const columnCount = 2 * LANDMARK_COUNT;
+  const values = new Uint16Array(edgeFreeFlowS.length * columnCount);
+  selectLandmarks(graph).forEach((landmark, landmarkIndex) => {
+    const timesToS = buildShortestPathTree(graph.reverseTurns, edgeFreeFlowS, landmark).timesS;
+    const timesFromS = buildShortestPathTree(graph.turns, edgeFreeFlowS, landmark).timesS;
+    for (let edge = 0; edge < edgeFreeFlowS.length; edge++) {
+      const index = edge * columnCount + 2 * landmarkIndex;
+      values[index] = toTableValue(timesToS[edge]);
+      values[index + 1] = MAX_VALUE - toTableValue(edgeFreeFlowS[landmark] + timesFromS[edge] - edgeFreeFlowS[edge]);
+    }
+  });
+  return { columnCount, values };
+}

@@ -1,0 +1,93 @@
+import type { LatLng } from '@darbak/core/geo';
+import { createPath, slicePath } from '@darbak/core/path';
+import { isLocalStreet, isMainRoad, type Road } from '@functions/dataset/road-graph';
+import { range, sortBy } from 'es-toolkit';
+import type { OsmNode, OsmWay } from '../osm/elements';
+import { isReversedWay, parseRoad } from './road-tags';
+
+/** The piece of a way between two junctions. A one-way link has its points in the direction of travel. */
+export interface Link {
+  wayId: number;
+  road: Road;
+  startNodeId: number;
+  endNodeId: number;
+  points: LatLng[];
+  lengthM: number;
+}
+
+interface RoadWay {
+  wayId: number;
+  road: Road;
+  nodes: OsmNode[];
+}
+
+/** Traffic segments consist of whole links, so longer links of main roads are divided. */
+const MAX_MAIN_LINK_LENGTH_M = 450;
+/** Far below the negative ids that editors give to new elements. */
+const FIRST_GENERATED_NODE_ID = -1e12;
+const SORT_CELL_DEG = 0.01;
+const CELLS_PER_ROW = 360 / SORT_CELL_DEG;
+
+function getCellIndex({ points: [{ lat, lng }] }: Link): number {
+  return Math.floor(lat / SORT_CELL_DEG) * CELLS_PER_ROW + Math.floor(lng / SORT_CELL_DEG);
+}
+
+/** Ways with equal attributes share one `Road` object. */
+function parseRoadWays(ways: OsmWay[]): RoadWay[] {
+  const roadsByKey = new Map<string, Road>();
+  return ways.flatMap(({ id, tags, nodes }) => {
+    const parsedRoad = parseRoad(tags);
+    if (!parsedRoad) return [];
+    const key = JSON.stringify(parsedRoad);
+    const road = roadsByKey.get(key) ?? parsedRoad;
+    roadsByKey.set(key, road);
+    const distinctNodes = nodes.filter((node, index) => node.id !== nodes[index - 1]?.id);
+    return { wayId: id, road, nodes: isReversedWay(tags) ? distinctNodes.reverse() : distinctNodes };
+  });
+}
+
+function divideLongLinks(links: Link[]): Link[] {
+  let nextNodeId = FIRST_GENERATED_NODE_ID;
+  return links.flatMap((link) => {
+    const partCount = Math.ceil(link.lengthM / MAX_MAIN_LINK_LENGTH_M);
+    if (partCount <= 1 || !isMainRoad(link.road)) return link;
+    const path = createPath(link.points);
+    const lengthM = link.lengthM / partCount;
+    const nodeIds = [link.startNodeId, ...range(partCount - 1).map(() => nextNodeId--), link.endNodeId];
+    return range(partCount).map((index) => ({
+      ...link,
+      startNodeId: nodeIds[index],
+      endNodeId: nodeIds[index + 1],
+      points: slicePath(path, index * lengthM, Math.min(path.lengthM, (index + 1) * lengthM)),
+      lengthM,
+    }));
+  });
+}
+
+/**
+ * Splits the drivable ways at shared nodes and at `extraJunctionIds`. The result lists larger roads first, and by
+ * area, which keeps a route search within the processor's cache.
+ */
+export function buildLinks(ways: OsmWay[], extraJunctionIds: Iterable<number>): Link[] {
+  const roadWays = parseRoadWays(ways);
+  const seenIds = new Set<number>();
+  const junctionIds = new Set(extraJunctionIds);
+  for (const { nodes } of roadWays) {
+    for (const { id } of nodes) {
+      if (seenIds.has(id)) junctionIds.add(id);
+      seenIds.add(id);
+    }
+  }
+
+  const links: Link[] = [];
+  for (const { wayId, road, nodes } of roadWays) {
+    let startIndex = 0;
+    for (let index = 1; index < nodes.length; index++) {
+      if (index < nodes.length - 1 && !junctionIds.has(nodes[index].id)) continue;
+      const { points, lengthM } = createPath(nodes.slice(startIndex, index + 1));
+      links.push({ wayId, road, startNodeId: nodes[startIndex].id, endNodeId: nodes[index].id, points, lengthM });
+      startIndex = index;
+    }
+  }
+  return sortBy(divideLongLinks(links), [({ road }) => isLocalStreet(road), getCellIndex]);
+}

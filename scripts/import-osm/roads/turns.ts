@@ -1,0 +1,84 @@
+import { getTurnAngleDeg } from '@darbak/core/geo';
+import { inRange } from 'es-toolkit';
+import { getRoadRank, isHighway, isMainRoad } from '@functions/dataset/road-graph';
+import { groupIntoMap } from '@functions/group-into-map';
+import type { Edge } from './edges';
+
+const ROAD_CHANGE_S = 3;
+const RIGHT_TURN_S = 9;
+const LEFT_TURN_S = 12;
+const SHARP_TURN_S = 30;
+/** Turning around on a two-way street. */
+const REVERSAL_S = 60;
+/** Added to the two left turns of a U-turn across a median, for the wait for a gap in oncoming traffic. */
+export const MEDIAN_U_TURN_S = 15;
+const SIGNAL_S = 20;
+/** Few signals are mapped, so crossing an equal or larger road costs time without one too. */
+const MAIN_ROAD_CROSSING_S = 12;
+const STREET_CROSSING_S = 4;
+
+const STRAIGHT_MAX_ANGLE_DEG = 35;
+const CROSSING_MIN_ANGLE_DEG = 55;
+const SHARP_MIN_ANGLE_DEG = 135;
+const MAX_MEDIAN_WIDTH_M = 50;
+const U_TURN_MIN_ANGLE_DEG = 150;
+
+function getAngleDeg(from: Edge, to: Edge): number {
+  return getTurnAngleDeg(from.endBearingDeg, to.startBearingDeg);
+}
+
+function getManeuverDurationS(from: Edge, to: Edge, crossingS: number): number {
+  const fromRoad = from.link.road;
+  const toRoad = to.link.road;
+  if (from.link === to.link && from.isReversed !== to.isReversed) return REVERSAL_S;
+  if (fromRoad.isRoundabout) return 0;
+  if (toRoad.isRoundabout) return RIGHT_TURN_S;
+
+  const angleDeg = getAngleDeg(from, to);
+  if (Math.abs(angleDeg) >= SHARP_MIN_ANGLE_DEG) return SHARP_TURN_S;
+  if (Math.abs(angleDeg) > STRAIGHT_MAX_ANGLE_DEG) return angleDeg > 0 ? RIGHT_TURN_S : LEFT_TURN_S + crossingS;
+  const isSameKindOfRoad = fromRoad.roadClass === toRoad.roadClass && fromRoad.isRamp === toRoad.isRamp;
+  return crossingS + (isSameKindOfRoad ? 0 : ROAD_CHANGE_S);
+}
+
+function getCrossingDurationS(from: Edge, nextEdges: Edge[]): number {
+  if (from.link.road.isRoundabout || from.link.road.roadClass === 'motorway') return 0;
+  const crossRoads = nextEdges
+    .filter((next) => inRange(Math.abs(getAngleDeg(from, next)), CROSSING_MIN_ANGLE_DEG, SHARP_MIN_ANGLE_DEG))
+    .map(({ link }) => link.road)
+    .filter((road) => !road.isRamp && getRoadRank(road) <= getRoadRank(from.link.road));
+  if (crossRoads.length === 0) return 0;
+  return crossRoads.some(isMainRoad) ? MAIN_ROAD_CROSSING_S : STREET_CROSSING_S;
+}
+
+/** Doubling back where a ramp meets a highway is impossible, although mappers seldom add a restriction for it. */
+function isImpossibleTurn(from: Edge, to: Edge): boolean {
+  const roads = [from.link.road, to.link.road];
+  const joinsRampAndHighway = roads.some(isHighway) && roads.some((road) => road.isRamp);
+  return joinsRampAndHighway && Math.abs(getAngleDeg(from, to)) >= SHARP_MIN_ANGLE_DEG;
+}
+
+/** Fills in the `turns` of every edge. No turn passes through a node in `blockedNodeIds`. */
+export function connectEdges(edges: Edge[], signalNodeIds: Set<number>, blockedNodeIds: Set<number>): void {
+  const edgesByStartNode = groupIntoMap(edges, (edge) => edge.startNodeId);
+  for (const edge of edges) {
+    const isBlocked = blockedNodeIds.has(edge.endNodeId);
+    const signalS = signalNodeIds.has(edge.endNodeId) ? SIGNAL_S : 0;
+    const nextEdges = edgesByStartNode.get(edge.endNodeId) ?? [];
+    const crossingS = signalS > 0 ? 0 : getCrossingDurationS(edge, nextEdges);
+    edge.turns = nextEdges
+      .filter((next) => (isBlocked ? next.link === edge.link : !isImpossibleTurn(edge, next)))
+      .map((next) => ({ edge: next, durationS: getManeuverDurationS(edge, next, crossingS) + signalS }));
+  }
+}
+
+/** Returns each sequence of carriageway, median opening and opposite carriageway that starts with `from`. */
+export function listMedianUTurns(from: Edge): Edge[][] {
+  if (!from.link.road.isOneWay || from.link.road.isRoundabout) return [];
+  return from.turns.flatMap(({ edge: via }) => {
+    if (via.link.lengthM > MAX_MEDIAN_WIDTH_M || getAngleDeg(from, via) >= 0) return [];
+    return via.turns
+      .filter(({ edge: to }) => to.link.road.isOneWay && Math.abs(getAngleDeg(from, to)) >= U_TURN_MIN_ANGLE_DEG)
+      .map(({ edge: to }) => [from, via, to]);
+  });
+}

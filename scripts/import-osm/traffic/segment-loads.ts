@@ -1,0 +1,97 @@
+import type { PlaceRecord } from '@functions/dataset/dataset-files';
+import { listEquivalentEdges, type RoadClass, type RoadGraph } from '@functions/dataset/road-graph';
+import { LOCAL_STREET_LOAD } from '@functions/traffic/typical-congestion';
+import { mean, meanBy, sumBy } from 'es-toolkit';
+import { buildShortestPathTree } from '../roads/shortest-path-tree';
+import type { Segment } from './segments';
+import {
+  getEdgeUsage,
+  getHomeWeights,
+  getPlaceWeights,
+  getTripShares,
+  sampleEdges,
+  type EdgeWeights,
+} from './trip-sampling';
+
+interface Demand {
+  originWeights: EdgeWeights;
+  destinationWeights: EdgeWeights;
+}
+
+const USAGE_ORIGIN_COUNT = 64;
+const CALIBRATION_ORIGIN_COUNT = 8;
+const CALIBRATION_ROUND_COUNT = 3;
+/** Loads are scaled so that sampled trips take this much longer when the city's congestion has this value. */
+const CALIBRATION_CONGESTION = 0.45;
+/** The load of a road that no sampled trip uses, relative to that of a road with average use. */
+const BASE_LOAD = 0.15;
+const USAGE_EXPONENT = 0.7;
+const MAX_LOAD = 4.5;
+const RELATIVE_CAPACITIES: Partial<Record<RoadClass, number>> = { motorway: 2, trunk: 1.7, primary: 1.2 };
+
+function getRelativeLoads(graph: RoadGraph, segments: Segment[], demand: Demand): number[] {
+  const usage = getEdgeUsage(graph, sampleEdges(demand.originWeights, USAGE_ORIGIN_COUNT), demand.destinationWeights);
+  const saturations = segments.map(({ edges, road }) => {
+    const meanUsage = meanBy(edges, (edge) => sumBy(listEquivalentEdges(graph, edge), (copy) => usage[copy]));
+    return meanUsage / (road.isRamp ? 1 : (RELATIVE_CAPACITIES[road.roadClass] ?? 1));
+  });
+  const meanSaturation = mean(saturations);
+  return saturations.map((saturation) => BASE_LOAD + (saturation / meanSaturation) ** USAGE_EXPONENT);
+}
+
+export function getCongestedDurations(
+  graph: RoadGraph,
+  segments: Segment[],
+  loads: ArrayLike<number>,
+  congestion: number,
+): Float32Array {
+  const edgeLoads = new Float32Array(graph.edgeLink.length).fill(LOCAL_STREET_LOAD);
+  segments.forEach(({ edges }, index) => {
+    for (const edge of edges.flatMap((original) => listEquivalentEdges(graph, original)))
+      edgeLoads[edge] = loads[index];
+  });
+  return edgeLoads.map((load, edge) => graph.edgeFreeFlowS[edge] * (1 + congestion * load));
+}
+
+/** Returns a function that measures the extra travel time of sampled trips, whose drivers avoid congested roads. */
+function createExtraTimeMeter(graph: RoadGraph, segments: Segment[], demand: Demand): (loads: number[]) => number {
+  const samples = sampleEdges(demand.originWeights, CALIBRATION_ORIGIN_COUNT).map((origin) => {
+    const { timesS } = buildShortestPathTree(graph.turns, graph.edgeFreeFlowS, origin);
+    return { origin, tripShares: getTripShares(demand.destinationWeights, timesS) };
+  });
+
+  function getTotalTimeS(edgeDurationsS: Float32Array): number {
+    return sumBy(samples, ({ origin, tripShares }) => {
+      const { timesS } = buildShortestPathTree(graph.turns, edgeDurationsS, origin);
+      return tripShares.reduce((totalS, share, edge) => totalS + share * timesS[edge], 0);
+    });
+  }
+
+  const freeFlowTimeS = getTotalTimeS(graph.edgeFreeFlowS);
+  return (loads) =>
+    getTotalTimeS(getCongestedDurations(graph, segments, loads, CALIBRATION_CONGESTION)) / freeFlowTimeS - 1;
+}
+
+function getCalibratedLoads(graph: RoadGraph, segments: Segment[], demand: Demand): Float32Array {
+  const measureExtraTime = createExtraTimeMeter(graph, segments, demand);
+  let loads = getRelativeLoads(graph, segments, demand);
+  for (let round = 0; round < CALIBRATION_ROUND_COUNT; round++) {
+    const correction = CALIBRATION_CONGESTION / measureExtraTime(loads);
+    loads = loads.map((load) => Math.min(MAX_LOAD, load * correction));
+  }
+  return Float32Array.from(loads);
+}
+
+/** Mornings send trips from homes to places and evenings send them back, so the two directions of a road differ. */
+export function getSegmentLoads(
+  graph: RoadGraph,
+  segments: Segment[],
+  places: PlaceRecord[],
+): { morningLoad: Float32Array; eveningLoad: Float32Array } {
+  const homeWeights = getHomeWeights(graph);
+  const placeWeights = getPlaceWeights(graph, places);
+  return {
+    morningLoad: getCalibratedLoads(graph, segments, { originWeights: homeWeights, destinationWeights: placeWeights }),
+    eveningLoad: getCalibratedLoads(graph, segments, { originWeights: placeWeights, destinationWeights: homeWeights }),
+  };
+}

@@ -1,0 +1,51 @@
+import { trafficEndpoint, trafficGeometryEndpoint, type Traffic } from '@darbak/core/api/traffic';
+import { CITIES, type CityId } from '@darbak/core/cities';
+import { floorToMinute, MINUTE_MS, SECOND_MS } from '@darbak/core/time';
+import { memoize } from 'es-toolkit';
+import type { HttpsFunction } from 'firebase-functions/v2/https';
+import type { Context } from '../context';
+import { createHttpFunction } from '../http/http-function';
+import { JsonReply } from '../http/json-reply';
+import { requireDatasetVersion } from '../refusal';
+import { getCityTraffic } from './city-traffic';
+import { ObservationCache } from './observation-cache';
+
+/** Returns a function that computes one reply per city per minute, however many clients ask. */
+export function createTrafficReader(context: Context): (city: CityId) => Promise<JsonReply<Traffic>> {
+  const observationCache = new ObservationCache(context);
+  const entries = new Map<CityId, { minuteMs: number; reply: Promise<JsonReply<Traffic>> }>();
+
+  async function createReply(city: CityId, minuteMs: number): Promise<JsonReply<Traffic>> {
+    const observations = await observationCache.getObservations(CITIES[city].region);
+    return new JsonReply(getCityTraffic(context.getDataset(), city, minuteMs, observations), () => {
+      const remainingS = Math.floor((minuteMs + MINUTE_MS - context.getNowMs()) / SECOND_MS);
+      return `public, max-age=${Math.max(0, remainingS)}`;
+    });
+  }
+
+  return (city) => {
+    const minuteMs = floorToMinute(context.getNowMs());
+    const cached = entries.get(city);
+    const entry = cached?.minuteMs === minuteMs ? cached : { minuteMs, reply: createReply(city, minuteMs) };
+    entries.set(city, entry);
+    return entry.reply;
+  };
+}
+
+export function createTrafficFunction(context: Context): HttpsFunction {
+  const getReply = createTrafficReader(context);
+  return createHttpFunction(context, trafficEndpoint, { memory: '1GiB', maxInstances: 20 }, ({ city }) =>
+    getReply(city),
+  );
+}
+
+export function createTrafficGeometryFunction(context: Context): HttpsFunction {
+  const getReply = memoize(
+    (city: CityId) =>
+      new JsonReply(context.getDataset().readGeometry(city), () => 'public, max-age=31536000, immutable'),
+  );
+  return createHttpFunction(context, trafficGeometryEndpoint, {}, ({ city, datasetVersion }) => {
+    requireDatasetVersion(context.getDataset(), datasetVersion);
+    return getReply(city);
+  });
+}

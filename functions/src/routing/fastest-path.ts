@@ -1,0 +1,117 @@
+import { memoize } from 'es-toolkit';
+import type { LandmarkTable } from '../dataset/dataset-files';
+import type { RoadGraph } from '../dataset/road-graph';
+import type { EdgePosition } from '../dataset/snapping';
+import { CLOSURE_PENALTY_S } from './edge-costs';
+import type { EdgePath } from './edge-path';
+import { RemainingTimeBound } from './landmarks';
+import { SearchTree, toRootMarker } from './search-tree';
+
+export interface Trip {
+  graph: RoadGraph;
+  landmarks: LandmarkTable;
+  edgeCostsS: Float32Array;
+  edgeReachS: Uint16Array;
+  origins: EdgePosition[];
+  destinations: EdgePosition[];
+}
+
+export interface CostedPath extends EdgePath {
+  costS: number;
+}
+
+/** Covers the error of the sampled reach. */
+const REACH_FACTOR = 1.5;
+/** Within this time of either end of a trip, every street is searched. */
+const REACH_MARGIN_S = 45;
+
+const getForwardTree = memoize((graph: RoadGraph) => new SearchTree(graph.edgeLink.length));
+
+/**
+ * An edge-based A* search from the origin, which skips streets that are too far from both ends to be on the way. The
+ * cost of an edge in its tree is the cost of reaching that edge's start.
+ */
+export class ForwardSearch {
+  readonly tree: SearchTree;
+  private readonly remainingTime: RemainingTimeBound;
+
+  constructor(
+    readonly trip: Trip,
+    private readonly reachMarginS: number,
+  ) {
+    const { graph, landmarks, edgeCostsS, origins, destinations } = trip;
+    const destinationEdges = destinations.map(({ edge }) => edge);
+    this.remainingTime = new RemainingTimeBound(landmarks, origins[0].edge, destinationEdges);
+    this.tree = getForwardTree(graph);
+    this.tree.clearLabels();
+    // The origin's own edge gets no label, so a destination behind the origin is reached by going around the block.
+    origins.forEach(({ edge, fraction }, index) =>
+      this.relaxTurns(edge, toRootMarker(index), (1 - fraction) * edgeCostsS[edge]),
+    );
+  }
+
+  findFastestPath(): CostedPath {
+    const { tree, trip } = this;
+    let best = this.findSingleEdgePath();
+    for (let edge = tree.settleNextEdge(best.costS); edge !== undefined; edge = tree.settleNextEdge(best.costS)) {
+      for (const destination of trip.destinations) {
+        if (destination.edge !== edge) continue;
+        const costS = tree.costsS[edge] + destination.fraction * trip.edgeCostsS[edge];
+        if (costS < best.costS) best = { ...this.getPathTo(edge), endFraction: destination.fraction, costS };
+      }
+      this.relaxTurns(edge, edge, tree.costsS[edge] + trip.edgeCostsS[edge]);
+    }
+    return best;
+  }
+
+  /** Grows the tree over the roads that a path of up to `maxCostS` could use. */
+  extendTree(maxCostS: number): void {
+    const { tree, trip } = this;
+    for (let edge = tree.settleNextEdge(maxCostS); edge !== undefined; edge = tree.settleNextEdge(maxCostS)) {
+      this.relaxTurns(edge, edge, tree.costsS[edge] + trip.edgeCostsS[edge]);
+    }
+  }
+
+  getPathTo(edge: number): Omit<EdgePath, 'endFraction'> {
+    const { edges, rootIndex } = this.tree.traceToRoot(edge);
+    const origin = this.trip.origins[rootIndex];
+    return { edges: [origin.edge, ...edges.reverse()], startFraction: origin.fraction };
+  }
+
+  private relaxTurns(edge: number, parent: number, costAtEndS: number): void {
+    const { tree, trip, remainingTime } = this;
+    const { edgeFirstTurn, turnEdge, turnDurationS } = trip.graph.turns;
+    const timeToNearerEndS = Math.min(costAtEndS, remainingTime.getBoundS(edge) - trip.edgeCostsS[edge]);
+    const minReachS = (timeToNearerEndS - this.reachMarginS) / REACH_FACTOR;
+    for (let turn = edgeFirstTurn[edge]; turn < edgeFirstTurn[edge + 1]; turn++) {
+      const next = turnEdge[turn];
+      const costS = costAtEndS + turnDurationS[turn];
+      if (trip.edgeReachS[next] >= minReachS && tree.isImprovement(next, costS)) {
+        tree.setLabel(next, parent, costS, costS + remainingTime.getBoundS(next));
+      }
+    }
+  }
+
+  /** Returns the path to a destination that is ahead on the origin's own edge, or else a path of infinite cost. */
+  private findSingleEdgePath(): CostedPath {
+    const { origins, destinations, edgeCostsS } = this.trip;
+    for (const { edge, fraction: startFraction } of origins) {
+      const destination = destinations.find((other) => other.edge === edge && other.fraction >= startFraction);
+      if (!destination) continue;
+      const costS = (destination.fraction - startFraction) * edgeCostsS[edge];
+      return { edges: [edge], startFraction, endFraction: destination.fraction, costS };
+    }
+    return { edges: [], startFraction: 0, endFraction: 0, costS: Infinity };
+  }
+}
+
+export function searchFastestPath(
+  trip: Trip,
+  reachMarginS = REACH_MARGIN_S,
+): { search: ForwardSearch; fastest: CostedPath } {
+  const search = new ForwardSearch(trip, reachMarginS);
+  const fastest = search.findFastestPath();
+  // Reach is an estimate, so a trip counts as blocked only after a search of every street.
+  const isBlocked = fastest.costS >= CLOSURE_PENALTY_S;
+  return isBlocked && reachMarginS < Infinity ? searchFastestPath(trip, Infinity) : { search, fastest };
+}

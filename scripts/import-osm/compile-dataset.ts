@@ -2,13 +2,13 @@ import { createHash } from 'node:crypto';
 import { mkdirSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { CITIES, CITY_IDS, findCity, REGION_IDS, type CityId, type RegionId } from '@darbak/core/cities';
+import { sumBy } from 'es-toolkit';
 import {
   DATASET_FORMAT_VERSION,
   MANIFEST_FILE,
   type CitySummary,
   type Manifest,
 } from '@functions/dataset/dataset-files';
-import { sumBy } from 'es-toolkit';
 import { compileRegion } from './compile-region';
 import { ImportError } from './import-error';
 import type { RegionElements } from './osm/elements';

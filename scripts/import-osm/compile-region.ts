@@ -1,8 +1,8 @@
 import { findCity, listRegionCities, type CityId, type RegionId } from '@darbak/core/cities';
 import { encodePolyline } from '@darbak/core/polyline';
+import { range, sumBy } from 'es-toolkit';
 import { writeDatasetFile, type CitySummary } from '@functions/dataset/dataset-files';
 import { getLinkPoints, listEquivalentEdges, type RoadGraph } from '@functions/dataset/road-graph';
-import { range, sumBy } from 'es-toolkit';
 import { ImportError } from './import-error';
 import type { RegionElements } from './osm/elements';
 import { buildPlaces } from './places/build-places';

@@ -37,8 +37,9 @@ export function addSample(history: SpeedHistory, contributor: Contributor, sampl
   };
   const newestFirst = [measurement, ...(history.get(segmentId) ?? [])].sort((a, b) => b.timeMs - a.timeMs);
   const kept: Measurement[] = [];
-  for (const candidate of newestFirst)
+  for (const candidate of newestFirst) {
     if (kept.every((other) => areIndependent(candidate, other))) kept.push(candidate);
+  }
   history.set(segmentId, kept.slice(0, KEPT_MEASUREMENT_COUNT));
 }
 

@@ -7,7 +7,7 @@ import { findSegmentCity } from '../dataset/dataset';
 import { hashCaller, type Caller, type Contributor } from '../http/caller';
 import { consumeRateLimits } from '../http/rate-limit';
 import { Refusal, requireDatasetVersion } from '../refusal';
-import { filterPlausibleSamples, type StoredSample } from './plausibility';
+import { filterPlausibleSamples } from './plausibility';
 
 export interface SpeedBatch extends Contributor {
   datasetVersion: string;

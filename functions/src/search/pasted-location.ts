@@ -1,7 +1,7 @@
+import { unescape } from 'node:querystring';
 import { CITIES, findCity } from '@darbak/core/cities';
 import { latLngSchema, type LatLng } from '@darbak/core/geo';
 import { removeBidiControls, toWesternDigits } from '@darbak/core/text';
-import { unescape } from 'node:querystring';
 import { decode, expand } from 'pluscodes';
 import { Refusal } from '../refusal';
 import { findMentionedCity } from './city-mentions';

@@ -37,8 +37,9 @@ function listEquivalentTokens(name: Token[]): Token[] {
   const equivalents: Token[] = [];
   name.forEach(({ stem }, start) => {
     for (const { tokens, equivalentTokens } of SPELLINGS_BY_FIRST_STEM.get(stem) ?? []) {
-      if (tokens.every((token, offset) => token.stem === name[start + offset]?.stem))
+      if (tokens.every((token, offset) => token.stem === name[start + offset]?.stem)) {
         equivalents.push(...equivalentTokens);
+      }
     }
   });
   return equivalents;

@@ -8,8 +8,8 @@ import {
 } from '@darbak/core/api/search';
 import { findCity } from '@darbak/core/cities';
 import { getDistanceM, type LatLng } from '@darbak/core/geo';
-import { createPinnedPlace } from '@darbak/core/pinned-place';
 import { PLACE_KINDS, type PlaceCategory } from '@darbak/core/place-kinds';
+import { createPinnedPlace } from '@darbak/core/places';
 import { findNamedPlaces } from './best-match';
 import { findMentionedCity } from './city-mentions';
 import { findMatches, generateInterpretations } from './interpretations';

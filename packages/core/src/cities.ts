@@ -64,3 +64,9 @@ export function findNearestCity(point: LatLng): CityId {
     CITY_IDS.reduce((nearest, city) => (getCentreDistanceM(city) < getCentreDistanceM(nearest) ? city : nearest))
   );
 }
+
+/** True when the dataset has roads between the two points. */
+export function areConnected(first: LatLng, second: LatLng): boolean {
+  const [firstCity, secondCity] = [findCity(first), findCity(second)];
+  return firstCity !== null && secondCity !== null && CITIES[firstCity].region === CITIES[secondCity].region;
+}

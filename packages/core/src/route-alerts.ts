@@ -31,7 +31,7 @@ export type RouteChange = z.infer<typeof routeChangeSchema>;
 export const pushMessageSchema = z.object({
   title: z.string(),
   body: z.string(),
-  /** Lets the phone pass each route through its own cooldown. Empty in a message that is not about routes. */
+  /** Lets the phone pass each route through its own cooldown. */
   changes: z.array(routeChangeSchema),
   createdAt: isoTimeSchema,
 });

@@ -1,6 +1,6 @@
 import { hasArabicLetter, toPlainLine, toWesternDigits } from '@darbak/core/text';
-import { getNameKey } from '@functions/search/normalize';
 import { compact, uniq } from 'es-toolkit';
+import { getNameKey } from '@functions/search/normalize';
 import type { OsmWay, Tags } from './elements';
 
 const NAME_KEYS = ['name', 'brand', 'official_name', 'alt_name', 'short_name', 'loc_name', 'old_name', 'int_name'];

@@ -1,7 +1,7 @@
 import { getDistanceM, type LatLng } from '@darbak/core/geo';
+import { maxBy, minBy } from 'es-toolkit';
 import { getEdgeRoad, isHighway, type RoadGraph } from '@functions/dataset/road-graph';
 import { findEdgePositions } from '@functions/dataset/snapping';
-import { maxBy, minBy } from 'es-toolkit';
 import type { Candidate } from './candidates';
 
 const LARGE_PLACE_MIN_SIZE_M = 200;

@@ -1,7 +1,7 @@
 import { getDistanceM, type LatLng } from '@darbak/core/geo';
 import { PLACE_KINDS, type PlaceKind } from '@darbak/core/place-kinds';
-import { getNameKey } from '@functions/search/normalize';
 import { orderBy, uniq } from 'es-toolkit';
+import { getNameKey } from '@functions/search/normalize';
 import type { RegionElements, Tags } from '../osm/elements';
 import { listNames } from '../osm/names';
 import { measureOutline, type Outline } from './outline';

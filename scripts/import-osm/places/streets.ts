@@ -1,10 +1,10 @@
 import { findCity } from '@darbak/core/cities';
 import type { LatLng } from '@darbak/core/geo';
 import { createPath, getPointAt } from '@darbak/core/path';
+import { range, uniq } from 'es-toolkit';
 import { isMainRoad } from '@functions/dataset/road-graph';
 import { groupIntoMap } from '@functions/group-into-map';
 import { getNameKey } from '@functions/search/normalize';
-import { range, uniq } from 'es-toolkit';
 import type { OsmWay } from '../osm/elements';
 import { listNames } from '../osm/names';
 import { parseRoad } from '../roads/road-tags';

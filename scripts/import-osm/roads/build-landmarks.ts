@@ -1,7 +1,7 @@
+import { maxBy, range } from 'es-toolkit';
 import type { LandmarkTable } from '@functions/dataset/dataset-files';
 import { getEdgeRoad, isMainRoad, type RoadGraph } from '@functions/dataset/road-graph';
 import { LANDMARK_UNIT_S } from '@functions/routing/landmarks';
-import { maxBy, range } from 'es-toolkit';
 import { buildShortestPathTree } from './shortest-path-tree';
 
 const LANDMARK_COUNT = 12;

@@ -1,7 +1,7 @@
 import type { LatLng } from '@darbak/core/geo';
 import { createPath, slicePath } from '@darbak/core/path';
-import { isLocalStreet, isMainRoad, type Road } from '@functions/dataset/road-graph';
 import { range, sortBy } from 'es-toolkit';
+import { isLocalStreet, isMainRoad, type Road } from '@functions/dataset/road-graph';
 import type { OsmNode, OsmWay } from '../osm/elements';
 import { isReversedWay, parseRoad } from './road-tags';
 

@@ -1,9 +1,9 @@
 import { getBounds } from '@darbak/core/geo';
 import { getTravelTimeS } from '@darbak/core/speed';
-import { NO_SEGMENT, UNLIMITED_REACH_S, type RoadGraph, type TurnTable } from '@functions/dataset/road-graph';
-import { groupIntoMap } from '@functions/group-into-map';
 import { uniq } from 'es-toolkit';
 import Flatbush from 'flatbush';
+import { NO_SEGMENT, UNLIMITED_REACH_S, type RoadGraph, type TurnTable } from '@functions/dataset/road-graph';
+import { groupIntoMap } from '@functions/group-into-map';
 import type { Edge } from './edges';
 import type { Link } from './links';
 

@@ -1,5 +1,5 @@
-import type { TurnTable } from '@functions/dataset/road-graph';
 import FlatQueue from 'flatqueue';
+import type { TurnTable } from '@functions/dataset/road-graph';
 
 export interface ShortestPathTree {
   /** The time from the root to each edge, which includes that edge and excludes the root. */

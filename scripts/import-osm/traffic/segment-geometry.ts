@@ -1,8 +1,8 @@
 import type { TrafficGeometry } from '@darbak/core/api/traffic';
 import { METRES_PER_DEGREE, type LatLng } from '@darbak/core/geo';
 import { encodePolyline } from '@darbak/core/polyline';
-import { isHighway, type Road } from '@functions/dataset/road-graph';
 import simplify from 'simplify-js';
+import { isHighway, type Road } from '@functions/dataset/road-graph';
 import type { Segment } from './segments';
 
 const TOLERANCE_M = 1.5;

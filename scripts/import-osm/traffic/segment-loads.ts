@@ -1,7 +1,7 @@
+import { mean, meanBy, sumBy } from 'es-toolkit';
 import type { PlaceRecord } from '@functions/dataset/dataset-files';
 import { listEquivalentEdges, type RoadClass, type RoadGraph } from '@functions/dataset/road-graph';
 import { LOCAL_STREET_LOAD } from '@functions/traffic/typical-congestion';
-import { mean, meanBy, sumBy } from 'es-toolkit';
 import { buildShortestPathTree } from '../roads/shortest-path-tree';
 import type { Segment } from './segments';
 import {
@@ -47,8 +47,9 @@ export function getCongestedDurations(
 ): Float32Array {
   const edgeLoads = new Float32Array(graph.edgeLink.length).fill(LOCAL_STREET_LOAD);
   segments.forEach(({ edges }, index) => {
-    for (const edge of edges.flatMap((original) => listEquivalentEdges(graph, original)))
+    for (const edge of edges.flatMap((original) => listEquivalentEdges(graph, original))) {
       edgeLoads[edge] = loads[index];
+    }
   });
   return edgeLoads.map((load, edge) => graph.edgeFreeFlowS[edge] * (1 + congestion * load));
 }

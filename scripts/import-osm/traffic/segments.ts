@@ -1,6 +1,7 @@
 import { findCity, type CityId } from '@darbak/core/cities';
 import { getBearingDeg, getTurnAngleDeg, type LatLng } from '@darbak/core/geo';
 import { createPath, getPointAt } from '@darbak/core/path';
+import { minBy, range, sumBy } from 'es-toolkit';
 import {
   getEdgePoints,
   getEdgeRoad,
@@ -10,7 +11,6 @@ import {
   type Road,
   type RoadGraph,
 } from '@functions/dataset/road-graph';
-import { minBy, range, sumBy } from 'es-toolkit';
 
 export interface Segment {
   city: CityId;

@@ -1,8 +1,8 @@
 import { findFloorIndex } from '@darbak/core/path';
+import { range } from 'es-toolkit';
 import type { PlaceRecord } from '@functions/dataset/dataset-files';
 import { getEdgeRoad, isMainRoad, type RoadGraph } from '@functions/dataset/road-graph';
 import { snapToRoad } from '@functions/dataset/snapping';
-import { range } from 'es-toolkit';
 import { buildShortestPathTree } from '../roads/shortest-path-tree';
 
 /** How many trips start or end on each edge, in arbitrary units. */

@@ -1,0 +1,25 @@
+import { alertScheduleSchema, alertStateSchema } from '@darbak/core/alert-policy';
+import { savedRouteConditionsSchema } from '@darbak/core/api/route';
+import { placeSchema } from '@darbak/core/api/search';
+import { polylineSchema } from '@darbak/core/polyline';
+import { z } from 'zod';
+
+export const favouritePlaceSchema = placeSchema.extend({ id: z.string(), createdAtMs: z.number() });
+export type FavouritePlace = z.infer<typeof favouritePlaceSchema>;
+
+export const favouriteRouteSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  origin: placeSchema,
+  destination: placeSchema,
+  polyline: polylineSchema,
+  via: z.string().nullable(),
+  createdAtMs: z.number(),
+  /** Null when the status is unknown, because the saved path no longer fits the roads. */
+  conditions: savedRouteConditionsSchema.nullable().catch(null),
+  lastCheckedAtMs: z.number(),
+  notify: z.boolean(),
+  schedule: alertScheduleSchema.nullable(),
+  alertState: alertStateSchema,
+});
+export type FavouriteRoute = z.infer<typeof favouriteRouteSchema>;

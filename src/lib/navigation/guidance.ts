@@ -1,0 +1,66 @@
+import type { Route, RouteSpan } from '@darbak/core/api/route';
+import type { LatLng } from '@darbak/core/geo';
+import { createPath, findFloorIndex, type Path } from '@darbak/core/path';
+import { decodePolyline } from '@darbak/core/polyline';
+
+export type GuidedRoute = Pick<Route, 'polyline' | 'lengthM' | 'instructions' | 'spans'>;
+
+/** A route prepared for lookups by distance, each of which takes logarithmic time. */
+export interface Guidance extends Pick<Route, 'instructions' | 'spans'> {
+  path: Path;
+  destination: LatLng;
+  instructionOffsetsM: number[];
+  spanStartsM: number[];
+  /** The duration of everything after each span. */
+  laterDurationsS: number[];
+}
+
+function indexSpans(spans: RouteSpan[]): Pick<Guidance, 'spans' | 'spanStartsM' | 'laterDurationsS'> {
+  const laterDurationsS = spans.map(() => 0);
+  for (let index = spans.length - 2; index >= 0; index--) {
+    laterDurationsS[index] = laterDurationsS[index + 1] + spans[index + 1].durationS;
+  }
+  return { spans, spanStartsM: spans.map((_, index) => spans[index - 1]?.endM ?? 0), laterDurationsS };
+}
+
+/** Stretches `spans` to run from `startM` to `endM`. */
+function fitSpans(spans: RouteSpan[], startM: number, endM: number): RouteSpan[] {
+  const scale = (endM - startM) / spans[spans.length - 1].endM;
+  return spans.map((span) => ({ ...span, endM: startM + span.endM * scale }));
+}
+
+export function createGuidance(route: GuidedRoute, destination?: LatLng): Guidance {
+  const points = decodePolyline(route.polyline);
+  const path = createPath(
+    points.filter(({ lat, lng }, index) => lat !== points[index - 1]?.lat || lng !== points[index - 1]?.lng),
+  );
+  // The polyline is rounded, so its length differs a little from the route's.
+  const scale = path.lengthM / route.lengthM;
+  return {
+    path,
+    destination: destination ?? points[points.length - 1],
+    instructions: route.instructions,
+    instructionOffsetsM: route.instructions.map(({ offsetM }) => offsetM * scale),
+    ...indexSpans(fitSpans(route.spans, 0, path.lengthM)),
+  };
+}
+
+/** Replaces the traffic on the part of the route from `startM` with `spans`. */
+export function updateRemainingSpans(guidance: Guidance, startM: number, spans: RouteSpan[]): Guidance {
+  const travelledSpan: RouteSpan = { ...spans[0], endM: startM, durationS: 0, segmentId: null };
+  return { ...guidance, ...indexSpans([travelledSpan, ...fitSpans(spans, startM, guidance.path.lengthM)]) };
+}
+
+export function getSpanAt(guidance: Guidance, offsetM: number): RouteSpan {
+  return guidance.spans[findFloorIndex(guidance.spanStartsM, offsetM)];
+}
+
+export function getRemainingDurationS({ spans, spanStartsM, laterDurationsS }: Guidance, offsetM: number): number {
+  const index = findFloorIndex(spanStartsM, offsetM);
+  const { endM, durationS } = spans[index];
+  return (durationS * Math.max(0, endM - offsetM)) / Math.max(1, endM - spanStartsM[index]) + laterDurationsS[index];
+}
+
+export function getNextInstructionIndex({ instructionOffsetsM }: Guidance, offsetM: number): number {
+  return Math.min(findFloorIndex(instructionOffsetsM, offsetM) + 1, instructionOffsetsM.length - 1);
+}

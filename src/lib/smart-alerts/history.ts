@@ -1,0 +1,48 @@
+import { getDistanceM } from '@darbak/core/geo';
+import { DAY_MS, MINUTE_MS } from '@darbak/core/time';
+import { round } from 'es-toolkit';
+import { suggestLabels } from './labels';
+import type { LearningHistory, Visit } from './learning-types';
+import { updatePatterns } from './patterns';
+import { addVisit } from './places';
+import type { VisitEvent } from './visit-tracker';
+
+const VISIT_RETENTION_MS = 90 * DAY_MS;
+/** Bounds the stored size for a courier, who makes dozens of stops a day. */
+const MAX_VISIT_COUNT = 2000;
+/** A visit that resumes this soon and this near was interrupted by wrong locations, not by a trip. */
+const MAX_INTERRUPTION_MS = 10 * MINUTE_MS;
+const MAX_INTERRUPTION_DISTANCE_M = 200;
+const COORDINATE_DECIMALS = 5;
+
+export function removeOldVisits(visits: Visit[], nowMs: number): Visit[] {
+  return visits.filter(({ arrivedAtMs }) => arrivedAtMs > nowMs - VISIT_RETENTION_MS).slice(-MAX_VISIT_COUNT);
+}
+
+function continuesVisit(visit: Visit, event: VisitEvent): boolean {
+  if (getDistanceM(visit, event) > MAX_INTERRUPTION_DISTANCE_M) return visit.arrivedAtMs === event.arrivedAtMs;
+  return visit.leftAtMs === null || event.arrivedAtMs - visit.leftAtMs <= MAX_INTERRUPTION_MS;
+}
+
+function recordVisit(history: LearningHistory, event: VisitEvent, createId: () => string): LearningHistory {
+  const { arrivedAtMs, leftAtMs, isApproximate, trail } = event;
+  const lastVisit = history.visits.at(-1);
+  if (lastVisit && continuesVisit(lastVisit, event)) {
+    return { ...history, visits: [...history.visits.slice(0, -1), { ...lastVisit, leftAtMs }] };
+  }
+
+  const position = { lat: round(event.lat, COORDINATE_DECIMALS), lng: round(event.lng, COORDINATE_DECIMALS) };
+  const visits = removeOldVisits(history.visits, arrivedAtMs);
+  const updated = addVisit(
+    { ...history, visits },
+    { ...position, arrivedAtMs, leftAtMs, isApproximate, placeId: null },
+    createId,
+  );
+  return { ...updated, patterns: updatePatterns(updated, trail, createId) };
+}
+
+export function recordVisits(history: LearningHistory, events: VisitEvent[], createId: () => string): LearningHistory {
+  if (events.length === 0) return history;
+  const updated = events.reduce((current, event) => recordVisit(current, event, createId), history);
+  return { ...updated, places: suggestLabels(updated) };
+}

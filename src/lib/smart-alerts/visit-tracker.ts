@@ -1,0 +1,108 @@
+import { getDistanceM, latLngSchema, toLatLng, type LatLng } from '@darbak/core/geo';
+import { DAY_MS } from '@darbak/core/time';
+import { round, sortBy } from 'es-toolkit';
+import { z } from 'zod';
+import { locationFixSchema, type LocationFix } from '../location-fix';
+import type { Visit } from './learning-types';
+import {
+  estimateDepartureMs,
+  extendStay,
+  MIN_VISIT_DURATION_MS,
+  qualifiesAsVisit,
+  startStay,
+  STAY_RADIUS_M,
+  staySchema,
+  type Stay,
+} from './stay';
+
+export const trackerStateSchema = z.object({
+  lastFixAtMs: z.number(),
+  stay: staySchema.nullable(),
+  /** Locations outside the stay, which are either the start of a trip or errors. */
+  outsideFixes: z.array(locationFixSchema),
+  /** A coarse outline of the trip since the last visit. */
+  trail: z.array(latLngSchema),
+});
+export type TrackerState = z.infer<typeof trackerStateSchema>;
+
+/** A visit is reported when it has lasted long enough, with `leftAtMs` null, and again when it ends. */
+export interface VisitEvent extends Omit<Visit, 'placeId'> {
+  /** The trip that led here. It comes with the first event of a visit only. */
+  trail: LatLng[];
+}
+
+export const INITIAL_TRACKER_STATE: TrackerState = { lastFixAtMs: 0, stay: null, outsideFixes: [], trail: [] };
+
+const MAX_ACCURACY_M = 100;
+/** One or two locations elsewhere can be a jump, whatever accuracy they claim. */
+const FIXES_TO_CONFIRM_DEPARTURE = 3;
+/** After a longer silence, tracking has more likely stopped than the phone stood still. */
+const MAX_SILENCE_MS = 2 * DAY_MS;
+const TRAIL_SPACING_M = 1000;
+const MAX_TRAIL_LENGTH = 60;
+const TRAIL_DECIMALS = 3;
+
+function extendTrail(trail: LatLng[], point: LatLng): LatLng[] {
+  if (trail.length > 0 && getDistanceM(trail[trail.length - 1], point) < TRAIL_SPACING_M) return trail;
+  const coarsePoint = { lat: round(point.lat, TRAIL_DECIMALS), lng: round(point.lng, TRAIL_DECIMALS) };
+  return [...trail, coarsePoint].slice(-MAX_TRAIL_LENGTH);
+}
+
+/** Once a stay is a visit, a location ends it only when its whole accuracy circle lies outside. */
+function isInside(stay: Stay, fix: LocationFix): boolean {
+  return getDistanceM(stay, fix) <= STAY_RADIUS_M + (stay.isVisit ? fix.accuracyM : 0);
+}
+
+function hasStopped({ fixes }: Stay): boolean {
+  return fixes.some(({ speedMps }) => speedMps === 0) || fixes.length > 2;
+}
+
+function createEvent(stay: Stay, leftAtMs: number | null, trail: LatLng[]): VisitEvent {
+  return { ...toLatLng(stay), arrivedAtMs: stay.arrivedAtMs, leftAtMs, isApproximate: stay.isApproximate, trail };
+}
+
+function applyFix(state: TrackerState, fix: LocationFix, events: VisitEvent[]): TrackerState {
+  const { stay, trail } = state;
+  if (!stay) return { ...state, stay: startStay(fix) };
+
+  // Passing one spot on the way in and again on the way out does not make the silent hours between a visit to that spot.
+  const lastOutsideAtMs = state.outsideFixes.at(-1)?.timeMs ?? Infinity;
+  const hasStayedOutside = !stay.isVisit && fix.timeMs - lastOutsideAtMs >= MIN_VISIT_DURATION_MS && !hasStopped(stay);
+
+  if (isInside(stay, fix) && !hasStayedOutside) {
+    const extended = extendStay(stay, fix);
+    const becameVisit = extended.isVisit && !stay.isVisit;
+    if (becameVisit) events.push(createEvent(extended, null, trail));
+    return { ...state, stay: extended, outsideFixes: [], trail: becameVisit ? [] : trail };
+  }
+
+  const outsideFixes = [...state.outsideFixes, fix];
+  if (outsideFixes.length < FIXES_TO_CONFIRM_DEPARTURE && !hasStayedOutside) return { ...state, outsideFixes };
+
+  const leftAtMs = estimateDepartureMs(stay, outsideFixes[0]);
+  const wasVisit = qualifiesAsVisit(stay, leftAtMs);
+  if (wasVisit) events.push(createEvent(stay, leftAtMs, trail));
+  let next: TrackerState = { ...state, stay: null, outsideFixes: [], trail: wasVisit ? [] : extendTrail(trail, stay) };
+  for (const outsideFix of outsideFixes) next = applyFix(next, outsideFix, events);
+  return next;
+}
+
+/** Detects visits in a batch of locations. How the locations are divided into batches makes no difference. */
+export function trackLocations(
+  state: TrackerState,
+  fixes: LocationFix[],
+): { state: TrackerState; events: VisitEvent[] } {
+  const events: VisitEvent[] = [];
+  let next = state;
+  for (const fix of sortBy(fixes, ['timeMs'])) {
+    if (fix.accuracyM > MAX_ACCURACY_M || fix.timeMs <= next.lastFixAtMs) continue;
+    next = { ...applyFix(next, fix, events), lastFixAtMs: fix.timeMs };
+  }
+  return { state: next, events };
+}
+
+/** Returns where the user is, as far as the phone knows. One location away from a visit is not yet believed. */
+export function getKnownPosition({ stay, outsideFixes, lastFixAtMs }: TrackerState, nowMs: number): LatLng | null {
+  if (nowMs - lastFixAtMs > MAX_SILENCE_MS) return null;
+  return (stay?.isVisit ? outsideFixes[1] : outsideFixes.at(-1)) ?? stay;
+}

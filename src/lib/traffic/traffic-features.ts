@@ -1,0 +1,47 @@
+import { CLOSED_SPEED, SOURCE_CODES, type Traffic, type TrafficGeometry } from '@darbak/core/api/traffic';
+import { toPosition } from '@darbak/core/geo';
+import { decodePolyline } from '@darbak/core/polyline';
+import { getTrafficLevel, type SegmentSpeed, type SpeedSource, type TrafficLevel } from '@darbak/core/traffic-level';
+import { findKey } from 'es-toolkit';
+import type { FeatureCollection } from 'geojson';
+
+export interface SegmentDetails extends SegmentSpeed {
+  name: string;
+  level: TrafficLevel;
+  source: SpeedSource;
+}
+
+export function createTrafficFeatures({ polylines, ranks }: TrafficGeometry): FeatureCollection {
+  return {
+    type: 'FeatureCollection',
+    features: polylines.map((polyline, index) => ({
+      type: 'Feature',
+      properties: { index, rank: ranks[index] },
+      geometry: { type: 'LineString', coordinates: decodePolyline(polyline).map(toPosition) },
+    })),
+  };
+}
+
+function getSegmentSpeed(traffic: Traffic, geometry: TrafficGeometry, index: number): SegmentSpeed {
+  const currentSpeed = traffic.speeds[index];
+  return { currentSpeed, freeFlowSpeed: geometry.freeFlowSpeeds[index], closed: currentSpeed === CLOSED_SPEED };
+}
+
+export function groupSegmentsByLevel(traffic: Traffic, geometry: TrafficGeometry): Record<TrafficLevel, number[]> {
+  const indexesByLevel: Record<TrafficLevel, number[]> = { green: [], orange: [], red: [], grey: [] };
+  for (let index = 0; index < traffic.speeds.length; index++) {
+    indexesByLevel[getTrafficLevel(getSegmentSpeed(traffic, geometry, index))].push(index);
+  }
+  return indexesByLevel;
+}
+
+export function getSegmentDetails(traffic: Traffic, geometry: TrafficGeometry, index: number): SegmentDetails {
+  const speed = getSegmentSpeed(traffic, geometry, index);
+  const source = findKey(SOURCE_CODES, (code) => code === traffic.sources[index]) ?? 'typical';
+  return { ...speed, name: geometry.names[index], level: getTrafficLevel(speed), source };
+}
+
+/** Returns the sources that any segment uses. */
+export function listTrafficSources({ sources }: Traffic): SpeedSource[] {
+  return (Object.keys(SOURCE_CODES) as SpeedSource[]).filter((source) => sources.includes(SOURCE_CODES[source]));
+}

@@ -1,0 +1,46 @@
+// Hermes has no Intl.PluralRules, which i18next needs for the six Arabic plural forms.
+import '@formatjs/intl-pluralrules/polyfill-force.js';
+import '@formatjs/intl-pluralrules/locale-data/ar.js';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { about } from './ar/about';
+import { account } from './ar/account';
+import { common } from './ar/common';
+import { favourites } from './ar/favourites';
+import { map } from './ar/map';
+import { navigation } from './ar/navigation';
+import { onboarding } from './ar/onboarding';
+import { reports } from './ar/reports';
+import { route } from './ar/route';
+import { search } from './ar/search';
+import { settings } from './ar/settings';
+import { smartAlerts } from './ar/smart-alerts';
+
+const translation = {
+  about,
+  account,
+  common,
+  favourites,
+  map,
+  navigation,
+  onboarding,
+  reports,
+  route,
+  search,
+  settings,
+  smartAlerts,
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof translation };
+  }
+}
+
+const i18n = createInstance();
+void i18n
+  .use(initReactI18next)
+  .init({ lng: 'ar', resources: { ar: { translation } }, interpolation: { escapeValue: false } });
+
+/** For code outside components, which use `useTranslation`. */
+export const { t } = i18n;

@@ -1,0 +1,89 @@
+import {
+  GUEST_ID_HEADER,
+  refusalSchema,
+  SERVER_TIME_HEADER,
+  type Endpoint,
+  type ErrorCode,
+} from '@darbak/core/api/endpoint';
+import { create, isAxiosError } from 'axios';
+import type { z } from 'zod';
+import type { Clock } from './clock';
+
+export const REQUEST_TIMEOUT_MS = 8000;
+
+export type Credentials = { idToken: string } | { guestId: string };
+
+/** `unreachable` covers no network, a timeout, and an answer that is not the API's. */
+export type ApiErrorCode = ErrorCode | 'unreachable';
+
+export class ApiError extends Error {
+  constructor(
+    readonly code: ApiErrorCode,
+    message: string = code,
+  ) {
+    super(message);
+  }
+}
+
+export interface CallOptions {
+  credentials?: Credentials;
+  timeoutMs?: number;
+  signal?: AbortSignal;
+}
+
+export interface ApiClient {
+  /** Rejects with an `ApiError`. */
+  call<Request extends z.ZodType, Response extends z.ZodType>(
+    endpoint: Endpoint<Request, Response>,
+    request: z.input<Request>,
+    options?: CallOptions,
+  ): Promise<z.output<Response>>;
+  /** The device's time, corrected by the server's latest answer. */
+  getServerNowMs(): number;
+}
+
+export function getErrorCode(error: unknown): ApiErrorCode {
+  return error instanceof ApiError ? error.code : 'unreachable';
+}
+
+/** True when the same request may succeed later. */
+export function isTransientError(error: unknown): boolean {
+  return ['unreachable', 'internal'].includes(getErrorCode(error));
+}
+
+function getCredentialHeaders(credentials: Credentials): Record<string, string> {
+  return 'idToken' in credentials
+    ? { Authorization: `Bearer ${credentials.idToken}` }
+    : { [GUEST_ID_HEADER]: credentials.guestId };
+}
+
+export function createApiClient(baseUrl: string, clock: Clock, headers: Record<string, string> = {}): ApiClient {
+  const http = create({ baseURL: baseUrl, headers });
+  let clockOffsetMs = 0;
+
+  return {
+    getServerNowMs: () => clock.getNowMs() + clockOffsetMs,
+
+    async call({ name, method, requiresIdentity, responseSchema }, request, options = {}) {
+      const { credentials, signal, timeoutMs = REQUEST_TIMEOUT_MS } = options;
+      try {
+        const response = await http.request({
+          url: name,
+          method,
+          ...(method === 'GET' ? { params: request } : { data: request }),
+          headers: requiresIdentity && credentials ? getCredentialHeaders(credentials) : {},
+          timeout: timeoutMs,
+          signal,
+        });
+        const body = responseSchema.parse(response.data);
+        // An answer to GET may come from a cache, with an old time.
+        const serverTime = method === 'POST' && response.headers[SERVER_TIME_HEADER];
+        if (serverTime) clockOffsetMs = Date.parse(serverTime) - clock.getNowMs();
+        return body;
+      } catch (error) {
+        const refusal = refusalSchema.safeParse(isAxiosError(error) && error.response?.data).data;
+        throw new ApiError(refusal?.code ?? 'unreachable', `${name}: ${refusal?.error ?? error}`);
+      }
+    },
+  };
+}

@@ -1,0 +1,26 @@
+import {
+  Camera,
+  Images,
+  LineLayer,
+  MapView,
+  setAccessToken,
+  setTelemetryEnabled,
+  ShapeSource,
+  SymbolLayer,
+} from '@rnmapbox/maps';
+import type { MapService } from '../map';
+
+export function createMapService(accessToken: string): MapService {
+  // Android's telemetry setting needs the token to be in place.
+  void setAccessToken(accessToken).then(() => setTelemetryEnabled(false));
+  return {
+    MapView,
+    Camera: Camera as MapService['Camera'],
+    ShapeSource,
+    LineLayer,
+    SymbolLayer,
+    Images,
+    styleUrls: { light: 'mapbox://styles/mapbox/light-v11', dark: 'mapbox://styles/mapbox/dark-v11' },
+    labelLayerId: 'road-label-simple',
+  };
+}

@@ -1,0 +1,119 @@
+import { routeEndpoint } from '@darbak/core/api/route';
+import { DAY_MS } from '@darbak/core/time';
+import { composeDepartureAlert } from '@/i18n/departure-text';
+import {
+  createEstimate,
+  createEstimateRequest,
+  findEstimate,
+  isEstimateFor,
+  needsEstimate,
+  selectUsualRoute,
+} from '@/lib/smart-alerts/estimates';
+import { listRegularTrips } from '@/lib/smart-alerts/patterns';
+import { listUpcomingDepartures, type UpcomingDeparture } from '@/lib/smart-alerts/upcoming-departures';
+import { getKnownPosition } from '@/lib/smart-alerts/visit-tracker';
+import { isTransientError } from '@/services/api-client';
+import type { Services } from '@/services/services';
+import { serializeCalls } from './serialize-calls';
+import {
+  openLearning,
+  updatePattern,
+  useDepartureAlerts,
+  useLearning,
+  useVisitTracker,
+  type ScheduledAlert,
+} from './use-learning';
+import { usePreferences } from './use-preferences';
+
+const ESTIMATE_RETENTION_MS = 14 * DAY_MS;
+
+function listDueDepartures({ clock }: Services): UpcomingDeparture[] {
+  if (!usePreferences.getState().notifyDepartures) return [];
+  const position = getKnownPosition(useVisitTracker.getState(), clock.getNowMs());
+  return listUpcomingDepartures(listRegularTrips(useLearning.getState()), position, clock.getNowMs());
+}
+
+function replaceAlertRecord(id: string, ...replacement: ScheduledAlert[]): void {
+  useDepartureAlerts.setState(({ scheduledAlerts }) => ({
+    scheduledAlerts: [...scheduledAlerts.filter((alert) => alert.id !== id), ...replacement],
+  }));
+}
+
+/** The record of an alert whose time has come is kept for a day, which is what stops a second alert for it. */
+async function scheduleAlerts(services: Services): Promise<void> {
+  const { clock, notifications } = services;
+  const departures = (await notifications.getPermission()) === 'granted' ? listDueDepartures(services) : [];
+  const { estimates, scheduledAlerts } = useDepartureAlerts.getState();
+  const nowMs = clock.getNowMs();
+
+  for (const { id, fireAtMs } of scheduledAlerts) {
+    if (departures.some((departure) => departure.id === id)) continue;
+    await notifications.cancelNotification(id);
+    if (fireAtMs > nowMs || fireAtMs < nowMs - DAY_MS) replaceAlertRecord(id);
+  }
+
+  for (const departure of departures) {
+    const { id, alertAtMs, pattern } = departure;
+    const estimate = findEstimate(estimates, departure);
+    const { title, body } = composeDepartureAlert(departure, estimate);
+    const alert: ScheduledAlert = { id, fireAtMs: Math.max(alertAtMs, nowMs), text: title + body };
+    const previous = scheduledAlerts.find((other) => other.id === id);
+    const isUnchanged = previous?.fireAtMs === alert.fireAtMs && previous.text === alert.text;
+    if (isUnchanged || (previous && previous.fireAtMs <= nowMs)) continue;
+
+    await notifications.scheduleNotification({
+      id,
+      channel: 'departures',
+      title,
+      body,
+      target: { type: 'departure', patternId: pattern.id, hasAlternative: Boolean(estimate?.alternative) },
+      fireAtMs: alertAtMs > nowMs ? alertAtMs : undefined,
+    });
+    replaceAlertRecord(id, alert);
+  }
+}
+
+async function fetchEstimate({ api, clock }: Services, departure: UpcomingDeparture): Promise<void> {
+  const { routes } = await api.call(routeEndpoint, createEstimateRequest(departure));
+  const { pattern } = departure;
+  const usual = selectUsualRoute(routes, pattern);
+  if (pattern.trails.length > 0 && usual.polyline !== pattern.usualPolyline) {
+    updatePattern(pattern.id, { usualPolyline: usual.polyline });
+  }
+
+  const nowMs = clock.getNowMs();
+  const otherEstimates = useDepartureAlerts
+    .getState()
+    .estimates.filter((other) => !isEstimateFor(other, departure) && other.departAtMs > nowMs - ESTIMATE_RETENTION_MS);
+  useDepartureAlerts.setState({ estimates: [...otherEstimates, createEstimate(departure, routes, usual, nowMs)] });
+}
+
+/**
+ * Brings the scheduled notifications in line with the patterns. It schedules with what it knows before each request,
+ * because the system can suspend a background task at any time.
+ */
+export const syncDepartureAlerts = serializeCalls(async (services: Services): Promise<void> => {
+  await openLearning(services);
+  await scheduleAlerts(services);
+  for (const { id } of listDueDepartures(services)) {
+    const departure = listDueDepartures(services).find((current) => current.id === id);
+    if (!departure || !needsEstimate(useDepartureAlerts.getState().estimates, departure, services.clock.getNowMs())) {
+      continue;
+    }
+    try {
+      await fetchEstimate(services, departure);
+      await scheduleAlerts(services);
+    } catch (error) {
+      if (isTransientError(error)) return;
+    }
+  }
+});
+
+export async function clearLearnedData(services: Services): Promise<void> {
+  const storage = await openLearning(services);
+  useLearning.setState(useLearning.getInitialState());
+  useVisitTracker.setState(useVisitTracker.getInitialState());
+  await syncDepartureAlerts(services);
+  useDepartureAlerts.setState(useDepartureAlerts.getInitialState());
+  storage.clearAll();
+}

@@ -1,0 +1,26 @@
+import { t } from '@/i18n';
+import type { Services } from '@/services/services';
+import { serializeCalls } from '../serialize-calls';
+import { usePreferences } from '../use-preferences';
+import { showToast } from '../use-toast';
+
+/** A turn interrupts whatever is being said, because it cannot wait. A notice waits for its turn. */
+export const speakText = serializeCalls(
+  async ({ speech }: Services, text: string, kind: 'turn' | 'notice'): Promise<void> => {
+    if (!usePreferences.getState().isVoiceEnabled) return;
+    if (kind === 'turn') await speech.stopSpeaking();
+    await speech.speakText(text).catch(console.warn);
+  },
+);
+
+export function setVoiceEnabled({ speech }: Services, isVoiceEnabled: boolean): void {
+  usePreferences.setState({ isVoiceEnabled });
+  if (!isVoiceEnabled) void speech.stopSpeaking();
+}
+
+export async function warnAboutMissingVoice({ speech }: Services): Promise<void> {
+  const { isVoiceEnabled, hasSeenVoiceNotice } = usePreferences.getState();
+  if (!isVoiceEnabled || hasSeenVoiceNotice || (await speech.hasArabicVoice())) return;
+  usePreferences.setState({ hasSeenVoiceNotice: true });
+  showToast(t('navigation.noArabicVoice'));
+}

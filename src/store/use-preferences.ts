@@ -1,0 +1,42 @@
+import { cityIdSchema } from '@darbak/core/cities';
+import { z } from 'zod';
+import { THEME_PREFERENCES } from '@/services/device';
+import { createPersistedStore } from './persistence';
+
+export const usePreferences = createPersistedStore(
+  'preferences',
+  {
+    hasOnboarded: z.boolean(),
+    defaultCity: cityIdSchema,
+    theme: z.enum(THEME_PREFERENCES),
+    notifyFavourites: z.boolean(),
+    notifyDepartures: z.boolean(),
+    /** True while learning is on. */
+    smartAlerts: z.boolean(),
+    isVoiceEnabled: z.boolean(),
+    /** Null until the user has been asked. */
+    sharesSpeeds: z.boolean().nullable(),
+    hasSeenVoiceNotice: z.boolean(),
+    hasSeenBackgroundOffer: z.boolean(),
+    guestId: z.string(),
+    userId: z.string().nullable(),
+    email: z.string().nullable(),
+    pushToken: z.string().nullable(),
+  },
+  {
+    hasOnboarded: false,
+    defaultCity: 'riyadh',
+    theme: 'system',
+    notifyFavourites: true,
+    notifyDepartures: true,
+    smartAlerts: false,
+    isVoiceEnabled: true,
+    sharesSpeeds: null,
+    hasSeenVoiceNotice: false,
+    hasSeenBackgroundOffer: false,
+    guestId: '',
+    userId: null,
+    email: null,
+    pushToken: null,
+  },
+);

@@ -1,0 +1,70 @@
+import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
+
+const ACCENT = '#5A48D6';
+const APP_ID = 'app.darbak';
+const FOREGROUND_LOCATION_TEXT = 'يستخدم دربك موقعك ليعرض الزحمة والأماكن من حولك، وليرشدك أثناء القيادة.';
+const BACKGROUND_LOCATION_TEXT =
+  'يستخدم دربك موقعك في الخلفية ليتعلّم أوقات خروجك على جهازك، وينبّهك إلى حال طريقك قبل أن تخرج.';
+
+const config: ExpoConfig = {
+  // The native projects take their file names from this. `locales` gives the name on the home screen.
+  name: 'Darbak',
+  slug: 'darbak',
+  scheme: 'darbak',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  locales: { ar: { ios: { CFBundleDisplayName: 'دربك' }, android: { app_name: 'دربك' } } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleDevelopmentRegion: 'ar', UIBackgroundModes: ['audio'] },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: ACCENT,
+    },
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    blockedPermissions: [
+      'SYSTEM_ALERT_WINDOW',
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+      'RECORD_AUDIO',
+      'USE_BIOMETRIC',
+      'USE_FINGERPRINT',
+    ].map((name) => `android.permission.${name}`),
+  },
+  plugins: [
+    'expo-router',
+    '@rnmapbox/maps',
+    'expo-background-task',
+    ['expo-localization', { supportsRTL: true, forcesRTL: true, supportedLocales: ['ar'] }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: FOREGROUND_LOCATION_TEXT,
+        locationAlwaysAndWhenInUsePermission: BACKGROUND_LOCATION_TEXT,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        androidForegroundServiceIcon: './assets/notification-icon.png',
+      },
+    ],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: ACCENT }],
+    // Speech needs only iOS's audio session, not the microphone or Android's media service.
+    ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: ACCENT }],
+  ],
+  experiments: { typedRoutes: true, reactCompiler: true },
+};
+
+export default config;

@@ -1,0 +1,1 @@
+export { SmartAlertsScreen as default } from '@/components/smart-alerts/smart-alerts-screen';

@@ -1,0 +1,1 @@
+export { AddTripScreen as default } from '@/components/smart-alerts/add-trip-screen';

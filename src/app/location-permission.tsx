@@ -1,0 +1,1 @@
+export { LocationPermissionScreen as default } from '@/components/onboarding/location-permission-screen';

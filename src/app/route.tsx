@@ -1,0 +1,1 @@
+export { RoutePreviewScreen as default } from '@/components/route/route-preview-screen';

@@ -1,0 +1,120 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl } from 'react-native';
+import { View } from 'tamagui';
+import { deleteFavourite } from '@/hooks/favourite-actions';
+import { openDestination } from '@/hooks/trip-links';
+import { useFavouriteCheck } from '@/hooks/use-favourite-monitoring';
+import { useServices } from '@/hooks/use-services';
+import { requestBackgroundLocation, requestNotifications, useDevice } from '@/store/use-device';
+import { updateFavouriteRoute, useFavourites, type Favourite } from '@/store/use-favourites';
+import { usePreferences } from '@/store/use-preferences';
+import { AlertBlockers } from '../alert-blockers';
+import { PlaceCard } from '../search/place-card';
+import { Banner } from '../ui/banner';
+import { ConfirmSheet } from '../ui/confirm-sheet';
+import { EmptyState } from '../ui/empty-state';
+import { Star, WifiOff } from '../ui/icons';
+import { SectionTitle } from '../ui/list';
+import { MenuButton } from '../ui/menu-sheet';
+import { Page } from '../ui/page';
+import { FavouriteMenu, type MenuTarget } from './favourite-menu';
+import { RouteCard } from './route-card';
+import { SwipeRow } from './swipe-row';
+
+export function FavouritesScreen(): ReactNode {
+  const { t } = useTranslation();
+  const services = useServices();
+  const { routes, places } = useFavourites();
+  const { isError, refetch } = useFavouriteCheck();
+  const isOutdated = !useDevice((state) => state.isOnline) || isError;
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const [isOfferingBackground, setIsOfferingBackground] = useState(false);
+  const [menuTarget, setMenuTarget] = useState<MenuTarget | null>(null);
+
+  async function refreshStatuses(): Promise<void> {
+    setIsRefreshing(true);
+    if (useDevice.getState().isOnline) await refetch();
+    setIsRefreshing(false);
+  }
+
+  async function setNotify(routeId: string, notify: boolean): Promise<void> {
+    updateFavouriteRoute(routeId, { notify });
+    if (!notify) return;
+    await requestNotifications(services);
+    if (
+      usePreferences.getState().hasSeenBackgroundOffer ||
+      useDevice.getState().locationAccess?.background === 'granted'
+    ) {
+      return;
+    }
+    usePreferences.setState({ hasSeenBackgroundOffer: true });
+    setIsOfferingBackground(true);
+  }
+
+  function renderRow(favourite: Favourite, card: ReactNode): ReactNode {
+    return (
+      <SwipeRow
+        key={favourite.id}
+        onRename={() => setMenuTarget({ favourite, isRenaming: true })}
+        onDelete={() => deleteFavourite(favourite)}
+      >
+        {card}
+      </SwipeRow>
+    );
+  }
+
+  return (
+    <Page
+      isTab
+      title={t('favourites.title')}
+      refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refreshStatuses} />}
+    >
+      {routes.length + places.length === 0 && (
+        <View flexGrow={1} justifyContent="center">
+          <EmptyState
+            icon={Star}
+            title={t('favourites.emptyTitle')}
+            body={t('favourites.emptyBody')}
+            action={{ label: t('favourites.findPlace'), onPress: () => router.push('/search') }}
+          />
+        </View>
+      )}
+      {routes.length > 0 && isOutdated && <Banner icon={WifiOff} message={t('common.outdated')} />}
+      {routes.some(({ notify }) => notify) && <AlertBlockers preference="notifyFavourites" />}
+
+      {routes.length > 0 && <SectionTitle title={t('favourites.routes')} />}
+      {routes.map((route) =>
+        renderRow(
+          route,
+          <RouteCard
+            route={route}
+            onNotifyChange={(notify) => setNotify(route.id, notify)}
+            onMenuPress={() => setMenuTarget({ favourite: route })}
+          />,
+        ),
+      )}
+      {places.length > 0 && <SectionTitle title={t('favourites.places')} />}
+      {places.map((place) =>
+        renderRow(
+          place,
+          <PlaceCard
+            place={place}
+            accessory={<MenuButton name={place.name} onPress={() => setMenuTarget({ favourite: place })} />}
+            onPress={openDestination}
+          />,
+        ),
+      )}
+
+      <FavouriteMenu target={menuTarget} onClose={() => setMenuTarget(null)} />
+      <ConfirmSheet
+        isOpen={isOfferingBackground}
+        title={t('favourites.backgroundTitle')}
+        body={t('favourites.backgroundBody')}
+        action={{ label: t('common.allow'), onPress: () => requestBackgroundLocation(services) }}
+        onClose={() => setIsOfferingBackground(false)}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,47 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { openDestination } from '@/hooks/trip-links';
+import { useFavourites } from '@/store/use-favourites';
+import { FLOATING_SHADOW } from '@/tamagui.config';
+import { Chip, ChipRow } from '../ui/chip';
+import { Icon } from '../ui/icon';
+import { Search, Star } from '../ui/icons';
+import { TopOverlay } from '../ui/layout';
+import { Text } from '../ui/text';
+import { Touchable } from '../ui/touchable';
+import { WeatherChip } from '../weather/weather-chip';
+import { CityPicker } from './city-picker';
+import { MapBanners } from './map-banners';
+
+export function MapHeader(): ReactNode {
+  const { t } = useTranslation();
+  const places = useFavourites((state) => state.places);
+  return (
+    <TopOverlay>
+      <Touchable
+        aria-label={t('search.field')}
+        backgroundColor="$surface"
+        borderRadius="$pill"
+        boxShadow={FLOATING_SHADOW}
+        minHeight={54}
+        paddingHorizontal={18}
+        gap={12}
+        onPress={() => router.push('/search')}
+      >
+        <Icon icon={Search} color="accent" size={22} />
+        <Text variant="subtitle" color="$textMuted">
+          {t('map.searchPrompt')}
+        </Text>
+      </Touchable>
+      <ChipRow inset={12}>
+        <CityPicker isFloating />
+        <WeatherChip />
+        {places.map((place) => (
+          <Chip key={place.id} label={place.name} icon={Star} isFloating onPress={() => openDestination(place)} />
+        ))}
+      </ChipRow>
+      <MapBanners />
+    </TopOverlay>
+  );
+}

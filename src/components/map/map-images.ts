@@ -1,0 +1,13 @@
+import accident from '@assets/map/accident.png';
+import arrow from '@assets/map/arrow.png';
+import closure from '@assets/map/closure.png';
+import destination from '@assets/map/destination.png';
+import heading from '@assets/map/heading.png';
+import jam from '@assets/map/jam.png';
+import origin from '@assets/map/origin.png';
+import position from '@assets/map/position.png';
+
+export const MAP_IMAGES = { accident, arrow, closure, destination, heading, jam, origin, position };
+
+/** The images are drawn at three times their size on screen. */
+export const MAP_IMAGE_SCALE = 1 / 3;

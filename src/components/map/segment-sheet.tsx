@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { SegmentDetails } from '@/lib/traffic/traffic-features';
+import { Badge, StatusBadge } from '../ui/badge';
+import { Figure } from '../ui/figure';
+import { Row } from '../ui/layout';
+import { Sheet } from '../ui/sheet';
+import { Text } from '../ui/text';
+
+interface SegmentSheetProps {
+  segment: SegmentDetails | null;
+  isUnknown: boolean;
+  onClose: () => void;
+}
+
+export function SegmentSheet({ segment, isUnknown, onClose }: SegmentSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const unit = t('common.speedUnit');
+  return (
+    <Sheet isOpen={segment !== null} title={segment?.name || t('map.unnamedRoad')} onClose={onClose}>
+      {segment && (
+        <>
+          <Row>
+            <StatusBadge status={isUnknown ? 'unknown' : segment.level} />
+            <Badge label={t(isUnknown ? 'common.outdated' : `common.source.${segment.source}`)} />
+          </Row>
+          <Row>
+            <Figure
+              label={t(segment.source === 'live' ? 'map.currentSpeed' : 'map.expectedSpeed')}
+              value={isUnknown || segment.closed ? '–' : segment.currentSpeed}
+              unit={unit}
+            />
+            <Figure label={t('map.freeFlowSpeed')} value={segment.freeFlowSpeed} unit={unit} />
+          </Row>
+          {!isUnknown && <Text variant="muted">{t(`map.sourceDetails.${segment.source}`)}</Text>}
+        </>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,47 @@
+import { KMH_PER_MPS } from '@darbak/core/speed';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { styled, View } from 'tamagui';
+import { FLOATING_SHADOW } from '@/tamagui.config';
+import { Row } from '../ui/layout';
+import { Text } from '../ui/text';
+
+const Dial = styled(View, {
+  role: 'img',
+  tabIndex: 0,
+  alignItems: 'center',
+  justifyContent: 'center',
+  borderRadius: '$pill',
+  backgroundColor: '$surface',
+  boxShadow: FLOATING_SHADOW,
+});
+
+export function Speedometer({ speedMps, limitKmh }: { speedMps: number | null; limitKmh: number | null }): ReactNode {
+  const { t } = useTranslation();
+  const speedKmh = speedMps === null ? null : Math.round(speedMps * KMH_PER_MPS);
+  return (
+    <Row gap={6}>
+      <Dial
+        minWidth={72}
+        minHeight={72}
+        aria-label={speedKmh === null ? t('navigation.unknownSpeed') : t('navigation.speed', { value: speedKmh })}
+      >
+        <Text variant="heading" marginTop={-4} marginBottom={-10}>
+          {speedKmh ?? '–'}
+        </Text>
+        <Text variant="caption">{t('common.speedUnit')}</Text>
+      </Dial>
+      {limitKmh !== null && (
+        <Dial
+          minWidth={52}
+          minHeight={52}
+          borderWidth={4}
+          borderColor="$red"
+          aria-label={t('navigation.speedLimit', { value: limitKmh })}
+        >
+          <Text variant="subtitle">{limitKmh}</Text>
+        </Dial>
+      )}
+    </Row>
+  );
+}

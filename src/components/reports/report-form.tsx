@@ -1,0 +1,93 @@
+import { MAX_NOTE_LENGTH, noteSchema, REPORT_TYPES, type ReportDraft, type ReportType } from '@darbak/core/api/reports';
+import { countCharacters, toPlainLine } from '@darbak/core/text';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { useColors } from '@/hooks/use-colors';
+import { useServices } from '@/hooks/use-services';
+import { useReportNote } from '@/store/use-report-note';
+import { submitReport, type FailureReason } from '@/store/use-report-queue';
+import { showToast } from '@/store/use-toast';
+import { Banner } from '../ui/banner';
+import { Icon } from '../ui/icon';
+import { Row } from '../ui/layout';
+import { Text } from '../ui/text';
+import { TextField } from '../ui/text-field';
+import { TONES } from '../ui/tones';
+import { Touchable } from '../ui/touchable';
+import { REPORT_APPEARANCE } from './report-appearance';
+
+interface ReportFormProps {
+  getLocation: () => Pick<ReportDraft, 'lat' | 'lng' | 'headingDeg'>;
+  hasNote: boolean;
+  onDone: () => void;
+}
+
+/** Tapping a type sends the report, so that a driver needs only one tap here. */
+export function ReportForm({ getLocation, hasNote, onDone }: ReportFormProps): ReactNode {
+  const { t } = useTranslation();
+  const services = useServices();
+  const colors = useColors();
+  const noteText = useReportNote((state) => (hasNote ? state.note : ''));
+  const [sendingType, setSendingType] = useState<ReportType | null>(null);
+  const [failure, setFailure] = useState<FailureReason | null>(null);
+  const note = noteSchema.safeParse(noteText);
+
+  async function sendReport(type: ReportType): Promise<void> {
+    setSendingType(type);
+    const result = await submitReport(services, { ...getLocation(), type, note: note.data || undefined });
+    if (result !== 'sent' && result !== 'queued') {
+      setSendingType(null);
+      return setFailure(result);
+    }
+    useReportNote.setState({ note: '' });
+    services.device.signalSuccess();
+    showToast(t(`reports.${result}`));
+    onDone();
+  }
+
+  return (
+    <>
+      {hasNote && (
+        <TextField
+          label={t('reports.note')}
+          placeholder={t('reports.notePlaceholder')}
+          hint={t('reports.noteCounter', { length: countCharacters(toPlainLine(noteText)), max: MAX_NOTE_LENGTH })}
+          error={note.success ? undefined : t('reports.noteTooLong', { max: MAX_NOTE_LENGTH })}
+          returnKeyType="done"
+          value={noteText}
+          onChangeText={(text) => useReportNote.setState({ note: text })}
+        />
+      )}
+      {failure && <Banner tone="danger" message={t(`reports.failures.${failure}`)} />}
+      <Text variant="muted">{t('reports.tapToSend')}</Text>
+      <Row gap={10}>
+        {REPORT_TYPES.map((type) => {
+          const { background, foreground } = TONES[REPORT_APPEARANCE[type].tone];
+          return (
+            <Touchable
+              key={type}
+              aria-label={t('reports.send', { type: t(`reports.types.${type}`) })}
+              disabled={sendingType !== null || !note.success}
+              flex={1}
+              flexDirection="column"
+              paddingVertical={18}
+              borderRadius="$card"
+              backgroundColor={`$${background}`}
+              onPress={() => sendReport(type)}
+            >
+              {type === sendingType ? (
+                <ActivityIndicator size="large" color={colors[foreground]} />
+              ) : (
+                <Icon icon={REPORT_APPEARANCE[type].icon} color={foreground} size={36} />
+              )}
+              <Text variant="subtitle" color={`$${foreground}`}>
+                {t(`reports.types.${type}`)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </Row>
+    </>
+  );
+}

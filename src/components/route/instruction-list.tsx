@@ -1,0 +1,33 @@
+import type { Instruction } from '@darbak/core/api/route';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'tamagui';
+import { formatDistance } from '@/i18n/format';
+import { Row } from '../ui/layout';
+import { SectionTitle } from '../ui/list';
+import { Text } from '../ui/text';
+import { ManeuverIcon } from './maneuver-icon';
+
+export function InstructionList({ instructions }: { instructions: Instruction[] }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View>
+      <SectionTitle title={t('route.directions')} />
+      {instructions.map(({ maneuver, text, distanceM }, index) => (
+        <Row
+          key={index}
+          role="listitem"
+          gap={14}
+          paddingVertical={12}
+          paddingHorizontal={4}
+          borderTopWidth={index === 0 ? 0 : 1}
+          borderColor="$border"
+        >
+          <ManeuverIcon maneuver={maneuver} color="accent" size={26} />
+          <Text flex={1}>{text}</Text>
+          {distanceM > 0 && <Text variant="caption">{formatDistance(distanceM)}</Text>}
+        </Row>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,98 @@
+import type { LevelSpan } from '@darbak/core/api/route';
+import { toPosition } from '@darbak/core/geo';
+import { decodePolyline } from '@darbak/core/polyline';
+import type { LineLayerStyle } from '@rnmapbox/maps';
+import type { Feature } from 'geojson';
+import { memo, type ReactNode } from 'react';
+import { useColors } from '@/hooks/use-colors';
+import { useServices } from '@/hooks/use-services';
+import type { MapExpression } from '@/services/map';
+import type { ColorName } from '@/tamagui.config';
+
+interface RouteLineProps {
+  polyline: string;
+  spans: LevelSpan[];
+  /** The part of the route, from 0 to 1, that has been driven and is dimmed. */
+  travelledFraction?: number;
+}
+
+const SOURCE_ID = 'route';
+
+function getLineStyle(width: number): LineLayerStyle {
+  return {
+    lineCap: 'round',
+    lineJoin: 'round',
+    lineWidth: ['interpolate', ['linear'], ['zoom'], 12, width, 17, width * 2.2],
+  };
+}
+
+function createLineFeature(polyline: string, index = 0): Feature {
+  return {
+    type: 'Feature',
+    properties: { index },
+    geometry: { type: 'LineString', coordinates: decodePolyline(polyline).map(toPosition) },
+  };
+}
+
+/** A step expression needs at least one stop, and its stops must strictly ascend. */
+function getTrafficGradient(spans: LevelSpan[], colors: Record<ColorName, string>): MapExpression {
+  const lengthM = spans[spans.length - 1].endM;
+  const stops = spans.flatMap(({ endM, level }, index) => {
+    const startM = spans[index - 1]?.endM ?? 0;
+    return endM > startM ? [startM / lengthM, colors[level]] : [];
+  });
+  return ['step', ['line-progress'], colors[spans[0].level], ...stops];
+}
+
+/** Memoized by hand as a guarantee that a location update never passes the geometry to the map again. */
+const RouteSource = memo(function RouteSource({ polyline }: { polyline: string }): ReactNode {
+  const { ShapeSource } = useServices().map;
+  return <ShapeSource id={SOURCE_ID} shape={createLineFeature(polyline)} lineMetrics />;
+});
+
+export function RouteLine({ polyline, spans, travelledFraction = 0 }: RouteLineProps): ReactNode {
+  const { LineLayer, labelLayerId } = useServices().map;
+  const colors = useColors();
+  const lineTrimOffset = [0, travelledFraction];
+  // Mapbox trims only lines that have a gradient.
+  const casingGradient: MapExpression = ['step', ['line-progress'], colors.accent, 1, colors.accent];
+  const styles: Record<string, LineLayerStyle> = {
+    travelled: { ...getLineStyle(7), lineColor: colors.textMuted, lineOpacity: 0.35 },
+    casing: { ...getLineStyle(9), lineGradient: casingGradient, lineTrimOffset },
+    traffic: { ...getLineStyle(5.5), lineGradient: getTrafficGradient(spans, colors), lineTrimOffset },
+  };
+  return (
+    <>
+      <RouteSource polyline={polyline} />
+      {Object.entries(styles).map(([name, style]) => (
+        <LineLayer key={name} id={`route-${name}`} sourceID={SOURCE_ID} belowLayerID={labelLayerId} style={style} />
+      ))}
+    </>
+  );
+}
+
+export function AlternativeLines({
+  polylines,
+  onPress,
+}: {
+  polylines: string[];
+  onPress: (polyline: string) => void;
+}): ReactNode {
+  const { ShapeSource, LineLayer, labelLayerId } = useServices().map;
+  const { accent } = useColors();
+  return (
+    <>
+      <ShapeSource
+        id="alternatives"
+        shape={{ type: 'FeatureCollection', features: polylines.map(createLineFeature) }}
+        onPress={({ features }) => onPress(polylines[features[0].properties?.index])}
+      />
+      <LineLayer
+        id="alternative-lines"
+        sourceID="alternatives"
+        belowLayerID={labelLayerId}
+        style={{ ...getLineStyle(6), lineColor: accent, lineOpacity: 0.4 }}
+      />
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import type { Place } from '@darbak/core/api/search';
+import { router } from 'expo-router';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'tamagui';
+import { changeTripEnds } from '@/store/use-trip-draft';
+import { StarButton } from '../favourites/star-button';
+import { IconButton } from '../ui/button';
+import { Icon } from '../ui/icon';
+import { ArrowUpDown, CircleDot, MapPin } from '../ui/icons';
+import { Card, Divider, Row } from '../ui/layout';
+import { BackButton } from '../ui/page';
+import { Text } from '../ui/text';
+import { Touchable } from '../ui/touchable';
+
+function TripEnd({
+  field,
+  icon,
+  place,
+}: {
+  field: 'origin' | 'destination';
+  icon: LucideIcon;
+  place: Place;
+}): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Touchable
+      aria-label={t(field === 'origin' ? 'route.changeOrigin' : 'route.changeDestination', { name: place.name })}
+      flex={1}
+      onPress={() => router.push({ pathname: '/search', params: { field } })}
+    >
+      <Icon icon={icon} color="accent" size={18} />
+      <Text variant={field === 'origin' ? undefined : 'label'} numberOfLines={1}>
+        {place.name}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function TripEndsCard({ origin, destination }: { origin: Place; destination: Place }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Card isFloating flexDirection="row" alignItems="flex-start" padding={4} gap={2}>
+      <BackButton />
+      <View flex={1}>
+        <Row>
+          <TripEnd field="origin" icon={CircleDot} place={origin} />
+          <IconButton
+            icon={ArrowUpDown}
+            color="textMuted"
+            label={t('route.swap')}
+            onPress={() => changeTripEnds({ origin: destination, destination: origin })}
+          />
+        </Row>
+        <Divider marginInlineEnd={12} />
+        <Row>
+          <TripEnd field="destination" icon={MapPin} place={destination} />
+          <StarButton place={destination} />
+        </Row>
+      </View>
+    </Card>
+  );
+}

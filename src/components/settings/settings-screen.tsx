@@ -1,0 +1,130 @@
+import { CITIES, type CityId } from '@darbak/core/cities';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '@/hooks/use-services';
+import { THEME_PREFERENCES } from '@/services/device';
+import { clearLearnedData } from '@/store/departure-alerts';
+import { followPosition } from '@/store/use-city';
+import { requestNotifications } from '@/store/use-device';
+import { usePreferences } from '@/store/use-preferences';
+import { showToast } from '@/store/use-toast';
+import { AccountSection } from '../account/account-section';
+import { NotificationPermissionHint } from '../alert-blockers';
+import { CitySheet } from '../map/city-picker';
+import { ChoiceSheet } from '../ui/choice-sheet';
+import { ConfirmSheet } from '../ui/confirm-sheet';
+import { BellRing, Building, Eraser, Gauge, Info, Star, SunMoon, Volume2 } from '../ui/icons';
+import { LinkRow, RowGroup, SectionTitle, ToggleRow } from '../ui/list';
+import { Page } from '../ui/page';
+
+export function SettingsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const services = useServices();
+  const preferences = usePreferences();
+  const [openSheet, setOpenSheet] = useState<'city' | 'theme' | 'clear' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+
+  function setDefaultCity(defaultCity: CityId): void {
+    usePreferences.setState({ defaultCity });
+    followPosition();
+  }
+
+  function setAlerts(preference: 'notifyFavourites' | 'notifyDepartures', isOn: boolean): void {
+    usePreferences.setState({ [preference]: isOn });
+    if (isOn) void requestNotifications(services);
+  }
+
+  function clearLearning(): void {
+    clearLearnedData(services).then(
+      () => showToast(t('settings.learnedCleared')),
+      () => showToast(t('smartAlerts.storageFailedTitle')),
+    );
+  }
+
+  return (
+    <Page isTab title={t('settings.title')}>
+      <AccountSection />
+
+      <SectionTitle title={t('settings.general')} />
+      <RowGroup>
+        <LinkRow
+          icon={Building}
+          title={t('settings.defaultCity')}
+          value={CITIES[preferences.defaultCity].name}
+          onPress={() => setOpenSheet('city')}
+        />
+        <LinkRow
+          icon={SunMoon}
+          title={t('settings.theme')}
+          value={t(`settings.themes.${preferences.theme}`)}
+          onPress={() => setOpenSheet('theme')}
+        />
+      </RowGroup>
+
+      <SectionTitle title={t('settings.notifications')} />
+      <NotificationPermissionHint />
+      <RowGroup>
+        <ToggleRow
+          icon={Star}
+          title={t('settings.favouriteAlerts')}
+          isOn={preferences.notifyFavourites}
+          onChange={(isOn) => setAlerts('notifyFavourites', isOn)}
+        />
+        <ToggleRow
+          icon={BellRing}
+          title={t('settings.departureAlerts')}
+          isOn={preferences.notifyDepartures}
+          onChange={(isOn) => setAlerts('notifyDepartures', isOn)}
+        />
+      </RowGroup>
+
+      <SectionTitle title={t('settings.navigation')} />
+      <RowGroup>
+        <ToggleRow
+          icon={Volume2}
+          title={t('settings.voice')}
+          isOn={preferences.isVoiceEnabled}
+          onChange={(isVoiceEnabled) => usePreferences.setState({ isVoiceEnabled })}
+        />
+        <ToggleRow
+          icon={Gauge}
+          title={t('settings.shareSpeeds')}
+          subtitle={t('settings.shareSpeedsBody')}
+          isOn={preferences.sharesSpeeds === true}
+          onChange={(sharesSpeeds) => usePreferences.setState({ sharesSpeeds })}
+        />
+      </RowGroup>
+
+      <SectionTitle title={t('settings.privacy')} />
+      <RowGroup>
+        <LinkRow icon={Info} title={t('about.title')} onPress={() => router.push('/about')} />
+        <LinkRow icon={Eraser} tone="danger" title={t('settings.clearLearned')} onPress={() => setOpenSheet('clear')} />
+      </RowGroup>
+
+      <CitySheet
+        isOpen={openSheet === 'city'}
+        selected={preferences.defaultCity}
+        onSelect={setDefaultCity}
+        onClose={closeSheet}
+      />
+      <ChoiceSheet
+        isOpen={openSheet === 'theme'}
+        title={t('settings.theme')}
+        values={THEME_PREFERENCES}
+        selected={preferences.theme}
+        getLabel={(theme) => t(`settings.themes.${theme}`)}
+        onSelect={(theme) => usePreferences.setState({ theme })}
+        onClose={closeSheet}
+      />
+      <ConfirmSheet
+        isOpen={openSheet === 'clear'}
+        title={t('settings.clearLearned')}
+        body={t('settings.clearLearnedBody')}
+        action={{ label: t('settings.clearLearnedConfirm'), onPress: clearLearning }}
+        isDestructive
+        onClose={closeSheet}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,68 @@
+import { orderBy, xor } from 'es-toolkit';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showDeletionToast } from '@/hooks/favourite-actions';
+import { getPlaceName } from '@/i18n/departure-text';
+import { PLACE_LABELS, type LearnedPlace } from '@/lib/smart-alerts/learning-types';
+import { updateLearnedPlace } from '@/store/use-learning';
+import { Pencil, Trash } from '../ui/icons';
+import { SectionTitle } from '../ui/list';
+import { MenuSheet, type MenuItem } from '../ui/menu-sheet';
+import { NameForm } from '../ui/name-form';
+import { LearnedPlaceCard } from './entry-cards';
+
+/** Each map is a native view with its own memory, so further places show theirs on a tap. */
+const INITIAL_MAP_COUNT = 3;
+
+export function PlaceList({ places }: { places: LearnedPlace[] }): ReactNode {
+  const { t } = useTranslation();
+  const [menuPlace, setMenuPlace] = useState<LearnedPlace>();
+  const [toggledIds, setToggledIds] = useState<string[]>([]);
+  const labelNames: string[] = PLACE_LABELS.map((label) => t(`smartAlerts.labels.${label}`));
+
+  function listMenuItems(place: LearnedPlace): MenuItem[] {
+    /** Naming a place after a label also gives it that label. */
+    function saveName(name: string): void {
+      setMenuPlace(undefined);
+      updateLearnedPlace(place.id, {
+        name,
+        label: PLACE_LABELS[labelNames.indexOf(name)] ?? place.label,
+        confirmed: true,
+      });
+    }
+
+    function deletePlace(): void {
+      updateLearnedPlace(place.id, { isDeleted: true });
+      showDeletionToast(getPlaceName(place), () => updateLearnedPlace(place.id, { isDeleted: false }));
+    }
+
+    return [
+      {
+        icon: Pencil,
+        title: t('common.rename'),
+        form: <NameForm initialName={getPlaceName(place)} suggestions={labelNames} onSave={saveName} />,
+      },
+      { icon: Trash, tone: 'danger', title: t('common.delete'), onPress: deletePlace },
+    ];
+  }
+
+  return (
+    <>
+      {places.length > 0 && <SectionTitle title={t('smartAlerts.places')} />}
+      {orderBy(places, ['visits'], ['desc']).map((place, index) => (
+        <LearnedPlaceCard
+          key={place.id}
+          place={place}
+          showsMap={toggledIds.includes(place.id) ? index >= INITIAL_MAP_COUNT : index < INITIAL_MAP_COUNT}
+          onPress={() => setToggledIds(xor(toggledIds, [place.id]))}
+          onMenuPress={() => setMenuPlace(place)}
+        />
+      ))}
+      <MenuSheet
+        title={menuPlace && getPlaceName(menuPlace)}
+        items={menuPlace ? listMenuItems(menuPlace) : []}
+        onClose={() => setMenuPlace(undefined)}
+      />
+    </>
+  );
+}

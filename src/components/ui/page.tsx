@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, type ScrollViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useColors } from '@/hooks/use-colors';
+import { PAGE_PADDING } from '@/tamagui.config';
+import { IconButton } from './button';
+import { ArrowRight } from './icons';
+import { Row } from './layout';
+import { useTabBarLayout } from './tab-bar-layout';
+import { Text } from './text';
+
+interface PageProps extends Pick<ScrollViewProps, 'refreshControl' | 'children'> {
+  title: string;
+  titleAccessory?: ReactNode;
+  /** A tab has a large title and ends above the tab bar. Any other page has a back button. */
+  isTab?: boolean;
+}
+
+export function BackButton({ isFloating }: { isFloating?: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const goBack = (): void => (router.canGoBack() ? router.back() : router.replace('/'));
+  return <IconButton icon={ArrowRight} label={t('common.back')} isFloating={isFloating} onPress={goBack} />;
+}
+
+/** Fills the screen, and shrinks to stay above the keyboard. */
+export function Screen({ isFullBleed = false, children }: { isFullBleed?: boolean; children: ReactNode }): ReactNode {
+  const { top } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={{ flex: 1, backgroundColor: useColors().page, paddingTop: isFullBleed ? 0 : top }}
+    >
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
+
+export function Page({ title, titleAccessory, isTab = false, refreshControl, children }: PageProps): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  const { clearance } = useTabBarLayout();
+  const paddingBottom = (isTab ? clearance : bottom) + PAGE_PADDING;
+  return (
+    <Screen>
+      <Row paddingHorizontal={isTab ? PAGE_PADDING + 4 : 6} paddingTop={isTab ? 12 : 4} paddingBottom={4}>
+        {!isTab && <BackButton />}
+        <Text role="heading" variant={isTab ? 'heading' : 'title'}>
+          {title}
+        </Text>
+        {titleAccessory}
+      </Row>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        contentContainerStyle={{ flexGrow: 1, gap: 10, paddingHorizontal: PAGE_PADDING, paddingTop: 8, paddingBottom }}
+      >
+        {children}
+      </ScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import { TrueSheet } from '@lodev09/react-native-true-sheet';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions } from 'react-native';
+import { useColors } from '@/hooks/use-colors';
+import { IconButton } from './button';
+import { X } from './icons';
+import { Row } from './layout';
+import { Text } from './text';
+
+export interface SheetControl {
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+interface SheetProps extends SheetControl {
+  title: string | undefined;
+  children: ReactNode;
+}
+
+const MAX_HEIGHT_FRACTION = 0.85;
+
+/** Its content is mounted anew each time it opens, and stays as it was while the sheet slides away. */
+export function Sheet(props: SheetProps): ReactNode {
+  const { isOpen, onClose } = props;
+  const { t } = useTranslation();
+  const colors = useColors();
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
+  const sheetRef = useRef<TrueSheet>(null);
+  const [shownProps, setShownProps] = useState<SheetProps | null>(null);
+  if (isOpen && shownProps !== props) setShownProps(props);
+
+  useEffect(() => {
+    if (!isOpen) void sheetRef.current?.dismiss();
+  }, [isOpen]);
+
+  function handleDismissal(): void {
+    setShownProps(null);
+    if (isOpen) onClose();
+  }
+
+  if (!shownProps) return null;
+  return (
+    <TrueSheet
+      ref={sheetRef}
+      detents={['auto']}
+      initialDetentIndex={0}
+      cornerRadius={28}
+      backgroundColor={colors.surface}
+      grabberOptions={{ color: colors.border, adaptive: false }}
+      accessibilityOptions={{ grabberLabel: t('common.sheetHandle'), paneTitle: shownProps.title }}
+      onDidDismiss={handleDismissal}
+    >
+      <ScrollView
+        nestedScrollEnabled
+        keyboardShouldPersistTaps="handled"
+        style={{ maxHeight }}
+        contentContainerStyle={{ gap: 12, padding: 20 }}
+      >
+        <Row>
+          <Text role="heading" variant="title" flex={1}>
+            {shownProps.title}
+          </Text>
+          <IconButton icon={X} color="textMuted" label={t('common.close')} onPress={onClose} />
+        </Row>
+        {shownProps.children}
+      </ScrollView>
+    </TrueSheet>
+  );
+}

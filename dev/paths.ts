@@ -1,0 +1,7 @@
+import { join, resolve } from 'node:path';
+
+/** Generated files of the development tools. Deleting it loses nothing. */
+export const CACHE_DIRECTORY = resolve('.dev');
+export const SAMPLE_DATASET_DIRECTORY = join(CACHE_DIRECTORY, 'sample-dataset');
+export const BACKEND_DIRECTORY = join(CACHE_DIRECTORY, 'backend');
+export const PREVIEW_EXPORT_DIRECTORY = resolve('dev/dist');

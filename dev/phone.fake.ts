@@ -1,0 +1,31 @@
+import type { Clock } from '@/services/clock';
+import type { StorageService } from '@/services/storage';
+import { FakeBackground } from './background.fake';
+import { FakeDevice } from './device.fake';
+import { FakeLocation } from './location.fake';
+import { FakeNotifications } from './notifications.fake';
+import { FakeSpeech } from './speech.fake';
+import { createFakeStorage } from './storage.fake';
+
+/** Stand-ins for what only a phone has. */
+export interface FakePhone {
+  clock: Clock;
+  background: FakeBackground;
+  device: FakeDevice;
+  location: FakeLocation;
+  notifications: FakeNotifications;
+  speech: FakeSpeech;
+  storage: StorageService;
+}
+
+export function createFakePhone(clock: Clock, records: Record<string, string>): FakePhone {
+  return {
+    clock,
+    background: new FakeBackground(),
+    device: new FakeDevice(),
+    location: new FakeLocation(clock),
+    notifications: new FakeNotifications(clock),
+    speech: new FakeSpeech(),
+    storage: createFakeStorage(records),
+  };
+}

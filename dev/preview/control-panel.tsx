@@ -1,0 +1,115 @@
+import type { LocalNotification } from '@/services/notifications';
+import { CITIES, CITY_IDS } from '@darbak/core/cities';
+import { HOUR_MS, MINUTE_MS } from '@darbak/core/time';
+import type { ReactNode } from 'react';
+import { TEST_LOGIN } from '../test-login';
+import type { PreviewControls } from './preview-controls';
+
+export interface PanelState {
+  controls: PreviewControls;
+  nowMs: number;
+  isOnline: boolean;
+  nextAlertAtMs: number | undefined;
+  deliveredNotifications: LocalNotification[];
+  outputTexts: string[];
+}
+
+const DESERT = { lat: 23.5, lng: 45 };
+const clockFormat = new Intl.DateTimeFormat('en-GB', {
+  timeZone: 'Asia/Riyadh',
+  weekday: 'long',
+  hour: 'numeric',
+  minute: 'numeric',
+});
+
+export function readPanelState(controls: PreviewControls): PanelState {
+  const { clock, device, notifications, speech } = controls.services;
+  return {
+    controls,
+    nowMs: clock.getNowMs(),
+    isOnline: device.isOnline,
+    nextAlertAtMs: notifications.listPending()[0]?.fireAtMs,
+    deliveredNotifications: notifications.listDelivered().slice(-3),
+    outputTexts: [...speech.spokenTexts.slice(-3), ...device.sharedTexts.slice(-1)],
+  };
+}
+
+function Section({ title, actions }: { title: string; actions: Record<string, () => unknown> }): ReactNode {
+  return (
+    <section>
+      <h2>{title}</h2>
+      {Object.entries(actions).map(([label, runAction]) => (
+        <button key={label} onClick={runAction}>
+          {label}
+        </button>
+      ))}
+    </section>
+  );
+}
+
+function reinstallApp(): void {
+  localStorage.clear();
+  window.location.assign('/');
+}
+
+export function ControlPanel({
+  controls,
+  nowMs,
+  isOnline,
+  nextAlertAtMs,
+  deliveredNotifications,
+  outputTexts,
+}: PanelState): ReactNode {
+  const { auth, background, device, location, notifications } = controls.services;
+  return (
+    <>
+      <Section
+        title="Position"
+        actions={{
+          ...Object.fromEntries(CITY_IDS.map((city) => [city, () => location.setPosition(CITIES[city].centre)])),
+          desert: () => location.setPosition(DESERT),
+        }}
+      />
+      <Section
+        title="Drive (after starting a route)"
+        actions={{
+          drive: () => controls.startDriving(1),
+          'drive 10× faster': () => controls.startDriving(10),
+          'leave the route': () => controls.startDriving(1, true),
+          stop: () => controls.stopDriving(),
+        }}
+      />
+      <Section
+        title={`Clock: ${clockFormat.format(nowMs)}`}
+        actions={{
+          '+15 min': () => controls.jumpToTime(nowMs + 15 * MINUTE_MS),
+          '+3 h': () => controls.jumpToTime(nowMs + 3 * HOUR_MS),
+          'real time': () => controls.jumpToTime(Date.now()),
+          ...(nextAlertAtMs && { 'next smart alert': () => controls.jumpToTime(nextAlertAtMs) }),
+        }}
+      />
+      <Section
+        title="Phone"
+        actions={{
+          [isOnline ? 'go offline' : 'go online']: () => device.setOnline(!isOnline),
+          'load a generated week': () => controls.loadGeneratedWeek(),
+          'background wake': () => background.wakeApp(),
+          'test login': () => auth.signIn(TEST_LOGIN.email, TEST_LOGIN.password),
+          reinstall: reinstallApp,
+        }}
+      />
+      <h2>Notifications</h2>
+      {deliveredNotifications.map(({ title, body, target }, index) => (
+        <button key={index} className="message" dir="rtl" onClick={() => notifications.taps.notifyListeners(target)}>
+          <b>{title}</b>
+          <br />
+          {body}
+        </button>
+      ))}
+      <h2>Voice and shared text</h2>
+      <p className="message" dir="rtl">
+        {outputTexts.join('\n')}
+      </p>
+    </>
+  );
+}

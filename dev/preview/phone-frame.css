@@ -1,0 +1,46 @@
+.preview {
+  display: flex;
+  flex: 1;
+  justify-content: center;
+  gap: 32px;
+  padding: 20px;
+  overflow: auto;
+  background: #e6e5ee;
+  color: #1b1a25;
+  font:
+    14px/1.5 system-ui,
+    sans-serif;
+}
+.preview iframe {
+  flex: none;
+  border: 8px solid #1b1a25;
+  border-radius: 32px;
+}
+.preview aside {
+  width: 380px;
+}
+.preview h2 {
+  margin: 14px 0 4px;
+  font-size: 14px;
+}
+.preview button {
+  margin: 2px;
+  padding: 6px 12px;
+  border: 0;
+  border-radius: 12px;
+  background: #fff;
+  font: inherit;
+  cursor: pointer;
+}
+.preview .message {
+  display: block;
+  width: 100%;
+  margin: 4px 0;
+  text-align: start;
+  white-space: pre-line;
+}
+
+/* A phone draws no focus ring around a text field. */
+input {
+  outline: none;
+}

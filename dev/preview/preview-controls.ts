@@ -1,0 +1,85 @@
+import { getActiveTrip } from '@/store/navigation/use-navigation';
+import { queryClient } from '@/store/query-client';
+import { refreshPermissions } from '@/store/use-device';
+import { usePreferences } from '@/store/use-preferences';
+import { routeEndpoint } from '@darbak/core/api/route';
+import { movePoint, type LatLng } from '@darbak/core/geo';
+import { getBearingAt, getPointAt } from '@darbak/core/path';
+import { decodePolyline } from '@darbak/core/polyline';
+import { getLocalDay, getTimeMs } from '@darbak/core/time';
+import { mountedMaps } from '../map/map-view';
+import { listWorkdays, planRoundTrips, simulateTrips } from '../simulators/commute';
+import type { PreviewServices } from './preview-services';
+
+const HOME = { lat: 24.79, lng: 46.75 };
+const WORK = { lat: 24.6903, lng: 46.6853 };
+const DRIVING_SPEED_MPS = 17;
+const OFF_ROUTE_DISTANCE_M = 70;
+
+/** What the panel beside the phone frame and the browser tests can do to the simulated phone. */
+export class PreviewControls {
+  readonly maps = mountedMaps;
+  readonly getActiveTrip = getActiveTrip;
+  private driveTimer: ReturnType<typeof setInterval> | undefined;
+
+  constructor(readonly services: PreviewServices) {}
+
+  /** Moves the clock while the app is in the background, as when the user comes back later. */
+  async jumpToTime(nowMs: number): Promise<void> {
+    this.services.device.setForeground(false);
+    await this.services.clock.setNowMs(nowMs);
+    this.services.device.setForeground(true);
+    await queryClient.invalidateQueries();
+  }
+
+  /** Puts the car `offsetM` along the active route, and `sidewaysM` to the right of it. */
+  moveAlongRoute(offsetM: number, sidewaysM = 0): void {
+    const path = getActiveTrip()?.guidance.path;
+    if (!path) return;
+    const headingDeg = getBearingAt(path, offsetM);
+    const point = movePoint(getPointAt(path, offsetM), headingDeg + 90, sidewaysM);
+    this.services.location.setPosition({ ...point, headingDeg, speedMps: DRIVING_SPEED_MPS });
+  }
+
+  /** With `leavesRoute`, the car drives beside the route until a new one arrives. */
+  startDriving(speedFactor: number, leavesRoute = false): void {
+    const routeToLeave = leavesRoute ? getActiveTrip()?.route : undefined;
+    this.stopDriving();
+    this.driveTimer = setInterval(() => {
+      const trip = getActiveTrip();
+      if (!trip || trip.state.status === 'arrived') return this.stopDriving();
+      this.moveAlongRoute(
+        trip.state.offsetM + DRIVING_SPEED_MPS,
+        trip.route === routeToLeave ? OFF_ROUTE_DISTANCE_M : 0,
+      );
+    }, 1000 / speedFactor);
+  }
+
+  stopDriving(): void {
+    clearInterval(this.driveTimer);
+    const position = getActiveTrip()?.state.position;
+    if (position) this.services.location.setPosition(position);
+  }
+
+  /** Turns learning on and feeds it the past week of a commuter who takes the slowest of the suggested routes. */
+  async loadGeneratedWeek(home: LatLng = HOME, work: LatLng = WORK): Promise<void> {
+    const { api, background, clock, location, notifications } = this.services;
+    location.access = { ...location.access, foreground: 'granted', background: 'granted' };
+    notifications.permission = 'granted';
+    usePreferences.setState({ smartAlerts: true });
+    await refreshPermissions(this.services);
+
+    const firstDay = getLocalDay(clock.getNowMs()) - 7;
+    const { routes } = await api.call(routeEndpoint, { origin: home, destination: work });
+    const points = decodePolyline(routes[routes.length - 1].polyline);
+    const trips = planRoundTrips(listWorkdays(firstDay, 7), points, 7 * 60 + 15, 16 * 60 + 30);
+    await background.deliverLocations('learning', simulateTrips(trips, getTimeMs(firstDay, 0), clock.getNowMs()));
+    location.setPosition(points[0]);
+  }
+}
+
+declare global {
+  interface Window {
+    preview?: PreviewControls;
+  }
+}

@@ -1,0 +1,54 @@
+import { movePoint, type LatLng } from '@darbak/core/geo';
+import type { Tags } from '@scripts/import-osm/osm/elements';
+import { range } from 'es-toolkit';
+import { Random } from '../random';
+import { parseCoordinates, type CityTable } from './city-table';
+import { BUSINESS_NAMES, HISTORICAL_NAMES } from './names';
+import { createLandTest, DISTRICT_RADIUS_M } from './street-grid';
+
+type SamplePlace = LatLng & { tags: Tags };
+
+function addPrefix(prefix: string, names: string[]): string[] {
+  return names.map((name) => `${prefix} ${name}`);
+}
+
+/** What every district gets. */
+const EVERYDAY_PLACES: [tag: string, count: number, names: string[]][] = [
+  ['amenity=place_of_worship', 5, [...addPrefix('مسجد', HISTORICAL_NAMES), ...addPrefix('جامع', HISTORICAL_NAMES)]],
+  ['amenity=restaurant', 3, addPrefix('مطعم', BUSINESS_NAMES)],
+  ['amenity=fast_food', 2, ['البيك', 'هرفي', 'كودو', 'الطازج']],
+  ['amenity=fuel', 2, ['محطة الدريس', 'محطة ساسكو', 'محطة بترومين']],
+  ['amenity=cafe', 2, addPrefix('مقهى', BUSINESS_NAMES)],
+  ['amenity=pharmacy', 2, ['صيدلية النهدي', 'صيدلية الدواء']],
+  ['amenity=clinic', 1, addPrefix('مستوصف', BUSINESS_NAMES)],
+  ['amenity=school', 1, addPrefix('مدرسة', HISTORICAL_NAMES)],
+  ['amenity=bank', 1, ['مصرف الراجحي', 'البنك الأهلي', 'مصرف الإنماء']],
+  ['shop=supermarket', 1, ['بنده', 'أسواق العثيم', 'الدانوب']],
+  ['leisure=park', 1, addPrefix('حديقة', BUSINESS_NAMES)],
+];
+
+function parseTag(tag: string): Tags {
+  return Object.fromEntries([tag.split('=')]);
+}
+
+function createDistrictPlaces(name: string, centre: LatLng): SamplePlace[] {
+  const random = new Random(`${name}/${centre.lat}`);
+  const everydayPlaces = EVERYDAY_PLACES.flatMap(([tag, count, names]) =>
+    range(count).map(() => ({
+      ...movePoint(centre, random.getUniform(0, 360), random.getUniform(200, DISTRICT_RADIUS_M * 0.7)),
+      tags: { ...parseTag(tag), name: random.pickItem(names) },
+    })),
+  );
+  return [{ ...centre, tags: { place: 'neighbourhood', name } }, ...everydayPlaces];
+}
+
+export function createPlaces(table: CityTable): SamplePlace[] {
+  const landmarks = table.landmarks.map(([name, englishName, tag, position]) => ({
+    ...parseCoordinates(position)[0],
+    tags: { ...parseTag(tag), name, 'name:en': englishName },
+  }));
+  const districtPlaces = Object.entries(table.districts).flatMap(([name, position]) =>
+    createDistrictPlaces(name, parseCoordinates(position)[0]),
+  );
+  return [...landmarks, ...districtPlaces.filter(createLandTest(table))];
+}

@@ -1,0 +1,49 @@
+import { CITIES, listRegionCities, REGION_IDS, type CityId, type RegionId } from '@darbak/core/cities';
+import { compileDataset } from '@scripts/import-osm/compile-dataset';
+import type { OsmWay, RegionElements } from '@scripts/import-osm/osm/elements';
+import { compact, zipObject } from 'es-toolkit';
+import { SAMPLE_DATASET_DIRECTORY } from '../paths';
+import { parseCoordinates, type CityTable } from './city-table';
+import { connectLines } from './intersections';
+import { createCarriageways, createCentreLines } from './main-roads';
+import { createPlaces } from './places';
+import { createStreetGrid } from './street-grid';
+import { DAMMAM } from './tables/dammam';
+import { JEDDAH } from './tables/jeddah';
+import { MECCA } from './tables/mecca';
+import { MEDINA } from './tables/medina';
+import { RIYADH } from './tables/riyadh';
+
+const TABLES: Record<CityId, CityTable> = {
+  riyadh: RIYADH,
+  jeddah: JEDDAH,
+  dammam: DAMMAM,
+  mecca: MECCA,
+  medina: MEDINA,
+};
+/** Above the ids of the road nodes. */
+const PLACE_IDS_PER_REGION = 1_000_000;
+
+function createRegionElements(region: RegionId, regionIndex: number): RegionElements {
+  const cities = listRegionCities(region);
+  const tables = cities.map((city) => TABLES[city]);
+  const centreLines = createCentreLines(tables);
+  const streets = cities.flatMap((city) => createStreetGrid(TABLES[city], CITIES[city].centre, centreLines));
+  const coastlines = compact(tables.map(({ coastline }) => coastline)).map((coastline): OsmWay => ({
+    id: 0,
+    tags: { natural: 'coastline' },
+    nodes: parseCoordinates(coastline).map((point) => ({ id: 0, ...point })),
+  }));
+  const firstPlaceId = (regionIndex + 1) * PLACE_IDS_PER_REGION;
+  return {
+    nodes: tables.flatMap(createPlaces).map((place, index) => ({ id: firstPlaceId + index, ...place })),
+    ways: [...connectLines([...centreLines.flatMap(createCarriageways), ...streets]), ...coastlines],
+    areas: [],
+    restrictions: [],
+  };
+}
+
+export function buildSampleDataset(): void {
+  const elements = zipObject([...REGION_IDS], REGION_IDS.map(createRegionElements));
+  compileDataset(elements, { outputDirectory: SAMPLE_DATASET_DIRECTORY, isSample: true });
+}

@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+import { submitReportEndpoint, submitReportVoteEndpoint, type ReportType } from '@darbak/core/api/reports';
+import { routeEndpoint, type Route } from '@darbak/core/api/route';
+import { submitSpeedSamplesEndpoint } from '@darbak/core/api/traffic';
+import { CITIES, CITY_IDS, type CityId } from '@darbak/core/cities';
+import { movePoint } from '@darbak/core/geo';
+import { createPath, getBearingAt, getPointAt } from '@darbak/core/path';
+import { decodePolyline } from '@darbak/core/polyline';
+import { HOUR_MS, MINUTE_MS } from '@darbak/core/time';
+import { delay, range } from 'es-toolkit';
+import { getBackendNowMs } from '../backend/clock';
+import { createGuestClient } from './phone-client';
+import { SimulatedCar } from './simulated-car';
+
+const CAR_SPACING_M = 300;
+/** The true speeds alternate between these two every `JAM_CYCLE_MS`. */
+const TRUE_SPEEDS_KMH = [14, 75];
+const JAM_CYCLE_MS = 6 * MINUTE_MS;
+/** Each incident is on a route that leaves the city centre at this bearing. */
+const INCIDENT_BEARINGS_DEG: [ReportType, number][] = [
+  ['accident', 340],
+  ['jam', 165],
+  ['closure', 70],
+];
+
+async function requestRoute(city: CityId, bearingDeg: number): Promise<Route> {
+  const { centre } = CITIES[city];
+  const trip = { origin: movePoint(centre, bearingDeg, 500), destination: movePoint(centre, bearingDeg, 4500) };
+  return (await createGuestClient()(routeEndpoint, trip)).routes[0];
+}
+
+async function reportIncident(city: CityId, type: ReportType, bearingDeg: number): Promise<void> {
+  const route = await requestRoute(city, bearingDeg);
+  const path = createPath(decodePolyline(route.polyline));
+  const span = route.spans.find(({ segmentId, endM }) => segmentId !== null && endM > path.lengthM / 2);
+  const offsetM = (span?.endM ?? path.lengthM) - 20;
+  const draft = { id: randomUUID(), type, ...getPointAt(path, offsetM), headingDeg: getBearingAt(path, offsetM) };
+  await createGuestClient()(submitReportEndpoint, draft);
+  await createGuestClient()(submitReportVoteEndpoint, { reportId: draft.id, vote: 'confirm' });
+}
+
+async function driveOneMinute(route: Route, nowMs: number): Promise<void> {
+  const getSpeedKmh = (): number => TRUE_SPEEDS_KMH[Math.floor(nowMs / JAM_CYCLE_MS) % 2];
+  for (const offsetM of range(0, route.lengthM, CAR_SPACING_M)) {
+    const samples = new SimulatedCar(route, offsetM).driveBetween(nowMs - MINUTE_MS, nowMs, getSpeedKmh);
+    if (samples.length === 0) continue;
+    await createGuestClient()(submitSpeedSamplesEndpoint, { datasetVersion: route.datasetVersion, samples });
+  }
+}
+
+/** Through the public endpoints, files reports in every city each hour and drives cars into a jam that comes and goes. */
+export async function runFleet(): Promise<never> {
+  const route = await requestRoute('riyadh', INCIDENT_BEARINGS_DEG[1][1]);
+  const logFailure = (error: unknown): void => console.warn(`Fleet simulator: ${error}`);
+  let reportedAtMs = 0;
+  for (;;) {
+    const nowMs = getBackendNowMs();
+    if (Math.abs(nowMs - reportedAtMs) >= HOUR_MS) {
+      reportedAtMs = nowMs;
+      for (const city of CITY_IDS) {
+        for (const [type, bearingDeg] of INCIDENT_BEARINGS_DEG) {
+          await reportIncident(city, type, bearingDeg).catch(logFailure);
+        }
+      }
+    }
+    await driveOneMinute(route, nowMs).catch(logFailure);
+    await delay(MINUTE_MS);
+  }
+}

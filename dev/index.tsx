@@ -1,4 +1,4 @@
-import './preview/force-rtl';
+import './preview/phone-behaviour';
 import '@expo/metro-runtime';
 import { startApp } from '@/start-app';
 import { registerRootComponent } from 'expo';

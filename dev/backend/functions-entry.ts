@@ -4,7 +4,7 @@ import { initializeApp } from 'firebase-admin/app';
 import { CLIENT_ADDRESS_HEADER, HOST } from '../addresses';
 import { readSettings } from './settings';
 
-const backendDirectory = join(__dirname, '..');
+const backendDirectory = join(__dirname, '../..');
 
 module.exports = createFunctions({
   app: initializeApp(),

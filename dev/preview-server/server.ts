@@ -32,5 +32,5 @@ export async function startPreviewServer(datasetDirectory: string): Promise<void
 }
 
 export function exportPreview(): Promise<void> {
-  return runCommand('expo', ['export', 'dev', '--platform', 'web', '--output-dir', PREVIEW_EXPORT_DIRECTORY]);
+  return runCommand('expo', ['export', '--platform', 'web', '--output-dir', PREVIEW_EXPORT_DIRECTORY, 'dev']);
 }

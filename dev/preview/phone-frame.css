@@ -44,3 +44,24 @@
 input {
   outline: none;
 }
+
+/* react-native-web draws a small switch with a teal thumb. This gives it the proportions of a phone's. */
+div:has(> [role='switch']) {
+  width: 50px !important;
+  height: 30px !important;
+}
+div:has(> [role='switch']) > :nth-child(1) {
+  height: 100% !important;
+  border-radius: 15px !important;
+}
+div:has(> [role='switch']) > :nth-child(2) {
+  inset: 3px 3px auto auto !important;
+  position: absolute !important;
+  width: 24px !important;
+  height: 24px !important;
+  margin: 0 !important;
+  background: #fff !important;
+}
+div:has(> [role='switch']:checked) > :nth-child(2) {
+  right: 23px !important;
+}

@@ -39,6 +39,10 @@ async function reportIncident(city: CityId, type: ReportType, bearingDeg: number
   await createGuestClient()(submitReportVoteEndpoint, { reportId: draft.id, vote: 'confirm' });
 }
 
+export async function reportIncidents(city: CityId): Promise<void> {
+  for (const [type, bearingDeg] of INCIDENT_BEARINGS_DEG) await reportIncident(city, type, bearingDeg);
+}
+
 async function driveOneMinute(route: Route, nowMs: number): Promise<void> {
   const getSpeedKmh = (): number => TRUE_SPEEDS_KMH[Math.floor(nowMs / JAM_CYCLE_MS) % 2];
   for (const offsetM of range(0, route.lengthM, CAR_SPACING_M)) {
@@ -57,11 +61,7 @@ export async function runFleet(): Promise<never> {
     const nowMs = getBackendNowMs();
     if (Math.abs(nowMs - reportedAtMs) >= HOUR_MS) {
       reportedAtMs = nowMs;
-      for (const city of CITY_IDS) {
-        for (const [type, bearingDeg] of INCIDENT_BEARINGS_DEG) {
-          await reportIncident(city, type, bearingDeg).catch(logFailure);
-        }
-      }
+      for (const city of CITY_IDS) await reportIncidents(city).catch(logFailure);
     }
     await driveOneMinute(route, nowMs).catch(logFailure);
     await delay(MINUTE_MS);

@@ -8,6 +8,7 @@ import type { EdgePath } from '../routing/edge-path';
 import { getSide } from './classify-junction';
 import { listJunctions } from './junctions';
 import { phraseArrival, phraseDeparture, phraseStep, type Medium } from './phrases';
+import { refineSteps } from './refine-steps';
 import { listSteps } from './steps';
 
 interface PendingInstruction {
@@ -47,9 +48,10 @@ export function buildInstructions(
   const firstRoad = junctions[0]?.from ?? getEdgeRoad(graph, path.edges[Math.floor(path.edges.length / 2)]);
   const firstBearingDeg = getBearingDeg(points[0], getPointAt(line, BEARING_BASELINE_M));
 
+  const steps = refineSteps(listSteps(junctions), junctions, line);
   const instructions: PendingInstruction[] = [
     { maneuver: 'depart', offsetM: 0, getText: (medium) => phraseDeparture(firstRoad, firstBearingDeg, medium) },
-    ...listSteps(junctions).map((step) => ({ ...step, getText: (medium: Medium) => phraseStep(step, medium) })),
+    ...steps.map((step) => ({ ...step, getText: (medium: Medium) => phraseStep(step, medium) })),
     createArrival(line, destination),
   ];
   return instructions.map(({ maneuver, offsetM, getText }, index) => ({

@@ -8,11 +8,13 @@ const LANGUAGE_SUFFIXES = [':ar', '', ':en'];
 const LEADING_LATIN = /^[a-z][^\u0621-\u064a]*[a-z.)][\s\-–|/,،]+(?=[\u0621-\u064a])/i;
 const TRAILING_LATIN = /[\s\-–|/,،(]+[a-z][^\u0621-\u064a]*$/i;
 const ROAD_SUFFIX = /\s(street|st|road|rd)\.?$/i;
+/** An id that an import left in place of a name, such as "road_16". */
+const PLACEHOLDER_NAME = /^[a-z]+_\d+$/i;
 const MIN_TRANSLATION_LENGTH = 6;
 
 function listValues(tags: Tags, key: string): string[] {
   const values = LANGUAGE_SUFFIXES.flatMap((suffix) => tags[key + suffix]?.split(';') ?? []);
-  return compact(values.map((value) => toWesternDigits(toPlainLine(value))));
+  return compact(values.map((value) => toWesternDigits(toPlainLine(value)).replace(PLACEHOLDER_NAME, '')));
 }
 
 /** Removes the Latin half of a name written in both scripts. A short Latin part, such as a gate letter, stays. */

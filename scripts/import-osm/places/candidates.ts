@@ -20,7 +20,8 @@ export interface Candidate extends LatLng {
 
 const UNNAMED_DUPLICATE_DISTANCE_M = 40;
 const NAMED_DUPLICATE_DISTANCE_M = 100;
-const DISTRICT_DUPLICATE_DISTANCE_M = 3000;
+/** These places are large even when the map has only a point for them. */
+const DUPLICATE_DISTANCES_M: Partial<Record<PlaceKind, number>> = { district: 3000, airport: 3000, university: 1500, mall: 300, hospital: 300 };
 
 function createCandidate(providerId: string, tags: Tags, outline: Outline): Candidate[] {
   const kind = getPlaceKind(tags);
@@ -31,8 +32,7 @@ function createCandidate(providerId: string, tags: Tags, outline: Outline): Cand
 
 function getDuplicateDistanceM(kept: Candidate, other: Candidate): number {
   if (other.names.length === 0) return UNNAMED_DUPLICATE_DISTANCE_M;
-  if (kept.kind === 'district') return DISTRICT_DUPLICATE_DISTANCE_M;
-  return Math.max(NAMED_DUPLICATE_DISTANCE_M, kept.sizeM / 2);
+  return Math.max(DUPLICATE_DISTANCES_M[kept.kind] ?? NAMED_DUPLICATE_DISTANCE_M, kept.sizeM / 2);
 }
 
 function isDuplicate(kept: Candidate, other: Candidate): boolean {

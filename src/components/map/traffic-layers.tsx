@@ -11,6 +11,7 @@ interface TrafficLayersProps {
   data: CityTraffic | undefined;
   /** Draws hollow grey outlines instead of colours. */
   isUnknown: boolean;
+  selectedIndex: number | null;
   /** Must keep its identity between renders. */
   onSegmentPress: (index: number) => void;
 }
@@ -46,6 +47,9 @@ const LINE_STYLE: LineLayerStyle = {
   ],
 };
 const CASING_WIDTH = getLineWidth(1.6);
+const SELECTION_WIDTH = getLineWidth(10);
+/** A little wider than the green beneath, which would otherwise tint the antialiased edge. */
+const COVER_WIDTH = getLineWidth(0.4);
 
 function createIndexFilter(indexes: number[]): MapExpression {
   return indexes.length > 0 ? ['match', ['get', 'index'], indexes, true, false] : ['<', ['get', 'index'], 0];
@@ -67,7 +71,7 @@ const TrafficSource = memo(function TrafficSource(
 });
 
 /** A refresh changes only the layers' filters. Every road is drawn green first, and the other levels cover it. */
-export function TrafficLayers({ data, isUnknown, onSegmentPress }: TrafficLayersProps): ReactNode {
+export function TrafficLayers({ data, isUnknown, selectedIndex, onSegmentPress }: TrafficLayersProps): ReactNode {
   const { LineLayer, labelLayerId } = useServices().map;
   const colors = useColors();
   const {
@@ -78,10 +82,11 @@ export function TrafficLayers({ data, isUnknown, onSegmentPress }: TrafficLayers
   const isClosed = createIndexFilter(grey);
 
   const layers: [name: string, filter: MapExpression, style: LineLayerStyle][] = [
+    ['selection', ['==', ['get', 'index'], selectedIndex ?? -1], { lineColor: colors.accent, lineWidth: SELECTION_WIDTH }],
     ['casing', IS_VISIBLE, { lineColor: isUnknown ? colors.grey : colors.surface, lineWidth: CASING_WIDTH }],
     ['green', IS_VISIBLE, { lineColor: isUnknown ? colors.surface : colors.green }],
-    ['orange', ['all', IS_VISIBLE, createIndexFilter(orange)], { lineColor: colors.orange }],
-    ['red', ['all', IS_VISIBLE, createIndexFilter(red)], { lineColor: colors.red }],
+    ['orange', ['all', IS_VISIBLE, createIndexFilter(orange)], { lineColor: colors.orange, lineWidth: COVER_WIDTH }],
+    ['red', ['all', IS_VISIBLE, createIndexFilter(red)], { lineColor: colors.red, lineWidth: COVER_WIDTH }],
     ['grey', isClosed, { lineColor: colors.grey, lineWidth: CASING_WIDTH }],
     ['dashes', isClosed, { lineColor: colors.surface, lineWidth: 1.5, lineCap: 'butt', lineDasharray: [2, 2] }],
   ];

@@ -5,12 +5,12 @@ import { useColors } from '@/hooks/use-colors';
 import type { ColorName } from '@/tamagui.config';
 
 const BLOCK_SIZE = 60;
-const BLOCK_OFFSETS = range(-120, 540, BLOCK_SIZE);
+const BLOCK_OFFSETS = range(-180, 600, BLOCK_SIZE);
 const ROUTE = 'M300 360V300Q300 240 240 240H200Q180 240 180 220V140Q180 120 160 120H120';
 const CONGESTED_ROADS: [ColorName, string][] = [
-  ['red', 'M300 180V-40'],
-  ['orange', 'M360 240H520M120 240H-120'],
-  ['red', 'M180 300V520'],
+  ['red', 'M300 180V-120'],
+  ['orange', 'M360 240H600M120 240H-120'],
+  ['red', 'M180 300V600'],
   ['orange', 'M180 60V-120'],
 ];
 
@@ -21,7 +21,7 @@ export function CityIllustration({ subject }: { subject: 'route' | 'position' })
     <Svg
       width="100%"
       height="100%"
-      viewBox="0 0 420 440"
+      viewBox="-45 -40 520 540"
       preserveAspectRatio="xMidYMid slice"
       style={{ position: 'absolute' }}
     >
@@ -43,7 +43,7 @@ export function CityIllustration({ subject }: { subject: 'route' | 'position' })
           </>
         ) : (
           <>
-            <Path d="M120 240H360M180 60V300M300 180V520" stroke={colors.green} strokeWidth={8} />
+            <Path d="M120 240H360M180 60V300M300 180V600" stroke={colors.green} strokeWidth={8} />
             <Circle cx={215} cy={240} r={110} fill={colors.accent} opacity={0.12} />
             <Circle cx={215} cy={240} r={60} fill={colors.accent} opacity={0.18} />
             <Circle cx={215} cy={240} r={19} fill={colors.accent} stroke={colors.surface} strokeWidth={7} />

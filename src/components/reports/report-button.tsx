@@ -45,7 +45,7 @@ export function ReportButton({ isDriving = false }: { isDriving?: boolean }): Re
         boxShadow={FLOATING_SHADOW}
         onPress={startReport}
       />
-      <Sheet isOpen={fix !== null} title={t('reports.title')} onClose={closeSheet}>
+      <Sheet isOpen={fix !== null} isModal={!isDriving} title={t('reports.title')} onClose={closeSheet}>
         {!isDriving && (
           <Banner
             icon={LocateFixed}

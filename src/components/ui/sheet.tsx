@@ -15,6 +15,8 @@ export interface SheetControl {
 
 interface SheetProps extends SheetControl {
   title: string | undefined;
+  /** When false, the screen behind stays bright and usable. */
+  isModal?: boolean;
   children: ReactNode;
 }
 
@@ -22,7 +24,7 @@ const MAX_HEIGHT_FRACTION = 0.85;
 
 /** Its content is mounted anew each time it opens, and stays as it was while the sheet slides away. */
 export function Sheet(props: SheetProps): ReactNode {
-  const { isOpen, onClose } = props;
+  const { isOpen, isModal = true, onClose } = props;
   const { t } = useTranslation();
   const colors = useColors();
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
@@ -45,6 +47,7 @@ export function Sheet(props: SheetProps): ReactNode {
       ref={sheetRef}
       detents={['auto']}
       initialDetentIndex={0}
+      dimmed={isModal}
       cornerRadius={28}
       backgroundColor={colors.surface}
       grabberOptions={{ color: colors.border, adaptive: false }}

@@ -5,7 +5,7 @@ export const Text = styled(BaseText, {
   fontFamily: '$body',
   fontSize: '$body',
   lineHeight: '$body',
-  writingDirection: 'rtl',
+  style: { writingDirection: 'rtl' },
   flexShrink: 1,
 
   variants: {

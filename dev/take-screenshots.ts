@@ -1,0 +1,29 @@
+import { join } from 'node:path';
+import sharp from 'sharp';
+import { IMPORTED_DATASET_DIRECTORY } from '@scripts/paths';
+import { startEmulators, warmUpFunctions } from './backend/emulators';
+import { SCREENSHOT_DIRECTORY } from './paths';
+import { exportPreview, startPreviewServer } from './preview-server/server';
+import { exitCleanly, runCommand, runMain } from './processes';
+
+const DOCS_IMAGES = {
+  map: 'large-light',
+  search: 'large-light',
+  route: 'large-light',
+  navigation: 'large-dark',
+  favourites: 'large-dark',
+  'smart-alerts': 'large-dark',
+};
+
+/** Captures every screen on the imported dataset, then copies the README's pictures to docs/images. */
+runMain(async () => {
+  await startPreviewServer(IMPORTED_DATASET_DIRECTORY);
+  await Promise.all([startEmulators(IMPORTED_DATASET_DIRECTORY).then(warmUpFunctions), exportPreview()]);
+  await runCommand('playwright', ['test', 'screenshots/', ...process.argv.slice(2)]);
+  for (const [name, variant] of Object.entries(DOCS_IMAGES)) {
+    const screenshot = sharp(join(SCREENSHOT_DIRECTORY, variant, `${name}.png`));
+    await screenshot.resize(560).webp({ quality: 85 }).toFile(`docs/images/${name}.webp`);
+  }
+  console.log(`Wrote the screenshots to ${SCREENSHOT_DIRECTORY}`);
+  await exitCleanly(0);
+});

@@ -1,0 +1,110 @@
+import type { LatLng } from '@darbak/core/geo';
+import { expect, type Locator, type Page } from '@playwright/test';
+import type {} from '@dev/preview/preview-controls';
+
+/** One simulated phone: the app in a browser page, and the controls of the device around it. */
+export class Phone {
+  constructor(readonly page: Page) {}
+
+  getButton(name: string | RegExp): Locator {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  getText(text: string | RegExp): Locator {
+    return this.page.getByText(text).filter({ visible: true }).first();
+  }
+
+  async tapButton(name: string | RegExp) {
+    await this.getButton(name).last().click();
+  }
+
+  async openTab(name: string) {
+    await this.page.getByRole('tab', { name }).click();
+  }
+
+  async fillField(label: string, text: string) {
+    await this.page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(text);
+  }
+
+  async startAsGuest(position?: LatLng) {
+    await this.page.goto('/');
+    await this.tapButton('الدخول كضيف');
+    if (position) await this.setPosition(position);
+    await this.tapButton('السماح بالوصول إلى الموقع');
+    await expect(this.getText('آخر تحديث')).toBeVisible();
+  }
+
+  async pickCity(name: string) {
+    await this.tapButton(/^تغيير المدينة/);
+    await this.page.getByRole('radio', { name }).click();
+  }
+
+  async searchFor(query: string) {
+    await this.tapButton('البحث عن مكان');
+    await this.fillField('البحث عن مكان', query);
+  }
+
+  async previewRouteTo(query: string, resultName = query) {
+    await this.searchFor(query);
+    await this.getButton(new RegExp(`^${resultName}`))
+      .first()
+      .click();
+    await expect(this.getButton('ابدأ')).toBeVisible();
+  }
+
+  async saveRoute(name: string) {
+    await this.tapButton('حفظ المسار');
+    await this.fillField('الاسم', name);
+    await this.tapButton('حفظ');
+    await expect(this.getButton('محفوظ')).toBeVisible();
+  }
+
+  /** From Route Preview that was opened from Search. */
+  async returnToMap() {
+    await this.tapButton('رجوع');
+    await expect(this.getButton('ابدأ')).toBeHidden();
+    await this.tapButton('رجوع');
+  }
+
+  setPosition(position: LatLng) {
+    return this.page.evaluate((point) => window.preview!.services.location.setPosition(point), position);
+  }
+
+  setOnline(isOnline: boolean) {
+    return this.page.evaluate((value) => window.preview!.services.device.setOnline(value), isOnline);
+  }
+
+  moveAlongRoute(offsetM: number, sidewaysM = 0) {
+    return this.page.evaluate((args) => window.preview!.moveAlongRoute(args[0], args[1]), [offsetM, sidewaysM]);
+  }
+
+  jumpToTime(nowMs: number) {
+    return this.page.evaluate((value) => window.preview!.jumpToTime(value), nowMs);
+  }
+
+  listNotifications() {
+    return this.page.evaluate(() => window.preview!.services.notifications.listDelivered());
+  }
+
+  /** Returns what the topmost map draws on `layerId`, each with the screen position of a point on it. */
+  listDrawnFeatures(layerId: string) {
+    return this.page.evaluate((id) => {
+      const map = [...window.preview!.maps].at(-1);
+      if (!map?.getLayer(id)) return [];
+      return map.queryRenderedFeatures({ layers: [id] }).map(({ geometry, properties }) => {
+        const numbers = (geometry as GeoJSON.LineString).coordinates.flat(2);
+        const index = 2 * Math.floor(numbers.length / 4);
+        const { x, y } = map.project([numbers[index], numbers[index + 1]]);
+        return { properties, x, y };
+      });
+    }, layerId);
+  }
+
+  async countDrawnFeatures(layerId: string) {
+    return (await this.listDrawnFeatures(layerId)).length;
+  }
+
+  async waitForMaps() {
+    await this.page.waitForFunction(() => [...window.preview!.maps].every((map) => map.loaded() && !map.isMoving()));
+  }
+}

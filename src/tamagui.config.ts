@@ -6,6 +6,7 @@ const light = {
   surfaceMuted: '#EEEEF4',
   surfaceTranslucent: '#FFFFFFD9',
   border: '#E0DFE9',
+  switchOff: '#908F9F',
   text: '#1B1A25',
   textMuted: '#5F5E70',
   accent: '#5A48D6',
@@ -36,6 +37,7 @@ const dark: typeof light = {
   surfaceMuted: '#2A2A37',
   surfaceTranslucent: '#1D1D27E0',
   border: '#373746',
+  switchOff: '#55546A',
   text: '#F3F2F8',
   textMuted: '#A9A8BA',
   accent: '#A79BFF',
@@ -65,7 +67,8 @@ export type ColorName = keyof typeof light;
 
 export const PAGE_PADDING = 16;
 export const TOUCH_TARGET_SIZE = 44;
-export const FLOATING_SHADOW = '0 2px 12px rgba(20, 16, 50, 0.16)';
+/** The second layer is a hairline that outlines a dark control on the dark map, where a shadow cannot. */
+export const FLOATING_SHADOW = '0 2px 12px rgba(20, 16, 50, 0.16), 0 0 0 1px rgba(255, 255, 255, 0.16)';
 
 const FONT_SIZES = { caption: 13, body: 15, true: 15, subtitle: 17, title: 20, heading: 28, display: 34 };
 const LINE_HEIGHTS = { caption: 20, body: 24, true: 24, subtitle: 26, title: 30, heading: 42, display: 51 };

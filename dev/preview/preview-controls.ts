@@ -8,11 +8,9 @@ import { getBearingAt, getPointAt } from '@darbak/core/path';
 import { decodePolyline } from '@darbak/core/polyline';
 import { getLocalDay, getTimeMs } from '@darbak/core/time';
 import { mountedMaps } from '../map/map-view';
-import { listWorkdays, planRoundTrips, simulateTrips } from '../simulators/commute';
+import { HOME, listWorkdays, planRoundTrips, simulateTrips, WORK } from '../simulators/commute';
 import type { PreviewServices } from './preview-services';
 
-const HOME = { lat: 24.79, lng: 46.75 };
-const WORK = { lat: 24.6903, lng: 46.6853 };
 const DRIVING_SPEED_MPS = 17;
 const OFF_ROUTE_DISTANCE_M = 70;
 

@@ -2,7 +2,7 @@ import { ApiError, createApiClient, type ApiClient } from '@/services/api-client
 import { createFirebaseServices } from '@/services/firebase/firebase-services';
 import type { Services } from '@/services/services';
 import { browserLocalPersistence } from 'firebase/auth';
-import { CLIENT_ADDRESS_HEADER, FUNCTIONS_URL, HOST, PROJECT_ID } from '../addresses';
+import { CLIENT_ADDRESS_HEADER, EMULATOR_BACKEND, FUNCTIONS_URL } from '../addresses';
 import { createFakeMap } from '../map.fake';
 import { createFakePhone, type FakePhone } from '../phone.fake';
 import type { SharedClock } from './shared-clock';
@@ -32,11 +32,10 @@ function createPreviewApi({ clock, device }: FakePhone): ApiClient {
 
 export function createPreviewServices(clock: SharedClock): PreviewServices {
   const phone = createFakePhone(clock, localStorage);
-  const backend = { projectId: PROJECT_ID, apiKey: 'emulator', appId: 'emulator', emulatorHost: HOST };
   persistPermissions(phone);
   return {
     ...phone,
-    ...createFirebaseServices(backend, browserLocalPersistence, phone.notifications),
+    ...createFirebaseServices(EMULATOR_BACKEND, browserLocalPersistence, phone.notifications),
     clock,
     api: createPreviewApi(phone),
     map: createFakeMap(),

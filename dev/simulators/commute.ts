@@ -12,6 +12,10 @@ export interface PlannedTrip {
   speedMps?: number;
 }
 
+/** The ends of a commute across Riyadh. */
+export const HOME = { lat: 24.79, lng: 46.75 };
+export const WORK = { lat: 24.6903, lng: 46.6853 };
+
 const STAY_INTERVAL_MS = 5 * MINUTE_MS;
 const STAY_ACCURACY_M = 30;
 const DRIVING_SPEED_MPS = 12;

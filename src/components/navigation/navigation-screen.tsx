@@ -42,13 +42,13 @@ function DrivingControls({ trip, onRecentre }: { trip: ActiveTrip; onRecentre?: 
               onPress={onRecentre}
             />
           )}
-          <IconButton
+<Row gap={10}><IconButton
             icon={isVoiceEnabled ? Volume2 : VolumeX}
             label={t(isVoiceEnabled ? 'navigation.mute' : 'navigation.unmute')}
             isFloating
             onPress={() => setVoiceEnabled(services, !isVoiceEnabled)}
           />
-          <ReportButton isDriving />
+          <ReportButton isDriving /></Row>
         </View>
       </Row>
       <TripQuestion trip={trip} />

@@ -55,7 +55,7 @@ export function RouteLine({ polyline, spans, travelledFraction = 0 }: RouteLineP
   const colors = useColors();
   const lineTrimOffset = [0, travelledFraction];
   // Mapbox trims only lines that have a gradient.
-  const casingGradient: MapExpression = ['step', ['line-progress'], colors.accent, 1, colors.accent];
+  const casingGradient: MapExpression = ['step', ['line-progress'], colors.banner, 1, colors.banner];
   const styles: Record<string, LineLayerStyle> = {
     travelled: { ...getLineStyle(7), lineColor: colors.textMuted, lineOpacity: 0.35 },
     casing: { ...getLineStyle(9), lineGradient: casingGradient, lineTrimOffset },

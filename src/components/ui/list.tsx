@@ -77,13 +77,13 @@ export function LinkRow({
 }
 
 export function Toggle({ label, isOn, onChange }: ToggleProps & { label: string }): ReactNode {
-  const { accent, grey, onBanner } = useColors();
+  const { accent, onBanner, switchOff } = useColors();
   return (
     <Switch
       aria-label={label}
       value={isOn}
       onValueChange={onChange}
-      trackColor={{ true: accent, false: grey }}
+      trackColor={{ true: accent, false: switchOff }}
       thumbColor={onBanner}
       hitSlop={10}
     />

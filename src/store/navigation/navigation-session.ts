@@ -38,6 +38,7 @@ class NavigationSession {
   private readonly routeUpdater: RouteUpdater;
   private readonly speedSharing: SpeedSharing;
   private readonly cleanups: Unsubscribe[];
+  private lastFixAtMs = 0;
 
   constructor(private readonly services: Services) {
     const { clock, device, location } = services;
@@ -59,8 +60,12 @@ class NavigationSession {
     ];
   }
 
+  /** A location can carry satellite time, which a wrongly set phone does not share, so it is given the phone's. */
   handleLocation(fix: LocationFix): void {
-    this.advanceTrip(({ guidance, state }) => applyLocation(guidance, state, fix));
+    if (fix.timeMs <= this.lastFixAtMs) return;
+    this.lastFixAtMs = fix.timeMs;
+    const timeMs = this.services.clock.getNowMs();
+    this.advanceTrip(({ guidance, state }) => applyLocation(guidance, state, { ...fix, timeMs }));
   }
 
   releaseResources(): void {
@@ -124,7 +129,7 @@ export function resumeNavigation(services: Services, savedTrip: SavedTrip): void
   session = new NavigationSession(services);
 
   const { position } = useDevice.getState();
-  if (position) session.handleLocation({ ...position, timeMs: services.clock.getNowMs() });
+  if (position) session.handleLocation(position);
   warnAboutMissingVoice(services).catch(console.warn);
 }
 
@@ -137,5 +142,6 @@ export function startNavigation(services: Services, route: Route, destination: P
 /** Locations without a session come from a task that outlived a killed app, which is then stopped. */
 export async function handleNavigationLocations({ background }: Services, fixes: LocationFix[]): Promise<void> {
   if (!session) return background.stopTracking('navigation');
-  for (const fix of fixes) session.handleLocation(fix);
+  const latestFix = fixes.at(-1);
+  if (latestFix) session.handleLocation(latestFix);
 }

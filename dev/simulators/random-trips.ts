@@ -1,6 +1,6 @@
 import { CITIES, findCity, type CityId } from '@darbak/core/cities';
 import { getDistanceM, interpolatePoint, type LatLng } from '@darbak/core/geo';
-import type { Random } from '@dev/random';
+import type { Random } from '../random';
 import type { Dataset } from '@functions/dataset/dataset';
 import { getLinkPoints } from '@functions/dataset/road-graph';
 

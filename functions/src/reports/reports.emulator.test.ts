@@ -1,0 +1,121 @@
+import type { ReportVote } from '@darbak/core/api/reports';
+import { HOUR_MS, toIsoString } from '@darbak/core/time';
+import { range } from 'es-toolkit';
+import { HOME, WORK } from '@dev/simulators/commute';
+import { NIGHT_MS } from '@dev/times';
+import { advanceMinutes, context, createDraft, createGuest, listDocuments, readRegionState, readSegment, SEGMENT_ID } from '@test/support/emulator';
+import type { Caller } from '../http/caller';
+import { planRoutes } from '../routing/plan-routes';
+import { withdrawReport } from './report-ownership';
+import { submitReportVote } from './report-votes';
+import { submitReport } from './submit-report';
+
+const AUTHOR = createGuest();
+const DRAFT = createDraft();
+
+const sendVote = (vote: ReportVote, voter = createGuest()) => submitReportVote(context, voter, { reportId: DRAFT.id, vote });
+
+describe('expiry', () => {
+  it.each([
+    ['jam', 0, 1],
+    ['accident', 0, 2],
+    ['closure', 0, 6],
+    ['closure', -2, 4],
+    ['closure', 24, 6],
+  ] as const)('of a %s observed %d h from now is in %d h', async (type, observedHours, expectedHours) => {
+    const draft = createDraft({ type, observedAt: toIsoString(NIGHT_MS + observedHours * HOUR_MS) });
+    expect((await submitReport(context, AUTHOR, draft)).expiresAt).toBe(toIsoString(NIGHT_MS + expectedHours * HOUR_MS));
+  });
+});
+
+describe('limits', () => {
+  it('accept exactly 5 of 8 concurrent reports', async () => {
+    const results = await Promise.allSettled(range(8).map(() => submitReport(context, AUTHOR, createDraft())));
+    const codes = results.flatMap((result) => (result.status === 'rejected' ? result.reason.code : []));
+    expect(codes).toEqual(['rate_limited', 'rate_limited', 'rate_limited']);
+  });
+
+  it('free one report when the oldest is an hour old', async () => {
+    for (let count = 0; count < 5; count++) {
+      await submitReport(context, AUTHOR, createDraft());
+      advanceMinutes(12);
+    }
+    await submitReport(context, AUTHOR, createDraft());
+    await expect(submitReport(context, AUTHOR, createDraft())).rejects.toMatchObject({ code: 'rate_limited' });
+  });
+
+  it('refuse the 301st report of one network address', async () => {
+    const submitAsNewGuest = () => submitReport(context, createGuest('carrier'), createDraft());
+    for (let count = 0; count < 300; count++) await submitAsNewGuest();
+    await expect(submitAsNewGuest()).rejects.toMatchObject({ code: 'rate_limited' });
+  });
+});
+
+describe('with one closure report', () => {
+  beforeEach(() => submitReport(context, AUTHOR, DRAFT));
+
+  it('a retry returns the stored report', async () => {
+    advanceMinutes(1);
+    expect(await submitReport(context, AUTHOR, DRAFT)).toMatchObject({ createdAt: toIsoString(NIGHT_MS) });
+  });
+
+  it('another author cannot reuse its id', async () => {
+    await expect(submitReport(context, createGuest(), DRAFT)).rejects.toMatchObject({ code: 'id_conflict' });
+  });
+
+  it("the same author's next report has another authorId", async () => {
+    await submitReport(context, AUTHOR, createDraft());
+    const [first, second] = await listDocuments('reports');
+    expect(first.authorId).not.toBe(second.authorId);
+  });
+
+  it('its author can withdraw it', async () => {
+    await withdrawReport(context, AUTHOR, DRAFT.id);
+    expect(await listDocuments('reports')).toEqual([]);
+  });
+
+  it('nobody else can withdraw it', async () => {
+    await expect(withdrawReport(context, createGuest(), DRAFT.id)).rejects.toMatchObject({ code: 'not_author' });
+  });
+
+  it('a confirmation turns the road grey and moves the route off it', async () => {
+    await sendVote('confirm');
+    const [route] = planRoutes(await readRegionState(), { origin: HOME, destination: WORK }).routes;
+    expect(await readSegment()).toEqual({ level: 'grey', source: 'reported' });
+    expect(route.spans.map(({ segmentId }) => segmentId)).not.toContain(SEGMENT_ID);
+  });
+
+  it.each([
+    ['an independent driver', createGuest(), 'grey'],
+    ['a new guest on the same address', createGuest(AUTHOR.address), 'green'],
+  ])('a second report by %s leaves the expected level', async (_, reporter, level) => {
+    await submitReport(context, reporter, createDraft());
+    expect(await readSegment()).toMatchObject({ level });
+  });
+
+  it.each<[ReportVote[], number]>([
+    [['dismiss', 'dismiss'], 0],
+    [['dismiss', 'confirm', 'dismiss'], 1],
+  ])('the votes %j leave %d reports', async (votes, expectedCount) => {
+    for (const vote of votes) await sendVote(vote);
+    expect(await listDocuments('reports')).toHaveLength(expectedCount);
+  });
+
+  it.each<[string, (voter: Caller) => Caller, string]>([
+    ['the same identity', (voter) => ({ ...voter, address: 'other' }), 'already_voted'],
+    ['the same address', (voter) => createGuest(voter.address), 'already_voted'],
+    ['the author', () => AUTHOR, 'own_report'],
+  ])('a further vote from %s is refused', async (_, getNextVoter, code) => {
+    const voter = createGuest();
+    await sendVote('confirm', voter);
+    await expect(sendVote('confirm', getNextVoter(voter))).rejects.toMatchObject({ code });
+  });
+});
+
+it.each([
+  [0, 'red'],
+  [180, 'green'],
+])('an accident reported at %d° to the direction of a carriageway leaves it %s', async (angleDeg, level) => {
+  await submitReport(context, AUTHOR, createDraft({ type: 'accident', headingDeg: (DRAFT.headingDeg! + angleDeg) % 360 }));
+  expect(await readSegment()).toMatchObject({ level });
+});

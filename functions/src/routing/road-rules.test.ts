@@ -1,0 +1,87 @@
+import { movePoint } from '@darbak/core/geo';
+import { createAsciiMap } from '@test/support/ascii-map';
+import { listAffectedEdges } from '../reports/report-road';
+import { NO_OBSERVATIONS } from '../traffic/observations';
+
+const BLOCK = `
+    A---------B----x----C---------D
+
+
+              E---------F`;
+const BLOCK_WAYS = { AB: {}, BC: {}, CD: {}, BEFC: {} };
+const DETOUR_M = 420;
+
+it.each([
+  ['against a one-way street', { oneway: '-1' }],
+  ['on a private road', { access: 'private' }],
+  ['through a road for destination traffic only', { access: 'destination' }],
+  ['on a footway', { highway: 'footway' }],
+])('does not drive %s', (_, tags) => {
+  expect(createAsciiMap(BLOCK, { ...BLOCK_WAYS, BC: tags }).planTrip('A', 'D').lengthM).toBe(DETOUR_M);
+});
+
+it('does not drive through a bollard', () => {
+  const map = createAsciiMap(BLOCK, { ABxCD: {}, BEFC: {} }, { nodes: { x: { barrier: 'bollard' } } });
+  expect(map.planTrip('A', 'D').lengthM).toBe(DETOUR_M);
+});
+
+it.each<[string, string, string, string]>([
+  ['no_straight_on', 'AB', 'B', 'BC'],
+  ['only_right_turn', 'AB', 'B', 'BEFC'],
+  ['no_straight_on', 'AB', 'BC', 'CD'],
+])('obeys %s from %s via %s to %s', (...restriction) => {
+  expect(createAsciiMap(BLOCK, BLOCK_WAYS, { restrictions: [restriction] }).planTrip('A', 'D').lengthM).toBe(DETOUR_M);
+});
+
+it('applies a via-way restriction only to traffic from its "from" way', () => {
+  const map = createAsciiMap(BLOCK, BLOCK_WAYS, { restrictions: [['no_straight_on', 'AB', 'BC', 'CD']] });
+  expect(map.planTrip('x', 'D').lengthM).toBe(150);
+});
+
+it('adds the wait at a signal to the duration', () => {
+  const getDurationS = (tags = {}) => createAsciiMap(BLOCK, { AxD: {} }, { nodes: { x: tags } }).planTrip('A', 'D').durationS;
+  expect(getDurationS({ highway: 'traffic_signals' }) - getDurationS()).toBe(20);
+});
+
+it('prefers a longer road that is faster', () => {
+  const ways = { ...BLOCK_WAYS, BC: { maxspeed: '10' }, BEFC: { highway: 'primary' } };
+  expect(createAsciiMap(BLOCK, ways).planTrip('B', 'C').lengthM).toBe(220);
+});
+
+it('selects the carriageway by headingDeg', () => {
+  const map = createAsciiMap(
+    `
+      D---------C
+           x
+      A---------B`,
+    { ABC: { oneway: 'yes' }, CDA: { oneway: 'yes' } },
+  );
+  const lengthsM = [90, 270].map((headingDeg) => map.planTrip('x', 'B', { headingDeg }).lengthM);
+  expect(lengthsM).toEqual([50, 190]);
+});
+
+it('gives the distance from the end of the road to the destination', () => {
+  const map = createAsciiMap(BLOCK, BLOCK_WAYS);
+  expect(map.planTrip('A', 'D', { destination: movePoint(map.points.D, 90, 3600) }).destinationGapM).toBe(3600);
+});
+
+describe('with a closure at x', () => {
+  const map = createAsciiMap(BLOCK, BLOCK_WAYS);
+  function createClosure(isConfirmed: boolean) {
+    const edges = listAffectedEdges(map.graph, { ...map.points.x, type: 'closure', headingDeg: null });
+    const incident = { type: 'closure' as const, createdAtMs: 0, expiresAtMs: Infinity, isConfirmed };
+    return { observations: { ...NO_OBSERVATIONS, incidentsByEdge: new Map(edges.map((edge) => [edge, [incident]])) } };
+  }
+
+  it.each([true, false])('goes around it when isConfirmed is %s', (isConfirmed) => {
+    expect(map.planTrip('A', 'D', createClosure(isConfirmed)).lengthM).toBe(DETOUR_M);
+  });
+
+  it('finds a way out from an origin on the closed road', () => {
+    expect(map.planTrip('x', 'D', createClosure(true))).toMatchObject({ lengthM: 150, status: 'grey' });
+  });
+
+  it('keeps the penalty out of the duration', () => {
+    expect(map.planTrip('x', 'D', createClosure(false)).durationS).toBe(map.planTrip('x', 'D').durationS);
+  });
+});

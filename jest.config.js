@@ -1,0 +1,60 @@
+const { compilerOptions } = require('./tsconfig.json');
+
+const PATH_ALIASES = Object.fromEntries(
+  Object.entries(compilerOptions.paths).map(([alias, [path]]) => [
+    `^${alias.replace('*', '(.*)')}$`,
+    `<rootDir>/${path.replace('*', '$1')}`,
+  ]),
+);
+
+/** Name prefixes of the packages that publish only ES modules or untranspiled React Native code. */
+const ES_MODULE_PACKAGES = 'flatbush|flatqueue|osm-pbf-parser-node|pbf|@formatjs';
+const NATIVE_PACKAGES =
+  '@?react-native|@?expo|standard-navigation|@?tamagui|lucide|@lodev09|@shopify|@rnmapbox|@?firebase';
+
+const COMMON_OPTIONS = { modulePathIgnorePatterns: ['<rootDir>/.dev/', '<rootDir>/e2e/'] };
+
+function createNodeProject(displayName, options) {
+  return {
+    ...COMMON_OPTIONS,
+    displayName,
+    moduleNameMapper: PATH_ALIASES,
+    transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+    transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES})`],
+    ...options,
+  };
+}
+
+function createNativeProject(platform) {
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...preset,
+    ...COMMON_OPTIONS,
+    displayName: platform,
+    testMatch: ['<rootDir>/src/**/*.test.tsx', '<rootDir>/src/services/native/*.test.ts'],
+    resolver: 'react-native-worklets/jest/resolver',
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      '/ReanimatedSwipeable$': '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable/ReanimatedSwipeable',
+    },
+    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${NATIVE_PACKAGES}|${ES_MODULE_PACKAGES})`,
+      ...preset.transformIgnorePatterns.slice(1),
+    ],
+    setupFilesAfterEnv: ['<rootDir>/test/support/native-setup.tsx'],
+  };
+}
+
+module.exports = {
+  testTimeout: 180_000,
+  projects: [
+    createNodeProject('unit', {
+      testMatch: ['**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '\\.emulator\\.test', '/services/native/'],
+    }),
+    createNodeProject('emulator', { testMatch: ['**/*.emulator.test.ts'] }),
+    createNativeProject('ios'),
+    createNativeProject('android'),
+  ],
+};

@@ -1,0 +1,140 @@
+import type { RouteSpan } from '@darbak/core/api/route';
+import { movePoint, type LatLng } from '@darbak/core/geo';
+import { createPath } from '@darbak/core/path';
+import { range } from 'es-toolkit';
+import { HOME } from '@dev/simulators/commute';
+import { simulateDrive } from '@dev/simulators/drive';
+import { createPlainRoute } from '@scripts/replay/replay-drive';
+import type { LocationFix } from '../location-fix';
+import { createGuidance, getRemainingDurationS, type Guidance } from './guidance';
+import { applyLocation, applyTick, createNavigationState, type NavigationEvent } from './state-machine';
+
+const TURN = 'انعطف';
+
+/** Each leg is a bearing and a length in metres, and begins with a maneuver. */
+function createRoute(legs: [number, number][], span: Partial<RouteSpan> = {}, destination?: LatLng) {
+  const points = legs.reduce((line, leg) => [...line, movePoint(line.at(-1)!, ...leg)], [HOME]);
+  const route = createPlainRoute(points);
+  const instructions = createPath(points).offsetsM.map((offsetM, index) => ({
+    ...route.instructions[0],
+    offsetM,
+    spokenText: index > 0 && index < legs.length ? TURN : '',
+  }));
+  return createGuidance({ ...route, instructions, spans: [{ ...route.spans[0], ...span }] }, destination);
+}
+
+/** A number in `inputs` is a clock tick at that time. */
+function runMachine(guidance: Guidance, inputs: (LocationFix | number)[]) {
+  let state = createNavigationState(guidance, 0);
+  const events: (NavigationEvent & { offsetM: number; index: number })[] = [];
+  const offsetsM = inputs.map((input, index) => {
+    const update = typeof input === 'number' ? applyTick(guidance, state, input) : applyLocation(guidance, state, input);
+    state = update.state;
+    events.push(...update.events.map((event) => ({ ...event, offsetM: state.offsetM, index })));
+    return state.offsetM;
+  });
+  const turnAnnouncements = events.filter((event) => event.type === 'announcement' && event.text.includes(TURN));
+  return { state, offsetsM, turnAnnouncements, events: events.filter(({ type }) => type !== 'announcement') };
+}
+
+const ROUTE = createRoute([[0, 3000], [90, 1000]]); // prettier-ignore
+
+describe('leaving the route', () => {
+  function driveWithDeviation(distanceM: number, durationS: number, fields = {}) {
+    const fixes = simulateDrive(ROUTE.path, { endM: 2500 }).map((fix, index) =>
+      index >= 20 && index <= 20 + durationS ? { ...fix, ...movePoint(fix, 90, distanceM), ...fields } : fix,
+    );
+    return runMachine(ROUTE, fixes).events;
+  }
+
+  it('is reported once, 10 s after the car is 60 m off, and ends on rejoining', () => {
+    expect(driveWithDeviation(60, 40)).toMatchObject([{ type: 'offRoute', index: 30 }, { type: 'rejoined' }]);
+  });
+
+  it.each([
+    ['70 m off for 4 s', 70, 4, {}],
+    ['a service road 25 m away', 25, 100, {}],
+    ['inaccurate locations', 200, 30, { accuracyM: 300 }],
+  ])('is not reported for %s', (_, distanceM, durationS, fields) => {
+    expect(driveWithDeviation(distanceM, durationS, fields)).toEqual([]);
+  });
+});
+
+// prettier-ignore
+it.each<[string, [number, number][]]>([
+  ['a U-turn', [[0, 600], [270, 15], [180, 600]]],
+  ['a loop that crosses itself', [[0, 600], [90, 80], [180, 80], [270, 600]]],
+])('keeps progress within 50 m of the truth through %s', (_, legs) => {
+  const guidance = createRoute(legs);
+  const fixes = simulateDrive(guidance.path, { noiseM: 10 });
+  const errorsM = runMachine(guidance, fixes).offsetsM.map((offsetM, index) => offsetM - fixes[index].trueOffsetM);
+  expect(Math.max(...errorsM.map(Math.abs))).toBeLessThan(50);
+});
+
+describe('announcements', () => {
+  const driveAt = (speedMps: number, guidance = ROUTE) =>
+    runMachine(guidance, simulateDrive(guidance.path, { getSpeedMps: () => speedMps })).turnAnnouncements;
+
+  it('come once per stage', () => {
+    expect(driveAt(10).slice(1)).toMatchObject([
+      { text: `بعد ثمانمئة متر، ${TURN}` },
+      { text: `بعد مئتي متر، ${TURN}` },
+      { text: TURN },
+    ]);
+  });
+
+  it('come earlier at a higher speed', () => {
+    expect(driveAt(30).at(-1)!.offsetM).toBeLessThan(driveAt(10).at(-1)!.offsetM - 100);
+  });
+
+  it('chain a turn that follows at once', () => {
+    const guidance = createRoute([[0, 1000], [90, 40], [0, 1000]]); // prettier-ignore
+    expect(driveAt(10, guidance)).toContainEqual(expect.objectContaining({ text: `${TURN}، ثم ${TURN}` }));
+  });
+});
+
+describe('without locations', () => {
+  const INPUTS = [...simulateDrive(ROUTE.path, { endM: 300 }), ...range(21_000, 200_000, 1000)];
+
+  it('still announces the turn at the end of a tunnel', () => {
+    const tunnel = createRoute([[0, 3000], [90, 1000]], { isTunnel: true }); // prettier-ignore
+    expect(runMachine(tunnel, INPUTS).turnAnnouncements.at(-1)).toMatchObject({ text: TURN });
+  });
+
+  it('stops estimating after 12 s outside a tunnel', () => {
+    expect(runMachine(ROUTE, INPUTS).state).toMatchObject({ isEstimated: true, offsetM: expect.closeTo(480, 0) });
+  });
+});
+
+describe('an unknown speed', () => {
+  const fixes = simulateDrive(ROUTE.path, { endM: 150 }).map((fix) => ({ ...fix, speedMps: null }));
+
+  it('is derived from consecutive locations', () => {
+    expect(runMachine(ROUTE, fixes).state.speedMps).toBeCloseTo(15);
+  });
+
+  it('stays null after one location', () => {
+    expect(runMachine(ROUTE, fixes.slice(0, 1)).state.speedMps).toBeNull();
+  });
+});
+
+describe('arrival', () => {
+  const getStatus = (guidance: Guidance, endM?: number) =>
+    runMachine(guidance, simulateDrive(guidance.path, { endM })).state.status;
+
+  it('happens within 30 m of the destination', () => {
+    expect([getStatus(ROUTE, 3965), getStatus(ROUTE, 3975)]).toEqual(['onRoute', 'arrived']);
+  });
+
+  it("happens at the route's end when the destination is off the road", () => {
+    expect(getStatus(createRoute([[0, 500]], {}, movePoint(HOME, 0, 2000)))).toBe('arrived');
+  });
+
+  it('does not happen while passing the destination across a median', () => {
+    expect(getStatus(createRoute([[0, 1000], [270, 15], [180, 500]]), 900)).toBe('onRoute'); // prettier-ignore
+  });
+});
+
+it('counts the remaining duration down with progress', () => {
+  expect(getRemainingDurationS(createRoute([[0, 1000]], { durationS: 100 }), 250)).toBeCloseTo(75, 0);
+});

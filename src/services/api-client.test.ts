@@ -1,0 +1,42 @@
+import { once } from 'node:events';
+import { createServer, type RequestListener } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { deleteAccountEndpoint } from '@darbak/core/api/account';
+import { createApiClient } from './api-client';
+
+const server = createServer();
+beforeAll(() => once(server.listen(0, '127.0.0.1'), 'listening'));
+afterAll(() => server.close().closeAllConnections());
+
+function createClient(listener: RequestListener) {
+  server.removeAllListeners('request').on('request', listener);
+  return createApiClient(`http://127.0.0.1:${(server.address() as AddressInfo).port}`, { getNowMs: () => 0 });
+}
+
+it.each<[string, string, RequestListener]>([
+  ['a refusal', 'rate_limited', (_, response) => response.writeHead(429).end('{"error":"","code":"rate_limited"}')],
+  ["a captive portal's page", 'unreachable', (_, response) => response.end('<html></html>')],
+  ['a dropped connection', 'unreachable', (_, response) => response.destroy()],
+])('maps %s to the code %s', async (_, code, listener) => {
+  await expect(createClient(listener).call(deleteAccountEndpoint, {})).rejects.toMatchObject({ code });
+});
+
+it('gives up after timeoutMs', async () => {
+  const call = createClient(() => {}).call(deleteAccountEndpoint, {}, { timeoutMs: 50 });
+  await expect(call).rejects.toMatchObject({ code: 'unreachable' });
+});
+
+it.each([
+  [true, 'Bearer token'],
+  [false, undefined],
+])('with requiresIdentity %s, sends Authorization %s', async (requiresIdentity, expected) => {
+  const listener = jest.fn((_request, response) => response.end('{}'));
+  await createClient(listener).call({ ...deleteAccountEndpoint, requiresIdentity }, {}, { credentials: { idToken: 'token' } });
+  expect(listener.mock.calls[0][0].headers.authorization).toBe(expected);
+});
+
+it("corrects the device's clock by the server's time", async () => {
+  const client = createClient((_, response) => response.setHeader('x-server-time', '2027-01-10T00:00:00Z').end('{}'));
+  await client.call(deleteAccountEndpoint, {});
+  expect(client.getServerNowMs()).toBe(Date.parse('2027-01-10T00:00:00Z'));
+});

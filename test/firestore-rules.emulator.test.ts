@@ -1,0 +1,104 @@
+import { readFileSync } from 'node:fs';
+import { EMULATOR_PORTS } from '@darbak/core/emulator-ports';
+import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
+import { collection, collectionGroup, deleteDoc, doc, getDoc, getDocs, limit, query, setDoc, setLogLevel, updateDoc, type Firestore } from 'firebase/firestore';
+import { HOST, PROJECT_ID } from '@dev/addresses';
+
+const ROUTE_PATH = 'users/owner/favouriteRoutes/00000000-0000-4000-8000-000000000000';
+const ROUTE = { name: 'العمل', polyline: 'abcd', schedule: null };
+const SCHEDULE = { weekdays: [0, 1], startMinute: 360, endMinute: 540 };
+const SERVER_COLLECTIONS = ['reportAuthors', 'reportVotes', 'rateLimits', 'speedSamples', 'speedHistory', 'trafficSnapshots', 'alertStates'];
+
+let environment: RulesTestEnvironment;
+let clients: Record<string, Firestore>;
+
+beforeAll(async () => {
+  setLogLevel('silent');
+  const firestore = { host: HOST, port: EMULATOR_PORTS.firestore, rules: readFileSync('firestore.rules', 'utf8') };
+  environment = await initializeTestEnvironment({ projectId: PROJECT_ID, firestore });
+  clients = {
+    guest: environment.unauthenticatedContext().firestore(),
+    stranger: environment.authenticatedContext('stranger').firestore(),
+    owner: environment.authenticatedContext('owner').firestore(),
+  } as unknown as typeof clients;
+});
+beforeEach(() => environment.clearFirestore());
+afterAll(() => environment.cleanup());
+
+function writeAsServer(path: string, data: object) {
+  return environment.withSecurityRulesDisabled((server) => server.firestore().doc(path).set(data));
+}
+
+async function isAllowed(operation: Promise<unknown>) {
+  try {
+    await operation;
+    return true;
+  } catch (error) {
+    expect(error).toMatchObject({ code: 'permission-denied' });
+    return false;
+  }
+}
+
+async function listAllowedOperations(firestore: Firestore, path: string, data: object) {
+  const reference = doc(firestore, path);
+  const create = await isAllowed(setDoc(reference, data));
+  await writeAsServer(path, data);
+  const results = {
+    get: await isAllowed(getDoc(reference)),
+    list: await isAllowed(getDocs(query(reference.parent, limit(10)))),
+    create,
+    update: await isAllowed(updateDoc(reference, { ...data })),
+    delete: await isAllowed(deleteDoc(reference)),
+  };
+  return Object.entries(results).flatMap(([operation, result]) => (result ? operation : []));
+}
+
+describe.each<[string, object, string[], string[]]>([
+  ['reports/a', { type: 'jam' }, ['get', 'list'], ['get', 'list']],
+  ['users/owner', { pushToken: 'token' }, ['get', 'create', 'update', 'delete'], []],
+  [ROUTE_PATH, { ...ROUTE, schedule: SCHEDULE }, ['get', 'list', 'create', 'update', 'delete'], []],
+  ['users/owner/alerts/a', { title: 'x' }, ['get', 'list', 'delete'], []],
+  ...SERVER_COLLECTIONS.map((name): [string, object, [], []] => [`${name}/owner`, { value: 1 }, [], []]),
+])('%s', (path, data, ownerOperations, publicOperations) => {
+  it.each([
+    ['owner', ownerOperations],
+    ['stranger', publicOperations],
+    ['guest', publicOperations],
+  ])('allows the %s %j', async (client, expected) => {
+    expect(await listAllowedOperations(clients[client], path, data)).toEqual(expected);
+  });
+});
+
+it.each([
+  ['a role', 'users/owner', { pushToken: null, role: 'admin' }],
+  ['a plan', 'users/owner', { pushToken: null, plan: 'paid' }],
+  ['a pushToken of the wrong type', 'users/owner', { pushToken: 7 }],
+  ['an oversized pushToken', 'users/owner', { pushToken: 'x'.repeat(257) }],
+  ['a route with a plan', ROUTE_PATH, { ...ROUTE, plan: 'paid' }],
+  ['a route without a polyline', ROUTE_PATH, { name: 'x', schedule: null }],
+  ['a name of the wrong type', ROUTE_PATH, { ...ROUTE, name: 7 }],
+  ['an oversized name', ROUTE_PATH, { ...ROUTE, name: 'x'.repeat(81) }],
+  ['an oversized polyline', ROUTE_PATH, { ...ROUTE, polyline: 'x'.repeat(20_001) }],
+  ['an eighth weekday', ROUTE_PATH, { ...ROUTE, schedule: { ...SCHEDULE, weekdays: [7] } }],
+  ['a schedule with a role', ROUTE_PATH, { ...ROUTE, schedule: { ...SCHEDULE, role: 'admin' } }],
+])('refuses the owner %s', async (_, path, data) => {
+  expect(await isAllowed(setDoc(doc(clients.owner, path), data))).toBe(false);
+});
+
+it('does not let the owner change or remove a role that the server wrote', async () => {
+  await writeAsServer('users/owner', { pushToken: null, role: 'blocked' });
+  const reference = doc(clients.owner, 'users/owner');
+  const operations = [updateDoc(reference, { role: 'admin' }), setDoc(reference, { pushToken: null }), deleteDoc(reference)];
+  expect(await Promise.all(operations.map(isAllowed))).toEqual([false, false, false]);
+});
+
+it.each([
+  ['without a limit', []],
+  ['with a limit over 500', [limit(501)]],
+])('refuses a query on reports %s', async (_, constraints) => {
+  expect(await isAllowed(getDocs(query(collection(clients.guest, 'reports'), ...constraints)))).toBe(false);
+});
+
+it("refuses a query across all users' routes", async () => {
+  expect(await isAllowed(getDocs(collectionGroup(clients.owner, 'favouriteRoutes')))).toBe(false);
+});

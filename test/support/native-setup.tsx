@@ -1,0 +1,17 @@
+import 'react-native-gesture-handler/jestSetup';
+
+// The library's mock never reports a dismissal, which the app waits for before it unmounts a sheet.
+jest.mock('@lodev09/react-native-true-sheet', () => {
+  const mock = jest.requireActual('@lodev09/react-native-true-sheet/mock');
+  class TrueSheet extends mock.TrueSheet {
+    dismiss = async () => this.props.onDidDismiss();
+  }
+  return { ...mock, TrueSheet };
+});
+
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 700 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 700 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
+}));

@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 import { version } from './package.json';
 
 const ACCENT = '#5A48D6';
@@ -21,7 +22,11 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleDevelopmentRegion: 'ar', UIBackgroundModes: ['audio'] },
+    infoPlist: {
+      CFBundleDevelopmentRegion: 'ar',
+      UIBackgroundModes: ['audio'],
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: APP_ID,
@@ -67,4 +72,8 @@ const config: ExpoConfig = {
   experiments: { typedRoutes: true, reactCompiler: true },
 };
 
-export default config;
+// expo-notifications adds the entitlement for remote push, and every notification of this app is local.
+export default withEntitlementsPlist(config, (modConfig) => {
+  delete modConfig.modResults['aps-environment'];
+  return modConfig;
+});

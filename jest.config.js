@@ -35,7 +35,10 @@ function createNativeProject(platform) {
     resolver: 'react-native-worklets/jest/resolver',
     moduleNameMapper: {
       ...preset.moduleNameMapper,
-      '/ReanimatedSwipeable$': '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable/ReanimatedSwipeable',
+      // The tests run the server's code, which needs the Node build.
+      '^cbor-x/': require.resolve('cbor-x/decode'),
+      '/ReanimatedSwipeable$':
+        '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable/ReanimatedSwipeable',
     },
     transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [

@@ -1,5 +1,6 @@
 import { spawn, type ChildProcess, type SpawnOptions } from 'node:child_process';
 import { once } from 'node:events';
+import { once as memoizeOnce } from 'es-toolkit';
 
 /** Keeps Expo and the Firebase tools from calling outside hosts or opening a browser. */
 const OFFLINE_ENVIRONMENT = {
@@ -12,7 +13,7 @@ const OFFLINE_ENVIRONMENT = {
 };
 
 const runningProcesses = new Set<ChildProcess>();
-let isExiting = false;
+let isStopping = false;
 
 /** The process gets its own group, so that Ctrl-C reaches it once. A second signal makes Firebase abandon its Java child. */
 function spawnProcess(command: string, args: string[], options: SpawnOptions): ChildProcess {
@@ -22,17 +23,21 @@ function spawnProcess(command: string, args: string[], options: SpawnOptions): C
   return child.on('close', () => runningProcesses.delete(child));
 }
 
-/** Stops every process that this one started, waits for them, and exits. */
-export async function exitCleanly(exitCode: number): Promise<void> {
-  if (isExiting) return;
-  isExiting = true;
+/** Stops every process that this one started, and waits for them. */
+export const stopProcesses = memoizeOnce(async (): Promise<void> => {
+  isStopping = true;
   const children = [...runningProcesses].filter((child) => child.kill('SIGINT'));
   await Promise.all(children.map((child) => once(child, 'exit')));
+});
+
+export async function exitCleanly(exitCode: number): Promise<void> {
+  await stopProcesses();
   process.exit(exitCode);
 }
 
 function exitWithError(error: unknown): void {
-  if (!isExiting) console.error(error instanceof Error ? error.message : error);
+  if (isStopping) return;
+  console.error(error instanceof Error ? error.message : error);
   void exitCleanly(1);
 }
 
@@ -52,8 +57,9 @@ export async function runCommand(command: string, args: string[]): Promise<void>
   if (exitCode !== 0) throw new Error(`"${command} ${args.join(' ')}" exited with code ${exitCode}`);
 }
 
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => void exitCleanly(130));
+
 export function runMain(main: () => Promise<void>): void {
-  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => void exitCleanly(130));
   process.on('uncaughtException', exitWithError);
   main().catch(exitWithError);
 }

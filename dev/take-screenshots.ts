@@ -1,6 +1,6 @@
 import { join } from 'node:path';
-import sharp from 'sharp';
 import { IMPORTED_DATASET_DIRECTORY } from '@scripts/paths';
+import sharp from 'sharp';
 import { startEmulators, warmUpFunctions } from './backend/emulators';
 import { SCREENSHOT_DIRECTORY } from './paths';
 import { exportPreview, startPreviewServer } from './preview-server/server';

@@ -1,13 +1,34 @@
 import { readFileSync } from 'node:fs';
 import { EMULATOR_PORTS } from '@darbak/core/emulator-ports';
 import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
-import { collection, collectionGroup, deleteDoc, doc, getDoc, getDocs, limit, query, setDoc, setLogLevel, updateDoc, type Firestore } from 'firebase/firestore';
+import {
+  collection,
+  collectionGroup,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  limit,
+  query,
+  setDoc,
+  setLogLevel,
+  updateDoc,
+  type Firestore,
+} from 'firebase/firestore';
 import { HOST, PROJECT_ID } from '@dev/addresses';
 
 const ROUTE_PATH = 'users/owner/favouriteRoutes/00000000-0000-4000-8000-000000000000';
 const ROUTE = { name: 'العمل', polyline: 'abcd', schedule: null };
 const SCHEDULE = { weekdays: [0, 1], startMinute: 360, endMinute: 540 };
-const SERVER_COLLECTIONS = ['reportAuthors', 'reportVotes', 'rateLimits', 'speedSamples', 'speedHistory', 'trafficSnapshots', 'alertStates'];
+const SERVER_COLLECTIONS = [
+  'reportAuthors',
+  'reportVotes',
+  'rateLimits',
+  'speedSamples',
+  'speedHistory',
+  'trafficSnapshots',
+  'alertStates',
+];
 
 let environment: RulesTestEnvironment;
 let clients: Record<string, Firestore>;
@@ -88,7 +109,11 @@ it.each([
 it('does not let the owner change or remove a role that the server wrote', async () => {
   await writeAsServer('users/owner', { pushToken: null, role: 'blocked' });
   const reference = doc(clients.owner, 'users/owner');
-  const operations = [updateDoc(reference, { role: 'admin' }), setDoc(reference, { pushToken: null }), deleteDoc(reference)];
+  const operations = [
+    updateDoc(reference, { role: 'admin' }),
+    setDoc(reference, { pushToken: null }),
+    deleteDoc(reference),
+  ];
   expect(await Promise.all(operations.map(isAllowed))).toEqual([false, false, false]);
 });
 

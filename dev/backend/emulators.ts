@@ -45,8 +45,13 @@ export async function startEmulators(datasetDirectory: string): Promise<void> {
     `The emulators stopped. They need the Firebase CLI, Java and free ports ${Object.values(EMULATOR_PORTS)}; see ${LOG_PATH}.`,
     { cwd: BACKEND_DIRECTORY, stdio: ['ignore', log, log] },
   );
-  const trafficUrl = `${FUNCTIONS_URL}/traffic?city=riyadh`;
-  await waitOn({ resources: [trafficUrl.replace('http:', 'http-get:')], simultaneous: 1, timeout: START_TIMEOUT_MS });
+  // A refusal of the method shows that the functions have loaded.
+  await waitOn({
+    resources: [`${FUNCTIONS_URL}/weather`.replace('http:', 'http-get:')],
+    validateStatus: (status) => status === 405,
+    simultaneous: 1,
+    timeout: START_TIMEOUT_MS,
+  });
 }
 
 /** The emulator starts a function's process on its first call, which would otherwise delay the first tap by seconds. */

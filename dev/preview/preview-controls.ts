@@ -2,8 +2,8 @@ import { getActiveTrip } from '@/store/navigation/use-navigation';
 import { queryClient } from '@/store/query-client';
 import { refreshPermissions } from '@/store/use-device';
 import { usePreferences } from '@/store/use-preferences';
-import { routeEndpoint } from '@darbak/core/api/route';
-import { movePoint, type LatLng } from '@darbak/core/geo';
+import { routeEndpoint, type Route } from '@darbak/core/api/route';
+import { movePoint } from '@darbak/core/geo';
 import { getBearingAt, getPointAt } from '@darbak/core/path';
 import { decodePolyline } from '@darbak/core/polyline';
 import { getLocalDay, getTimeMs } from '@darbak/core/time';
@@ -60,7 +60,7 @@ export class PreviewControls {
   }
 
   /** Turns learning on and feeds it the past week of a commuter who takes the slowest of the suggested routes. */
-  async loadGeneratedWeek(home: LatLng = HOME, work: LatLng = WORK): Promise<void> {
+  async loadGeneratedWeek(): Promise<Route> {
     const { api, background, clock, location, notifications } = this.services;
     location.access = { ...location.access, foreground: 'granted', background: 'granted' };
     notifications.permission = 'granted';
@@ -68,11 +68,13 @@ export class PreviewControls {
     await refreshPermissions(this.services);
 
     const firstDay = getLocalDay(clock.getNowMs()) - 7;
-    const { routes } = await api.call(routeEndpoint, { origin: home, destination: work });
-    const points = decodePolyline(routes[routes.length - 1].polyline);
+    const { routes } = await api.call(routeEndpoint, { origin: HOME, destination: WORK });
+    const usualRoute = routes[routes.length - 1];
+    const points = decodePolyline(usualRoute.polyline);
     const trips = planRoundTrips(listWorkdays(firstDay, 7), points, 7 * 60 + 15, 16 * 60 + 30);
     await background.deliverLocations('learning', simulateTrips(trips, getTimeMs(firstDay, 0), clock.getNowMs()));
     location.setPosition(points[0]);
+    return usualRoute;
   }
 }
 

@@ -29,10 +29,10 @@ async function requestRoute(city: CityId, bearingDeg: number): Promise<Route> {
   return (await createGuestClient()(routeEndpoint, trip)).routes[0];
 }
 
-async function reportIncident(city: CityId, type: ReportType, bearingDeg: number): Promise<void> {
-  const route = await requestRoute(city, bearingDeg);
+/** Files and confirms a report on the first main road after `fraction` of `route`. */
+export async function reportOnRoute(route: Route, type: ReportType, fraction = 0.5): Promise<void> {
   const path = createPath(decodePolyline(route.polyline));
-  const span = route.spans.find(({ segmentId, endM }) => segmentId !== null && endM > path.lengthM / 2);
+  const span = route.spans.find(({ segmentId, endM }) => segmentId !== null && endM > path.lengthM * fraction);
   const offsetM = (span?.endM ?? path.lengthM) - 20;
   const draft = { id: randomUUID(), type, ...getPointAt(path, offsetM), headingDeg: getBearingAt(path, offsetM) };
   await createGuestClient()(submitReportEndpoint, draft);
@@ -40,7 +40,8 @@ async function reportIncident(city: CityId, type: ReportType, bearingDeg: number
 }
 
 export async function reportIncidents(city: CityId): Promise<void> {
-  for (const [type, bearingDeg] of INCIDENT_BEARINGS_DEG) await reportIncident(city, type, bearingDeg);
+  for (const [type, bearingDeg] of INCIDENT_BEARINGS_DEG)
+    await reportOnRoute(await requestRoute(city, bearingDeg), type);
 }
 
 async function driveOneMinute(route: Route, nowMs: number): Promise<void> {

@@ -8,5 +8,6 @@ const TIMEOUT_MS = 30_000;
 export function createGuestClient(): ApiClient['call'] {
   const guestId = randomUUID();
   const api = createApiClient(FUNCTIONS_URL, { getNowMs: Date.now }, { [CLIENT_ADDRESS_HEADER]: guestId });
-  return (endpoint, request) => api.call(endpoint, request, { credentials: { guestId }, timeoutMs: TIMEOUT_MS });
+  return (endpoint, request, options) =>
+    api.call(endpoint, request, { credentials: { guestId }, timeoutMs: TIMEOUT_MS, ...options });
 }

@@ -1,8 +1,8 @@
 import { CITIES, findCity, type CityId } from '@darbak/core/cities';
 import { getDistanceM, interpolatePoint, type LatLng } from '@darbak/core/geo';
-import type { Random } from '../random';
 import type { Dataset } from '@functions/dataset/dataset';
 import { getLinkPoints } from '@functions/dataset/road-graph';
+import type { Random } from '../random';
 
 const MIN_DISTANCE_M = 1000;
 

@@ -30,7 +30,10 @@ function readBytes(...contents: Buffer[]) {
 }
 
 it('keeps only what lies in the cities', async () => {
-  expect((await readBytes(EXTRACT)).riyadh).toMatchObject({ nodes: [{ id: 1 }], ways: [{ nodes: [{ id: 1 }, { id: 2 }] }] });
+  expect((await readBytes(EXTRACT)).riyadh).toMatchObject({
+    nodes: [{ id: 1 }],
+    ways: [{ nodes: [{ id: 1 }, { id: 2 }] }],
+  });
 });
 
 it('reads a multipolygon as an area', async () => {

@@ -23,6 +23,7 @@ async function main(paths: string[]): Promise<void> {
   });
   console.table(cities, ['roadLengthKm', 'edgeCount', 'segmentCount', 'placeCount']);
   console.log(`Wrote dataset ${datasetVersion} to ${IMPORTED_DATASET_DIRECTORY}`);
+  console.log(`${Math.round(process.uptime())} s, peak memory ${Math.round(process.resourceUsage().maxRSS / 1024)} MB`);
 }
 
 main(process.argv.slice(2)).catch((error: unknown) => {

@@ -3,6 +3,7 @@ import type { LatLng } from '@darbak/core/geo';
 import type { PlaceCategory } from '@darbak/core/place-kinds';
 import { toPlainLine } from '@darbak/core/text';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { sortBy } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 import { getErrorCode } from '@/services/api-client';
 import { useDevice } from '@/store/use-device';
@@ -47,7 +48,10 @@ export function usePlaceSearch(text: string, category: PlaceCategory | undefined
   if (!hasCriteria) return { status: 'idle' };
   if (isTooLong) return { status: 'failed', reason: 'tooLong' };
   if (data) {
-    const results = data.pages.flatMap((page) => page.results);
+    const results = sortBy(
+      data.pages.flatMap((page) => page.results),
+      ['distanceM'],
+    );
     return {
       status: 'found',
       ...data.pages[0],

@@ -31,7 +31,11 @@ it.each([
   [false, undefined],
 ])('with requiresIdentity %s, sends Authorization %s', async (requiresIdentity, expected) => {
   const listener = jest.fn((_request, response) => response.end('{}'));
-  await createClient(listener).call({ ...deleteAccountEndpoint, requiresIdentity }, {}, { credentials: { idToken: 'token' } });
+  await createClient(listener).call(
+    { ...deleteAccountEndpoint, requiresIdentity },
+    {},
+    { credentials: { idToken: 'token' } },
+  );
   expect(listener.mock.calls[0][0].headers.authorization).toBe(expected);
 });
 

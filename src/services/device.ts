@@ -19,4 +19,6 @@ export interface DeviceService {
   signalSuccess(): void;
   shareText(text: string): Promise<void>;
   openAppSettings(): Promise<void>;
+  /** Android delays scheduled notifications until the user allows exact alarms. iOS has no such setting. */
+  openExactAlarmSettings?: () => Promise<void>;
 }

@@ -53,7 +53,9 @@ it("moves the upload from the first user's documents to the second's", async () 
 });
 
 it('reports a timeout after 15 s, and follows the session if the sign-in completes later', async () => {
-  services.auth.signIn.mockImplementation((email) => delay(20_000).then(() => applySessionUser({ uid: 'late', email })));
+  services.auth.signIn.mockImplementation((email) =>
+    delay(20_000).then(() => applySessionUser({ uid: 'late', email })),
+  );
   const errorCode = startSession(services, 'signIn', '', '').catch(getAuthErrorCode);
   await jest.advanceTimersByTimeAsync(15_000);
   expect([await errorCode, usePreferences.getState().userId]).toEqual(['timeout', null]);

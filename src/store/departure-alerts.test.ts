@@ -48,7 +48,11 @@ beforeEach(async () => {
 describe('the alert', () => {
   it('fires 15 minutes before departure without a wake, worded as expected', () => {
     expect(listMorningAlerts()).toMatchObject([
-      { fireAtMs: ALERT_MS, title: 'خروجك 7:10 ص: من البيت إلى العمل', body: expect.stringMatching(/^المتوقع حسب المعتاد/) },
+      {
+        fireAtMs: ALERT_MS,
+        title: 'خروجك 7:10 ص: من البيت إلى العمل',
+        body: expect.stringMatching(/^المتوقع حسب المعتاد/),
+      },
     ]);
   });
 
@@ -93,7 +97,10 @@ describe('scheduling', () => {
 
   it('pauses while the user is out of town', async () => {
     jest.setSystemTime(NIGHT_MS + HOUR_MS);
-    await services.background.deliverLocations('learning', simulateStay(movePoint(HOME, 90, 300_000), NIGHT_MS, Date.now()));
+    await services.background.deliverLocations(
+      'learning',
+      simulateStay(movePoint(HOME, 90, 300_000), NIGHT_MS, Date.now()),
+    );
     expect(services.notifications.listPending()).toEqual([]);
   });
 

@@ -4,7 +4,13 @@ import type { FavouriteRoute } from '@/lib/favourites/favourite-types';
 import { HOME, WORK } from '@dev/simulators/commute';
 import { NO_OBSERVATIONS } from '@functions/traffic/observations';
 import { createJam, planCommute } from '@test/support/fixtures';
-import { grantPermissions, installApp, restartApp, saveMonitoredRoute, type TestServices } from '@test/support/test-services';
+import {
+  grantPermissions,
+  installApp,
+  restartApp,
+  saveMonitoredRoute,
+  type TestServices,
+} from '@test/support/test-services';
 import { syncGeofences } from './background-registration';
 import { updateFavouriteRoute } from './use-favourites';
 import { usePreferences } from './use-preferences';

@@ -36,7 +36,7 @@ function readCachedTraffic({ storage }: Services, city: CityId): CityTraffic | u
   return { ...cached, geometry, features: createTrafficFeatures(geometry) };
 }
 
-async function fetchTraffic(
+export async function fetchTraffic(
   { api, clock, storage }: Services,
   city: CityId,
   previous?: CityTraffic,

@@ -9,7 +9,8 @@ import { usePreferences } from './use-preferences';
 let services: TestServices;
 beforeEach(() => void (services = installApp()));
 
-const createPlace = (distanceM: number) => createFavouritePlace(services, createPinnedPlace(movePoint(WORK, 0, distanceM)));
+const createPlace = (distanceM: number) =>
+  createFavouritePlace(services, createPinnedPlace(movePoint(WORK, 0, distanceM)));
 
 describe('addFavourite', () => {
   it('refuses a place within 50 m of a saved one', () => {

@@ -28,7 +28,9 @@ it("gives the time of observation by the server's clock", async () => {
   services.api.serverClockOffsetMs = 3 * HOUR_MS;
   await queueOffline(20 * MINUTE_MS, 'jam');
   await flushReportQueue(services);
-  expect(services.api.listRequests('submitReport')).toMatchObject([{ observedAt: toIsoString(NIGHT_MS + 3 * HOUR_MS) }]);
+  expect(services.api.listRequests('submitReport')).toMatchObject([
+    { observedAt: toIsoString(NIGHT_MS + 3 * HOUR_MS) },
+  ]);
 });
 
 it('retries with the same id after the server was down', async () => {
@@ -48,7 +50,9 @@ it('records a report that expired in the queue, and sends the next', async () =>
 
 it('records a refused report, and sends the next', async () => {
   const { handlers } = services.api;
-  handlers.submitReport = jest.fn(handlers.submitReport).mockReturnValueOnce(Promise.reject(new ApiError('rate_limited')));
+  handlers.submitReport = jest
+    .fn(handlers.submitReport)
+    .mockReturnValueOnce(Promise.reject(new ApiError('rate_limited')));
   await queueOffline(MINUTE_MS, 'jam', 'closure');
   await flushReportQueue(services);
   expect(useReportQueue.getState()).toMatchObject({ queuedReports: [], failures: [{ reason: 'rate_limited' }] });

@@ -1,4 +1,6 @@
+import '@rnmapbox/maps/setup-jest';
 import 'react-native-gesture-handler/jestSetup';
+import { NativeModules } from 'react-native';
 
 // The library's mock never reports a dismissal, which the app waits for before it unmounts a sheet.
 jest.mock('@lodev09/react-native-true-sheet', () => {
@@ -15,3 +17,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 700 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
 }));
+
+// Mapbox's mock lags behind its native modules in these two.
+NativeModules.RNMBXModule.EventTypes.CameraChanged = 'camerachanged';
+NativeModules.RNMBXModule.setAccessToken.mockResolvedValue('');
+
+// The preset poses as Expo Go, which the app never runs in.
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));

@@ -60,7 +60,8 @@ function createRouteUploads({ device }: FakePhone) {
   }
   return {
     documents,
-    uploadRoute: (uid: string, id: string, route: MonitoredRoute) => commitWrite(() => documents.set(`${uid}/${id}`, route)),
+    uploadRoute: (uid: string, id: string, route: MonitoredRoute) =>
+      commitWrite(() => documents.set(`${uid}/${id}`, route)),
     removeRoute: (uid: string, id: string) => commitWrite(() => documents.delete(`${uid}/${id}`)),
   };
 }

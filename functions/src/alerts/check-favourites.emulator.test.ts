@@ -1,5 +1,5 @@
-import { range } from 'es-toolkit';
 import { advanceMinutes, COMMUTE, context, listDocuments } from '@test/support/emulator';
+import { range } from 'es-toolkit';
 import { checkFavourites } from './check-favourites';
 
 const ROUTE = { name: 'العمل', polyline: COMMUTE.polyline, schedule: null };
@@ -34,8 +34,14 @@ describe('at rush hour', () => {
   });
 
   it('evaluates 20 routes per user, also across a page boundary', async () => {
-    await saveRoutes('first', range(490).map(() => ROUTE));
-    await saveRoutes('second', range(30).map(() => ROUTE));
+    await saveRoutes(
+      'first',
+      range(490).map(() => ROUTE),
+    );
+    await saveRoutes(
+      'second',
+      range(30).map(() => ROUTE),
+    );
     await checkFavourites(context);
     expect((await listDocuments('alerts')).map(({ changes }) => changes.length)).toEqual([20, 20]);
   });

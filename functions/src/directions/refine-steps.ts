@@ -18,7 +18,9 @@ function completeCurvedTurn(step: Step, line: Path, nextOffsetM: number): Step {
   const endM = Math.min(step.offsetM + JUNCTION_LENGTH_M, nextOffsetM);
   const angleDeg = getTurnAngleDeg(getBearingBeforeDeg(step.offsetM), getBearingBeforeDeg(endM));
   const isGentle = [`slight-${getSide(angleDeg)}`, `fork-${getSide(angleDeg)}`].includes(step.maneuver);
-  return isGentle && Math.abs(angleDeg) >= MIN_FULL_TURN_ANGLE_DEG ? { ...step, maneuver: classifyAngle(angleDeg) } : step;
+  return isGentle && Math.abs(angleDeg) >= MIN_FULL_TURN_ANGLE_DEG
+    ? { ...step, maneuver: classifyAngle(angleDeg) }
+    : step;
 }
 
 /** A step onto a short unnamed connector takes the name of the road behind it. */

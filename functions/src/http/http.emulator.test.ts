@@ -1,12 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { deleteAccountEndpoint } from '@darbak/core/api/account';
 import type { Endpoint } from '@darbak/core/api/endpoint';
-import { deleteReportEndpoint, getAuthorId, submitReportEndpoint, submitReportVoteEndpoint } from '@darbak/core/api/reports';
+import {
+  deleteReportEndpoint,
+  getAuthorId,
+  submitReportEndpoint,
+  submitReportVoteEndpoint,
+} from '@darbak/core/api/reports';
 import { routeEndpoint, routeStatusesEndpoint } from '@darbak/core/api/route';
 import { searchEndpoint } from '@darbak/core/api/search';
 import { submitSpeedSamplesEndpoint, trafficEndpoint, trafficGeometryEndpoint } from '@darbak/core/api/traffic';
 import { weatherEndpoint } from '@darbak/core/api/weather';
-import { create } from 'axios';
 import { FUNCTIONS_URL } from '@dev/addresses';
 import { setBackendNowMs } from '@dev/backend/clock';
 import { createUser } from '@dev/backend/emulator-data';
@@ -14,9 +18,16 @@ import { HOME, WORK } from '@dev/simulators/commute';
 import { TEST_LOGIN } from '@dev/test-login';
 import { NIGHT_MS } from '@dev/times';
 import { COMMUTE, context, createDraft, listDocuments } from '@test/support/emulator';
+import { create } from 'axios';
 
 const GET_ENDPOINTS: Endpoint[] = [trafficEndpoint, trafficGeometryEndpoint];
-const WRITE_ENDPOINTS: Endpoint[] = [submitReportEndpoint, submitReportVoteEndpoint, deleteReportEndpoint, submitSpeedSamplesEndpoint, deleteAccountEndpoint];
+const WRITE_ENDPOINTS: Endpoint[] = [
+  submitReportEndpoint,
+  submitReportVoteEndpoint,
+  deleteReportEndpoint,
+  submitSpeedSamplesEndpoint,
+  deleteAccountEndpoint,
+];
 const POST_ENDPOINTS = [weatherEndpoint, searchEndpoint, routeEndpoint, routeStatusesEndpoint, ...WRITE_ENDPOINTS];
 
 const http = create({ baseURL: FUNCTIONS_URL, validateStatus: null, headers: { 'Content-Type': 'application/json' } });
@@ -28,7 +39,11 @@ describe.each(POST_ENDPOINTS)('$name', ({ name }) => {
   it.each([
     ['the wrong method', { method: 'GET' }, toRefusal(405, 'method_not_allowed')],
     ['a body of the wrong type', { data: [1] }, toRefusal(400, 'invalid_request')],
-    ['a body that is not JSON', { data: '{"', headers: { 'Content-Type': 'text/plain' } }, toRefusal(400, 'invalid_request')],
+    [
+      'a body that is not JSON',
+      { data: '{"', headers: { 'Content-Type': 'text/plain' } },
+      toRefusal(400, 'invalid_request'),
+    ],
     ['an oversized body', { data: { note: 'x'.repeat(600_000) } }, toRefusal(413, 'request_too_large')],
     // The platform's own body parser answers this one, before the function runs.
     ['malformed JSON', { data: Buffer.from('{"') }, { status: 400 }],
@@ -57,13 +72,19 @@ it.each([
   ['submitReport', createDraft({ note: 'x'.repeat(141) }), 'note'],
   ['submitReport', createDraft({ id: '../users/x' }), 'id'],
 ])('%s names the invalid field in case %#', async (name, body, field) => {
-  expect((await http.post(name, body)).data).toEqual({ code: 'invalid_request', error: expect.stringContaining(`${field}: `) });
+  expect((await http.post(name, body)).data).toEqual({
+    code: 'invalid_request',
+    error: expect.stringContaining(`${field}: `),
+  });
 });
 
 describe('traffic', () => {
   it('is compressed, and cacheable for under a minute', async () => {
     const { headers } = await http.get('traffic?city=riyadh', { decompress: false });
-    expect(headers).toMatchObject({ 'content-encoding': 'gzip', 'cache-control': expect.stringMatching(/^public, max-age=[1-5]?\d$/) });
+    expect(headers).toMatchObject({
+      'content-encoding': 'gzip',
+      'cache-control': expect.stringMatching(/^public, max-age=[1-5]?\d$/),
+    });
   });
 
   it('answers 304 to its own ETag', async () => {
@@ -72,7 +93,9 @@ describe('traffic', () => {
   });
 
   it('has no geometry for another datasetVersion', async () => {
-    expect(await http.get('getTrafficGeometry?city=riyadh&datasetVersion=old')).toMatchObject(toRefusal(404, 'dataset_changed'));
+    expect(await http.get('getTrafficGeometry?city=riyadh&datasetVersion=old')).toMatchObject(
+      toRefusal(404, 'dataset_changed'),
+    );
   });
 });
 

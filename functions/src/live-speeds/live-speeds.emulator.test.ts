@@ -1,16 +1,33 @@
 import type { SpeedSample } from '@darbak/core/api/traffic';
 import { HOUR_MS, toIsoString } from '@darbak/core/time';
-import { range } from 'es-toolkit';
 import { NIGHT_MS } from '@dev/times';
-import { advanceMinutes, COMMUTE, context, createDraft, createGuest, listDocuments, readSegment, SEGMENT_ID } from '@test/support/emulator';
+import {
+  advanceMinutes,
+  COMMUTE,
+  context,
+  createDraft,
+  createGuest,
+  listDocuments,
+  readSegment,
+  SEGMENT_ID,
+} from '@test/support/emulator';
+import { range } from 'es-toolkit';
 import { submitReport } from '../reports/submit-report';
 import { createTrafficReader } from '../traffic/traffic-functions';
 import { aggregateTraffic } from './aggregate-traffic';
 import { submitSpeedSamples } from './speed-batches';
 
 function sendSample(fields: Partial<SpeedSample>, driver = createGuest()) {
-  const sample = { segmentId: SEGMENT_ID, speedKmh: 10, observedAt: toIsoString(context.getNowMs()), isTraversal: true };
-  return submitSpeedSamples(context, driver, { datasetVersion: COMMUTE.datasetVersion, samples: [{ ...sample, ...fields }] });
+  const sample = {
+    segmentId: SEGMENT_ID,
+    speedKmh: 10,
+    observedAt: toIsoString(context.getNowMs()),
+    isTraversal: true,
+  };
+  return submitSpeedSamples(context, driver, {
+    datasetVersion: COMMUTE.datasetVersion,
+    samples: [{ ...sample, ...fields }],
+  });
 }
 
 /** One independent car passes each minute, and aggregation runs after each. */

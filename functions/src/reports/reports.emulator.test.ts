@@ -1,9 +1,18 @@
 import type { ReportVote } from '@darbak/core/api/reports';
 import { HOUR_MS, toIsoString } from '@darbak/core/time';
-import { range } from 'es-toolkit';
 import { HOME, WORK } from '@dev/simulators/commute';
 import { NIGHT_MS } from '@dev/times';
-import { advanceMinutes, context, createDraft, createGuest, listDocuments, readRegionState, readSegment, SEGMENT_ID } from '@test/support/emulator';
+import {
+  advanceMinutes,
+  context,
+  createDraft,
+  createGuest,
+  listDocuments,
+  readRegionState,
+  readSegment,
+  SEGMENT_ID,
+} from '@test/support/emulator';
+import { range } from 'es-toolkit';
 import type { Caller } from '../http/caller';
 import { planRoutes } from '../routing/plan-routes';
 import { withdrawReport } from './report-ownership';
@@ -13,7 +22,8 @@ import { submitReport } from './submit-report';
 const AUTHOR = createGuest();
 const DRAFT = createDraft();
 
-const sendVote = (vote: ReportVote, voter = createGuest()) => submitReportVote(context, voter, { reportId: DRAFT.id, vote });
+const sendVote = (vote: ReportVote, voter = createGuest()) =>
+  submitReportVote(context, voter, { reportId: DRAFT.id, vote });
 
 describe('expiry', () => {
   it.each([
@@ -24,7 +34,9 @@ describe('expiry', () => {
     ['closure', 24, 6],
   ] as const)('of a %s observed %d h from now is in %d h', async (type, observedHours, expectedHours) => {
     const draft = createDraft({ type, observedAt: toIsoString(NIGHT_MS + observedHours * HOUR_MS) });
-    expect((await submitReport(context, AUTHOR, draft)).expiresAt).toBe(toIsoString(NIGHT_MS + expectedHours * HOUR_MS));
+    expect((await submitReport(context, AUTHOR, draft)).expiresAt).toBe(
+      toIsoString(NIGHT_MS + expectedHours * HOUR_MS),
+    );
   });
 });
 
@@ -116,6 +128,10 @@ it.each([
   [0, 'red'],
   [180, 'green'],
 ])('an accident reported at %d° to the direction of a carriageway leaves it %s', async (angleDeg, level) => {
-  await submitReport(context, AUTHOR, createDraft({ type: 'accident', headingDeg: (DRAFT.headingDeg! + angleDeg) % 360 }));
+  await submitReport(
+    context,
+    AUTHOR,
+    createDraft({ type: 'accident', headingDeg: (DRAFT.headingDeg! + angleDeg) % 360 }),
+  );
   expect(await readSegment()).toMatchObject({ level });
 });

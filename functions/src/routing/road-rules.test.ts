@@ -39,7 +39,8 @@ it('applies a via-way restriction only to traffic from its "from" way', () => {
 });
 
 it('adds the wait at a signal to the duration', () => {
-  const getDurationS = (tags = {}) => createAsciiMap(BLOCK, { AxD: {} }, { nodes: { x: tags } }).planTrip('A', 'D').durationS;
+  const getDurationS = (tags = {}) =>
+    createAsciiMap(BLOCK, { AxD: {} }, { nodes: { x: tags } }).planTrip('A', 'D').durationS;
   expect(getDurationS({ highway: 'traffic_signals' }) - getDurationS()).toBe(20);
 });
 

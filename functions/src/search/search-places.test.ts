@@ -107,13 +107,15 @@ describe('order', () => {
     const property = fc.property(distances, (steps) => {
       const places = steps.map((step) => createPlace('مسجد', 'mosque', step * 10));
       const foundIds = [];
-      for (let offset: number | null = 0; offset !== null; ) {
+      for (let offset: number | null = 0; offset !== null;) {
         const page = runSearch(places, { query: 'مسجد', offset });
         foundIds.push(...page.results.map(({ providerId }) => providerId));
         offset = page.nextOffset;
       }
       const inRadius = places.filter((place) => getDistanceM(ORIGIN, place) <= 50_000);
-      expect(foundIds).toEqual(sortBy(inRadius, [(place) => getDistanceM(ORIGIN, place)]).map((place) => place.providerId));
+      expect(foundIds).toEqual(
+        sortBy(inRadius, [(place) => getDistanceM(ORIGIN, place)]).map((place) => place.providerId),
+      );
     });
     fc.assert(property, { seed: 1 });
   });
@@ -137,7 +139,9 @@ describe('bestMatch', () => {
 
   it('is null for a chain', () => {
     const branches = [1, 2, 3, 4].map((index) => createPlace('البيك', 'restaurant', index * 1000));
-    expect(runSearch([createPlace('مواقف البيك', 'parking', 100), ...branches], { query: 'البيك' }).bestMatch).toBeNull();
+    expect(
+      runSearch([createPlace('مواقف البيك', 'parking', 100), ...branches], { query: 'البيك' }).bestMatch,
+    ).toBeNull();
   });
 });
 
@@ -154,7 +158,21 @@ it.each([
 
 it('answers any text with a valid response or a refusal', () => {
   const index = buildPlaceIndex([createPlace('مكتبة جرير'), createPlace('constructor')]);
-  const fragments = fc.constantFrom('جرير', 'ال', '__proto__', '%', '%E0', 'geo:', '24.7', ',', '°', "'", '+', '7HP8', ' ');
+  const fragments = fc.constantFrom(
+    'جرير',
+    'ال',
+    '__proto__',
+    '%',
+    '%E0',
+    'geo:',
+    '24.7',
+    ',',
+    '°',
+    "'",
+    '+',
+    '7HP8',
+    ' ',
+  );
   const queries = fc.array(fc.oneof(fragments, fc.string({ unit: 'binary' }), fc.webUrl()), { minLength: 1 });
   const property = fc.property(queries, (parts) => {
     const [error, response] = attempt(() => searchPlaces(index, { ...ORIGIN, query: parts.join('') }));

@@ -1,9 +1,9 @@
 import type { ReportType } from '@darbak/core/api/reports';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@darbak/core/time';
 import { getTrafficLevel } from '@darbak/core/traffic-level';
-import { range, uniq } from 'es-toolkit';
 import { NIGHT_MS, RUSH_HOUR_MS } from '@dev/times';
 import { sampleDataset } from '@test/support/sample-dataset';
+import { range, uniq } from 'es-toolkit';
 import { NO_OBSERVATIONS, type Observations } from './observations';
 import { createSpeedModel } from './speed-model';
 import { getTypicalCongestion } from './typical-congestion';

@@ -11,5 +11,8 @@ it("is at the day's minimum at dawn", () => {
 
 it('has night fall in Dammam before Jeddah', () => {
   const timeMs = Date.parse('2027-01-10T17:30+03:00');
-  expect([getExpectedWeather('dammam', timeMs).isDay, getExpectedWeather('jeddah', timeMs).isDay]).toEqual([false, true]);
+  expect([getExpectedWeather('dammam', timeMs).isDay, getExpectedWeather('jeddah', timeMs).isDay]).toEqual([
+    false,
+    true,
+  ]);
 });

@@ -35,7 +35,11 @@ it('keeps an unnamed mosque under the name of its category, and drops an unnamed
 });
 
 it('gives a place the nearest district', () => {
-  const { places } = buildMap({ x: CAFE, y: { place: 'suburb', name: 'الملز' }, z: { place: 'suburb', name: 'العليا' } });
+  const { places } = buildMap({
+    x: CAFE,
+    y: { place: 'suburb', name: 'الملز' },
+    z: { place: 'suburb', name: 'العليا' },
+  });
   expect(places[0].district).toBe('الملز');
 });
 

@@ -21,7 +21,13 @@ export interface Candidate extends LatLng {
 const UNNAMED_DUPLICATE_DISTANCE_M = 40;
 const NAMED_DUPLICATE_DISTANCE_M = 100;
 /** These places are large even when the map has only a point for them. */
-const DUPLICATE_DISTANCES_M: Partial<Record<PlaceKind, number>> = { district: 3000, airport: 3000, university: 1500, mall: 300, hospital: 300 };
+const DUPLICATE_DISTANCES_M: Partial<Record<PlaceKind, number>> = {
+  district: 3000,
+  airport: 3000,
+  university: 1500,
+  mall: 300,
+  hospital: 300,
+};
 
 function createCandidate(providerId: string, tags: Tags, outline: Outline): Candidate[] {
   const kind = getPlaceKind(tags);

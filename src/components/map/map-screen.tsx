@@ -1,5 +1,5 @@
-import { isolateBidi } from '@darbak/core/text';
 import { createPinnedPlace } from '@darbak/core/places';
+import { isolateBidi } from '@darbak/core/text';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'tamagui';
@@ -53,7 +53,12 @@ export function MapScreen(): ReactNode {
         ornamentBottom={bottom + legendHeight + GAP + ATTRIBUTION_HEIGHT}
         onLongPress={(point) => openDestination(createPinnedPlace(point))}
       >
-        <TrafficLayers data={data} isUnknown={freshness === 'unknown'} selectedIndex={segmentIndex} onSegmentPress={setSegmentIndex} />
+        <TrafficLayers
+          data={data}
+          isUnknown={freshness === 'unknown'}
+          selectedIndex={segmentIndex}
+          onSegmentPress={setSegmentIndex}
+        />
         <PositionMarker />
         <ReportPins onPress={setReportId} />
       </BaseMap>
@@ -62,7 +67,9 @@ export function MapScreen(): ReactNode {
       <View position="absolute" left={12} right={12} bottom={bottom} gap={GAP} pointerEvents="box-none">
         <Row alignItems="flex-end" justifyContent="space-between" pointerEvents="box-none">
           <Row flexShrink={1} flexWrap="wrap" pointerEvents="none">
-            <View backgroundColor="$surfaceTranslucent" borderRadius="$pill" paddingHorizontal={8}><Text variant="caption">{isolateBidi(t('map.attribution'))}</Text></View>
+            <View backgroundColor="$surfaceTranslucent" borderRadius="$pill" paddingHorizontal={8}>
+              <Text variant="caption">{isolateBidi(t('map.attribution'))}</Text>
+            </View>
             {data?.traffic.isSample && <Badge label={t('map.sampleMap')} />}
           </Row>
           <View alignItems="flex-end" gap={10} pointerEvents="box-none">

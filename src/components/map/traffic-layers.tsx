@@ -82,7 +82,11 @@ export function TrafficLayers({ data, isUnknown, selectedIndex, onSegmentPress }
   const isClosed = createIndexFilter(grey);
 
   const layers: [name: string, filter: MapExpression, style: LineLayerStyle][] = [
-    ['selection', ['==', ['get', 'index'], selectedIndex ?? -1], { lineColor: colors.accent, lineWidth: SELECTION_WIDTH }],
+    [
+      'selection',
+      ['==', ['get', 'index'], selectedIndex ?? -1],
+      { lineColor: colors.accent, lineWidth: SELECTION_WIDTH },
+    ],
     ['casing', IS_VISIBLE, { lineColor: isUnknown ? colors.grey : colors.surface, lineWidth: CASING_WIDTH }],
     ['green', IS_VISIBLE, { lineColor: isUnknown ? colors.surface : colors.green }],
     ['orange', ['all', IS_VISIBLE, createIndexFilter(orange)], { lineColor: colors.orange, lineWidth: COVER_WIDTH }],

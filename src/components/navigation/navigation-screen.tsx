@@ -42,13 +42,15 @@ function DrivingControls({ trip, onRecentre }: { trip: ActiveTrip; onRecentre?: 
               onPress={onRecentre}
             />
           )}
-<Row gap={10}><IconButton
-            icon={isVoiceEnabled ? Volume2 : VolumeX}
-            label={t(isVoiceEnabled ? 'navigation.mute' : 'navigation.unmute')}
-            isFloating
-            onPress={() => setVoiceEnabled(services, !isVoiceEnabled)}
-          />
-          <ReportButton isDriving /></Row>
+          <Row gap={10}>
+            <IconButton
+              icon={isVoiceEnabled ? Volume2 : VolumeX}
+              label={t(isVoiceEnabled ? 'navigation.mute' : 'navigation.unmute')}
+              isFloating
+              onPress={() => setVoiceEnabled(services, !isVoiceEnabled)}
+            />
+            <ReportButton isDriving />
+          </Row>
         </View>
       </Row>
       <TripQuestion trip={trip} />

@@ -23,7 +23,10 @@ interface PlaceCardProps {
 export function PlaceCard({ place, distanceM, isHighlighted, accessory, onPress }: PlaceCardProps): ReactNode {
   const subtitle = isPinnedPlace(place)
     ? formatCoordinates(place)
-    : joinFacts(PLACE_KINDS[place.kind].label, place.district !== place.name && place.district && isolateBidi(place.district));
+    : joinFacts(
+        PLACE_KINDS[place.kind].label,
+        place.district !== place.name && place.district && isolateBidi(place.district),
+      );
   return (
     <Row backgroundColor="$surface" borderRadius="$card" paddingHorizontal={4} paddingVertical={2} gap={0}>
       <Touchable flex={1} paddingInlineStart={10} onPress={() => onPress(place)}>

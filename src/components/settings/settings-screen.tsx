@@ -14,7 +14,7 @@ import { NotificationPermissionHint } from '../alert-blockers';
 import { CitySheet } from '../map/city-picker';
 import { ChoiceSheet } from '../ui/choice-sheet';
 import { ConfirmSheet } from '../ui/confirm-sheet';
-import { BellRing, Building, Eraser, Gauge, Info, Star, SunMoon, Volume2 } from '../ui/icons';
+import { BellRing, Building, Clock, Eraser, Gauge, Info, Star, SunMoon, Volume2 } from '../ui/icons';
 import { LinkRow, RowGroup, SectionTitle, ToggleRow } from '../ui/list';
 import { Page } from '../ui/page';
 
@@ -77,6 +77,14 @@ export function SettingsScreen(): ReactNode {
           isOn={preferences.notifyDepartures}
           onChange={(isOn) => setAlerts('notifyDepartures', isOn)}
         />
+        {services.device.openExactAlarmSettings && (
+          <LinkRow
+            icon={Clock}
+            title={t('settings.exactAlarms')}
+            subtitle={t('settings.exactAlarmsBody')}
+            onPress={services.device.openExactAlarmSettings}
+          />
+        )}
       </RowGroup>
 
       <SectionTitle title={t('settings.navigation')} />

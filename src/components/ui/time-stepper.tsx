@@ -44,7 +44,9 @@ export function TimeStepper({ label, minuteOfDay, onChange }: TimeStepperProps):
               label={t(`common.timeSteps.${step}.later`, { label })}
               onPress={() => addMinutes(STEP_MINUTES[step])}
             />
-            <Text variant="badge" textAlign="center">{t(`common.timeSteps.${step}.unit`)}</Text>
+            <Text variant="badge" textAlign="center">
+              {t(`common.timeSteps.${step}.unit`)}
+            </Text>
             <IconButton
               icon={Minus}
               label={t(`common.timeSteps.${step}.earlier`, { label })}

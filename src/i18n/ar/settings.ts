@@ -9,6 +9,8 @@ export const settings = {
   notifications: 'الإشعارات',
   favouriteAlerts: 'تنبيهات المفضلة',
   departureAlerts: 'تنبيهات الخروج',
+  exactAlarms: 'دقة موعد التنبيه',
+  exactAlarmsBody: 'اسمح بـ«المنبّهات والتذكيرات» كي لا يتأخر تنبيه الخروج',
   navigation: 'الملاحة',
   voice: 'التوجيه الصوتي',
   shareSpeeds: 'مشاركة سرعتي',

@@ -38,7 +38,8 @@ export function matchLocation(path: Path, last: RouteMatch, fix: LocationFix, sp
     const headingError = headingDeg === undefined ? 0 : Math.abs(getTurnAngleDeg(headingDeg, bearingDeg)) / 180;
     const progressErrorM =
       PROGRESS_WEIGHT * Math.abs(offsetM - expectedOffsetM) + REVERSING_WEIGHT * Math.max(0, last.offsetM - offsetM);
-    return distanceM + progressErrorM + OPPOSITE_HEADING_PENALTY_M * headingError;
+    // The longer the car has been out of sight, the less its expected progress says.
+    return distanceM + progressErrorM / Math.max(1, elapsedS) + OPPOSITE_HEADING_PENALTY_M * headingError;
   }
 
   const candidates = listProjections(path, fix, startM, endM)

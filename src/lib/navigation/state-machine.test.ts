@@ -28,7 +28,8 @@ function runMachine(guidance: Guidance, inputs: (LocationFix | number)[]) {
   let state = createNavigationState(guidance, 0);
   const events: (NavigationEvent & { offsetM: number; index: number })[] = [];
   const offsetsM = inputs.map((input, index) => {
-    const update = typeof input === 'number' ? applyTick(guidance, state, input) : applyLocation(guidance, state, input);
+    const update =
+      typeof input === 'number' ? applyTick(guidance, state, input) : applyLocation(guidance, state, input);
     state = update.state;
     events.push(...update.events.map((event) => ({ ...event, offsetM: state.offsetM, index })));
     return state.offsetM;

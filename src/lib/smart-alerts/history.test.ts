@@ -57,10 +57,20 @@ describe('patterns', () => {
     ['work across midnight', [...planDays([0, 2, 4], 23.9, 32), ...planDays([1, 3], 24.1, 32)], [[WORKDAYS, 1434]]],
     ['survive one late day', [...planDays([0, 1, 2, 4]), ...planDays([3], 10)], [[WORKDAYS, 420]]],
     ['survive one day off', planDays([0, 1, 2, 4]), [[WORKDAYS, 420]]],
-    ['stay after two departures at a new time', [...planDays(listWeekOffsets(0, 2)), ...planDays([14, 15], 9.5)], [[WORKDAYS, 420]]],
-    ['move after three departures at a new time', [...planDays(listWeekOffsets(0, 2)), ...planDays([14, 15, 16], 9.5)], [[WORKDAYS, 570]]],
+    [
+      'stay after two departures at a new time',
+      [...planDays(listWeekOffsets(0, 2)), ...planDays([14, 15], 9.5)],
+      [[WORKDAYS, 420]],
+    ],
+    [
+      'move after three departures at a new time',
+      [...planDays(listWeekOffsets(0, 2)), ...planDays([14, 15, 16], 9.5)],
+      [[WORKDAYS, 570]],
+    ],
   ])('%s', (_, trips, expected) => {
-    expect(listOutboundPatterns(learnTrips(trips)).map(({ weekdays, minuteOfDay }) => [weekdays, minuteOfDay])).toEqual(expected);
+    expect(listOutboundPatterns(learnTrips(trips)).map(({ weekdays, minuteOfDay }) => [weekdays, minuteOfDay])).toEqual(
+      expected,
+    );
   });
 
   it.each([
@@ -75,11 +85,14 @@ describe('patterns', () => {
 describe('further learning', () => {
   const history = learnTrips(planDays(listWeekOffsets(0)));
   const [pattern] = listOutboundPatterns(history);
-  const learnNextWeek = (changes: Partial<LearningHistory>) => learnTrips(planDays(listWeekOffsets(1)), { ...history, ...changes });
+  const learnNextWeek = (changes: Partial<LearningHistory>) =>
+    learnTrips(planDays(listWeekOffsets(1)), { ...history, ...changes });
 
   it("keeps a place's name and confirmed label", () => {
     const edits = { name: 'العيادة', label: 'other' as const, confirmed: true };
-    expect(learnNextWeek({ places: updateById(history.places, pattern.toPlaceId, edits) }).places[1]).toMatchObject(edits);
+    expect(learnNextWeek({ places: updateById(history.places, pattern.toPlaceId, edits) }).places[1]).toMatchObject(
+      edits,
+    );
   });
 
   it("keeps a pattern's edited time and days", () => {

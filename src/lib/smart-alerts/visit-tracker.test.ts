@@ -46,8 +46,11 @@ it.each<[string, (fixes: LocationFix[]) => LocationFix[]]>([
   ['a jump that claims good accuracy', (fixes) => fixes.with(30, { ...fixes[30], ...WORK, accuracyM: 5 })],
   [
     'a run of inaccurate locations',
-    (fixes) => fixes.map((fix, index) => (index % 30 > 10 ? { ...fix, ...movePoint(fix, 0, 900), accuracyM: 1500 } : fix)),
+    (fixes) =>
+      fixes.map((fix, index) => (index % 30 > 10 ? { ...fix, ...movePoint(fix, 0, 900), accuracyM: 1500 } : fix)),
   ],
 ])('keeps one visit through %s', (_, disturbFixes) => {
-  expect(detectVisits(disturbFixes(createStay(60)))).toMatchObject([{ arrivedAtMs: NIGHT_MS, leftAtMs: NIGHT_MS + HOUR_MS }]);
+  expect(detectVisits(disturbFixes(createStay(60)))).toMatchObject([
+    { arrivedAtMs: NIGHT_MS, leftAtMs: NIGHT_MS + HOUR_MS },
+  ]);
 });

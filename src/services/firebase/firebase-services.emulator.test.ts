@@ -12,7 +12,11 @@ import { createFirebaseServices } from './firebase-services';
 
 const { email, password } = TEST_LOGIN;
 const notifications = new FakeNotifications(context);
-const { auth, push, reportFeed, routeUploads } = createFirebaseServices(EMULATOR_BACKEND, inMemoryPersistence, notifications);
+const { auth, push, reportFeed, routeUploads } = createFirebaseServices(
+  EMULATOR_BACKEND,
+  inMemoryPersistence,
+  notifications,
+);
 let uid: string;
 
 beforeEach(async () => {
@@ -61,6 +65,8 @@ it('gives a guest the reports that have not expired', async () => {
   await submitReport(context, createGuest(), createDraft({ type: 'jam' }));
   const closure = await submitReport(context, createGuest(), createDraft());
   advanceMinutes(61);
-  const reports = await new Promise((resolve, reject) => reportFeed.watchReports(['riyadh'], context.getNowMs(), resolve, reject));
+  const reports = await new Promise((resolve, reject) =>
+    reportFeed.watchReports(['riyadh'], context.getNowMs(), resolve, reject),
+  );
   expect(reports).toEqual([closure]);
 });

@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
-import { Appearance, AppState, BackHandler, Linking, Share } from 'react-native';
+import { Appearance, AppState, BackHandler, Linking, Platform, Share } from 'react-native';
 import type { DeviceService } from '../device';
 
 export const deviceService: DeviceService = {
@@ -39,4 +39,6 @@ export const deviceService: DeviceService = {
   signalSuccess: () => void notificationAsync(NotificationFeedbackType.Success),
   shareText: async (message) => void (await Share.share({ message })),
   openAppSettings: () => Linking.openSettings(),
+  openExactAlarmSettings:
+    Platform.OS === 'android' ? () => Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM') : undefined,
 };

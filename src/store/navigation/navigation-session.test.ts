@@ -28,13 +28,17 @@ afterEach(() => endNavigation(services));
 /** Drives at 15 m/s with the screen locked, so locations come through the background task. */
 async function driveRoute(startM: number, endM: number | undefined, sidewaysM = 0) {
   for (const fix of simulateDrive(GUIDANCE.path, { startM, endM, startMs: Date.now() })) {
-    await services.background.deliverLocations('navigation', [{ ...fix, ...movePoint(fix, fix.headingDeg! + 90, sidewaysM) }]);
+    await services.background.deliverLocations('navigation', [
+      { ...fix, ...movePoint(fix, fix.headingDeg! + 90, sidewaysM) },
+    ]);
     await jest.advanceTimersByTimeAsync(1000);
   }
 }
 
 function addReportAt(offsetM: number, type: 'accident' | 'closure') {
-  addReport(createReport({ type, ...getPointAt(GUIDANCE.path, offsetM), headingDeg: getBearingAt(GUIDANCE.path, offsetM) }));
+  addReport(
+    createReport({ type, ...getPointAt(GUIDANCE.path, offsetM), headingDeg: getBearingAt(GUIDANCE.path, offsetM) }),
+  );
 }
 
 it.each([
@@ -44,7 +48,12 @@ it.each([
   const { background, device, location } = services;
   async function countResources() {
     await jest.advanceTimersByTimeAsync(0);
-    return [background.activeTracking.size, location.watchers.count, jest.getTimerCount(), Number(device.isScreenKeptAwake)];
+    return [
+      background.activeTracking.size,
+      location.watchers.count,
+      jest.getTimerCount(),
+      Number(device.isScreenKeptAwake),
+    ];
   }
   expect(await countResources()).toEqual([1, 1, 1, 1]);
   await finishTrip();
@@ -108,7 +117,9 @@ describe('on the way', () => {
   it('announces a report ahead once', async () => {
     addReportAt(2000, 'accident');
     await driveRoute(0, 2200);
-    expect(services.speech.spokenTexts.filter((text) => text.includes('حادث'))).toEqual(['انتبه، بلاغ عن حادث بعد ستمئة متر']);
+    expect(services.speech.spokenTexts.filter((text) => text.includes('حادث'))).toEqual([
+      'انتبه، بلاغ عن حادث بعد ستمئة متر',
+    ]);
   });
 
   it('asks about a report after passing it', async () => {
@@ -155,6 +166,9 @@ describe('voice', () => {
       await jest.advanceTimersByTimeAsync(0);
       return useToast.getState().toast?.message;
     }
-    expect([await getToastOfNewTrip(), await getToastOfNewTrip()]).toEqual([expect.stringContaining('صوت عربي'), undefined]);
+    expect([await getToastOfNewTrip(), await getToastOfNewTrip()]).toEqual([
+      expect.stringContaining('صوت عربي'),
+      undefined,
+    ]);
   });
 });

@@ -1,0 +1,50 @@
+import { screen } from 'expo-router/testing-library';
+import { AuthError } from '@/services/auth';
+import { installAsGuest, pressControl, renderApp, typeText } from '@test/support/render-app';
+import type { TestServices } from '@test/support/test-services';
+
+let services: TestServices;
+
+beforeEach(async () => {
+  services = installAsGuest();
+  await renderApp(services, '/settings');
+  await pressControl(/^تستخدم دربك كضيف/);
+  await typeText('البريد الإلكتروني', ' Driver@Example.com\u200f ');
+  await typeText('كلمة المرور', 'password');
+});
+
+it('signs in with an address that has stray spaces and capitals', async () => {
+  await pressControl('دخول');
+  expect(screen.getByText('driver@example.com')).toBeOnTheScreen();
+});
+
+it('shows the cause of a failed sign-in', async () => {
+  services.auth.signIn.mockRejectedValue(new AuthError('wrongCredentials'));
+  await pressControl('دخول');
+  expect(screen.getByText('البريد الإلكتروني أو كلمة المرور غير صحيحة')).toBeOnTheScreen();
+});
+
+it('sends a password reset', async () => {
+  await pressControl('نسيت كلمة المرور');
+  await pressControl('إرسال رابط الاستعادة');
+  expect(services.auth.sendPasswordReset).toHaveBeenCalledWith('driver@example.com');
+});
+
+describe('deleting the account', () => {
+  beforeEach(async () => {
+    await pressControl('دخول');
+    await pressControl('حذف الحساب');
+    await typeText('كلمة المرور', 'password');
+  });
+
+  it('makes the user a guest again', async () => {
+    await pressControl('حذف الحساب نهائيًا');
+    expect(screen.getByText('تستخدم دربك كضيف')).toBeOnTheScreen();
+  });
+
+  it('sends no request when reauthentication fails', async () => {
+    services.auth.reauthenticate.mockRejectedValue(new AuthError('wrongCredentials'));
+    await pressControl('حذف الحساب نهائيًا');
+    expect(services.api.listRequests('deleteAccount')).toEqual([]);
+  });
+});

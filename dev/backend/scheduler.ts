@@ -4,7 +4,7 @@ import { FUNCTIONS_URL } from '../addresses';
 
 const INTERVALS_MS = { aggregateTraffic: MINUTE_MS, checkFavourites: 15 * MINUTE_MS };
 
-export async function runScheduledFunction(name: string): Promise<void> {
+async function runScheduledFunction(name: string): Promise<void> {
   await axios.post(`${FUNCTIONS_URL}/${name}-0`, {});
 }
 

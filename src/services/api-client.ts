@@ -11,7 +11,7 @@ import type { Clock } from './clock';
 
 export const REQUEST_TIMEOUT_MS = 8000;
 
-export type Credentials = { idToken: string } | { guestId: string };
+type Credentials = { idToken: string } | { guestId: string };
 
 /** `unreachable` covers no network, a timeout, and an answer that is not the API's. */
 export type ApiErrorCode = ErrorCode | 'unreachable';

@@ -4,7 +4,7 @@ export type Unsubscribe = () => void;
 export type PermissionState = 'granted' | 'requestable' | 'blocked';
 
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
-export type ThemePreference = (typeof THEME_PREFERENCES)[number];
+type ThemePreference = (typeof THEME_PREFERENCES)[number];
 
 export interface DeviceService {
   createId(): string;

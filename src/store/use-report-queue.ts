@@ -21,7 +21,7 @@ const queuedReportSchema = reportDraftSchema.omit({ observedAt: true }).extend({
   /** A retry must come from the same author to be recognised. */
   identity: z.string(),
 });
-export type QueuedReport = z.infer<typeof queuedReportSchema>;
+type QueuedReport = z.infer<typeof queuedReportSchema>;
 
 const failureReasonSchema = z.enum(['report_expired', 'rate_limited', 'outside_cities', 'refused']);
 export type FailureReason = z.infer<typeof failureReasonSchema>;

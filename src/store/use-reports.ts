@@ -26,7 +26,7 @@ export const useReports = createPersistedStore(
   { reports: [], votedReportIds: [] },
 );
 
-export function removeReport(reportId: string): void {
+function removeReport(reportId: string): void {
   useReports.setState(({ reports }) => ({ reports: reports.filter(({ id }) => id !== reportId) }));
 }
 

@@ -60,7 +60,7 @@ export interface PlaceRecord extends LatLng {
   streetCoordinates: number[];
 }
 
-export interface RegionFiles {
+interface RegionFiles {
   graph: RoadGraph;
   landmarks: LandmarkTable;
   segments: SegmentTable;

@@ -1,7 +1,7 @@
 import type { LatLng } from '@darbak/core/geo';
 import { range } from 'es-toolkit';
 
-export const ROAD_CLASSES = [
+const ROAD_CLASSES = [
   'motorway',
   'trunk',
   'primary',

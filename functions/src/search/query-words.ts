@@ -2,7 +2,7 @@ import type { PlaceKind } from '@darbak/core/place-kinds';
 import { CATEGORY_WORDS, FILLER_WORDS } from './category-words';
 import { getNameKey, joinStems, tokenizeText, type Token } from './normalize';
 
-export interface Category {
+interface Category {
   kinds: PlaceKind[];
   /** The name keys of the category's phrases. */
   keys: Set<string>;

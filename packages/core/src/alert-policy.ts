@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { getLocalDay, getMinuteOfDay, getWeekday, MINUTE_MS, MINUTES_PER_DAY, wrapMinuteOfDay } from './time';
 import { isWorseLevel, trafficLevelSchema, type RouteStatus } from './traffic-level';
 
-export const ALERT_COOLDOWN_MS = 30 * MINUTE_MS;
+const ALERT_COOLDOWN_MS = 30 * MINUTE_MS;
 
 export const weekdaysSchema = z.array(z.int().min(0).max(6)).max(7);
 export const minuteOfDaySchema = z.int().min(0).lt(MINUTES_PER_DAY);

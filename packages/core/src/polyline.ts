@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { LatLng } from './geo';
 
 /** About three times the encoded length of the longest route in coverage. firestore.rules has the same limit. */
-export const MAX_POLYLINE_LENGTH = 20_000;
+const MAX_POLYLINE_LENGTH = 20_000;
 
 /** A line in the encoded polyline format, with five decimals. */
 export const polylineSchema = z

@@ -9,7 +9,7 @@ export const ALL_WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 export const WORKDAYS = [0, 1, 2, 3, 4];
 
 /** Saudi Arabia is at UTC+3 all year. "Local" means this zone everywhere, whatever the device's setting. */
-export const LOCAL_UTC_OFFSET_MS = 3 * HOUR_MS;
+const LOCAL_UTC_OFFSET_MS = 3 * HOUR_MS;
 const EPOCH_WEEKDAY = 4;
 
 /** Returns the number of local days since 1970-01-01. */

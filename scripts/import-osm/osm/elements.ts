@@ -17,7 +17,7 @@ export interface OsmWay {
 }
 
 /** A multipolygon or boundary relation. */
-export interface OsmArea {
+interface OsmArea {
   id: number;
   tags: Tags;
   outerWays: LatLng[][];

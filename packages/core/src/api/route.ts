@@ -120,7 +120,6 @@ export const savedRouteConditionsSchema = routeConditionsSchema.extend({
   /** True when typical speeds alone give the same status. */
   isExpected: z.boolean(),
 });
-export type SavedRouteConditions = z.infer<typeof savedRouteConditionsSchema>;
 
 const routeEvaluationSchema = z.union([savedRouteConditionsSchema, z.object({ status: z.literal('unknown') })]);
 export type RouteEvaluation = z.infer<typeof routeEvaluationSchema>;

@@ -7,6 +7,8 @@ import { isoTimeSchema, type Endpoint } from './endpoint';
 export const SOURCE_CODES = { typical: 't', reported: 'r', live: 'l' } as const satisfies Record<SpeedSource, string>;
 export const CLOSED_SPEED = 0;
 
+/** On a city's segments, `z.array(z.number())` takes as long as the rest of a refresh. */
+const numberArraySchema = z.custom<number[]>((value) => Array.isArray(value) && value.every(Number.isFinite));
 const datasetVersionSchema = z.string().min(1).max(64);
 
 /** `speeds` and `sources` are in the order of the segments in the geometry of the same `datasetVersion`. */
@@ -16,7 +18,7 @@ export const trafficSchema = z.object({
   isSample: z.boolean(),
   updatedAt: isoTimeSchema,
   /** Whole km/h. A closed segment has `CLOSED_SPEED`. */
-  speeds: z.array(z.number()),
+  speeds: numberArraySchema,
   sources: z.string(),
 });
 export type Traffic = z.infer<typeof trafficSchema>;
@@ -36,9 +38,9 @@ export const trafficGeometrySchema = z.object({
   polylines: z.array(z.string()),
   /** An unnamed road has an empty name. */
   names: z.array(z.string()),
-  freeFlowSpeeds: z.array(z.number()),
+  freeFlowSpeeds: numberArraySchema,
   /** 0 for motorways and trunks, 1 for primary roads, 2 for secondary roads, 3 for ramps. */
-  ranks: z.array(z.number()),
+  ranks: numberArraySchema,
 });
 export type TrafficGeometry = z.infer<typeof trafficGeometrySchema>;
 

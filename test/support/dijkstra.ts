@@ -1,7 +1,7 @@
 import FlatQueue from 'flatqueue';
 import { getTurnDurationS } from '@functions/dataset/road-graph';
 import type { EdgePath } from '@functions/routing/edge-path';
-import type { Trip } from '@functions/routing/fastest-path';
+import type { Trip } from '@functions/routing/trip';
 
 /** The oracle for the route search: plain Dijkstra, with no bound and no pruning. */
 export function getDijkstraCostS({ graph, edgeCostsS, origins, destinations }: Trip): number {

@@ -1,15 +1,7 @@
 import type { LatLng } from '@darbak/core/geo';
 import { range } from 'es-toolkit';
 
-const ROAD_CLASSES = [
-  'motorway',
-  'trunk',
-  'primary',
-  'secondary',
-  'tertiary',
-  'residential',
-  'service',
-] as const;
+const ROAD_CLASSES = ['motorway', 'trunk', 'primary', 'secondary', 'tertiary', 'residential', 'service'] as const;
 export type RoadClass = (typeof ROAD_CLASSES)[number];
 
 export const NO_SEGMENT = -1;

@@ -9,11 +9,13 @@ export const CLOSURE_PENALTY_S = 20_000;
 /** Keeps through traffic out of car parks and compounds. */
 const DESTINATION_ONLY_FACTOR = 5;
 
-const getBaseCostsS = memoize((graph: RoadGraph) =>
-  graph.edgeFreeFlowS.map((durationS, edge) =>
+export function addAccessPenalties(graph: RoadGraph, durationsS: Float32Array): Float32Array {
+  return durationsS.map((durationS, edge) =>
     getEdgeRoad(graph, edge).isDestinationOnly ? durationS * DESTINATION_ONLY_FACTOR : durationS,
-  ),
-);
+  );
+}
+
+const getBaseCostsS = memoize((graph: RoadGraph) => addAccessPenalties(graph, graph.edgeFreeFlowS));
 
 const getEdgesBySegment = memoize((graph: RoadGraph) =>
   groupIntoMap(

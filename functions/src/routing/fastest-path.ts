@@ -1,29 +1,15 @@
 import { memoize } from 'es-toolkit';
-import type { LandmarkTable } from '../dataset/dataset-files';
 import type { RoadGraph } from '../dataset/road-graph';
-import type { EdgePosition } from '../dataset/snapping';
 import { CLOSURE_PENALTY_S } from './edge-costs';
 import type { EdgePath } from './edge-path';
 import { RemainingTimeBound } from './landmarks';
+import { getMinReachS, searchApproach, UNPRUNED_EDGE_COUNT } from './reach-pruning';
 import { SearchTree, toRootMarker } from './search-tree';
-
-export interface Trip {
-  graph: RoadGraph;
-  landmarks: LandmarkTable;
-  edgeCostsS: Float32Array;
-  edgeReachS: Uint16Array;
-  origins: EdgePosition[];
-  destinations: EdgePosition[];
-}
+import type { Trip } from './trip';
 
 export interface CostedPath extends EdgePath {
   costS: number;
 }
-
-/** Covers the error of the sampled reach. */
-const REACH_FACTOR = 1.5;
-/** Within this time of either end of a trip, every street is searched. */
-const REACH_MARGIN_S = 45;
 
 const getForwardTree = memoize((graph: RoadGraph) => new SearchTree(graph.edgeLink.length));
 
@@ -33,15 +19,17 @@ const getForwardTree = memoize((graph: RoadGraph) => new SearchTree(graph.edgeLi
  */
 export class ForwardSearch {
   readonly tree: SearchTree;
+  private readonly approach: SearchTree;
   private readonly remainingTime: RemainingTimeBound;
 
   constructor(
     readonly trip: Trip,
-    private readonly reachMarginS: number,
+    private readonly unprunedEdgeCount: number,
   ) {
     const { graph, landmarks, edgeCostsS, origins, destinations } = trip;
     const destinationEdges = destinations.map(({ edge }) => edge);
     this.remainingTime = new RemainingTimeBound(landmarks, origins[0].edge, destinationEdges);
+    this.approach = searchApproach(trip, unprunedEdgeCount);
     this.tree = getForwardTree(graph);
     this.tree.clearLabels();
     // The origin's own edge gets no label, so a destination behind the origin is reached by going around the block.
@@ -79,14 +67,14 @@ export class ForwardSearch {
   }
 
   private relaxTurns(edge: number, parent: number, costAtEndS: number): void {
-    const { tree, trip, remainingTime } = this;
+    const { approach, tree, trip, remainingTime } = this;
     const { edgeFirstTurn, turnEdge, turnDurationS } = trip.graph.turns;
-    const timeToNearerEndS = Math.min(costAtEndS, remainingTime.getBoundS(edge) - trip.edgeCostsS[edge]);
-    const minReachS = (timeToNearerEndS - this.reachMarginS) / REACH_FACTOR;
+    const minReachS = tree.labelCount < this.unprunedEdgeCount ? 0 : getMinReachS(costAtEndS);
     for (let turn = edgeFirstTurn[edge]; turn < edgeFirstTurn[edge + 1]; turn++) {
       const next = turnEdge[turn];
       const costS = costAtEndS + turnDurationS[turn];
-      if (trip.edgeReachS[next] >= minReachS && tree.isImprovement(next, costS)) {
+      const isOnTheWay = trip.edgeReachS[next] >= minReachS || approach.isSettled(next);
+      if (isOnTheWay && tree.isImprovement(next, costS)) {
         tree.setLabel(next, parent, costS, costS + remainingTime.getBoundS(next));
       }
     }
@@ -107,11 +95,11 @@ export class ForwardSearch {
 
 export function searchFastestPath(
   trip: Trip,
-  reachMarginS = REACH_MARGIN_S,
+  unprunedEdgeCount = UNPRUNED_EDGE_COUNT,
 ): { search: ForwardSearch; fastest: CostedPath } {
-  const search = new ForwardSearch(trip, reachMarginS);
+  const search = new ForwardSearch(trip, unprunedEdgeCount);
   const fastest = search.findFastestPath();
   // Reach is an estimate, so a trip counts as blocked only after a search of every street.
   const isBlocked = fastest.costS >= CLOSURE_PENALTY_S;
-  return isBlocked && reachMarginS < Infinity ? searchFastestPath(trip, Infinity) : { search, fastest };
+  return isBlocked && unprunedEdgeCount < Infinity ? searchFastestPath(trip, Infinity) : { search, fastest };
 }

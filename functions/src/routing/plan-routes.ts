@@ -10,10 +10,11 @@ import { Refusal, requireCity } from '../refusal';
 import { createSpeedModel } from '../traffic/speed-model';
 import { findAlternatives, MAX_ALTERNATIVE_COUNT, MAX_EXTRA_TIME_FRACTION } from './alternatives';
 import { getPathLinks, getPathPoints, getSharedFraction, type EdgePath } from './edge-path';
-import { searchFastestPath, type Trip } from './fastest-path';
+import { searchFastestPath } from './fastest-path';
 import { PathEvaluator } from './path-conditions';
 import { findPreferredPath } from './preferred-path';
 import type { RegionState } from './region-state';
+import type { Trip } from './trip';
 import { getViaNames } from './via-names';
 
 const MAX_SNAP_DISTANCE_M = 8000;

@@ -1,8 +1,9 @@
 import { getDistanceM, type LatLng } from '@darbak/core/geo';
 import { listEquivalentEdges, UNLIMITED_REACH_S } from '../dataset/road-graph';
 import type { EdgePath } from './edge-path';
-import { searchFastestPath, type Trip } from './fastest-path';
+import { searchFastestPath } from './fastest-path';
 import { matchPolyline } from './match-polyline';
+import type { Trip } from './trip';
 
 const SAME_END_DISTANCE_M = 30;
 const OFF_PATH_COST_FACTOR = 3;

@@ -18,6 +18,10 @@ export class SearchTree {
     this.settledFlags = new Uint8Array(edgeCount);
   }
 
+  get labelCount(): number {
+    return this.labelledEdges.length;
+  }
+
   clearLabels(): void {
     for (const edge of this.labelledEdges) {
       this.costsS[edge] = Infinity;

@@ -1,6 +1,7 @@
 import { maxBy, range } from 'es-toolkit';
 import type { LandmarkTable } from '@functions/dataset/dataset-files';
 import { getEdgeRoad, isMainRoad, type RoadGraph } from '@functions/dataset/road-graph';
+import { addAccessPenalties } from '@functions/routing/edge-costs';
 import { LANDMARK_UNIT_S } from '@functions/routing/landmarks';
 import { buildShortestPathTree } from './shortest-path-tree';
 
@@ -26,16 +27,16 @@ function toTableValue(timeS: number): number {
 
 /** Times are measured between the starts of edges, as in the route search. */
 export function buildLandmarks(graph: RoadGraph): LandmarkTable {
-  const { edgeFreeFlowS } = graph;
+  const costsS = addAccessPenalties(graph, graph.edgeFreeFlowS);
   const columnCount = 2 * LANDMARK_COUNT;
-  const values = new Uint16Array(edgeFreeFlowS.length * columnCount);
+  const values = new Uint16Array(costsS.length * columnCount);
   selectLandmarks(graph).forEach((landmark, landmarkIndex) => {
-    const timesToS = buildShortestPathTree(graph.reverseTurns, edgeFreeFlowS, landmark).timesS;
-    const timesFromS = buildShortestPathTree(graph.turns, edgeFreeFlowS, landmark).timesS;
-    for (let edge = 0; edge < edgeFreeFlowS.length; edge++) {
+    const timesToS = buildShortestPathTree(graph.reverseTurns, costsS, landmark).timesS;
+    const timesFromS = buildShortestPathTree(graph.turns, costsS, landmark).timesS;
+    for (let edge = 0; edge < costsS.length; edge++) {
       const index = edge * columnCount + 2 * landmarkIndex;
       values[index] = toTableValue(timesToS[edge]);
-      values[index + 1] = MAX_VALUE - toTableValue(edgeFreeFlowS[landmark] + timesFromS[edge] - edgeFreeFlowS[edge]);
+      values[index + 1] = MAX_VALUE - toTableValue(costsS[landmark] + timesFromS[edge] - costsS[edge]);
     }
   });
   return { columnCount, values };

@@ -40,8 +40,9 @@ export async function reportOnRoute(route: Route, type: ReportType, fraction = 0
 }
 
 export async function reportIncidents(city: CityId): Promise<void> {
-  for (const [type, bearingDeg] of INCIDENT_BEARINGS_DEG)
+  for (const [type, bearingDeg] of INCIDENT_BEARINGS_DEG) {
     await reportOnRoute(await requestRoute(city, bearingDeg), type);
+  }
 }
 
 async function driveOneMinute(route: Route, nowMs: number): Promise<void> {

@@ -30,6 +30,7 @@ test('map', async ({ page, phone, captureScreen }) => {
   await page.mouse.click(segment.x, segment.y);
   await captureScreen('segment');
   await phone.tapButton('إغلاق');
+  await expect(phone.getButton('إغلاق')).toBeHidden();
   await phone.tapButton(/^الطقس المتوقع/);
   await captureScreen('weather');
   await phone.tapButton('إغلاق');

@@ -7,7 +7,7 @@ const COLUMNS = ['timestamp', 'lat', 'lng', 'accuracyM', 'speedMps'];
 
 const numberSchema = z
   .string()
-  .regex(/^-?\d+([.,]\d+)?$/, 'must be a number')
+  .regex(/^-?\d+([.,]\d+)?(e[+-]?\d+)?$/i, 'must be a number')
   .transform((text) => Number(text.replace(',', '.')));
 
 const rowSchema = z.object({
@@ -50,6 +50,7 @@ export function parseTrace(text: string): LocationFix[] {
     skip_empty_lines: true,
     skip_records_with_empty_values: true,
   });
+  if (rows.length === 0) throw new Error('The file has no locations.');
   return rows.map(({ record, info }) => {
     const result = rowSchema.safeParse(record);
     if (!result.success) {

@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 import { AuthError } from '@/services/auth';
-import { installAsGuest, pressControl, renderApp, typeText } from '@test/support/render-app';
+import { advanceTime, installAsGuest, pressControl, renderApp, typeText } from '@test/support/render-app';
 import type { TestServices } from '@test/support/test-services';
 
 let services: TestServices;
@@ -22,6 +22,13 @@ it('shows the cause of a failed sign-in', async () => {
   services.auth.signIn.mockRejectedValue(new AuthError('wrongCredentials'));
   await pressControl('دخول');
   expect(screen.getByText('البريد الإلكتروني أو كلمة المرور غير صحيحة')).toBeOnTheScreen();
+});
+
+it('gives up on a sign-in after 15 s', async () => {
+  services.auth.signIn.mockReturnValue(new Promise(() => {}));
+  await pressControl('دخول');
+  await advanceTime(15_000);
+  expect(screen.getByText('تأخّر الرد. حاول مرة أخرى.')).toBeOnTheScreen();
 });
 
 it('sends a password reset', async () => {

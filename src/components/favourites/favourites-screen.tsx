@@ -1,14 +1,14 @@
+import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl } from 'react-native';
 import { View } from 'tamagui';
 import { deleteFavourite } from '@/hooks/favourite-actions';
 import { openDestination } from '@/hooks/trip-links';
 import { useFavouriteCheck } from '@/hooks/use-favourite-monitoring';
 import { useServices } from '@/hooks/use-services';
 import { requestBackgroundLocation, requestNotifications, useDevice } from '@/store/use-device';
-import { updateFavouriteRoute, useFavourites, type Favourite } from '@/store/use-favourites';
+import { isFavouriteRoute, updateFavouriteRoute, useFavourites, type Favourite } from '@/store/use-favourites';
 import { usePreferences } from '@/store/use-preferences';
 import { AlertBlockers } from '../alert-blockers';
 import { PlaceCard } from '../search/place-card';
@@ -18,7 +18,7 @@ import { EmptyState } from '../ui/empty-state';
 import { Star, WifiOff } from '../ui/icons';
 import { SectionTitle } from '../ui/list';
 import { MenuButton } from '../ui/menu-sheet';
-import { Page } from '../ui/page';
+import { PageFrame, useContentStyle } from '../ui/page';
 import { FavouriteMenu, type MenuTarget } from './favourite-menu';
 import { RouteCard } from './route-card';
 import { SwipeRow } from './swipe-row';
@@ -26,6 +26,7 @@ import { SwipeRow } from './swipe-row';
 export function FavouritesScreen(): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
+  const contentStyle = useContentStyle(true);
   const { routes, places } = useFavourites();
   const { isError, refetch } = useFavouriteCheck();
   const isOutdated = !useDevice((state) => state.isOnline) || isError;
@@ -53,26 +54,40 @@ export function FavouritesScreen(): ReactNode {
     setIsOfferingBackground(true);
   }
 
-  function renderRow(favourite: Favourite, card: ReactNode): ReactNode {
+  function renderRow(favourite: Favourite): ReactNode {
+    const openMenu = (): void => setMenuTarget({ favourite });
     return (
-      <SwipeRow
-        key={favourite.id}
-        onRename={() => setMenuTarget({ favourite, isRenaming: true })}
-        onDelete={() => deleteFavourite(favourite)}
-      >
-        {card}
-      </SwipeRow>
+      <View gap={10} paddingBottom={10}>
+        {favourite === routes[0] && <SectionTitle title={t('favourites.routes')} />}
+        {favourite === places[0] && <SectionTitle title={t('favourites.places')} />}
+        {/* The key closes a swiped row when the list recycles it. */}
+        <SwipeRow
+          key={favourite.id}
+          onRename={() => setMenuTarget({ favourite, isRenaming: true })}
+          onDelete={() => deleteFavourite(favourite)}
+        >
+          {isFavouriteRoute(favourite) ? (
+            <RouteCard
+              route={favourite}
+              onNotifyChange={(notify) => setNotify(favourite.id, notify)}
+              onMenuPress={openMenu}
+            />
+          ) : (
+            <PlaceCard
+              place={favourite}
+              accessory={<MenuButton name={favourite.name} onPress={openMenu} />}
+              onPress={openDestination}
+            />
+          )}
+        </SwipeRow>
+      </View>
     );
   }
 
   return (
-    <Page
-      isTab
-      title={t('favourites.title')}
-      refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refreshStatuses} />}
-    >
-      {routes.length + places.length === 0 && (
-        <View flexGrow={1} justifyContent="center">
+    <PageFrame isTab title={t('favourites.title')}>
+      {routes.length + places.length === 0 ? (
+        <View flex={1} justifyContent="center" style={contentStyle}>
           <EmptyState
             icon={Star}
             title={t('favourites.emptyTitle')}
@@ -80,33 +95,23 @@ export function FavouritesScreen(): ReactNode {
             action={{ label: t('favourites.findPlace'), onPress: () => router.push('/search') }}
           />
         </View>
+      ) : (
+        <FlashList
+          data={[...routes, ...places]}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => renderRow(item)}
+          ListHeaderComponent={
+            <View gap={10}>
+              {routes.length > 0 && isOutdated && <Banner icon={WifiOff} message={t('common.outdated')} />}
+              {routes.some(({ notify }) => notify) && <AlertBlockers preference="notifyFavourites" />}
+            </View>
+          }
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={contentStyle}
+          refreshing={isRefreshing}
+          onRefresh={refreshStatuses}
+        />
       )}
-      {routes.length > 0 && isOutdated && <Banner icon={WifiOff} message={t('common.outdated')} />}
-      {routes.some(({ notify }) => notify) && <AlertBlockers preference="notifyFavourites" />}
-
-      {routes.length > 0 && <SectionTitle title={t('favourites.routes')} />}
-      {routes.map((route) =>
-        renderRow(
-          route,
-          <RouteCard
-            route={route}
-            onNotifyChange={(notify) => setNotify(route.id, notify)}
-            onMenuPress={() => setMenuTarget({ favourite: route })}
-          />,
-        ),
-      )}
-      {places.length > 0 && <SectionTitle title={t('favourites.places')} />}
-      {places.map((place) =>
-        renderRow(
-          place,
-          <PlaceCard
-            place={place}
-            accessory={<MenuButton name={place.name} onPress={() => setMenuTarget({ favourite: place })} />}
-            onPress={openDestination}
-          />,
-        ),
-      )}
-
       <FavouriteMenu target={menuTarget} onClose={() => setMenuTarget(null)} />
       <ConfirmSheet
         isOpen={isOfferingBackground}
@@ -115,6 +120,6 @@ export function FavouritesScreen(): ReactNode {
         action={{ label: t('common.allow'), onPress: () => requestBackgroundLocation(services) }}
         onClose={() => setIsOfferingBackground(false)}
       />
-    </Page>
+    </PageFrame>
   );
 }

@@ -41,8 +41,9 @@ it("shows a pin's road, note and age", async () => {
   await receiveReport(createReport({ roadName: 'طريق الملك فهد', note: '{{count}} $t(x)' }));
   await advanceTime(2 * MINUTE_MS + 5000);
   await pressFeature('reports');
-  for (const text of ['طريق الملك فهد', '{{count}} $t(x)', /قبل دقيقتين/])
+  for (const text of ['طريق الملك فهد', '{{count}} $t(x)', /قبل دقيقتين/]) {
     expect(screen.getByText(text)).toBeOnTheScreen();
+  }
 });
 
 it("votes on another driver's report", async () => {

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, type ScrollViewProps } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '@/hooks/use-colors';
 import { PAGE_PADDING } from '@/tamagui.config';
@@ -11,11 +11,12 @@ import { Row } from './layout';
 import { useTabBarLayout } from './tab-bar-layout';
 import { Text } from './text';
 
-interface PageProps extends Pick<ScrollViewProps, 'refreshControl' | 'children'> {
+interface PageProps {
   title: string;
   titleAccessory?: ReactNode;
   /** A tab has a large title and ends above the tab bar. Any other page has a back button. */
   isTab?: boolean;
+  children: ReactNode;
 }
 
 export function BackButton({ isFloating }: { isFloating?: boolean }): ReactNode {
@@ -37,10 +38,15 @@ export function Screen({ isFullBleed = false, children }: { isFullBleed?: boolea
   );
 }
 
-export function Page({ title, titleAccessory, isTab = false, refreshControl, children }: PageProps): ReactNode {
+export function useContentStyle(isTab = false): ViewStyle {
   const { bottom } = useSafeAreaInsets();
   const { clearance } = useTabBarLayout();
   const paddingBottom = (isTab ? clearance : bottom) + PAGE_PADDING;
+  return { paddingHorizontal: PAGE_PADDING, paddingTop: 8, paddingBottom };
+}
+
+/** A titled screen whose content scrolls by itself. */
+export function PageFrame({ title, titleAccessory, isTab = false, children }: PageProps): ReactNode {
   return (
     <Screen>
       <Row paddingHorizontal={isTab ? PAGE_PADDING + 4 : 6} paddingTop={isTab ? 12 : 4} paddingBottom={4}>
@@ -50,13 +56,18 @@ export function Page({ title, titleAccessory, isTab = false, refreshControl, chi
         </Text>
         {titleAccessory}
       </Row>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        refreshControl={refreshControl}
-        contentContainerStyle={{ flexGrow: 1, gap: 10, paddingHorizontal: PAGE_PADDING, paddingTop: 8, paddingBottom }}
-      >
+      {children}
+    </Screen>
+  );
+}
+
+export function Page({ children, ...frame }: PageProps): ReactNode {
+  const contentStyle = useContentStyle(frame.isTab);
+  return (
+    <PageFrame {...frame}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ ...contentStyle, gap: 10 }}>
         {children}
       </ScrollView>
-    </Screen>
+    </PageFrame>
   );
 }

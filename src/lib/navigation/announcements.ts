@@ -25,6 +25,8 @@ const FINAL_STAGE = STAGES.length - 1;
 /** About the time that a sentence takes. A stage is skipped when the next would begin before it has been spoken. */
 const SENTENCE_DURATION_S = 4;
 const MAX_CHAINED_DISTANCE_M = 100;
+/** The first location can lie this far along the route, and so past a turn that is still to be made. */
+const MAX_START_ERROR_M = 50;
 
 function getStage(distanceM: number, speedMps: number): number {
   return STAGES.filter(({ leadS, minDistanceM }) => distanceM <= Math.max(minDistanceM, leadS * speedMps)).length - 1;
@@ -38,7 +40,8 @@ export function getAnnouncement(
   speedMps: number,
 ): Announcement | null {
   const { instructions, instructionOffsetsM } = guidance;
-  const instructionIndex = getNextInstructionIndex(guidance, offsetM);
+  const isDeparting = announced === null && offsetM <= MAX_START_ERROR_M;
+  const instructionIndex = isDeparting ? 1 : getNextInstructionIndex(guidance, offsetM);
   const distanceM = instructionOffsetsM[instructionIndex] - offsetM;
   const stage = getStage(distanceM, speedMps);
   if (announced) {
@@ -54,7 +57,6 @@ export function getAnnouncement(
 
   const sentences = instructions.slice(instructionIndex, lastInstructionIndex + 1).map(({ spokenText }) => spokenText);
   if (stage < FINAL_STAGE) sentences[0] = `بعد ${spellDistance(distanceM)}، ${sentences[0]}`;
-  const isDeparting = announced === null && instructionIndex === 1;
   if (isDeparting) sentences.unshift(instructions[0].spokenText);
   return {
     instructionIndex,

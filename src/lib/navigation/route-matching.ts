@@ -17,7 +17,6 @@ const WINDOW_AHEAD_M = 100;
 const MAX_SPEED_MPS = 50;
 /** Where the route passes twice, these weights prefer the pass that continues the car's progress and direction. */
 const PROGRESS_WEIGHT = 0.25;
-const REVERSING_WEIGHT = 0.5;
 const OPPOSITE_HEADING_PENALTY_M = 40;
 
 /** Returns how far along `path` the location is, or null when it is off the route. */
@@ -36,8 +35,7 @@ export function matchLocation(path: Path, last: RouteMatch, fix: LocationFix, sp
 
   function getScoreM({ offsetM, distanceM, bearingDeg }: PathProjection): number {
     const headingError = headingDeg === undefined ? 0 : Math.abs(getTurnAngleDeg(headingDeg, bearingDeg)) / 180;
-    const progressErrorM =
-      PROGRESS_WEIGHT * Math.abs(offsetM - expectedOffsetM) + REVERSING_WEIGHT * Math.max(0, last.offsetM - offsetM);
+    const progressErrorM = PROGRESS_WEIGHT * Math.abs(offsetM - expectedOffsetM);
     // The longer the car has been out of sight, the less its expected progress says.
     return distanceM + progressErrorM / Math.max(1, elapsedS) + OPPOSITE_HEADING_PENALTY_M * headingError;
   }

@@ -1,6 +1,6 @@
 import { mean, meanBy, sumBy } from 'es-toolkit';
 import type { PlaceRecord } from '@functions/dataset/dataset-files';
-import { listEquivalentEdges, type RoadClass, type RoadGraph } from '@functions/dataset/road-graph';
+import { listEquivalentEdges, type RoadClass, type RoadGraph, type TurnTable } from '@functions/dataset/road-graph';
 import { LOCAL_STREET_LOAD } from '@functions/traffic/typical-congestion';
 import { buildShortestPathTree } from '../roads/shortest-path-tree';
 import type { Segment } from './segments';
@@ -14,12 +14,14 @@ import {
 } from './trip-sampling';
 
 interface Demand {
-  originWeights: EdgeWeights;
-  destinationWeights: EdgeWeights;
+  homeWeights: EdgeWeights;
+  placeWeights: EdgeWeights;
+  /** Forward turns give trips from the sampled homes, and reverse turns give trips to them. */
+  turns: TurnTable;
 }
 
-const USAGE_ORIGIN_COUNT = 64;
-const CALIBRATION_ORIGIN_COUNT = 8;
+const USAGE_HOME_COUNT = 64;
+const CALIBRATION_HOME_COUNT = 8;
 const CALIBRATION_ROUND_COUNT = 3;
 /** Loads are scaled so that sampled trips take this much longer when the city's congestion has this value. */
 const CALIBRATION_CONGESTION = 0.45;
@@ -30,7 +32,12 @@ const MAX_LOAD = 4.5;
 const RELATIVE_CAPACITIES: Partial<Record<RoadClass, number>> = { motorway: 2, trunk: 1.7, primary: 1.2 };
 
 function getRelativeLoads(graph: RoadGraph, segments: Segment[], demand: Demand): number[] {
-  const usage = getEdgeUsage(graph, sampleEdges(demand.originWeights, USAGE_ORIGIN_COUNT), demand.destinationWeights);
+  const usage = getEdgeUsage(
+    graph,
+    demand.turns,
+    sampleEdges(demand.homeWeights, USAGE_HOME_COUNT),
+    demand.placeWeights,
+  );
   const saturations = segments.map(({ edges, road }) => {
     const meanUsage = meanBy(edges, (edge) => sumBy(listEquivalentEdges(graph, edge), (copy) => usage[copy]));
     return meanUsage / (road.isRamp ? 1 : (RELATIVE_CAPACITIES[road.roadClass] ?? 1));
@@ -56,14 +63,14 @@ export function getCongestedDurations(
 
 /** Returns a function that measures the extra travel time of sampled trips, whose drivers avoid congested roads. */
 function createExtraTimeMeter(graph: RoadGraph, segments: Segment[], demand: Demand): (loads: number[]) => number {
-  const samples = sampleEdges(demand.originWeights, CALIBRATION_ORIGIN_COUNT).map((origin) => {
-    const { timesS } = buildShortestPathTree(graph.turns, graph.edgeFreeFlowS, origin);
-    return { origin, tripShares: getTripShares(demand.destinationWeights, timesS) };
+  const samples = sampleEdges(demand.homeWeights, CALIBRATION_HOME_COUNT).map((home) => {
+    const { timesS } = buildShortestPathTree(demand.turns, graph.edgeFreeFlowS, home);
+    return { home, tripShares: getTripShares(demand.placeWeights, timesS) };
   });
 
   function getTotalTimeS(edgeDurationsS: Float32Array): number {
-    return sumBy(samples, ({ origin, tripShares }) => {
-      const { timesS } = buildShortestPathTree(graph.turns, edgeDurationsS, origin);
+    return sumBy(samples, ({ home, tripShares }) => {
+      const { timesS } = buildShortestPathTree(demand.turns, edgeDurationsS, home);
       return tripShares.reduce((totalS, share, edge) => totalS + share * timesS[edge], 0);
     });
   }
@@ -92,7 +99,7 @@ export function getSegmentLoads(
   const homeWeights = getHomeWeights(graph);
   const placeWeights = getPlaceWeights(graph, places);
   return {
-    morningLoad: getCalibratedLoads(graph, segments, { originWeights: homeWeights, destinationWeights: placeWeights }),
-    eveningLoad: getCalibratedLoads(graph, segments, { originWeights: placeWeights, destinationWeights: homeWeights }),
+    morningLoad: getCalibratedLoads(graph, segments, { homeWeights, placeWeights, turns: graph.turns }),
+    eveningLoad: getCalibratedLoads(graph, segments, { homeWeights, placeWeights, turns: graph.reverseTurns }),
   };
 }

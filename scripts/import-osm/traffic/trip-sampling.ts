@@ -1,7 +1,7 @@
 import { findFloorIndex } from '@darbak/core/path';
 import { range } from 'es-toolkit';
 import type { PlaceRecord } from '@functions/dataset/dataset-files';
-import { getEdgeRoad, isMainRoad, type RoadGraph } from '@functions/dataset/road-graph';
+import { getEdgeRoad, isMainRoad, type RoadGraph, type TurnTable } from '@functions/dataset/road-graph';
 import { snapToRoad } from '@functions/dataset/snapping';
 import { buildShortestPathTree } from '../roads/shortest-path-tree';
 
@@ -56,10 +56,15 @@ export function getTripShares(destinationWeights: EdgeWeights, timesS: Float64Ar
 }
 
 /** Sends trips from each of `origins` to every destination along the fastest paths, and returns each edge's use. */
-export function getEdgeUsage(graph: RoadGraph, origins: number[], destinationWeights: EdgeWeights): Float32Array {
+export function getEdgeUsage(
+  graph: RoadGraph,
+  turns: TurnTable,
+  origins: number[],
+  destinationWeights: EdgeWeights,
+): Float32Array {
   const usage = new Float32Array(graph.edgeLink.length);
   for (const origin of origins) {
-    const { timesS, parents, settledEdges } = buildShortestPathTree(graph.turns, graph.edgeFreeFlowS, origin);
+    const { timesS, parents, settledEdges } = buildShortestPathTree(turns, graph.edgeFreeFlowS, origin);
     const flows = getTripShares(destinationWeights, timesS);
     for (const edge of settledEdges.reverse()) {
       if (edge !== origin) flows[parents[edge]] += flows[edge];

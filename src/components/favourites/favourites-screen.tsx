@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'tamagui';
 import { deleteFavourite } from '@/hooks/favourite-actions';
@@ -54,7 +54,7 @@ export function FavouritesScreen(): ReactNode {
     setIsOfferingBackground(true);
   }
 
-  function renderRow(favourite: Favourite): ReactNode {
+  function renderRow(favourite: Favourite): ReactElement {
     const openMenu = (): void => setMenuTarget({ favourite });
     return (
       <View gap={10} paddingBottom={10}>

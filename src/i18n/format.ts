@@ -28,6 +28,10 @@ export function formatClockTime(timeMs: number): string {
   return formatMinuteOfDay(getMinuteOfDay(timeMs));
 }
 
+export function formatHour(timeMs: number): string {
+  return formatClockTime(timeMs).replace(':00', '');
+}
+
 export function formatAge(time: number | string, nowMs: number): string {
   const ageMinutes = dayjs(nowMs).diff(time, 'minute');
   if (ageMinutes < 1) return t('common.justNow');

@@ -13,7 +13,7 @@ interface Stretch {
   turnDurationS: number;
 }
 
-/** A path is labelled live when at least this share of its length has measured speeds. */
+/** A path is labelled live when at least this share of its length has measured speeds, or when it has a measured jam. */
 const MIN_LIVE_LENGTH_SHARE = 0.3;
 
 function listStretches(graph: RoadGraph, path: EdgePath): Stretch[] {
@@ -66,6 +66,7 @@ export class PathEvaluator {
 
     let source: SpeedSource = 'typical';
     if (getLengthM((speed) => speed.source === 'live') > lengthM * MIN_LIVE_LENGTH_SHARE) source = 'live';
+    if (speeds.some((speed) => speed.source === 'live' && getTrafficLevel(speed) === 'red')) source = 'live';
     if (speeds.some((speed) => speed.source === 'reported')) source = 'reported';
     return { status, source, lengthM, durationS, delayS, usualDurationS };
   }

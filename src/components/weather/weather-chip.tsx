@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'tamagui';
 import { useActiveCity } from '@/hooks/use-active-city';
 import { useServices } from '@/hooks/use-services';
-import { formatClockTime } from '@/i18n/format';
+import { formatHour } from '@/i18n/format';
 import { useDevice } from '@/store/use-device';
 import { getWeatherQuery } from '@/store/weather-query';
 import { Banner } from '../ui/banner';
@@ -34,7 +34,7 @@ function WeatherDetails({ weather }: { weather: WeatherSnapshot }): ReactNode {
         {weather.nextHours.map(({ time, tempC, isDay }) => (
           <View key={time} flex={1} alignItems="center" gap={4}>
             <Text variant="caption" textAlign="center">
-              {formatClockTime(Date.parse(time))}
+              {formatHour(Date.parse(time))}
             </Text>
             <Icon icon={isDay ? Sun : MoonStar} color="accent" />
             <Text variant="label">{t('map.weather.degrees', { value: tempC })}</Text>

@@ -10,7 +10,4 @@ export const PREVIEW_SERVER_PORT = 5050;
 export const PREVIEW_SERVER_URL = `http://${HOST}:${PREVIEW_SERVER_PORT}`;
 export const METRO_PORT = 8081;
 
-/** Every local client has the loopback address, so simulated phones name their network address in this header. */
-export const CLIENT_ADDRESS_HEADER = 'X-Simulated-Address';
-
 export const EMULATOR_BACKEND = { projectId: PROJECT_ID, apiKey: 'emulator', appId: 'emulator', emulatorHost: HOST };

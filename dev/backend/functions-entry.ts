@@ -1,7 +1,7 @@
 import { join } from 'node:path';
+import { GUEST_ID_HEADER } from '@darbak/core/api/endpoint';
 import { createFunctions } from '@functions/create-functions';
 import { initializeApp } from 'firebase-admin/app';
-import { CLIENT_ADDRESS_HEADER, HOST } from '../addresses';
 import { readSettings } from './settings';
 
 const backendDirectory = join(__dirname, '../..');
@@ -10,6 +10,8 @@ module.exports = createFunctions({
   app: initializeApp(),
   datasetDirectory: readSettings(backendDirectory).datasetDirectory,
   getNowMs: () => Date.now() + readSettings(backendDirectory).clockOffsetMs,
-  getClientAddress: (request) => request.get(CLIENT_ADDRESS_HEADER) ?? HOST,
+  // Every local client has the loopback address, so each identity gets its own unless the request names one.
+  getClientAddress: (request) =>
+    request.get('X-Forwarded-For') ?? request.get(GUEST_ID_HEADER) ?? request.get('Authorization') ?? '',
   getHashKey: () => 'emulator',
 });

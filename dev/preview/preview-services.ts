@@ -2,7 +2,7 @@ import { ApiError, createApiClient, type ApiClient } from '@/services/api-client
 import { createFirebaseServices } from '@/services/firebase/firebase-services';
 import type { Services } from '@/services/services';
 import { browserLocalPersistence } from 'firebase/auth';
-import { CLIENT_ADDRESS_HEADER, EMULATOR_BACKEND, FUNCTIONS_URL } from '../addresses';
+import { EMULATOR_BACKEND, FUNCTIONS_URL } from '../addresses';
 import { createFakeMap } from '../map.fake';
 import { createFakePhone, type FakePhone } from '../phone.fake';
 import type { SharedClock } from './shared-clock';
@@ -18,12 +18,8 @@ function persistPermissions({ location, notifications }: FakePhone): void {
 }
 
 function createPreviewApi({ clock, device }: FakePhone): ApiClient {
-  localStorage.address ??= crypto.randomUUID();
   // The browser's cache runs on real time, and would keep an answer across a jump of the shared clock.
-  const api = createApiClient(FUNCTIONS_URL, clock, {
-    [CLIENT_ADDRESS_HEADER]: localStorage.address,
-    'Cache-Control': 'no-cache',
-  });
+  const api = createApiClient(FUNCTIONS_URL, clock, { 'Cache-Control': 'no-cache' });
   return {
     ...api,
     call: (...args) => (device.isOnline ? api.call(...args) : Promise.reject(new ApiError('unreachable'))),

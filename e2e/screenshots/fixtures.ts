@@ -24,6 +24,6 @@ export const test = base.extend<{ phone: Phone; captureScreen: (name: string) =>
       if (project.name.endsWith('enlarged')) await page.evaluate(enlargeText);
       await page.waitForTimeout(ANIMATION_MS);
       await phone.waitForMaps();
-      await page.screenshot({ path: join(SCREENSHOT_DIRECTORY, project.name, `${name}.png`) });
+      await page.screenshot({ animations: 'disabled', path: join(SCREENSHOT_DIRECTORY, project.name, `${name}.png`) });
     }),
 });

@@ -26,7 +26,9 @@ test('map', async ({ page, phone, captureScreen }) => {
   const isInView = ({ x, y }: { x: number; y: number }) => x > 90 && x < width - 20 && y > 190 && y < height - 240;
   await phone.startAsGuest();
   await captureScreen('map');
-  const segment = (await phone.listDrawnFeatures('traffic-red')).find(isInView)!;
+  const pins = await phone.listDrawnFeatures('reports-symbols');
+  const segments = (await phone.listDrawnFeatures('traffic-red')).filter(isInView);
+  const segment = segments.find(({ x, y }) => pins.every((pin) => Math.hypot(pin.x - x, pin.y - 25 - y) > 65))!;
   await page.mouse.click(segment.x, segment.y);
   await captureScreen('segment');
   await phone.tapButton('إغلاق');
@@ -35,7 +37,7 @@ test('map', async ({ page, phone, captureScreen }) => {
   await captureScreen('weather');
   await phone.tapButton('إغلاق');
   await expect(phone.getButton('إغلاق')).toBeHidden();
-  const pin = (await phone.listDrawnFeatures('reports-symbols')).find(isInView)!;
+  const pin = pins.find(isInView)!;
   await page.mouse.click(pin.x, pin.y - 25);
   await captureScreen('report-details');
   await phone.tapButton('إغلاق');

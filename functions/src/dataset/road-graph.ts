@@ -34,7 +34,7 @@ export interface Road {
  * every other. An array named `xFirstY` has one extra entry: the Ys of `x` run from `[x]` up to `[x + 1]`.
  *
  * When a rule spans several junctions (a via-way restriction, a U-turn across a median), the edges in the middle are
- * copied, and the copies have their own turns. A link therefore has any number of edges.
+ * copied, and the copies have their own turns. A link can therefore have more than two edges.
  */
 export interface RoadGraph {
   roads: Road[];

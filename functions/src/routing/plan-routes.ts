@@ -19,6 +19,8 @@ import { getViaNames } from './via-names';
 
 const MAX_SNAP_DISTANCE_M = 8000;
 const MIN_TRIP_DISTANCE_M = 10;
+/** Ends that are farther apart than this, but nearest to one point of a road, have no road between them. */
+const SAME_PLACE_DISTANCE_M = 150;
 const SAME_PATH_FRACTION = 0.995;
 const FORECAST_OFFSETS_MS = [0, 30, 60, 90, 120, 150, 180].map((minutes) => minutes * MINUTE_MS);
 
@@ -41,7 +43,9 @@ export function createTrip(state: RegionState, request: RouteRequest): Trip {
   const origins = requireRoad(snapToRoad(graph, request.origin, MAX_SNAP_DISTANCE_M, request.headingDeg), 'origin');
   const destinations = requireRoad(snapToRoad(graph, request.destination, MAX_SNAP_DISTANCE_M), 'destination');
   if (getDistanceM(origins[0].point, destinations[0].point) < MIN_TRIP_DISTANCE_M) {
-    throw new Refusal('already_there', `origin and destination are less than ${MIN_TRIP_DISTANCE_M} m apart by road`);
+    const code =
+      getDistanceM(request.origin, request.destination) <= SAME_PLACE_DISTANCE_M ? 'already_there' : 'no_road_nearby';
+    throw new Refusal(code, `origin and destination are less than ${MIN_TRIP_DISTANCE_M} m apart by road`);
   }
   return {
     graph,

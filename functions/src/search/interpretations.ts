@@ -1,7 +1,9 @@
+import { sumBy } from 'es-toolkit';
 import { CITY_NAME_STEMS } from './city-mentions';
 import { createToken } from './normalize';
 import type { PlaceIndex } from './place-index';
 import { isNumber, type QueryWord } from './query-words';
+import { getConsonantKey } from './transliteration';
 
 /** A place meets a clause when it has one of `terms` in a name, or belongs to the category of `word`. */
 export interface Clause {
@@ -12,6 +14,8 @@ export interface Clause {
 }
 
 const MIN_SPLIT_PART_LENGTH = 2;
+/** A name with fewer consonants sounds like too many others. */
+const MIN_CONSONANT_COUNT = 3;
 
 function createExactClause(index: PlaceIndex, word: QueryWord): Clause {
   const forms = word.stem === word.word ? [word.word] : [word.word, word.stem];
@@ -67,7 +71,8 @@ export function* generateInterpretations(index: PlaceIndex, words: QueryWord[]):
   const isKnown = ({ terms }: Clause): boolean => terms.some((term) => index.namePostings.has(term));
   const withUnknownCorrected = exact.map((clause) => (isKnown(clause) ? clause : addTypos(index, clause)));
   yield withUnknownCorrected;
-  yield exact.map((clause) => addOtherScript(index, clause));
+  const consonantCount = sumBy(words, ({ category, stem }) => (category ? 0 : getConsonantKey(stem).length));
+  if (consonantCount >= MIN_CONSONANT_COUNT) yield exact.map((clause) => addOtherScript(index, clause));
   yield exact.map((clause, position) => (isKnown(clause) ? addTypos(index, clause) : withUnknownCorrected[position]));
   yield withoutCity.filter(({ word }) => word.category === null);
 }

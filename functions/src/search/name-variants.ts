@@ -61,10 +61,17 @@ export const EQUIVALENT_SPELLINGS = [
   'شاورما, شاورمة, shawarma',
   'بلازا, plaza',
   'بارك, park',
+  'برج, أبراج, tower, towers',
+  'كورنيش, corniche',
+  'المملكة, kingdom',
+  'الملك, king',
+  'الأمير, prince',
+  'الأميرة, princess',
 ];
 
 /** What people call a landmark, by its official name. */
 export const NICKNAMES: Record<string, string[]> = {
+  'مركز المملكة': ['برج المملكة'],
   'المسجد الحرام': ['الحرم', 'الحرم المكي', 'الكعبة', 'haram', 'grand mosque', 'kaaba'],
   'المسجد النبوي': ['الحرم', 'الحرم النبوي', 'الحرم المدني', 'haram', 'prophets mosque', 'masjid nabawi'],
 };

@@ -54,6 +54,8 @@ describe('spellings', () => {
     ['a brand with a separate article', 'Al Baik', 'البيك'],
     ['a brand in Arabic letters', 'ستاربكس', 'Starbucks'],
     ['a transliteration', 'faisaliah', 'الفيصلية'],
+    ['a transliteration of short words', 'رد سي مول', 'Red Sea Mall'],
+    ['a translation of common words', 'kingdom tower', 'برج المملكة'],
     ['a wrong letter', 'غرناظة', 'غرناطة'],
     ['transposed letters', 'غنراطة', 'غرناطة'],
   ])('matches %s', (_, query, name) => {

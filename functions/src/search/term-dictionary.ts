@@ -6,7 +6,6 @@ import { getConsonantKey } from './transliteration';
 
 const MIN_LENGTH_FOR_ONE_TYPO = 4;
 const MIN_LENGTH_FOR_TWO_TYPOS = 9;
-const MIN_CONSONANT_COUNT = 3;
 
 /** Returns a 32-bit signature of the letters in `term`. One edit changes at most two of its bits. */
 function getLetterMask(term: string): number {
@@ -54,7 +53,7 @@ export class TermDictionary {
 
   findInOtherScript(word: string): string[] {
     const key = getConsonantKey(word);
-    if (key.length < MIN_CONSONANT_COUNT) return [];
+    if (key === '') return [];
     return (this.termsByConsonants.get(key) ?? []).filter((term) => hasArabicLetter(term) !== hasArabicLetter(word));
   }
 }

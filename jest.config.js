@@ -10,7 +10,7 @@ const PATH_ALIASES = Object.fromEntries(
 /** Name prefixes of the packages that publish only ES modules or untranspiled React Native code. */
 const ES_MODULE_PACKAGES = 'flatbush|flatqueue|osm-pbf-parser-node|pbf|@formatjs';
 const NATIVE_PACKAGES =
-  '@?react-native|@?expo|standard-navigation|@?tamagui|lucide|@lodev09|@shopify|@rnmapbox|@?firebase';
+  '@?react-native|@?expo|standard-navigation|@tamagui|lucide|@lodev09|@shopify|@rnmapbox|@?firebase';
 
 const COMMON_OPTIONS = { modulePathIgnorePatterns: ['<rootDir>/.dev/', '<rootDir>/e2e/'] };
 

@@ -1,4 +1,4 @@
-import { createFont, createTamagui } from 'tamagui';
+import { createFont, createTamagui } from '@tamagui/core';
 
 const light = {
   page: '#F4F4F8',
@@ -90,7 +90,7 @@ export const tamaguiConfig = createTamagui({
   settings: { defaultFont: 'body', styleCompat: 'react-native', defaultPosition: 'relative' },
 });
 
-declare module 'tamagui' {
+declare module '@tamagui/core' {
   // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Tamagui reads its types from this interface.
   interface TamaguiCustomConfig extends Readonly<typeof tamaguiConfig> {}
 }

@@ -1,7 +1,7 @@
+import { View } from '@tamagui/core';
 import { Stack, type ErrorBoundaryProps } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'tamagui';
 import { EmptyState } from '@/components/ui/empty-state';
 import { TriangleAlert } from '@/components/ui/icons';
 import { ToastHost } from '@/components/ui/toast-host';

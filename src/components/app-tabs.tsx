@@ -1,10 +1,10 @@
+import { View } from '@tamagui/core';
 import { BlurView } from 'expo-blur';
 import { TabList, Tabs, TabSlot, TabTrigger, type TabTriggerSlotProps } from 'expo-router/ui';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
-import { View } from 'tamagui';
 import { useThemeName } from '@/hooks/use-colors';
 import { FLOATING_SHADOW } from '@/tamagui.config';
 import { Icon } from './ui/icon';

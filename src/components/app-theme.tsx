@@ -1,9 +1,9 @@
 import { IBMPlexSansArabic_400Regular } from '@expo-google-fonts/ibm-plex-sans-arabic/400Regular';
 import { IBMPlexSansArabic_600SemiBold } from '@expo-google-fonts/ibm-plex-sans-arabic/600SemiBold';
+import { TamaguiProvider } from '@tamagui/core';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
-import { TamaguiProvider } from 'tamagui';
 import { useThemeName } from '@/hooks/use-colors';
 import { useServices } from '@/hooks/use-services';
 import { usePreferences } from '@/store/use-preferences';

@@ -1,8 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
+import { View } from '@tamagui/core';
 import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'tamagui';
 import { deleteFavourite } from '@/hooks/favourite-actions';
 import { openDestination } from '@/hooks/trip-links';
 import { useFavouriteCheck } from '@/hooks/use-favourite-monitoring';

@@ -1,8 +1,8 @@
 import type { LevelSpan } from '@darbak/core/api/route';
 import { formatDuration } from '@darbak/core/duration-text';
+import { View } from '@tamagui/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'tamagui';
 import { openFavouriteRoute } from '@/hooks/trip-links';
 import { useNowMs } from '@/hooks/use-now';
 import { formatAge, formatSchedule, formatVia, joinFacts } from '@/i18n/format';

@@ -1,8 +1,8 @@
 import { createPinnedPlace } from '@darbak/core/places';
 import { isolateBidi } from '@darbak/core/text';
+import { View } from '@tamagui/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'tamagui';
 import { openDestination } from '@/hooks/trip-links';
 import { useActiveCity } from '@/hooks/use-active-city';
 import { useMapCamera } from '@/hooks/use-map-camera';

@@ -1,7 +1,7 @@
 import { TRAFFIC_LEVELS } from '@darbak/core/traffic-level';
+import { View } from '@tamagui/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'tamagui';
 import type { TrafficView } from '@/hooks/use-traffic';
 import { formatClockTime, joinFacts } from '@/i18n/format';
 import { listTrafficSources } from '@/lib/traffic/traffic-features';

@@ -1,6 +1,6 @@
+import { View } from '@tamagui/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'tamagui';
 import { formatDistance } from '@/i18n/format';
 import { getNextInstructionIndex } from '@/lib/navigation/guidance';
 import type { ActiveTrip } from '@/store/navigation/use-navigation';

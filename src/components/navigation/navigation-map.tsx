@@ -1,7 +1,7 @@
 import { toPosition } from '@darbak/core/geo';
+import { View } from '@tamagui/core';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Image } from 'react-native';
-import { View } from 'tamagui';
 import type { CameraHandle } from '@/services/map';
 import type { ActiveTrip } from '@/store/navigation/use-navigation';
 import { BaseMap } from '../map/base-map';

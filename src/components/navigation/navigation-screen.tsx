@@ -1,7 +1,7 @@
+import { View } from '@tamagui/core';
 import { router } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'tamagui';
 import { useServices } from '@/hooks/use-services';
 import { getSpanAt } from '@/lib/navigation/guidance';
 import { endNavigation } from '@/store/navigation/navigation-session';

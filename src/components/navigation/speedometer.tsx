@@ -1,7 +1,7 @@
 import { KMH_PER_MPS } from '@darbak/core/speed';
+import { styled, View } from '@tamagui/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { styled, View } from 'tamagui';
 import { FLOATING_SHADOW } from '@/tamagui.config';
 import { Row } from '../ui/layout';
 import { Text } from '../ui/text';

@@ -1,7 +1,7 @@
+import { View } from '@tamagui/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image } from 'react-native';
-import { View } from 'tamagui';
 import icon from '@assets/icon.png';
 import { Row } from '../ui/layout';
 import { Text } from '../ui/text';

@@ -1,6 +1,6 @@
+import { View } from '@tamagui/core';
 import type { ComponentProps, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { View } from 'tamagui';
 import { BottomPanel } from '../ui/layout';
 import { CityIllustration } from './city-illustration';
 

@@ -1,9 +1,9 @@
 import { toPosition } from '@darbak/core/geo';
+import { View } from '@tamagui/core';
 import { router } from 'expo-router';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image } from 'react-native';
-import { View } from 'tamagui';
 import { useSearchOrigin } from '@/hooks/use-active-city';
 import { BaseMap } from '../map/base-map';
 import { MAP_IMAGES } from '../map/map-images';

@@ -1,8 +1,8 @@
 import { MIN_DETOUR_SAVING_S, type ForecastEntry } from '@darbak/core/api/route';
 import { formatDuration, toWholeMinutes } from '@darbak/core/duration-text';
+import { View } from '@tamagui/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'tamagui';
 import { formatClockTime } from '@/i18n/format';
 import { Card, Row } from '../ui/layout';
 import { Text } from '../ui/text';

@@ -1,9 +1,9 @@
+import { View } from '@tamagui/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
-import { View } from 'tamagui';
 import { PAGE_PADDING } from '@/tamagui.config';
 import { BottomPanel } from '../ui/layout';
 import { Touchable } from '../ui/touchable';

@@ -1,7 +1,7 @@
 import type { Instruction } from '@darbak/core/api/route';
+import { View } from '@tamagui/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'tamagui';
 import { formatDistance } from '@/i18n/format';
 import { Row } from '../ui/layout';
 import { SectionTitle } from '../ui/list';

@@ -1,8 +1,8 @@
 import type { Route } from '@darbak/core/api/route';
 import { getBounds, toPosition, type LatLng } from '@darbak/core/geo';
 import { decodePolyline } from '@darbak/core/polyline';
+import { View } from '@tamagui/core';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { View } from 'tamagui';
 import type { CameraHandle } from '@/services/map';
 import { BaseMap } from '../map/base-map';
 import { MarkerLayer } from '../map/marker-layer';

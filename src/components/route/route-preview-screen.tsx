@@ -1,8 +1,8 @@
+import { View } from '@tamagui/core';
 import { Redirect } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { View } from 'tamagui';
 import { useRoutePlan, useTripOrigin, type RoutePlan } from '@/hooks/use-route-plan';
 import { useTripDraft, type TripDraft } from '@/store/use-trip-draft';
 import { EmptyState, LoadingState } from '../ui/empty-state';

@@ -1,9 +1,9 @@
 import type { Route } from '@darbak/core/api/route';
 import { formatDuration } from '@darbak/core/duration-text';
 import { SECOND_MS } from '@darbak/core/time';
+import { View } from '@tamagui/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'tamagui';
 import { useNowMs } from '@/hooks/use-now';
 import { formatClockTime, formatDistance, joinFacts } from '@/i18n/format';
 import { StatusBadge } from '../ui/badge';

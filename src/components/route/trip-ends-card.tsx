@@ -1,9 +1,9 @@
 import type { Place } from '@darbak/core/api/search';
+import { View } from '@tamagui/core';
 import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'tamagui';
 import { changeTripEnds } from '@/store/use-trip-draft';
 import { StarButton } from '../favourites/star-button';
 import { IconButton } from '../ui/button';

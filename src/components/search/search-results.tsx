@@ -1,10 +1,10 @@
 import type { Place } from '@darbak/core/api/search';
 import { CITIES } from '@darbak/core/cities';
 import { FlashList } from '@shopify/flash-list';
+import { View } from '@tamagui/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { View } from 'tamagui';
 import type { PlaceSearch } from '@/hooks/use-place-search';
 import { pickCity } from '@/store/use-city';
 import { PAGE_PADDING } from '@/tamagui.config';

@@ -1,7 +1,7 @@
+import { View } from '@tamagui/core';
 import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'tamagui';
 import { BrandMark } from '../onboarding/brand-mark';
 import { BellRing, CarFront, Gauge, MapIcon, Megaphone, Search, Sun, UserRound } from '../ui/icons';
 import { Row } from '../ui/layout';

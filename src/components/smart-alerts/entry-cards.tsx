@@ -1,8 +1,8 @@
 import { toPosition } from '@darbak/core/geo';
+import { View } from '@tamagui/core';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'tamagui';
 import { getPlaceName, getTripName } from '@/i18n/departure-text';
 import { formatMinuteOfDay } from '@/i18n/format';
 import type { LearnedPlace, PlaceLabel } from '@/lib/smart-alerts/learning-types';

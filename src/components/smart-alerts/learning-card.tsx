@@ -1,7 +1,7 @@
+import { View } from '@tamagui/core';
 import { range } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'tamagui';
 import { useServices } from '@/hooks/use-services';
 import { getLearningProgress, VISITS_TO_LEARN } from '@/lib/smart-alerts/places';
 import { requestBackgroundLocation, requestNotifications, useDevice } from '@/store/use-device';

@@ -1,7 +1,7 @@
 import type { RouteStatus } from '@darbak/core/traffic-level';
+import { View } from '@tamagui/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'tamagui';
 import { Row } from './layout';
 import { Text } from './text';
 import { TONES, type Tone } from './tones';

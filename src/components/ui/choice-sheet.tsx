@@ -1,5 +1,5 @@
+import { View } from '@tamagui/core';
 import type { ReactNode } from 'react';
-import { View } from 'tamagui';
 import { Icon } from './icon';
 import { Check } from './icons';
 import { Sheet, type SheetControl } from './sheet';

@@ -1,7 +1,7 @@
+import { View } from '@tamagui/core';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { View } from 'tamagui';
 import { useColors } from '@/hooks/use-colors';
 import { Button } from './button';
 import { IconBadge } from './icon';

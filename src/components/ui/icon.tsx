@@ -1,6 +1,6 @@
+import { View } from '@tamagui/core';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { View } from 'tamagui';
 import { useColors } from '@/hooks/use-colors';
 import type { ColorName } from '@/tamagui.config';
 import { TONES, type Tone } from './tones';

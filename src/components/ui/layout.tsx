@@ -1,6 +1,6 @@
+import { styled, View, type ViewProps } from '@tamagui/core';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { styled, View, type ViewProps } from 'tamagui';
 import { FLOATING_SHADOW } from '@/tamagui.config';
 
 export const PANEL_OVERLAP = 24;

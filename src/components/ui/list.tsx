@@ -1,7 +1,7 @@
+import { View } from '@tamagui/core';
 import type { LucideIcon } from 'lucide-react-native';
 import { Children, Fragment, type ReactNode } from 'react';
 import { Switch } from 'react-native';
-import { View } from 'tamagui';
 import { useColors } from '@/hooks/use-colors';
 import { TextButton } from './button';
 import { Icon, IconBadge } from './icon';

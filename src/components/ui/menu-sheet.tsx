@@ -1,7 +1,7 @@
+import { View } from '@tamagui/core';
 import { compact } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'tamagui';
 import { IconButton } from './button';
 import { Ellipsis } from './icons';
 import { LinkRow, type RowContentProps } from './list';

@@ -1,6 +1,6 @@
+import { View } from '@tamagui/core';
 import type { ReactNode, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { View } from 'tamagui';
 import { useColors } from '@/hooks/use-colors';
 import { Row } from './layout';
 import { Text } from './text';

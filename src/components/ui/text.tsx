@@ -1,4 +1,4 @@
-import { styled, Text as BaseText } from 'tamagui';
+import { styled, Text as BaseText } from '@tamagui/core';
 
 export const Text = styled(BaseText, {
   color: '$text',

@@ -1,7 +1,7 @@
 import { wrapMinuteOfDay } from '@darbak/core/time';
+import { View } from '@tamagui/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'tamagui';
 import { formatMinuteOfDay } from '@/i18n/format';
 import { IconButton } from './button';
 import { Minus, Plus } from './icons';

@@ -1,4 +1,4 @@
-import { styled, View, type GetProps } from 'tamagui';
+import { styled, View, type GetProps } from '@tamagui/core';
 import { TOUCH_TARGET_SIZE } from '@/tamagui.config';
 
 export const Touchable = styled(View, {

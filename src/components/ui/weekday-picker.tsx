@@ -1,8 +1,8 @@
 import { ALL_WEEKDAYS } from '@darbak/core/time';
+import { View } from '@tamagui/core';
 import { xor } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'tamagui';
 import { formatWeekdays, getWeekdayName } from '@/i18n/format';
 import { Row } from './layout';
 import { Text } from './text';

@@ -1,10 +1,10 @@
 import type { WeatherSnapshot } from '@darbak/core/api/weather';
 import { CITIES } from '@darbak/core/cities';
+import { View } from '@tamagui/core';
 import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'tamagui';
 import { useActiveCity } from '@/hooks/use-active-city';
 import { useServices } from '@/hooks/use-services';
 import { formatHour } from '@/i18n/format';

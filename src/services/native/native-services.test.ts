@@ -3,7 +3,8 @@ import { createFirebaseServices } from '../firebase/firebase-services';
 import { createNativeServices } from './native-services';
 
 jest.mock('expo-audio', () => ({}));
-jest.mock('expo-notifications');
+jest.mock('expo-notifications', () => ({}));
+jest.mock('./notifications');
 jest.mock('react-native-nitro-modules', () => ({}));
 jest.mock('../firebase/firebase-services');
 

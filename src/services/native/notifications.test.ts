@@ -2,6 +2,9 @@ import * as Notifications from 'expo-notifications';
 import { createNotificationService } from './notifications';
 
 jest.mock('expo-notifications');
+// The Android preset has no mock of these native modules.
+jest.mock('expo-notifications/build/NotificationChannelManager', () => ({}));
+jest.mock('expo-notifications/build/NotificationChannelGroupManager', () => ({}));
 
 const TARGET = { type: 'departure', patternId: 'a', hasAlternative: false } as const;
 const service = createNotificationService({ favourites: 'المفضلة', departures: 'الخروج' });

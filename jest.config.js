@@ -12,6 +12,7 @@ const ES_MODULE_PACKAGES = 'flatbush|flatqueue|osm-pbf-parser-node|pbf|@formatjs
 const NATIVE_PACKAGES =
   '@?react-native|@?expo|standard-navigation|@tamagui|lucide|@lodev09|@shopify|@rnmapbox|@?firebase';
 
+const STORE_REGISTRY = '<rootDir>/test/support/store-registry.ts';
 const COMMON_OPTIONS = { modulePathIgnorePatterns: ['<rootDir>/.dev/', '<rootDir>/e2e/'] };
 
 function createNodeProject(displayName, options) {
@@ -21,6 +22,7 @@ function createNodeProject(displayName, options) {
     moduleNameMapper: PATH_ALIASES,
     transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
     transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES})`],
+    setupFilesAfterEnv: [STORE_REGISTRY],
     ...options,
   };
 }
@@ -45,7 +47,7 @@ function createNativeProject(platform) {
       `/node_modules/(?!${NATIVE_PACKAGES}|${ES_MODULE_PACKAGES})`,
       ...preset.transformIgnorePatterns.slice(1),
     ],
-    setupFilesAfterEnv: ['<rootDir>/test/support/native-setup.tsx'],
+    setupFilesAfterEnv: [STORE_REGISTRY, '<rootDir>/test/support/native-setup.tsx'],
   };
 }
 

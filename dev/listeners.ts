@@ -12,6 +12,10 @@ export class Listeners<Args extends unknown[]> {
     return () => void this.listeners.delete(listener);
   }
 
+  removeAll(): void {
+    this.listeners.clear();
+  }
+
   async notifyListeners(...args: Args): Promise<void> {
     await Promise.all([...this.listeners].map((listener) => listener(...args)));
   }

@@ -1,11 +1,10 @@
 import type { Clock } from '@/services/clock';
-import type { StorageService } from '@/services/storage';
 import { FakeBackground } from './background.fake';
 import { FakeDevice } from './device.fake';
 import { FakeLocation } from './location.fake';
 import { FakeNotifications } from './notifications.fake';
 import { FakeSpeech } from './speech.fake';
-import { createFakeStorage } from './storage.fake';
+import { FakeStorage } from './storage.fake';
 
 /** Stand-ins for what only a phone has. */
 export interface FakePhone {
@@ -15,7 +14,7 @@ export interface FakePhone {
   location: FakeLocation;
   notifications: FakeNotifications;
   speech: FakeSpeech;
-  storage: StorageService;
+  storage: FakeStorage;
 }
 
 export function createFakePhone(clock: Clock, records: Record<string, string>): FakePhone {
@@ -26,6 +25,6 @@ export function createFakePhone(clock: Clock, records: Record<string, string>): 
     location: new FakeLocation(clock),
     notifications: new FakeNotifications(clock),
     speech: new FakeSpeech(),
-    storage: createFakeStorage(records),
+    storage: new FakeStorage(records),
   };
 }

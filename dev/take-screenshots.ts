@@ -15,15 +15,20 @@ const DOCS_IMAGES = {
   'smart-alerts': 'large-dark',
 };
 
-/** Captures every screen on the imported dataset, then copies the README's pictures to docs/images. */
-runMain(async () => {
-  await startPreviewServer(IMPORTED_DATASET_DIRECTORY);
-  await Promise.all([startEmulators(IMPORTED_DATASET_DIRECTORY).then(warmUpFunctions), exportPreview()]);
-  await runCommand('playwright', ['test', 'screenshots/', ...process.argv.slice(2)]);
+async function writeDocsImages(): Promise<void> {
   for (const [name, variant] of Object.entries(DOCS_IMAGES)) {
     const screenshot = sharp(join(SCREENSHOT_DIRECTORY, variant, `${name}.png`));
     await screenshot.resize(560).webp({ quality: 85 }).toFile(`docs/images/${name}.webp`);
   }
+}
+
+/** Captures the screens on the imported dataset. Arguments go to Playwright; without any, docs/images is rewritten too. */
+runMain(async () => {
+  await startPreviewServer(IMPORTED_DATASET_DIRECTORY);
+  await Promise.all([startEmulators(IMPORTED_DATASET_DIRECTORY).then(warmUpFunctions), exportPreview()]);
+  const args = process.argv.slice(2);
+  await runCommand('playwright', ['test', ...(args.length > 0 ? args : ['screenshots/'])]);
+  if (args.length === 0) await writeDocsImages();
   console.log(`Wrote the screenshots to ${SCREENSHOT_DIRECTORY}`);
   await exitCleanly(0);
 });

@@ -1,7 +1,7 @@
+import { refreshPermissions } from '@/store/device/use-device';
 import { getActiveTrip } from '@/store/navigation/use-navigation';
 import { queryClient } from '@/store/query-client';
-import { refreshPermissions } from '@/store/use-device';
-import { usePreferences } from '@/store/use-preferences';
+import { updatePreferences } from '@/store/settings/use-preferences';
 import { routeEndpoint, type Route } from '@darbak/core/api/route';
 import { movePoint } from '@darbak/core/geo';
 import { getBearingAt, getPointAt } from '@darbak/core/path';
@@ -64,7 +64,7 @@ export class PreviewControls {
     const { api, background, clock, location, notifications } = this.services;
     location.access = { ...location.access, foreground: 'granted', background: 'granted' };
     notifications.permission = 'granted';
-    usePreferences.setState({ smartAlerts: true });
+    updatePreferences({ smartAlerts: true });
     await refreshPermissions(this.services);
 
     const firstDay = getLocalDay(clock.getNowMs()) - 7;
@@ -72,7 +72,7 @@ export class PreviewControls {
     const usualRoute = routes[routes.length - 1];
     const points = decodePolyline(usualRoute.polyline);
     const trips = planRoundTrips(listWorkdays(firstDay, 7), points, 7 * 60 + 15, 16 * 60 + 30);
-    await background.deliverLocations('learning', simulateTrips(trips, getTimeMs(firstDay, 0), clock.getNowMs()));
+    await background.deliverLocations('smartAlerts', simulateTrips(trips, getTimeMs(firstDay, 0), clock.getNowMs()));
     location.setPosition(points[0]);
     return usualRoute;
   }

@@ -18,8 +18,7 @@ function persistPermissions({ location, notifications }: FakePhone): void {
 }
 
 function createPreviewApi({ clock, device }: FakePhone): ApiClient {
-  // The browser's cache runs on real time, and would keep an answer across a jump of the shared clock.
-  const api = createApiClient(FUNCTIONS_URL, clock, { 'Cache-Control': 'no-cache' });
+  const api = createApiClient(FUNCTIONS_URL, clock);
   return {
     ...api,
     call: (...args) => (device.isOnline ? api.call(...args) : Promise.reject(new ApiError('unreachable'))),

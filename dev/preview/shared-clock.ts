@@ -9,6 +9,7 @@ export class SharedClock implements Clock {
   private offsetMs = 0;
 
   getNowMs = (): number => Date.now() + this.offsetMs;
+  getMonotonicMs = (): number => performance.now();
 
   async readFromBackend(): Promise<void> {
     this.offsetMs = (await axios.get(CLOCK_URL)).data.nowMs - Date.now();

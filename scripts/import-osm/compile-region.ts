@@ -5,12 +5,13 @@ import { writeDatasetFile, type CitySummary } from '@functions/dataset/dataset-f
 import { getLinkPoints, listEquivalentEdges, type RoadGraph } from '@functions/dataset/road-graph';
 import { ImportError } from './import-error';
 import type { RegionElements } from './osm/elements';
-import { buildPlaces } from './places/build-places';
+import { compilePlaces } from './places/compile-places';
 import { buildLandmarks } from './roads/build-landmarks';
 import { buildRoadGraph } from './roads/build-road-graph';
 import { estimateEdgeReach } from './roads/edge-reach';
 import { buildSegmentGeometry } from './traffic/segment-geometry';
 import { getCongestedDurations, getSegmentLoads } from './traffic/segment-loads';
+import { buildSegmentTable } from './traffic/segment-table';
 import { buildSegments, type Segment } from './traffic/segments';
 
 const PEAK_CONGESTION = 0.6;
@@ -41,7 +42,8 @@ export function compileRegion(
 ): [CityId, CitySummary][] {
   const cities = listRegionCities(region);
   const graph = buildRoadGraph(elements);
-  const places = buildPlaces(elements, graph);
+  const { places, warnings } = compilePlaces(directory, region, elements, graph);
+  for (const warning of warnings) console.warn(warning);
   const segments = buildSegments(graph, cities);
   assignSegmentIds(graph, segments, firstSegmentId);
   const loads = getSegmentLoads(graph, segments, places);
@@ -53,15 +55,8 @@ export function compileRegion(
 
   writeDatasetFile(directory, region, 'graph', graph);
   writeDatasetFile(directory, region, 'landmarks', buildLandmarks(graph));
-  writeDatasetFile(directory, region, 'places', places);
   writeDatasetFile(directory, region, 'coastlines', coastlines.map(encodePolyline));
-  writeDatasetFile(directory, region, 'segments', {
-    firstSegmentId,
-    freeFlowKmh: Uint8Array.from(segments, ({ road }) => road.freeFlowKmh),
-    lat: Float32Array.from(segments, ({ midpoint }) => midpoint.lat),
-    lng: Float32Array.from(segments, ({ midpoint }) => midpoint.lng),
-    ...loads,
-  });
+  writeDatasetFile(directory, region, 'segments', buildSegmentTable(segments, loads, firstSegmentId));
 
   return cities.map((city) => {
     const citySegments = segments.filter((segment) => segment.city === city);

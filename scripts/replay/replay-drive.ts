@@ -1,4 +1,4 @@
-import type { Instruction } from '@darbak/core/api/route';
+import type { Instruction } from '@darbak/core/api/instructions';
 import type { LatLng } from '@darbak/core/geo';
 import { createPath } from '@darbak/core/path';
 import { encodePolyline } from '@darbak/core/polyline';

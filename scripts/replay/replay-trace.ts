@@ -4,13 +4,13 @@ import { toIsoString } from '@darbak/core/time';
 import { chunk, pick, sortBy } from 'es-toolkit';
 import type { LocationFix } from '@/lib/location-fix';
 import { recordVisits } from '@/lib/smart-alerts/history';
+import { listSmartAlertTrips } from '@/lib/smart-alerts/patterns';
 import {
   EMPTY_HISTORY,
   type DeparturePattern,
   type LearnedPlace,
-  type LearningHistory,
-} from '@/lib/smart-alerts/learning-types';
-import { listRegularTrips } from '@/lib/smart-alerts/patterns';
+  type SmartAlertHistory,
+} from '@/lib/smart-alerts/smart-alert-types';
 import { INITIAL_TRACKER_STATE, trackLocations } from '@/lib/smart-alerts/visit-tracker';
 
 const BATCH_SIZE = 20;
@@ -23,7 +23,7 @@ export interface TraceResult {
   patterns: Pick<DeparturePattern, (typeof PATTERN_FIELDS)[number]>[];
 }
 
-export function learnFromFixes(fixes: LocationFix[], initialHistory = EMPTY_HISTORY): LearningHistory {
+export function learnFromFixes(fixes: LocationFix[], initialHistory = EMPTY_HISTORY): SmartAlertHistory {
   let trackerState = INITIAL_TRACKER_STATE;
   let history = initialHistory;
   for (const batch of chunk(fixes, BATCH_SIZE)) {
@@ -45,6 +45,6 @@ export function replayTrace(fixes: LocationFix[]): TraceResult {
       leftAt: leftAtMs === null ? null : toIsoString(leftAtMs),
     })),
     places: history.places.map((place) => pick(place, PLACE_FIELDS)),
-    patterns: listRegularTrips(history).map(({ pattern }) => pick(pattern, PATTERN_FIELDS)),
+    patterns: listSmartAlertTrips(history).map(({ pattern }) => pick(pattern, PATTERN_FIELDS)),
   };
 }

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/empty-state';
 import { TriangleAlert } from '@/components/ui/icons';
 import { ToastHost } from '@/components/ui/toast-host';
+import { useColors } from '@/hooks/ui/use-colors';
 import { useAppSync } from '@/hooks/use-app-sync';
-import { useColors } from '@/hooks/use-colors';
-import { usePreferences } from '@/store/use-preferences';
+import { usePreferences } from '@/store/settings/use-preferences';
 
 export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '@/hooks/use-services';
-import { requestNotifications, useDevice } from '@/store/use-device';
-import { usePreferences } from '@/store/use-preferences';
+import { requestNotifications, useDevice } from '@/store/device/use-device';
+import { updatePreferences, usePreferences } from '@/store/settings/use-preferences';
 import { Banner } from './ui/banner';
 import { BellOff } from './ui/icons';
 
@@ -21,9 +21,9 @@ export function NotificationPermissionHint(): ReactNode {
 }
 
 /** Says why alerts that the user expects will not come: a setting or the system's permission. */
-export function AlertBlockers({ preference }: { preference: 'notifyFavourites' | 'notifyDepartures' }): ReactNode {
+export function AlertBlockers({ preference }: { preference: 'notifyFavourites' | 'notifySmartAlerts' }): ReactNode {
   const { t } = useTranslation();
   if (usePreferences((state) => state[preference])) return <NotificationPermissionHint />;
-  const action = { label: t('common.turnOn'), onPress: () => usePreferences.setState({ [preference]: true }) };
+  const action = { label: t('common.turnOn'), onPress: () => updatePreferences({ [preference]: true }) };
   return <Banner icon={BellOff} message={t('common.alertsOff')} action={action} />;
 }

@@ -5,7 +5,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
-import { useThemeName } from '@/hooks/use-colors';
+import { useThemeName } from '@/hooks/ui/use-colors';
 import { FLOATING_SHADOW } from '@/tamagui.config';
 import { Icon } from './ui/icon';
 import { BellRing, MapIcon, Settings, Star } from './ui/icons';

@@ -4,9 +4,9 @@ import { TamaguiProvider } from '@tamagui/core';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
-import { useThemeName } from '@/hooks/use-colors';
+import { useThemeName } from '@/hooks/ui/use-colors';
 import { useServices } from '@/hooks/use-services';
-import { usePreferences } from '@/store/use-preferences';
+import { usePreferences } from '@/store/settings/use-preferences';
 import { tamaguiConfig } from '@/tamagui.config';
 
 export function AppTheme({ children }: { children: ReactNode }): ReactNode {

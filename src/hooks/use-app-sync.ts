@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
-import { useFavouriteMonitoring } from './use-favourite-monitoring';
-import { useNotificationTaps } from './use-notification-taps';
-import { usePositionTracking } from './use-position-tracking';
-import { useReportSync } from './use-report-sync';
+import { useNotificationTaps } from './device/use-notification-taps';
+import { usePositionTracking } from './device/use-position-tracking';
+import { useFavouriteMonitoring } from './favourites/use-favourite-monitoring';
+import { useReportSync } from './reports/use-report-sync';
+import { useSmartAlertSync } from './smart-alerts/use-smart-alert-sync';
 import { useServices } from './use-services';
-import { useSmartAlertSync } from './use-smart-alert-sync';
 
 /** The work that goes on whichever screen is open. */
 export function useAppSync(): void {

@@ -10,7 +10,10 @@ afterAll(() => server.close().closeAllConnections());
 
 function createClient(listener: RequestListener) {
   server.removeAllListeners('request').on('request', listener);
-  return createApiClient(`http://127.0.0.1:${(server.address() as AddressInfo).port}`, { getNowMs: () => 0 });
+  return createApiClient(`http://127.0.0.1:${(server.address() as AddressInfo).port}`, {
+    getNowMs: () => 0,
+    getMonotonicMs: () => 0,
+  });
 }
 
 it.each<[string, string, RequestListener]>([
@@ -43,4 +46,18 @@ it("corrects the device's clock by the server's time", async () => {
   const client = createClient((_, response) => response.setHeader('x-server-time', '2027-01-10T00:00:00Z').end('{}'));
   await client.call(deleteAccountEndpoint, {});
   expect(client.getServerNowMs()).toBe(Date.parse('2027-01-10T00:00:00Z'));
+});
+
+it("corrects the device's clock by the time on a refusal", async () => {
+  const client = createClient((_, response) =>
+    response.writeHead(410, { 'x-server-time': '2027-01-10T00:00:00Z' }).end('{}'),
+  );
+  await client.call(deleteAccountEndpoint, {}).catch(() => {});
+  expect(client.getServerNowMs()).toBe(Date.parse('2027-01-10T00:00:00Z'));
+});
+
+it("bypasses the system's HTTP cache", async () => {
+  const listener = jest.fn((_request, response) => response.end('{}'));
+  await createClient(listener).call({ ...deleteAccountEndpoint, method: 'GET' }, {});
+  expect(listener.mock.calls[0][0].headers['cache-control']).toBe('no-cache');
 });

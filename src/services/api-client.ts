@@ -5,9 +5,11 @@ import {
   type Endpoint,
   type ErrorCode,
 } from '@darbak/core/api/endpoint';
-import { create, isAxiosError } from 'axios';
+import { create, isAxiosError, type AxiosResponse } from 'axios';
 import type { z } from 'zod';
 import type { Clock } from './clock';
+import type { Unsubscribe } from './device';
+import { ServerClock } from './server-clock';
 
 export const REQUEST_TIMEOUT_MS = 8000;
 
@@ -40,6 +42,8 @@ export interface ApiClient {
   ): Promise<z.output<Response>>;
   /** The device's time, corrected by the server's latest answer. */
   getServerNowMs(): number;
+  /** Calls `listener` when an answer shows that `getServerNowMs` was wrong by a minute or more. */
+  watchServerClock(listener: () => void): Unsubscribe;
 }
 
 export function getErrorCode(error: unknown): ApiErrorCode {
@@ -57,12 +61,19 @@ function getCredentialHeaders(credentials: Credentials): Record<string, string> 
     : { [GUEST_ID_HEADER]: credentials.guestId };
 }
 
-export function createApiClient(baseUrl: string, clock: Clock, headers: Record<string, string> = {}): ApiClient {
-  const http = create({ baseURL: baseUrl, headers });
-  let clockOffsetMs = 0;
+export function createApiClient(baseUrl: string, clock: Clock): ApiClient {
+  // The system's HTTP cache expires entries by the phone's date, so it would repeat one answer after the date is set back.
+  const http = create({ baseURL: baseUrl, headers: { 'Cache-Control': 'no-cache' } });
+  const serverClock = new ServerClock(clock);
+
+  function readServerTime(response: AxiosResponse | undefined): void {
+    const serverMs = Date.parse(response?.headers[SERVER_TIME_HEADER]);
+    if (Number.isFinite(serverMs)) serverClock.synchronize(serverMs);
+  }
 
   return {
-    getServerNowMs: () => clock.getNowMs() + clockOffsetMs,
+    getServerNowMs: () => serverClock.getNowMs(),
+    watchServerClock: (listener) => serverClock.watchCorrections(listener),
 
     async call({ name, method, requiresIdentity, responseSchema }, request, options = {}) {
       const { credentials, signal, timeoutMs = REQUEST_TIMEOUT_MS } = options;
@@ -75,13 +86,12 @@ export function createApiClient(baseUrl: string, clock: Clock, headers: Record<s
           timeout: timeoutMs,
           signal,
         });
-        const body = responseSchema.parse(response.data);
-        // An answer to GET may come from a cache, with an old time.
-        const serverTime = method === 'POST' && response.headers[SERVER_TIME_HEADER];
-        if (serverTime) clockOffsetMs = Date.parse(serverTime) - clock.getNowMs();
-        return body;
+        readServerTime(response);
+        return responseSchema.parse(response.data);
       } catch (error) {
-        const refusal = refusalSchema.safeParse(isAxiosError(error) && error.response?.data).data;
+        const response = isAxiosError(error) ? error.response : undefined;
+        readServerTime(response);
+        const refusal = refusalSchema.safeParse(response?.data).data;
         throw new ApiError(refusal?.code ?? 'unreachable', `${name}: ${refusal?.error ?? error}`);
       }
     },

@@ -1,7 +1,7 @@
 import type { LatLng } from '@darbak/core/geo';
 import type { LocationFix } from '@/lib/location-fix';
 
-export type TrackingPurpose = 'learning' | 'navigation';
+export type TrackingPurpose = 'smartAlerts' | 'navigation';
 
 export interface BackgroundHandlers {
   onLocations(purpose: TrackingPurpose, fixes: LocationFix[]): Promise<void>;

@@ -1,5 +1,6 @@
 export interface KeyValueStorage {
   getString(key: string): string | undefined;
+  /** Throws when the phone's storage is full. */
   set(key: string, value: string): void;
   clearAll(): void;
 }
@@ -9,6 +10,6 @@ export interface StorageService {
   userData: KeyValueStorage;
   /** Copies of server data, which can be discarded at any time. */
   cache: KeyValueStorage;
-  /** Rejects when the encryption key cannot be read, and then changes nothing. */
-  openEncrypted(): Promise<KeyValueStorage>;
+  /** Smart alerts' data. Throws when the encryption key cannot be read, and then changes nothing. */
+  openEncrypted(): KeyValueStorage;
 }

@@ -1,22 +1,34 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import type { Services } from '@/services/services';
-import { applySessionUser } from './account';
+import { applySessionUser } from './account/account';
+import { useDevice } from './device/use-device';
+import { useFavourites } from './favourites/use-favourites';
+import { useUploads } from './favourites/use-uploads';
 import { useSavedTrip } from './navigation/use-navigation';
-import { useDevice } from './use-device';
-import { useFavourites } from './use-favourites';
-import { usePreferences } from './use-preferences';
-import { useRecentPlaces } from './use-recent-places';
-import { useReportQueue } from './use-report-queue';
-import { useReports } from './use-reports';
-import { useUploads } from './use-uploads';
+import { useReportQueue } from './reports/use-report-queue';
+import { useReports } from './reports/use-reports';
+import { useRecentPlaces } from './search/use-recent-places';
+import { updatePreferences, usePreferences } from './settings/use-preferences';
+import { useScheduledAlerts, useSmartAlerts, useVisitTracker } from './smart-alerts/use-smart-alerts';
+import type { Persistence } from './storage/persistence';
+
+const USER_DATA_STORES: Persistence[] = [
+  usePreferences,
+  useFavourites,
+  useRecentPlaces,
+  useReportQueue,
+  useUploads,
+  useSavedTrip,
+];
+const CACHE_STORES: Persistence[] = [useReports];
+const ENCRYPTED_STORES: Persistence[] = [useSmartAlerts, useVisitTracker, useScheduledAlerts];
 
 /** Loads the stored state, and keeps the stores in step with the device and the session for the life of the process. */
 export function connectStores({ auth, device, storage }: Services): void {
-  for (const store of [usePreferences, useFavourites, useRecentPlaces, useReportQueue, useUploads, useSavedTrip]) {
-    store.attachStorage(storage.userData);
-  }
-  useReports.attachStorage(storage.cache);
-  if (!usePreferences.getState().guestId) usePreferences.setState({ guestId: device.createId() });
+  for (const store of USER_DATA_STORES) store.attachStorage(() => storage.userData);
+  for (const store of CACHE_STORES) store.attachStorage(() => storage.cache);
+  for (const store of ENCRYPTED_STORES) store.attachStorage(storage.openEncrypted);
+  if (!usePreferences.getState().guestId) updatePreferences({ guestId: device.createId() });
 
   device.watchNetwork((isOnline) => {
     useDevice.setState({ isOnline });
@@ -25,6 +37,8 @@ export function connectStores({ auth, device, storage }: Services): void {
   device.watchForeground((isForeground) => {
     useDevice.setState({ isForeground });
     focusManager.setFocused(isForeground);
+    // The user may have left the app to free some storage.
+    for (const store of [...USER_DATA_STORES, ...ENCRYPTED_STORES, ...CACHE_STORES]) store.retryWrite();
   });
   auth.watchUser(applySessionUser);
 }

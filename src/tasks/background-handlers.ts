@@ -2,14 +2,14 @@ import { MINUTE_MS } from '@darbak/core/time';
 import type { LocationFix } from '@/lib/location-fix';
 import type { BackgroundHandlers } from '@/services/background';
 import type { Services } from '@/services/services';
-import { syncDepartureAlerts } from '@/store/departure-alerts';
-import { checkFavouriteRoutes, isMonitored, receivePushMessage } from '@/store/favourite-checks';
+import { checkFavouriteRoutes, isMonitored, receivePushMessage } from '@/store/favourites/favourite-checks';
+import { useFavourites } from '@/store/favourites/use-favourites';
+import { syncUploads } from '@/store/favourites/use-uploads';
 import { handleNavigationLocations } from '@/store/navigation/navigation-session';
-import { useFavourites } from '@/store/use-favourites';
-import { learnFromLocations, openLearning } from '@/store/use-learning';
-import { usePreferences } from '@/store/use-preferences';
-import { flushReportQueue } from '@/store/use-report-queue';
-import { syncUploads } from '@/store/use-uploads';
+import { flushReportQueue } from '@/store/reports/use-report-queue';
+import { usePreferences } from '@/store/settings/use-preferences';
+import { syncSmartAlerts } from '@/store/smart-alerts/smart-alert-sync';
+import { learnFromLocations } from '@/store/smart-alerts/use-smart-alerts';
 
 /** Locations wake the app every minute, which is too often to use the radio each time. */
 const MIN_SYNC_INTERVAL_MS = 5 * MINUTE_MS;
@@ -29,21 +29,20 @@ export function createBackgroundHandlers(services: Services): BackgroundHandlers
   async function syncEverything(): Promise<void> {
     syncedAtMs = services.clock.getNowMs();
     await Promise.allSettled(
-      [syncDepartureAlerts, checkMonitoredRoutes, flushReportQueue, syncUploads].map((job) => job(services)),
+      [syncSmartAlerts, checkMonitoredRoutes, flushReportQueue, syncUploads].map((job) => job(services)),
     );
   }
 
-  async function handleLearningLocations(fixes: LocationFix[]): Promise<void> {
-    if (!usePreferences.getState().smartAlerts) return services.background.stopTracking('learning');
-    await openLearning(services);
+  async function handleSmartAlertLocations(fixes: LocationFix[]): Promise<void> {
+    if (!usePreferences.getState().smartAlerts) return services.background.stopTracking('smartAlerts');
     learnFromLocations(services, fixes);
     const isSyncDue = Math.abs(services.clock.getNowMs() - syncedAtMs) >= MIN_SYNC_INTERVAL_MS;
-    await (isSyncDue ? syncEverything() : syncDepartureAlerts(services));
+    await (isSyncDue ? syncEverything() : syncSmartAlerts(services));
   }
 
   return {
     onWake: syncEverything,
     onLocations: (purpose, fixes) =>
-      purpose === 'learning' ? handleLearningLocations(fixes) : handleNavigationLocations(services, fixes),
+      purpose === 'smartAlerts' ? handleSmartAlertLocations(fixes) : handleNavigationLocations(services, fixes),
   };
 }

@@ -5,7 +5,7 @@ import { NIGHT_MS } from '@dev/times';
 import type { Dataset } from '@functions/dataset/dataset';
 import { planRoutes } from '@functions/routing/plan-routes';
 import { createRegionState } from '@functions/routing/region-state';
-import type { Observations } from '@functions/traffic/observations';
+import type { Observations } from '@functions/speed-model/observations';
 import type { OsmMember, OsmNode, RegionElements, Tags } from '@scripts/import-osm/osm/elements';
 import { buildLandmarks } from '@scripts/import-osm/roads/build-landmarks';
 import { buildRoadGraph } from '@scripts/import-osm/roads/build-road-graph';

@@ -1,6 +1,6 @@
 import FlatQueue from 'flatqueue';
+import type { EdgePath } from '@functions/dataset/edge-path';
 import { getTurnDurationS } from '@functions/dataset/road-graph';
-import type { EdgePath } from '@functions/routing/edge-path';
 import type { Trip } from '@functions/routing/trip';
 
 /** The oracle for the route search: plain Dijkstra, with no bound and no pruning. */

@@ -9,7 +9,7 @@ import { HOME, WORK } from '@dev/simulators/commute';
 import { NIGHT_MS } from '@dev/times';
 import { planRoutes } from '@functions/routing/plan-routes';
 import { createRegionState } from '@functions/routing/region-state';
-import { NO_OBSERVATIONS, type Observations } from '@functions/traffic/observations';
+import { NO_OBSERVATIONS, type Observations } from '@functions/speed-model/observations';
 import { sampleDataset } from './sample-dataset';
 
 export function createReport(fields: Partial<Report> = {}): Report {

@@ -2,7 +2,7 @@ import { LineLayer, MapView, ShapeSource } from '@rnmapbox/maps';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { AppProviders } from '@/components/app-providers';
 import { createMapService } from '@/services/native/map';
-import { usePreferences } from '@/store/use-preferences';
+import { updatePreferences } from '@/store/settings/use-preferences';
 import { HOME } from '@dev/simulators/commute';
 import { installApp, type TestServices } from './test-services';
 
@@ -11,7 +11,7 @@ export function installAsGuest(nowMs?: number) {
   const services = installApp(nowMs);
   services.location.access.foreground = 'granted';
   services.location.setPosition(HOME);
-  usePreferences.setState({ hasOnboarded: true });
+  updatePreferences({ hasOnboarded: true });
   return services;
 }
 

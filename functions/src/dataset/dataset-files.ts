@@ -2,14 +2,15 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { TrafficGeometry } from '@darbak/core/api/traffic';
 import type { CityId, RegionId } from '@darbak/core/cities';
-import type { LatLng } from '@darbak/core/geo';
-import type { PlaceKind } from '@darbak/core/place-kinds';
 import { Decoder } from 'cbor-x/decode';
 import { Encoder } from 'cbor-x/encode';
+import type { LandmarkTable } from './landmark-table';
+import type { PlaceFiles } from './place-files';
 import type { RoadGraph } from './road-graph';
+import type { SegmentTable } from './segment-table';
 
-/** Increase this with any change to the types in this file or to `RoadGraph`. */
-export const DATASET_FORMAT_VERSION = 1;
+/** Increase this with any change to `Manifest` or to a type in `DatasetFiles`. */
+export const DATASET_FORMAT_VERSION = 2;
 export const MANIFEST_FILE = 'manifest.json';
 
 export interface CitySummary {
@@ -29,42 +30,10 @@ export interface Manifest {
   cities: Record<CityId, CitySummary>;
 }
 
-/** One region's traffic segments. A load of 1 means that a segment slows down as much as its city on average. */
-export interface SegmentTable {
-  firstSegmentId: number;
-  freeFlowKmh: Uint8Array;
-  morningLoad: Float32Array;
-  eveningLoad: Float32Array;
-  /** Midpoints. */
-  lat: Float32Array;
-  lng: Float32Array;
-}
-
-/** Free-flow times between every edge and a few distant edges. See routing/landmarks.ts. */
-export interface LandmarkTable {
-  columnCount: number;
-  /** One row of `columnCount` values per edge. */
-  values: Uint16Array;
-}
-
-export interface PlaceRecord extends LatLng {
-  providerId: string;
-  kind: PlaceKind;
-  /** The display name comes first, then the translations, alternative names and brands. */
-  names: string[];
-  district: string | null;
-  accessPoint: LatLng | null;
-  /** True for an airport, campus, mall or other place that people across the city know by name. */
-  isProminent: boolean;
-  /** For a street, points along it as `[lat, lng, lat, lng, ...]`. Empty for other places. */
-  streetCoordinates: number[];
-}
-
-interface RegionFiles {
+export interface RegionFiles extends PlaceFiles {
   graph: RoadGraph;
   landmarks: LandmarkTable;
   segments: SegmentTable;
-  places: PlaceRecord[];
   /** Encoded polylines with the sea on their right. */
   coastlines: string[];
 }

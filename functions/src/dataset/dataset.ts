@@ -1,15 +1,11 @@
 import type { TrafficGeometry } from '@darbak/core/api/traffic';
 import { CITY_IDS, type CityId, type RegionId } from '@darbak/core/cities';
 import { memoize } from 'es-toolkit';
-import {
-  readDatasetFile,
-  readManifest,
-  type LandmarkTable,
-  type Manifest,
-  type PlaceRecord,
-  type SegmentTable,
-} from './dataset-files';
+import { readDatasetFile, readManifest, type Manifest, type RegionFiles } from './dataset-files';
+import type { LandmarkTable } from './landmark-table';
+import type { PlaceRecord } from './place-files';
 import type { RoadGraph } from './road-graph';
+import type { SegmentTable } from './segment-table';
 
 /** A compiled dataset. `get` methods read a file on first use and keep it; `read` methods keep nothing. */
 export interface Dataset {
@@ -18,6 +14,7 @@ export interface Dataset {
   getLandmarks(region: RegionId): LandmarkTable;
   getSegments(region: RegionId): SegmentTable;
   readPlaces(region: RegionId): PlaceRecord[];
+  readFile<Kind extends keyof RegionFiles>(region: RegionId, kind: Kind): RegionFiles[Kind];
   readGeometry(city: CityId): TrafficGeometry;
 }
 
@@ -30,6 +27,7 @@ export function openDataset(directory: string): Dataset {
     getLandmarks: memoize((region: RegionId) => readDatasetFile(directory, region, 'landmarks')),
     getSegments: memoize((region: RegionId) => readDatasetFile(directory, region, 'segments')),
     readPlaces: (region) => readDatasetFile(directory, region, 'places'),
+    readFile: (region, kind) => readDatasetFile<keyof RegionFiles>(directory, region, kind) as RegionFiles[typeof kind],
     readGeometry: (city) => ({ city, datasetVersion, ...readDatasetFile(directory, city, 'geometry') }),
   };
 }

@@ -1,4 +1,4 @@
-import type { Maneuver } from '@darbak/core/api/route';
+import type { Maneuver } from '@darbak/core/api/instructions';
 import { minBy } from 'es-toolkit';
 import { getRoadRank, isHighway, isLocalStreet, type Road } from '../dataset/road-graph';
 import type { Branch, Junction } from './junctions';

@@ -1,10 +1,10 @@
-import type { Instruction, Maneuver } from '@darbak/core/api/route';
+import type { Instruction, Maneuver } from '@darbak/core/api/instructions';
 import { spellDigits } from '@darbak/core/arabic-numbers';
 import { getBearingDeg, getDistanceM, getTurnAngleDeg, type LatLng } from '@darbak/core/geo';
 import { createPath, getPointAt, type Path } from '@darbak/core/path';
 import { removeBidiControls } from '@darbak/core/text';
+import type { EdgePath } from '../dataset/edge-path';
 import { getEdgeRoad, type RoadGraph } from '../dataset/road-graph';
-import type { EdgePath } from '../routing/edge-path';
 import { getSide } from './classify-junction';
 import { listJunctions } from './junctions';
 import { phraseArrival, phraseDeparture, phraseStep, type Medium } from './phrases';

@@ -1,6 +1,6 @@
 import { getBearingDeg, getDistanceM, getTurnAngleDeg, type LatLng } from '@darbak/core/geo';
+import { getCoveredLengthsM, type EdgePath } from '../dataset/edge-path';
 import { getEdgeRoad, listNextEdges, type Road, type RoadGraph } from '../dataset/road-graph';
-import { getCoveredLengthsM, type EdgePath } from '../routing/edge-path';
 
 /** A road that leaves a junction. A positive angle is to the right of the direction of arrival. */
 export interface Branch {

@@ -1,4 +1,4 @@
-import type { Maneuver } from '@darbak/core/api/route';
+import type { Maneuver } from '@darbak/core/api/instructions';
 import { spellOrdinal } from '@darbak/core/arabic-numbers';
 import { hasArabicLetter, isolateBidi } from '@darbak/core/text';
 import { isHighway, type Road } from '../dataset/road-graph';

@@ -1,4 +1,4 @@
-import type { Maneuver } from '@darbak/core/api/route';
+import type { Maneuver } from '@darbak/core/api/instructions';
 import { getTurnAngleDeg } from '@darbak/core/geo';
 import { getRoadRank, isHighway, type Road } from '../dataset/road-graph';
 import { classifyAngle, classifyJunction, isServiceRoad, SLIGHT_MAX_ANGLE_DEG } from './classify-junction';

@@ -5,7 +5,7 @@ import type { Context } from '../context';
 import { findSegmentCity } from '../dataset/dataset';
 import { readActiveReports } from '../reports/active-reports';
 import { getReportsCollection } from '../reports/report-documents';
-import { createSpeedModel } from '../traffic/speed-model';
+import { createSpeedModel } from '../speed-model/speed-model';
 import { updateHistory } from './history-documents';
 import type { StoredSample } from './plausibility';
 import {

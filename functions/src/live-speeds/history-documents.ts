@@ -2,7 +2,7 @@ import type { RegionId } from '@darbak/core/cities';
 import { chunk } from 'es-toolkit';
 import { Timestamp } from 'firebase-admin/firestore';
 import type { Context } from '../context';
-import { LIVE_MAX_AGE_MS } from '../traffic/speed-model';
+import { LIVE_MAX_AGE_MS } from '../speed-model/speed-model';
 import { packValue, unpackValue } from './packing';
 import type { Measurement, SpeedHistory } from './segment-history';
 import { getHashPeriod } from './speed-batches';

@@ -3,7 +3,7 @@ import { getDistanceM, type LatLng } from '@darbak/core/geo';
 import { getTravelTimeS } from '@darbak/core/speed';
 import { MINUTE_MS, SECOND_MS } from '@darbak/core/time';
 import { sortBy } from 'es-toolkit';
-import type { SegmentTable } from '../dataset/dataset-files';
+import type { SegmentTable } from '../dataset/segment-table';
 
 export interface StoredSample extends Omit<SpeedSample, 'observedAt'> {
   timeMs: number;

@@ -2,8 +2,8 @@ import { createHash } from 'node:crypto';
 import { MINUTE_MS } from '@darbak/core/time';
 import { median } from 'es-toolkit';
 import { areIndependent, type Contributor } from '../http/caller';
-import type { LiveSpeed } from '../traffic/observations';
-import { LIVE_MAX_AGE_MS } from '../traffic/speed-model';
+import type { LiveSpeed } from '../speed-model/observations';
+import { LIVE_MAX_AGE_MS } from '../speed-model/speed-model';
 import type { StoredSample } from './plausibility';
 
 /** One contributor's latest speed on one segment. Its hashes differ on every segment, so they trace no trip. */

@@ -2,7 +2,7 @@ import { listRegionCities, type CityId, type RegionId } from '@darbak/core/citie
 import { MINUTE_MS } from '@darbak/core/time';
 import { Timestamp, type DocumentReference, type DocumentSnapshot } from 'firebase-admin/firestore';
 import type { Context } from '../context';
-import type { LiveSpeed } from '../traffic/observations';
+import type { LiveSpeed } from '../speed-model/observations';
 import { packValue, unpackValue } from './packing';
 
 export type SnapshotEntry = [segmentId: number, liveSpeed: LiveSpeed];

@@ -2,7 +2,7 @@ import type { RegionId } from '@darbak/core/cities';
 import { compact, intersection } from 'es-toolkit';
 import type { Context } from '../context';
 import { areIndependent } from '../http/caller';
-import type { Incident, Observations } from '../traffic/observations';
+import type { Incident, Observations } from '../speed-model/observations';
 import { readActiveReports, type ActiveReport } from './active-reports';
 import { getAuthorsCollection } from './report-documents';
 

@@ -1,6 +1,6 @@
 import { memoize } from 'es-toolkit';
+import { getPathLinks, getSharedFraction, type EdgePath } from '../dataset/edge-path';
 import type { RoadGraph } from '../dataset/road-graph';
-import { getPathLinks, getSharedFraction, type EdgePath } from './edge-path';
 import type { CostedPath, ForwardSearch } from './fastest-path';
 import { SearchTree, toRootMarker } from './search-tree';
 

@@ -1,7 +1,7 @@
 import { memoize, range } from 'es-toolkit';
 import { getEdgeRoad, NO_SEGMENT, type RoadGraph } from '../dataset/road-graph';
 import { groupIntoMap } from '../group-into-map';
-import type { SpeedModel } from '../traffic/speed-model';
+import type { SpeedModel } from '../speed-model/speed-model';
 
 const UNCONFIRMED_CLOSURE_PENALTY_S = 600;
 /** More than any detour, but finite, so that a trip which starts or ends on a closed road still has a route. */

@@ -2,7 +2,7 @@ import { getBoundsAround, type LatLng } from '@darbak/core/geo';
 import { getTrafficLevel } from '@darbak/core/traffic-level';
 import { getEdgePoints, UNLIMITED_REACH_S, type RoadGraph } from '../dataset/road-graph';
 import { findLinksInBounds } from '../dataset/snapping';
-import type { SpeedModel } from '../traffic/speed-model';
+import type { SpeedModel } from '../speed-model/speed-model';
 
 const DETOUR_RADIUS_M = 800;
 

@@ -1,7 +1,7 @@
 import type { RouteEvaluation } from '@darbak/core/api/route';
 import { CITIES, findCity, type RegionId } from '@darbak/core/cities';
 import { decodePolyline } from '@darbak/core/polyline';
-import { createSpeedModel } from '../traffic/speed-model';
+import { createSpeedModel } from '../speed-model/speed-model';
 import { matchPolyline } from './match-polyline';
 import { mergeLevelSpans, PathEvaluator } from './path-conditions';
 import type { RegionState } from './region-state';

@@ -1,7 +1,7 @@
 import { memoize } from 'es-toolkit';
+import type { EdgePath } from '../dataset/edge-path';
 import type { RoadGraph } from '../dataset/road-graph';
 import { CLOSURE_PENALTY_S } from './edge-costs';
-import type { EdgePath } from './edge-path';
 import { RemainingTimeBound } from './landmarks';
 import { getMinReachS, searchApproach, UNPRUNED_EDGE_COUNT } from './reach-pruning';
 import { SearchTree, toRootMarker } from './search-tree';

@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import type { LandmarkTable } from '../dataset/dataset-files';
+import type { LandmarkTable } from '../dataset/landmark-table';
 
 export const LANDMARK_UNIT_S = 0.25;
 

@@ -1,9 +1,9 @@
 import { getDistanceM, projectOntoSegment, type LatLng } from '@darbak/core/geo';
 import { createPath, findFloorIndex, type Path } from '@darbak/core/path';
 import FlatQueue from 'flatqueue';
+import type { EdgePath } from '../dataset/edge-path';
 import { getEdgePoints, listNextEdges, type RoadGraph } from '../dataset/road-graph';
 import { findEdgePositions } from '../dataset/snapping';
-import type { EdgePath } from './edge-path';
 
 /** The graph, followed up to the end of `edge`, which lies `endOffsetM` along the line. */
 interface MatchState {

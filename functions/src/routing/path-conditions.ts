@@ -2,9 +2,9 @@ import type { LevelSpan, RouteConditions, RouteSpan } from '@darbak/core/api/rou
 import { getTravelTimeS } from '@darbak/core/speed';
 import { getRouteStatus, getTrafficLevel, type SpeedSource } from '@darbak/core/traffic-level';
 import { round, sumBy } from 'es-toolkit';
+import { getCoveredLengthsM, type EdgePath } from '../dataset/edge-path';
 import { getEdgeRoad, getTurnDurationS, NO_SEGMENT, type RoadGraph } from '../dataset/road-graph';
-import type { RoadSpeed, SpeedModel } from '../traffic/speed-model';
-import { getCoveredLengthsM, type EdgePath } from './edge-path';
+import type { RoadSpeed, SpeedModel } from '../speed-model/speed-model';
 
 /** Consecutive edges of a path that share one speed in any traffic. */
 interface Stretch {

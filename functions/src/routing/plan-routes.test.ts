@@ -12,7 +12,7 @@ import { getDijkstraCostS, getPathCostS } from '@test/support/dijkstra';
 import { sampleDataset } from '@test/support/sample-dataset';
 import { uniq } from 'es-toolkit';
 import fc from 'fast-check';
-import { getPathLinks, getSharedFraction } from './edge-path';
+import { getPathLinks, getSharedFraction } from '../dataset/edge-path';
 import { evaluatePolyline } from './evaluate-polyline';
 import { createTrip, findPaths, getTripRegion, planRoutes } from './plan-routes';
 import { createRegionState } from './region-state';

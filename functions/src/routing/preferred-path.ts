@@ -1,6 +1,6 @@
 import { getDistanceM, type LatLng } from '@darbak/core/geo';
+import type { EdgePath } from '../dataset/edge-path';
 import { listEquivalentEdges, UNLIMITED_REACH_S } from '../dataset/road-graph';
-import type { EdgePath } from './edge-path';
 import { searchFastestPath } from './fastest-path';
 import { matchPolyline } from './match-polyline';
 import type { Trip } from './trip';

@@ -3,8 +3,8 @@ import { floorToMinute } from '@darbak/core/time';
 import { once } from 'es-toolkit';
 import type { Dataset } from '../dataset/dataset';
 import type { RoadGraph } from '../dataset/road-graph';
-import type { Observations } from '../traffic/observations';
-import { createSpeedModel, createUsualSpeedModel, type SpeedModel } from '../traffic/speed-model';
+import type { Observations } from '../speed-model/observations';
+import { createSpeedModel, createUsualSpeedModel, type SpeedModel } from '../speed-model/speed-model';
 import { buildEdgeCosts } from './edge-costs';
 import { buildEdgeReach } from './edge-reach';
 

@@ -1,7 +1,7 @@
 import { movePoint } from '@darbak/core/geo';
 import { createAsciiMap } from '@test/support/ascii-map';
 import { listAffectedEdges } from '../reports/report-road';
-import { NO_OBSERVATIONS } from '../traffic/observations';
+import { NO_OBSERVATIONS } from '../speed-model/observations';
 
 const BLOCK = `
     A---------B----x----C---------D

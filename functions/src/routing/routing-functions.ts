@@ -13,7 +13,7 @@ import { createRegionState, type RegionState } from './region-state';
 type StateRequest = Pick<RouteRequest, 'departAt' | 'hasNewReports'>;
 
 /** Requests are bound by the processor, so a low concurrency adds instances instead of queueing. */
-const OPTIONS: HttpsOptions = { memory: '1GiB', concurrency: 16, maxInstances: 40 };
+const OPTIONS: HttpsOptions = { memory: '1GiB', concurrency: 16 };
 const CACHED_STATE_COUNT = 12;
 /** Bounds the Firestore reads that `hasNewReports` can cause. */
 const MIN_REREAD_INTERVAL_MS = SECOND_MS;
@@ -35,17 +35,21 @@ function createStateReader(context: Context): (region: RegionId, request: StateR
   };
 }
 
-export function createRouteFunction(context: Context): HttpsFunction {
+function createRouteFunction(context: Context): HttpsFunction {
   const getState = createStateReader(context);
   return createHttpFunction(context, routeEndpoint, OPTIONS, async (request) =>
     planRoutes(await getState(getTripRegion(request), request), request),
   );
 }
 
-export function createRouteStatusesFunction(context: Context): HttpsFunction {
+function createRouteStatusesFunction(context: Context): HttpsFunction {
   const getState = createStateReader(context);
   return createHttpFunction(context, routeStatusesEndpoint, OPTIONS, async (request) => {
     const getRegionState = (region: RegionId): Promise<RegionState> => getState(region, request);
     return { statuses: await Promise.all(request.polylines.map((line) => evaluatePolyline(line, getRegionState))) };
   });
+}
+
+export function createRoutingFunctions(context: Context): Record<string, HttpsFunction> {
+  return { route: createRouteFunction(context), getRouteStatuses: createRouteStatusesFunction(context) };
 }

@@ -1,4 +1,4 @@
-import type { LandmarkTable } from '../dataset/dataset-files';
+import type { LandmarkTable } from '../dataset/landmark-table';
 import type { RoadGraph } from '../dataset/road-graph';
 import type { EdgePosition } from '../dataset/snapping';
 

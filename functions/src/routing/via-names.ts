@@ -1,6 +1,6 @@
 import { maxBy } from 'es-toolkit';
+import { getCoveredLengthsM, type EdgePath } from '../dataset/edge-path';
 import { getEdgeRoad, type RoadGraph } from '../dataset/road-graph';
-import { getCoveredLengthsM, type EdgePath } from './edge-path';
 
 function getLengthsByName(graph: RoadGraph, path: EdgePath): Map<string, number> {
   const lengthsM = new Map<string, number>();

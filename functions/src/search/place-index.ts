@@ -1,6 +1,6 @@
 import type { PlaceKind } from '@darbak/core/place-kinds';
 import { memoize } from 'es-toolkit';
-import type { PlaceRecord } from '../dataset/dataset-files';
+import type { PlaceRecord } from '../dataset/place-files';
 import { groupIntoMap } from '../group-into-map';
 import { EQUIVALENT_SPELLINGS, NICKNAMES } from './name-variants';
 import { getNameKey, joinStems, tokenizeText, type Token } from './normalize';

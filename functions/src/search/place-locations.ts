@@ -1,6 +1,6 @@
 import type { LatLng } from '@darbak/core/geo';
 import FlatQueue from 'flatqueue';
-import type { PlaceRecord } from '../dataset/dataset-files';
+import type { PlaceRecord } from '../dataset/place-files';
 
 type Vector = [number, number, number];
 

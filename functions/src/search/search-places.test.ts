@@ -4,7 +4,7 @@ import { getDistanceM, movePoint } from '@darbak/core/geo';
 import type { PlaceKind } from '@darbak/core/place-kinds';
 import { attempt, sortBy } from 'es-toolkit';
 import fc from 'fast-check';
-import type { PlaceRecord } from '../dataset/dataset-files';
+import type { PlaceRecord } from '../dataset/place-files';
 import { Refusal } from '../refusal';
 import { buildPlaceIndex } from './place-index';
 import { searchPlaces } from './search-places';

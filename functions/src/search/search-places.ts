@@ -10,10 +10,10 @@ import { findCity } from '@darbak/core/cities';
 import { getDistanceM, type LatLng } from '@darbak/core/geo';
 import { PLACE_KINDS, type PlaceCategory } from '@darbak/core/place-kinds';
 import { createPinnedPlace } from '@darbak/core/places';
+import { parsePastedLocation } from '../locations/pasted-location';
 import { findNamedPlaces } from './best-match';
 import { findMentionedCity } from './city-mentions';
 import { findMatches, generateInterpretations } from './interpretations';
-import { parsePastedLocation } from './pasted-location';
 import type { PlaceIndex } from './place-index';
 import { parseQueryWords } from './query-words';
 

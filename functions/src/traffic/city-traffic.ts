@@ -3,8 +3,8 @@ import { CITIES, type CityId } from '@darbak/core/cities';
 import { toIsoString } from '@darbak/core/time';
 import { range } from 'es-toolkit';
 import type { Dataset } from '../dataset/dataset';
-import type { Observations } from './observations';
-import { createSpeedModel } from './speed-model';
+import type { Observations } from '../speed-model/observations';
+import { createSpeedModel } from '../speed-model/speed-model';
 
 export function getCityTraffic(dataset: Dataset, city: CityId, timeMs: number, observations: Observations): Traffic {
   const { cities, datasetVersion, isSample } = dataset.manifest;

@@ -5,7 +5,7 @@ import { logger } from 'firebase-functions/v2';
 import type { Context } from '../context';
 import { readLiveSpeeds } from '../live-speeds/snapshots';
 import { readIncidents } from '../reports/incidents';
-import { NO_OBSERVATIONS, type Observations } from './observations';
+import { NO_OBSERVATIONS, type Observations } from '../speed-model/observations';
 
 /** Leaves time to answer within the app's timeout of 8 s. */
 const READ_TIMEOUT_MS = 5 * SECOND_MS;

@@ -32,14 +32,12 @@ export function createTrafficReader(context: Context): (city: CityId) => Promise
   };
 }
 
-export function createTrafficFunction(context: Context): HttpsFunction {
+function createTrafficFunction(context: Context): HttpsFunction {
   const getReply = createTrafficReader(context);
-  return createHttpFunction(context, trafficEndpoint, { memory: '1GiB', maxInstances: 20 }, ({ city }) =>
-    getReply(city),
-  );
+  return createHttpFunction(context, trafficEndpoint, { memory: '1GiB' }, ({ city }) => getReply(city));
 }
 
-export function createTrafficGeometryFunction(context: Context): HttpsFunction {
+function createTrafficGeometryFunction(context: Context): HttpsFunction {
   const getReply = memoize(
     (city: CityId) =>
       new JsonReply(context.getDataset().readGeometry(city), () => 'public, max-age=31536000, immutable'),
@@ -48,4 +46,8 @@ export function createTrafficGeometryFunction(context: Context): HttpsFunction {
     requireDatasetVersion(context.getDataset(), datasetVersion);
     return getReply(city);
   });
+}
+
+export function createTrafficFunctions(context: Context): Record<string, HttpsFunction> {
+  return { traffic: createTrafficFunction(context), getTrafficGeometry: createTrafficGeometryFunction(context) };
 }

@@ -1,7 +1,7 @@
 import { getDistanceM, toLatLng, type LatLng } from '@darbak/core/geo';
 import { PLACE_KINDS } from '@darbak/core/place-kinds';
 import { minBy } from 'es-toolkit';
-import type { PlaceRecord } from '@functions/dataset/dataset-files';
+import type { PlaceRecord } from '@functions/dataset/place-files';
 import type { RoadGraph } from '@functions/dataset/road-graph';
 import type { RegionElements } from '../osm/elements';
 import { findAccessPoint, isLargePlace } from './access-points';

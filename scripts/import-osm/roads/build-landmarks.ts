@@ -1,5 +1,5 @@
 import { maxBy, range } from 'es-toolkit';
-import type { LandmarkTable } from '@functions/dataset/dataset-files';
+import type { LandmarkTable } from '@functions/dataset/landmark-table';
 import { getEdgeRoad, isMainRoad, type RoadGraph } from '@functions/dataset/road-graph';
 import { addAccessPenalties } from '@functions/routing/edge-costs';
 import { LANDMARK_UNIT_S } from '@functions/routing/landmarks';

@@ -1,7 +1,7 @@
 import { mean, meanBy, sumBy } from 'es-toolkit';
-import type { PlaceRecord } from '@functions/dataset/dataset-files';
+import type { PlaceRecord } from '@functions/dataset/place-files';
 import { listEquivalentEdges, type RoadClass, type RoadGraph, type TurnTable } from '@functions/dataset/road-graph';
-import { LOCAL_STREET_LOAD } from '@functions/traffic/typical-congestion';
+import { LOCAL_STREET_LOAD } from '@functions/speed-model/typical-congestion';
 import { buildShortestPathTree } from '../roads/shortest-path-tree';
 import type { Segment } from './segments';
 import {

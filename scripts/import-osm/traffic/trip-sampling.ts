@@ -1,6 +1,6 @@
 import { findFloorIndex } from '@darbak/core/path';
 import { range } from 'es-toolkit';
-import type { PlaceRecord } from '@functions/dataset/dataset-files';
+import type { PlaceRecord } from '@functions/dataset/place-files';
 import { getEdgeRoad, isMainRoad, type RoadGraph, type TurnTable } from '@functions/dataset/road-graph';
 import { snapToRoad } from '@functions/dataset/snapping';
 import { buildShortestPathTree } from '../roads/shortest-path-tree';

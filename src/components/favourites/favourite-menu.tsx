@@ -1,9 +1,14 @@
 import type { AlertSchedule } from '@darbak/core/alert-policy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { deleteFavourite } from '@/hooks/favourite-actions';
+import { deleteFavourite } from '@/hooks/favourites/favourite-actions';
 import { formatSchedule } from '@/i18n/format';
-import { isFavouriteRoute, renameFavourite, updateFavouriteRoute, type Favourite } from '@/store/use-favourites';
+import {
+  isFavouriteRoute,
+  renameFavourite,
+  updateFavouriteRoute,
+  type Favourite,
+} from '@/store/favourites/use-favourites';
 import { CalendarClock, Pencil, Trash } from '../ui/icons';
 import { MenuSheet, type MenuItem } from '../ui/menu-sheet';
 import { NameForm } from '../ui/name-form';

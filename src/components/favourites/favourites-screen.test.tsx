@@ -2,7 +2,7 @@ import { CITIES } from '@darbak/core/cities';
 import { MINUTE_MS } from '@darbak/core/time';
 import { act, screen } from 'expo-router/testing-library';
 import type { FavouriteRoute } from '@/lib/favourites/favourite-types';
-import { useFavourites } from '@/store/use-favourites';
+import { useFavourites } from '@/store/favourites/use-favourites';
 import { createJam, planCommute } from '@test/support/fixtures';
 import { advanceTime, installAsGuest, pressControl, renderApp, typeText } from '@test/support/render-app';
 import { saveMonitoredRoute, type TestServices } from '@test/support/test-services';

@@ -3,13 +3,18 @@ import { View } from '@tamagui/core';
 import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { deleteFavourite } from '@/hooks/favourite-actions';
-import { openDestination } from '@/hooks/trip-links';
-import { useFavouriteCheck } from '@/hooks/use-favourite-monitoring';
+import { deleteFavourite } from '@/hooks/favourites/favourite-actions';
+import { useFavouriteCheck } from '@/hooks/favourites/use-favourite-monitoring';
+import { openDestination } from '@/hooks/route/trip-links';
 import { useServices } from '@/hooks/use-services';
-import { requestBackgroundLocation, requestNotifications, useDevice } from '@/store/use-device';
-import { isFavouriteRoute, updateFavouriteRoute, useFavourites, type Favourite } from '@/store/use-favourites';
-import { usePreferences } from '@/store/use-preferences';
+import { requestBackgroundLocation, requestNotifications, useDevice } from '@/store/device/use-device';
+import {
+  isFavouriteRoute,
+  updateFavouriteRoute,
+  useFavourites,
+  type Favourite,
+} from '@/store/favourites/use-favourites';
+import { updatePreferences, usePreferences } from '@/store/settings/use-preferences';
 import { AlertBlockers } from '../alert-blockers';
 import { PlaceCard } from '../search/place-card';
 import { Banner } from '../ui/banner';
@@ -50,7 +55,7 @@ export function FavouritesScreen(): ReactNode {
     ) {
       return;
     }
-    usePreferences.setState({ hasSeenBackgroundOffer: true });
+    updatePreferences({ hasSeenBackgroundOffer: true });
     setIsOfferingBackground(true);
   }
 

@@ -1,7 +1,7 @@
 import { fromPosition, type LatLng } from '@darbak/core/geo';
 import type { CameraStop } from '@rnmapbox/maps';
 import type { ReactNode, Ref } from 'react';
-import { useColors, useThemeName } from '@/hooks/use-colors';
+import { useColors, useThemeName } from '@/hooks/ui/use-colors';
 import { useServices } from '@/hooks/use-services';
 import type { CameraHandle } from '@/services/map';
 import { PANEL_OVERLAP } from '../ui/layout';

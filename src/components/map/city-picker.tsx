@@ -1,8 +1,8 @@
 import { CITIES, CITY_IDS, type CityId } from '@darbak/core/cities';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useActiveCity } from '@/hooks/use-active-city';
-import { pickCity } from '@/store/use-city';
+import { useActiveCity } from '@/hooks/map/use-active-city';
+import { pickCity } from '@/store/map/use-city';
 import { Chip } from '../ui/chip';
 import { ChoiceSheet, type ChoiceControl } from '../ui/choice-sheet';
 import { ChevronDown } from '../ui/icons';

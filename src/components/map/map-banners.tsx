@@ -3,12 +3,12 @@ import { isolateBidi } from '@darbak/core/text';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useNowMs } from '@/hooks/use-now';
+import { useNowMs } from '@/hooks/device/use-now';
 import { useServices } from '@/hooks/use-services';
+import { canLocate, requestLocation, useDevice } from '@/store/device/use-device';
 import { MAX_RESUME_AGE_MS, resumeNavigation, endNavigation } from '@/store/navigation/navigation-session';
 import { useSavedTrip, type SavedTrip } from '@/store/navigation/use-navigation';
-import { canLocate, requestLocation, useDevice } from '@/store/use-device';
-import { dismissFailure, useReportQueue } from '@/store/use-report-queue';
+import { dismissFailure, useReportQueue } from '@/store/reports/use-report-queue';
 import { Banner } from '../ui/banner';
 import { MapPinOff, Navigation, TriangleAlert } from '../ui/icons';
 

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { openDestination } from '@/hooks/trip-links';
-import { useFavourites } from '@/store/use-favourites';
+import { openDestination } from '@/hooks/route/trip-links';
+import { useFavourites } from '@/store/favourites/use-favourites';
 import { FLOATING_SHADOW } from '@/tamagui.config';
 import { Chip, ChipRow } from '../ui/chip';
 import { Icon } from '../ui/icon';

@@ -3,8 +3,8 @@ import { HOUR_MS, MINUTE_MS } from '@darbak/core/time';
 import { ShapeSource } from '@rnmapbox/maps';
 import { delay } from 'es-toolkit';
 import { act, screen } from 'expo-router/testing-library';
+import { useFavourites } from '@/store/favourites/use-favourites';
 import { queryClient } from '@/store/query-client';
-import { useFavourites } from '@/store/use-favourites';
 import { RUSH_HOUR_MS } from '@dev/times';
 import {
   advanceTime,

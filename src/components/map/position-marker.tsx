@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useServices } from '@/hooks/use-services';
 import { getTravelHeadingDeg } from '@/lib/location-fix';
-import { useDevice } from '@/store/use-device';
+import { useDevice } from '@/store/device/use-device';
 import { MarkerLayer, type Marker } from './marker-layer';
 
 const COMPASS_STEP_DEG = 5;

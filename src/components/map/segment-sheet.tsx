@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { SegmentDetails } from '@/lib/traffic/traffic-features';
+import type { SegmentDetails } from '@/lib/map/traffic-features';
 import { Badge, StatusBadge } from '../ui/badge';
 import { Figure } from '../ui/figure';
 import { Row } from '../ui/layout';

@@ -1,11 +1,11 @@
 import type { LineLayerStyle } from '@rnmapbox/maps';
 import type { FeatureCollection } from 'geojson';
 import { memo, type ReactNode } from 'react';
-import { useColors } from '@/hooks/use-colors';
+import { useColors } from '@/hooks/ui/use-colors';
 import { useServices } from '@/hooks/use-services';
-import { groupSegmentsByLevel } from '@/lib/traffic/traffic-features';
+import { groupSegmentsByLevel } from '@/lib/map/traffic-features';
 import type { MapExpression } from '@/services/map';
-import type { CityTraffic } from '@/store/traffic-query';
+import type { CityTraffic } from '@/store/map/traffic-query';
 
 interface TrafficLayersProps {
   data: CityTraffic | undefined;

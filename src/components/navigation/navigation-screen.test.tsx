@@ -5,7 +5,7 @@ import { ShapeSource } from '@rnmapbox/maps';
 import { act, screen } from 'expo-router/testing-library';
 import { startNavigation } from '@/store/navigation/navigation-session';
 import { getActiveTrip } from '@/store/navigation/use-navigation';
-import { usePreferences } from '@/store/use-preferences';
+import { usePreferences } from '@/store/settings/use-preferences';
 import { WORK } from '@dev/simulators/commute';
 import { planCommute } from '@test/support/fixtures';
 import { advanceTime, installAsGuest, pressControl, renderApp } from '@test/support/render-app';

@@ -7,7 +7,7 @@ import { getSpanAt } from '@/lib/navigation/guidance';
 import { endNavigation } from '@/store/navigation/navigation-session';
 import { useNavigation, type ActiveTrip } from '@/store/navigation/use-navigation';
 import { setVoiceEnabled } from '@/store/navigation/voice';
-import { usePreferences } from '@/store/use-preferences';
+import { usePreferences } from '@/store/settings/use-preferences';
 import { ReportButton } from '../reports/report-button';
 import { IconButton } from '../ui/button';
 import { ConfirmSheet } from '../ui/confirm-sheet';

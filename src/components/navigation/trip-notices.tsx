@@ -2,10 +2,10 @@ import { formatDuration } from '@darbak/core/duration-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDistance, formatVia } from '@/i18n/format';
+import { useDevice } from '@/store/device/use-device';
 import { adoptRoute } from '@/store/navigation/route-updater';
 import { updateTrip, type ActiveTrip } from '@/store/navigation/use-navigation';
-import { useDevice } from '@/store/use-device';
-import { usePreferences } from '@/store/use-preferences';
+import { updatePreferences, usePreferences } from '@/store/settings/use-preferences';
 import { REPORT_APPEARANCE } from '../reports/report-appearance';
 import { ReportVoteQuestion } from '../reports/report-vote';
 import { Banner } from '../ui/banner';
@@ -74,11 +74,11 @@ export function TripQuestion({ trip }: { trip: ActiveTrip }): ReactNode {
       body={t('navigation.shareSpeedsBody')}
       accept={{
         label: t('navigation.shareSpeedsAccept'),
-        onPress: () => usePreferences.setState({ sharesSpeeds: true }),
+        onPress: () => updatePreferences({ sharesSpeeds: true }),
       }}
       decline={{
         label: t('navigation.shareSpeedsDecline'),
-        onPress: () => usePreferences.setState({ sharesSpeeds: false }),
+        onPress: () => updatePreferences({ sharesSpeeds: false }),
       }}
     />
   );

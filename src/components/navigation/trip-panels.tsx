@@ -4,7 +4,7 @@ import { SECOND_MS } from '@darbak/core/time';
 import { View } from '@tamagui/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useNowMs } from '@/hooks/use-now';
+import { useNowMs } from '@/hooks/device/use-now';
 import { useServices } from '@/hooks/use-services';
 import { formatClockTime, formatDistance, joinFacts } from '@/i18n/format';
 import { getRemainingDurationS } from '@/lib/navigation/guidance';

@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
-import { useColors } from '@/hooks/use-colors';
+import { useColors } from '@/hooks/ui/use-colors';
 import type { ColorName } from '@/tamagui.config';
 
 const BLOCK_SIZE = 60;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '@/hooks/use-services';
-import { usePreferences } from '@/store/use-preferences';
+import { updatePreferences } from '@/store/settings/use-preferences';
 import { Button, TextButton } from '../ui/button';
 import { IconBadge } from '../ui/icon';
 import { CarFront, Navigation, Search } from '../ui/icons';
@@ -16,7 +16,7 @@ const LOCATION_USES = [
 ] as const;
 
 function finishOnboarding(): void {
-  usePreferences.setState({ hasOnboarded: true });
+  updatePreferences({ hasOnboarded: true });
 }
 
 export function LocationPermissionScreen(): ReactNode {

@@ -1,7 +1,7 @@
 import { Redirect, router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePreferences } from '@/store/use-preferences';
+import { usePreferences } from '@/store/settings/use-preferences';
 import { Button } from '../ui/button';
 import { Icon } from '../ui/icon';
 import { Globe } from '../ui/icons';

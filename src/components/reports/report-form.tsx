@@ -3,11 +3,11 @@ import { countCharacters, toPlainLine } from '@darbak/core/text';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { useColors } from '@/hooks/use-colors';
+import { useColors } from '@/hooks/ui/use-colors';
 import { useServices } from '@/hooks/use-services';
-import { useReportNote } from '@/store/use-report-note';
-import { submitReport, type FailureReason } from '@/store/use-report-queue';
-import { showToast } from '@/store/use-toast';
+import { setReportNote, useReportNote } from '@/store/reports/use-report-note';
+import { submitReport, type FailureReason } from '@/store/reports/use-report-queue';
+import { showToast } from '@/store/ui/use-toast';
 import { Banner } from '../ui/banner';
 import { Icon } from '../ui/icon';
 import { Row } from '../ui/layout';
@@ -40,7 +40,7 @@ export function ReportForm({ getLocation, hasNote, onDone }: ReportFormProps): R
       setSendingType(null);
       return setFailure(result);
     }
-    useReportNote.setState({ note: '' });
+    setReportNote('');
     services.device.signalSuccess();
     showToast(t(`reports.${result}`));
     onDone();
@@ -56,7 +56,7 @@ export function ReportForm({ getLocation, hasNote, onDone }: ReportFormProps): R
           error={note.success ? undefined : t('reports.noteTooLong', { max: MAX_NOTE_LENGTH })}
           returnKeyType="done"
           value={noteText}
-          onChangeText={(text) => useReportNote.setState({ note: text })}
+          onChangeText={setReportNote}
         />
       )}
       {failure && <Banner tone="danger" message={t(`reports.failures.${failure}`)} />}

@@ -1,7 +1,7 @@
 import { toLatLng } from '@darbak/core/geo';
 import type { ReactNode } from 'react';
-import { useActiveReports } from '@/hooks/use-active-reports';
-import { useReportQueue } from '@/store/use-report-queue';
+import { useActiveReports } from '@/hooks/reports/use-active-reports';
+import { useReportQueue } from '@/store/reports/use-report-queue';
 import { MarkerLayer } from '../map/marker-layer';
 
 const PENDING_OPACITY = 0.55;

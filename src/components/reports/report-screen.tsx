@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image } from 'react-native';
-import { useSearchOrigin } from '@/hooks/use-active-city';
+import { useSearchOrigin } from '@/hooks/search/use-search-origin';
 import { BaseMap } from '../map/base-map';
 import { MAP_IMAGES } from '../map/map-images';
 import { PositionMarker } from '../map/position-marker';

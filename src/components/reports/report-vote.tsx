@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '@/hooks/use-services';
-import { useReports, voteOnReport } from '@/store/use-reports';
+import { useReports, voteOnReport } from '@/store/reports/use-reports';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { Check, X } from '../ui/icons';

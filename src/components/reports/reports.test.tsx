@@ -1,7 +1,7 @@
 import { getAuthorId, type Report } from '@darbak/core/api/reports';
 import { HOUR_MS, MINUTE_MS } from '@darbak/core/time';
 import { act, screen } from 'expo-router/testing-library';
-import { listIdentities } from '@/store/credentials';
+import { listIdentities } from '@/store/account/credentials';
 import { HOME } from '@dev/simulators/commute';
 import { createReport } from '@test/support/fixtures';
 import {

@@ -1,4 +1,4 @@
-import type { Instruction } from '@darbak/core/api/route';
+import type { Instruction } from '@darbak/core/api/instructions';
 import { View } from '@tamagui/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,7 +1,7 @@
-import type { Maneuver } from '@darbak/core/api/route';
+import type { Maneuver } from '@darbak/core/api/instructions';
 import type { ReactNode } from 'react';
 import Svg, { G, Path } from 'react-native-svg';
-import { useColors } from '@/hooks/use-colors';
+import { useColors } from '@/hooks/ui/use-colors';
 import type { ColorName } from '@/tamagui.config';
 
 type WithoutSide<Name> = Name extends `${infer Base}-${'left' | 'right'}` ? Base : Name;

@@ -6,14 +6,14 @@ import { getRoutingPoint } from '@darbak/core/places';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { saveFavourite } from '@/hooks/favourite-actions';
-import type { TripOrigin } from '@/hooks/use-route-plan';
+import { saveFavourite } from '@/hooks/favourites/favourite-actions';
+import type { TripOrigin } from '@/hooks/route/use-route-plan';
 import { useServices } from '@/hooks/use-services';
+import { canLocate, requestLocation, useDevice } from '@/store/device/use-device';
+import { createFavouriteRoute, useFavourites } from '@/store/favourites/use-favourites';
 import { startNavigation } from '@/store/navigation/navigation-session';
-import { canLocate, requestLocation, useDevice } from '@/store/use-device';
-import { createFavouriteRoute, useFavourites } from '@/store/use-favourites';
-import { showToast } from '@/store/use-toast';
-import { useTripDraft } from '@/store/use-trip-draft';
+import { setTripDraft } from '@/store/route/use-trip-draft';
+import { showToast } from '@/store/ui/use-toast';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { Bookmark, BookmarkCheck, LocateFixed, MapPinOff, Navigation } from '../ui/icons';
@@ -81,7 +81,7 @@ export function RouteActions(props: RouteActionsProps): ReactNode {
   }
 
   function planFromPosition(): void {
-    useTripDraft.setState({ draft: { origin: null, destination, preferredPolyline: route.polyline } });
+    setTripDraft({ origin: null, destination, preferredPolyline: route.polyline });
   }
 
   return (

@@ -4,7 +4,7 @@ import { decodePolyline } from '@darbak/core/polyline';
 import type { LineLayerStyle } from '@rnmapbox/maps';
 import type { Feature } from 'geojson';
 import { memo, type ReactNode } from 'react';
-import { useColors } from '@/hooks/use-colors';
+import { useColors } from '@/hooks/ui/use-colors';
 import { useServices } from '@/hooks/use-services';
 import type { MapExpression } from '@/services/map';
 import type { ColorName } from '@/tamagui.config';

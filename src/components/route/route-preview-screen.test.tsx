@@ -2,8 +2,8 @@ import { CITIES } from '@darbak/core/cities';
 import type { LatLng } from '@darbak/core/geo';
 import { createPinnedPlace } from '@darbak/core/places';
 import { screen } from 'expo-router/testing-library';
-import { useFavourites } from '@/store/use-favourites';
-import { useTripDraft } from '@/store/use-trip-draft';
+import { useFavourites } from '@/store/favourites/use-favourites';
+import { useTripDraft } from '@/store/route/use-trip-draft';
 import { HOME, WORK } from '@dev/simulators/commute';
 import {
   getSourceProps,

@@ -1,10 +1,11 @@
 import type { Place } from '@darbak/core/api/search';
 import { View } from '@tamagui/core';
-import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { changeTripEnds } from '@/store/use-trip-draft';
+import { requestPlace } from '@/hooks/search/request-place';
+import { changeTripEnds } from '@/store/route/use-trip-draft';
+import type { PlaceRequest } from '@/store/search/use-place-request';
 import { StarButton } from '../favourites/star-button';
 import { IconButton } from '../ui/button';
 import { Icon } from '../ui/icon';
@@ -13,6 +14,15 @@ import { Card, Divider, Row } from '../ui/layout';
 import { BackButton } from '../ui/page';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
+
+const PLACE_REQUESTS: Record<'origin' | 'destination', PlaceRequest> = {
+  origin: {
+    role: 'origin',
+    onSelect: (origin) => changeTripEnds({ origin }),
+    onSelectPosition: () => changeTripEnds({ origin: null }),
+  },
+  destination: { role: 'destination', onSelect: (destination) => changeTripEnds({ destination }) },
+};
 
 function TripEnd({
   field,
@@ -28,7 +38,7 @@ function TripEnd({
     <Touchable
       aria-label={t(field === 'origin' ? 'route.changeOrigin' : 'route.changeDestination', { name: place.name })}
       flex={1}
-      onPress={() => router.push({ pathname: '/search', params: { field } })}
+      onPress={() => requestPlace(PLACE_REQUESTS[field])}
     >
       <Icon icon={icon} color="accent" size={18} />
       <Text variant={field === 'origin' ? undefined : 'label'} numberOfLines={1}>

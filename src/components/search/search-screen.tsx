@@ -3,16 +3,16 @@ import { CITIES } from '@darbak/core/cities';
 import { PLACE_CATEGORIES, PLACE_KINDS, type PlaceCategory, type PlaceKind } from '@darbak/core/place-kinds';
 import { createPinnedPlace } from '@darbak/core/places';
 import { View } from '@tamagui/core';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { openDestination } from '@/hooks/trip-links';
-import { useActiveCity, useSearchOrigin } from '@/hooks/use-active-city';
-import { usePlaceSearch } from '@/hooks/use-place-search';
-import { useManualTrip } from '@/store/use-manual-trip';
-import { addRecentPlace } from '@/store/use-recent-places';
-import { changeTripEnds } from '@/store/use-trip-draft';
+import { useActiveCity } from '@/hooks/map/use-active-city';
+import { openDestination } from '@/hooks/route/trip-links';
+import { useOpeningRequest } from '@/hooks/search/request-place';
+import { usePlaceSearch } from '@/hooks/search/use-place-search';
+import { useSearchOrigin } from '@/hooks/search/use-search-origin';
+import { addRecentPlace } from '@/store/search/use-recent-places';
 import { PAGE_PADDING } from '@/tamagui.config';
 import { CityPicker } from '../map/city-picker';
 import { IconButton } from '../ui/button';
@@ -27,27 +27,11 @@ import { PLACE_ICONS } from './place-icons';
 import { SearchResults } from './search-results';
 import { SearchSuggestions } from './search-suggestions';
 
-/** The field of another screen that this search fills in. Without one, a result opens Route Preview. */
-type SearchField = 'origin' | 'destination' | 'from' | 'to';
-
 const COMMON_KINDS: PlaceKind[] = ['pharmacy', 'cafe', 'grocery', 'mall', 'atm', 'hotel', 'park', 'university'];
-
-function fillField(field: SearchField, place: Place): void {
-  if (field === 'from' || field === 'to') useManualTrip.setState({ [field]: place });
-  else changeTripEnds({ [field]: place });
-  router.back();
-}
-
-/** An origin keeps following the user. Any other field takes the point where the user is now. */
-function fillFieldWithPosition(field: SearchField, position: Place): void {
-  if (field !== 'origin') return fillField(field, createPinnedPlace(position));
-  changeTripEnds({ origin: null });
-  router.back();
-}
 
 export function SearchScreen(): ReactNode {
   const { t } = useTranslation();
-  const { field } = useLocalSearchParams<{ field?: SearchField }>();
+  const request = useOpeningRequest();
   const cityName = CITIES[useActiveCity()].name;
   const { origin, isCityCentre } = useSearchOrigin();
   const [text, setText] = useState('');
@@ -57,8 +41,15 @@ export function SearchScreen(): ReactNode {
   function selectPlace(place: Place): void {
     Keyboard.dismiss();
     addRecentPlace(place);
-    if (field) fillField(field, place);
-    else openDestination(place);
+    if (!request) return openDestination(place);
+    request.onSelect(place);
+    router.back();
+  }
+
+  function selectPosition(position: Place): void {
+    if (request?.onSelectPosition) request.onSelectPosition();
+    else request?.onSelect(createPinnedPlace(position));
+    router.back();
   }
 
   return (
@@ -75,7 +66,7 @@ export function SearchScreen(): ReactNode {
           <BackButton />
           <BareInput
             aria-label={t('search.field')}
-            placeholder={t(field === 'origin' || field === 'from' ? 'search.originPlaceholder' : 'search.placeholder')}
+            placeholder={t(request?.role === 'origin' ? 'search.originPlaceholder' : 'search.placeholder')}
             autoFocus
             autoCapitalize="none"
             autoCorrect={false}
@@ -127,7 +118,7 @@ export function SearchScreen(): ReactNode {
           origin={origin}
           isOffline={search.status === 'offline'}
           onSelect={selectPlace}
-          onSelectPosition={field && ((position) => fillFieldWithPosition(field, position))}
+          onSelectPosition={request ? selectPosition : undefined}
         />
       )}
       {search.status === 'loading' && <LoadingState label={t('common.loading')} />}

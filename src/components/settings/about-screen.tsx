@@ -17,7 +17,7 @@ const TOPIC_ICONS = {
   reports: Megaphone,
   speeds: Gauge,
   account: UserRound,
-  learning: BellRing,
+  smartAlerts: BellRing,
 };
 
 function TopicList({ topics }: { topics: (keyof typeof TOPIC_ICONS)[] }): ReactNode {
@@ -47,7 +47,7 @@ export function AboutScreen(): ReactNode {
       <SectionTitle title={t('about.sourcesTitle')} />
       <TopicList topics={['traffic', 'roads', 'weather']} />
       <SectionTitle title={t('about.privacyTitle')} />
-      <TopicList topics={['requests', 'reports', 'speeds', 'account', 'learning']} />
+      <TopicList topics={['requests', 'reports', 'speeds', 'account', 'smartAlerts']} />
     </Page>
   );
 }

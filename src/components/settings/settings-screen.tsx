@@ -4,11 +4,11 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '@/hooks/use-services';
 import { THEME_PREFERENCES } from '@/services/device';
-import { clearLearnedData } from '@/store/departure-alerts';
-import { followPosition } from '@/store/use-city';
-import { requestNotifications } from '@/store/use-device';
-import { usePreferences } from '@/store/use-preferences';
-import { showToast } from '@/store/use-toast';
+import { requestNotifications } from '@/store/device/use-device';
+import { followPosition } from '@/store/map/use-city';
+import { updatePreferences, usePreferences } from '@/store/settings/use-preferences';
+import { clearLearnedData } from '@/store/smart-alerts/smart-alert-sync';
+import { showToast } from '@/store/ui/use-toast';
 import { AccountSection } from '../account/account-section';
 import { NotificationPermissionHint } from '../alert-blockers';
 import { CitySheet } from '../map/city-picker';
@@ -26,12 +26,12 @@ export function SettingsScreen(): ReactNode {
   const closeSheet = (): void => setOpenSheet(null);
 
   function setDefaultCity(defaultCity: CityId): void {
-    usePreferences.setState({ defaultCity });
+    updatePreferences({ defaultCity });
     followPosition();
   }
 
-  function setAlerts(preference: 'notifyFavourites' | 'notifyDepartures', isOn: boolean): void {
-    usePreferences.setState({ [preference]: isOn });
+  function setAlerts(preference: 'notifyFavourites' | 'notifySmartAlerts', isOn: boolean): void {
+    updatePreferences({ [preference]: isOn });
     if (isOn) void requestNotifications(services);
   }
 
@@ -74,8 +74,8 @@ export function SettingsScreen(): ReactNode {
         <ToggleRow
           icon={BellRing}
           title={t('settings.departureAlerts')}
-          isOn={preferences.notifyDepartures}
-          onChange={(isOn) => setAlerts('notifyDepartures', isOn)}
+          isOn={preferences.notifySmartAlerts}
+          onChange={(isOn) => setAlerts('notifySmartAlerts', isOn)}
         />
         {services.device.openExactAlarmSettings && (
           <LinkRow
@@ -93,14 +93,14 @@ export function SettingsScreen(): ReactNode {
           icon={Volume2}
           title={t('settings.voice')}
           isOn={preferences.isVoiceEnabled}
-          onChange={(isVoiceEnabled) => usePreferences.setState({ isVoiceEnabled })}
+          onChange={(isVoiceEnabled) => updatePreferences({ isVoiceEnabled })}
         />
         <ToggleRow
           icon={Gauge}
           title={t('settings.shareSpeeds')}
           subtitle={t('settings.shareSpeedsBody')}
           isOn={preferences.sharesSpeeds === true}
-          onChange={(sharesSpeeds) => usePreferences.setState({ sharesSpeeds })}
+          onChange={(sharesSpeeds) => updatePreferences({ sharesSpeeds })}
         />
       </RowGroup>
 
@@ -122,7 +122,7 @@ export function SettingsScreen(): ReactNode {
         values={THEME_PREFERENCES}
         selected={preferences.theme}
         getLabel={(theme) => t(`settings.themes.${theme}`)}
-        onSelect={(theme) => usePreferences.setState({ theme })}
+        onSelect={(theme) => updatePreferences({ theme })}
         onClose={closeSheet}
       />
       <ConfirmSheet

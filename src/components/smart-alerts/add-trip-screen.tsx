@@ -4,11 +4,11 @@ import { WORKDAYS } from '@darbak/core/time';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { requestPlace } from '@/hooks/search/request-place';
 import { useServices } from '@/hooks/use-services';
-import { addManualTrip, MIN_TRIP_DISTANCE_M } from '@/lib/smart-alerts/manual-trip';
-import { requestNotifications } from '@/store/use-device';
-import { openLearning, useLearning } from '@/store/use-learning';
-import { useManualTrip } from '@/store/use-manual-trip';
+import { MIN_TRIP_DISTANCE_M } from '@/lib/smart-alerts/manual-trip';
+import { requestNotifications } from '@/store/device/use-device';
+import { saveManualTrip, setManualTripEnd, useManualTrip } from '@/store/smart-alerts/use-manual-trip';
 import { Banner } from '../ui/banner';
 import { CircleDot, MapPin } from '../ui/icons';
 import { Card } from '../ui/layout';
@@ -28,10 +28,7 @@ export function AddTripScreen(): ReactNode {
   const isTooClose = hasEnds && getDistanceM(from, to) < MIN_TRIP_DISTANCE_M;
 
   async function saveTrip(schedule: DepartureSchedule): Promise<void> {
-    if (!from || !to) return;
-    await openLearning(services);
-    useLearning.setState((history) => addManualTrip(history, { ...schedule, from, to }, services.device.createId));
-    useManualTrip.setState({ from: null, to: null });
+    saveManualTrip(services, schedule);
     router.back();
     await requestNotifications(services);
   }
@@ -45,7 +42,12 @@ export function AddTripScreen(): ReactNode {
             icon={field === 'from' ? CircleDot : MapPin}
             title={t(`common.${field}`)}
             subtitle={ends[field]?.name ?? t('smartAlerts.choosePlace')}
-            onPress={() => router.push({ pathname: '/search', params: { field } })}
+            onPress={() =>
+              requestPlace({
+                role: field === 'from' ? 'origin' : 'destination',
+                onSelect: (place) => setManualTripEnd(field, place),
+              })
+            }
           />
         ))}
       </RowGroup>

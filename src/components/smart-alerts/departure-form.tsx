@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { DeparturePattern } from '@/lib/smart-alerts/learning-types';
+import type { DeparturePattern } from '@/lib/smart-alerts/smart-alert-types';
 import { Button } from '../ui/button';
 import { TimeStepper } from '../ui/time-stepper';
 import { WeekdayPicker } from '../ui/weekday-picker';

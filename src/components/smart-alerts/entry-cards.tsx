@@ -3,11 +3,11 @@ import { View } from '@tamagui/core';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getPlaceName, getTripName } from '@/i18n/departure-text';
 import { formatMinuteOfDay } from '@/i18n/format';
-import type { LearnedPlace, PlaceLabel } from '@/lib/smart-alerts/learning-types';
-import type { RegularTrip } from '@/lib/smart-alerts/patterns';
-import { updateLearnedPlace, updatePattern } from '@/store/use-learning';
+import { getPlaceName, getTripName } from '@/i18n/smart-alert-text';
+import type { SmartAlertTrip } from '@/lib/smart-alerts/patterns';
+import type { LearnedPlace, PlaceLabel } from '@/lib/smart-alerts/smart-alert-types';
+import { updateLearnedPlace, updatePattern } from '@/store/smart-alerts/use-smart-alerts';
 import { BaseMap } from '../map/base-map';
 import { MarkerLayer } from '../map/marker-layer';
 import { Badge } from '../ui/badge';
@@ -54,7 +54,7 @@ export function TripCard({
   isPaused,
   onMenuPress,
 }: {
-  trip: RegularTrip;
+  trip: SmartAlertTrip;
   isPaused: boolean;
   onMenuPress: () => void;
 }): ReactNode {

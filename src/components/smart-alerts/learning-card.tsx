@@ -4,9 +4,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '@/hooks/use-services';
 import { getLearningProgress, VISITS_TO_LEARN } from '@/lib/smart-alerts/places';
-import { requestBackgroundLocation, requestNotifications, useDevice } from '@/store/use-device';
-import { useLearning } from '@/store/use-learning';
-import { usePreferences } from '@/store/use-preferences';
+import { requestBackgroundLocation, requestNotifications, useDevice } from '@/store/device/use-device';
+import { updatePreferences, usePreferences } from '@/store/settings/use-preferences';
+import { useSmartAlerts } from '@/store/smart-alerts/use-smart-alerts';
 import { Banner } from '../ui/banner';
 import { ConfirmSheet } from '../ui/confirm-sheet';
 import { MapPinOff, Sparkles } from '../ui/icons';
@@ -46,11 +46,11 @@ export function LearningCard({ hasTrips }: { hasTrips: boolean }): ReactNode {
   const isLearning = usePreferences((state) => state.smartAlerts);
   const hasBackgroundAccess = useDevice((state) => state.locationAccess?.background === 'granted');
   const isPrecise = useDevice((state) => state.locationAccess?.isPrecise === true);
-  const visitCount = useLearning(({ visits }) => getLearningProgress(visits));
+  const visitCount = useSmartAlerts(({ visits }) => getLearningProgress(visits));
   const [isExplaining, setIsExplaining] = useState(false);
 
   async function startLearning(): Promise<void> {
-    usePreferences.setState({ smartAlerts: true });
+    updatePreferences({ smartAlerts: true });
     await requestBackgroundLocation(services);
     await requestNotifications(services);
   }
@@ -63,7 +63,7 @@ export function LearningCard({ hasTrips }: { hasTrips: boolean }): ReactNode {
           title={t('smartAlerts.learning')}
           subtitle={t(isLearning && hasBackgroundAccess ? 'smartAlerts.learningOn' : 'smartAlerts.learningOff')}
           isOn={isLearning}
-          onChange={(isOn) => (isOn ? setIsExplaining(true) : usePreferences.setState({ smartAlerts: false }))}
+          onChange={(isOn) => (isOn ? setIsExplaining(true) : updatePreferences({ smartAlerts: false }))}
         />
         {isLearning && hasBackgroundAccess && (!hasTrips || visitCount > 1) && (
           <LearningProgress visitCount={visitCount} />

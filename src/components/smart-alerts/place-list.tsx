@@ -1,10 +1,10 @@
 import { orderBy, xor } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showDeletionToast } from '@/hooks/favourite-actions';
-import { getPlaceName } from '@/i18n/departure-text';
-import { PLACE_LABELS, type LearnedPlace } from '@/lib/smart-alerts/learning-types';
-import { updateLearnedPlace } from '@/store/use-learning';
+import { showDeletionToast } from '@/hooks/favourites/favourite-actions';
+import { getPlaceName } from '@/i18n/smart-alert-text';
+import { PLACE_LABELS, type LearnedPlace } from '@/lib/smart-alerts/smart-alert-types';
+import { updateLearnedPlace } from '@/store/smart-alerts/use-smart-alerts';
 import { Pencil, Trash } from '../ui/icons';
 import { SectionTitle } from '../ui/list';
 import { MenuSheet, type MenuItem } from '../ui/menu-sheet';

@@ -18,7 +18,7 @@ describe('turning learning on', () => {
 
   it('starts location updates after consent', async () => {
     await pressControl('متابعة');
-    expect(services.background.activeTracking).toEqual(new Set(['learning']));
+    expect(services.background.activeTracking).toEqual(new Set(['smartAlerts']));
   });
 
   it('says that learning is paused after the permission is revoked', async () => {

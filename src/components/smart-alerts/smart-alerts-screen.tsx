@@ -2,12 +2,11 @@ import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useNowMs } from '@/hooks/use-now';
-import { useServices } from '@/hooks/use-services';
-import { listRegularTrips } from '@/lib/smart-alerts/patterns';
+import { useNowMs } from '@/hooks/device/use-now';
+import { listSmartAlertTrips } from '@/lib/smart-alerts/patterns';
 import { listUpcomingDepartures } from '@/lib/smart-alerts/upcoming-departures';
 import { getKnownPosition } from '@/lib/smart-alerts/visit-tracker';
-import { openLearning, useLearning, useVisitTracker } from '@/store/use-learning';
+import { useSmartAlerts, useVisitTracker } from '@/store/smart-alerts/use-smart-alerts';
 import { AlertBlockers } from '../alert-blockers';
 import { Badge } from '../ui/badge';
 import { Button } from '../ui/button';
@@ -18,24 +17,24 @@ import { Row } from '../ui/layout';
 import { Page } from '../ui/page';
 import { Text } from '../ui/text';
 import { LearningCard } from './learning-card';
-import { NextDepartureCard } from './next-departure-card';
+import { NextAlertCard } from './next-alert-card';
 import { PlaceList } from './place-list';
 import { TripList } from './trip-list';
 
 function SmartAlerts(): ReactNode {
   const { t } = useTranslation();
   const nowMs = useNowMs();
-  const history = useLearning();
+  const history = useSmartAlerts();
   const position = useVisitTracker((tracker) => getKnownPosition(tracker, nowMs));
-  const trips = listRegularTrips(history);
+  const trips = listSmartAlertTrips(history);
   const nextDeparture = listUpcomingDepartures(trips, position, nowMs).at(0);
   return (
     <>
       {trips.length === 0 && (
         <EmptyState icon={BellRing} title={t('smartAlerts.introTitle')} body={t('smartAlerts.introBody')} />
       )}
-      {nextDeparture && <NextDepartureCard departure={nextDeparture} nowMs={nowMs} />}
-      {trips.length > 0 && <AlertBlockers preference="notifyDepartures" />}
+      {nextDeparture && <NextAlertCard departure={nextDeparture} nowMs={nowMs} />}
+      {trips.length > 0 && <AlertBlockers preference="notifySmartAlerts" />}
       <LearningCard hasTrips={trips.length > 0} />
       <TripList trips={trips} position={position} />
       <Button tone="accent" icon={Plus} label={t('smartAlerts.addTrip')} onPress={() => router.push('/add-trip')} />
@@ -50,10 +49,9 @@ function SmartAlerts(): ReactNode {
 
 export function SmartAlertsScreen(): ReactNode {
   const { t } = useTranslation();
-  const services = useServices();
   const { status, refetch } = useQuery({
     queryKey: ['learning-storage'],
-    queryFn: () => openLearning(services).then(() => null),
+    queryFn: () => Boolean(useSmartAlerts.getState() && useVisitTracker.getState()),
     networkMode: 'always',
   });
   return (

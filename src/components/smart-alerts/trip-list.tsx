@@ -1,12 +1,12 @@
 import type { LatLng } from '@darbak/core/geo';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showDeletionToast } from '@/hooks/favourite-actions';
-import { getTripName } from '@/i18n/departure-text';
-import type { DeparturePattern } from '@/lib/smart-alerts/learning-types';
-import type { RegularTrip } from '@/lib/smart-alerts/patterns';
+import { showDeletionToast } from '@/hooks/favourites/favourite-actions';
+import { getTripName } from '@/i18n/smart-alert-text';
+import type { SmartAlertTrip } from '@/lib/smart-alerts/patterns';
+import type { DeparturePattern } from '@/lib/smart-alerts/smart-alert-types';
 import { isOutOfTown } from '@/lib/smart-alerts/upcoming-departures';
-import { updatePattern } from '@/store/use-learning';
+import { updatePattern } from '@/store/smart-alerts/use-smart-alerts';
 import { BellOff, BellRing, CalendarClock, Pencil, Trash } from '../ui/icons';
 import { SectionTitle } from '../ui/list';
 import { MenuSheet, type MenuItem } from '../ui/menu-sheet';
@@ -14,11 +14,11 @@ import { NameForm } from '../ui/name-form';
 import { DepartureForm } from './departure-form';
 import { TripCard } from './entry-cards';
 
-export function TripList({ trips, position }: { trips: RegularTrip[]; position: LatLng | null }): ReactNode {
+export function TripList({ trips, position }: { trips: SmartAlertTrip[]; position: LatLng | null }): ReactNode {
   const { t } = useTranslation();
-  const [menuTrip, setMenuTrip] = useState<RegularTrip>();
+  const [menuTrip, setMenuTrip] = useState<SmartAlertTrip>();
 
-  function listMenuItems(trip: RegularTrip): MenuItem[] {
+  function listMenuItems(trip: SmartAlertTrip): MenuItem[] {
     const { id, isMuted, origin } = trip.pattern;
 
     function saveChanges(changes: Partial<DeparturePattern>): void {

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { useColors } from '@/hooks/use-colors';
+import { useColors } from '@/hooks/ui/use-colors';
 import { FLOATING_SHADOW, type ColorName } from '@/tamagui.config';
 import { Icon } from './icon';
 import { Text } from './text';

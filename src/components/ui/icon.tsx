@@ -1,7 +1,7 @@
 import { View } from '@tamagui/core';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { useColors } from '@/hooks/use-colors';
+import { useColors } from '@/hooks/ui/use-colors';
 import type { ColorName } from '@/tamagui.config';
 import { TONES, type Tone } from './tones';
 

@@ -2,7 +2,7 @@ import { View } from '@tamagui/core';
 import type { LucideIcon } from 'lucide-react-native';
 import { Children, Fragment, type ReactNode } from 'react';
 import { Switch } from 'react-native';
-import { useColors } from '@/hooks/use-colors';
+import { useColors } from '@/hooks/ui/use-colors';
 import { TextButton } from './button';
 import { Icon, IconBadge } from './icon';
 import { ChevronLeft } from './icons';

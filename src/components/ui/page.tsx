@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useColors } from '@/hooks/use-colors';
+import { useColors } from '@/hooks/ui/use-colors';
 import { PAGE_PADDING } from '@/tamagui.config';
 import { IconButton } from './button';
 import { ArrowRight } from './icons';

@@ -1,7 +1,7 @@
 import { View } from '@tamagui/core';
 import type { ReactNode, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { useColors } from '@/hooks/use-colors';
+import { useColors } from '@/hooks/ui/use-colors';
 import { Row } from './layout';
 import { Text } from './text';
 

@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { hideToast, useToast } from '@/store/use-toast';
+import { hideToast, useToast } from '@/store/ui/use-toast';
 import { FLOATING_SHADOW } from '@/tamagui.config';
 import { TextButton } from './button';
 import { Row } from './layout';

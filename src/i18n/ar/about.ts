@@ -29,6 +29,6 @@ export const about = {
       body: 'بموافقتك فقط: رقم مقطع الطريق وسرعتك عليه والوقت. تُحذف العينات بعد دمجها خلال دقائق.',
     },
     account: { title: 'الحساب', body: 'نحفظ بريدك الإلكتروني والمسارات التي فعّلت تنبيهها، حتى توقفه أو تحذف حسابك.' },
-    learning: { title: 'التنبيهات الذكية', body: '$t(smartAlerts.privacy)' },
+    smartAlerts: { title: 'التنبيهات الذكية', body: '$t(smartAlerts.privacy)' },
   },
 } as const;

@@ -1,6 +1,6 @@
 import { getDistanceM } from '@darbak/core/geo';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@darbak/core/time';
-import type { Visit } from './learning-types';
+import type { Visit } from './smart-alert-types';
 
 /** One trip from a learned place to another. */
 export interface Departure {

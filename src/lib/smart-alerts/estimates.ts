@@ -5,8 +5,8 @@ import { decodePolyline } from '@darbak/core/polyline';
 import { MINUTE_MS, toIsoString } from '@darbak/core/time';
 import { minBy, round, sumBy } from 'es-toolkit';
 import { z } from 'zod';
-import { findFasterRoute } from '../faster-route';
-import type { DeparturePattern } from './learning-types';
+import { findFasterRoute } from '../route/faster-route';
+import type { DeparturePattern } from './smart-alert-types';
 import type { UpcomingDeparture } from './upcoming-departures';
 
 /** The conditions on a pattern's usual path for one departure. */

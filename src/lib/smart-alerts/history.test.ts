@@ -5,9 +5,9 @@ import { HOME, listWorkdays, planRoundTrips, simulateTrips, WORK, type PlannedTr
 import { NIGHT_MS } from '@dev/times';
 import { learnFromFixes } from '@scripts/replay/replay-trace';
 import { updateById } from '../update-by-id';
-import type { LearningHistory } from './learning-types';
-import { listRegularTrips } from './patterns';
+import { listSmartAlertTrips } from './patterns';
 import { getLearningProgress } from './places';
+import type { SmartAlertHistory } from './smart-alert-types';
 
 const SUNDAY = getLocalDay(NIGHT_MS);
 
@@ -20,14 +20,14 @@ function listWeekOffsets(firstWeek: number, weekCount = 1) {
   return listWorkdays(SUNDAY + 7 * firstWeek, 7 * weekCount).map((day) => day - SUNDAY);
 }
 
-function learnTrips(plannedTrips: PlannedTrip[], history?: LearningHistory) {
+function learnTrips(plannedTrips: PlannedTrip[], history?: SmartAlertHistory) {
   const trips = sortBy(plannedTrips, ['departAtMs']);
   const [startMs, endMs] = [trips[0].departAtMs - 8 * HOUR_MS, trips.at(-1)!.departAtMs + 3 * HOUR_MS];
   return learnFromFixes(simulateTrips(trips, startMs, endMs), history);
 }
 
-function listOutboundPatterns(history: LearningHistory) {
-  return listRegularTrips(history).flatMap(({ from, pattern }) => (from.label === 'home' ? pattern : []));
+function listOutboundPatterns(history: SmartAlertHistory) {
+  return listSmartAlertTrips(history).flatMap(({ from, pattern }) => (from.label === 'home' ? pattern : []));
 }
 
 describe('places', () => {
@@ -85,7 +85,7 @@ describe('patterns', () => {
 describe('further learning', () => {
   const history = learnTrips(planDays(listWeekOffsets(0)));
   const [pattern] = listOutboundPatterns(history);
-  const learnNextWeek = (changes: Partial<LearningHistory>) =>
+  const learnNextWeek = (changes: Partial<SmartAlertHistory>) =>
     learnTrips(planDays(listWeekOffsets(1)), { ...history, ...changes });
 
   it("keeps a place's name and confirmed label", () => {

@@ -2,9 +2,9 @@ import { getDistanceM } from '@darbak/core/geo';
 import { DAY_MS, MINUTE_MS } from '@darbak/core/time';
 import { round } from 'es-toolkit';
 import { suggestLabels } from './labels';
-import type { LearningHistory, Visit } from './learning-types';
 import { updatePatterns } from './patterns';
 import { addVisit } from './places';
+import type { SmartAlertHistory, Visit } from './smart-alert-types';
 import type { VisitEvent } from './visit-tracker';
 
 const VISIT_RETENTION_MS = 90 * DAY_MS;
@@ -24,7 +24,7 @@ function continuesVisit(visit: Visit, event: VisitEvent): boolean {
   return visit.leftAtMs === null || event.arrivedAtMs - visit.leftAtMs <= MAX_INTERRUPTION_MS;
 }
 
-function recordVisit(history: LearningHistory, event: VisitEvent, createId: () => string): LearningHistory {
+function recordVisit(history: SmartAlertHistory, event: VisitEvent, createId: () => string): SmartAlertHistory {
   const { arrivedAtMs, leftAtMs, isApproximate, trail } = event;
   const lastVisit = history.visits.at(-1);
   if (lastVisit && continuesVisit(lastVisit, event)) {
@@ -41,7 +41,11 @@ function recordVisit(history: LearningHistory, event: VisitEvent, createId: () =
   return { ...updated, patterns: updatePatterns(updated, trail, createId) };
 }
 
-export function recordVisits(history: LearningHistory, events: VisitEvent[], createId: () => string): LearningHistory {
+export function recordVisits(
+  history: SmartAlertHistory,
+  events: VisitEvent[],
+  createId: () => string,
+): SmartAlertHistory {
   if (events.length === 0) return history;
   const updated = events.reduce((current, event) => recordVisit(current, event, createId), history);
   return { ...updated, places: suggestLabels(updated) };

@@ -1,6 +1,6 @@
 import { getLocalDay, getWeekday, HOUR_MS, WORKDAYS } from '@darbak/core/time';
 import { intersection, maxBy, median, sum } from 'es-toolkit';
-import type { LearnedPlace, LearningHistory, PlaceLabel, Visit } from './learning-types';
+import type { LearnedPlace, SmartAlertHistory, PlaceLabel, Visit } from './smart-alert-types';
 
 const MIN_LONGEST_HOME_STAY_MS = 6 * HOUR_MS;
 const MIN_WORK_STAY_MS = 3 * HOUR_MS;
@@ -11,7 +11,7 @@ const MIN_WORKDAY_SHARE = 0.6;
  * Suggests a label for each unconfirmed place. The rules use the lengths of stays and not the hour of day, so they hold
  * for night shifts too.
  */
-export function suggestLabels({ visits, places, patterns }: LearningHistory): LearnedPlace[] {
+export function suggestLabels({ visits, places, patterns }: SmartAlertHistory): LearnedPlace[] {
   const listStays = ({ id }: LearnedPlace): Visit[] =>
     visits.filter(({ placeId, leftAtMs }) => placeId === id && leftAtMs !== null);
   const listDurationsMs = (place: LearnedPlace): number[] =>

@@ -1,8 +1,8 @@
 import type { Place } from '@darbak/core/api/search';
 import { getRoutingPoint } from '@darbak/core/places';
-import { NEW_ENTRY, type DeparturePattern, type LearnedPlace, type LearningHistory } from './learning-types';
 import { createPattern, findSamePattern } from './patterns';
 import { findPlaceAt } from './places';
+import { NEW_ENTRY, type DeparturePattern, type LearnedPlace, type SmartAlertHistory } from './smart-alert-types';
 
 export interface ManualTrip extends Pick<DeparturePattern, 'weekdays' | 'minuteOfDay'> {
   from: Place;
@@ -30,7 +30,7 @@ function toLearnedPlace(places: LearnedPlace[], place: Place, createId: () => st
 }
 
 /** The trip takes the place of a learned pattern at the same time, so that one departure has one alert. */
-export function addManualTrip(history: LearningHistory, trip: ManualTrip, createId: () => string): LearningHistory {
+export function addManualTrip(history: SmartAlertHistory, trip: ManualTrip, createId: () => string): SmartAlertHistory {
   const [from, to] = [trip.from, trip.to].map((place) => toLearnedPlace(history.places, place, createId));
   const schedule = { fromPlaceId: from.id, toPlaceId: to.id, weekdays: trip.weekdays, minuteOfDay: trip.minuteOfDay };
   const overlappingPatterns = history.patterns.filter(({ weekdays }) =>

@@ -2,11 +2,11 @@ import type { LatLng } from '@darbak/core/geo';
 import { DAY_MS } from '@darbak/core/time';
 import { groupBy, minBy } from 'es-toolkit';
 import { listDepartures, type Departure } from './departures';
-import { NEW_ENTRY, type DeparturePattern, type LearnedPlace, type LearningHistory } from './learning-types';
 import { findRoutines, getMinuteDifference, type Routine } from './routines';
+import { NEW_ENTRY, type DeparturePattern, type LearnedPlace, type SmartAlertHistory } from './smart-alert-types';
 
 /** A pattern that the user sees, with its places. */
-export interface RegularTrip {
+export interface SmartAlertTrip {
   pattern: DeparturePattern;
   from: LearnedPlace;
   to: LearnedPlace;
@@ -46,7 +46,7 @@ export function findSamePattern(patterns: DeparturePattern[], schedule: PatternS
   return minBy(candidates, getGapMinutes);
 }
 
-function listRoutines(history: LearningHistory, departures: Departure[], nowMs: number): Routine[] {
+function listRoutines(history: SmartAlertHistory, departures: Departure[], nowMs: number): Routine[] {
   const trips = Object.values(groupBy(departures, ({ fromPlaceId, toPlaceId }) => `${fromPlaceId}/${toPlaceId}`));
   return trips.flatMap((tripDepartures) => {
     const [{ fromPlaceId, toPlaceId }] = tripDepartures;
@@ -59,7 +59,11 @@ function listRoutines(history: LearningHistory, departures: Departure[], nowMs: 
  * Brings the stored patterns in line with the visits, keeping everything that the user has set. `trail` outlines the
  * trip to the latest visit.
  */
-export function updatePatterns(history: LearningHistory, trail: LatLng[], createId: () => string): DeparturePattern[] {
+export function updatePatterns(
+  history: SmartAlertHistory,
+  trail: LatLng[],
+  createId: () => string,
+): DeparturePattern[] {
   const latestVisit = history.visits[history.visits.length - 1];
   const nowMs = latestVisit.arrivedAtMs;
   const departures = listDepartures(history.visits).filter(({ timeMs }) => timeMs > nowMs - LOOKBACK_MS);
@@ -95,7 +99,7 @@ export function updatePatterns(history: LearningHistory, trail: LatLng[], create
   return [...activePatterns, ...otherPatterns];
 }
 
-export function listRegularTrips({ places, patterns }: Omit<LearningHistory, 'visits'>): RegularTrip[] {
+export function listSmartAlertTrips({ places, patterns }: Omit<SmartAlertHistory, 'visits'>): SmartAlertTrip[] {
   const findPlace = (id: string): LearnedPlace | undefined =>
     places.find((place) => place.id === id && !place.isDeleted);
   return patterns

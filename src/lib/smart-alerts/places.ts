@@ -1,7 +1,7 @@
 import { getDistanceM, interpolatePoint, type LatLng } from '@darbak/core/geo';
 import { minBy } from 'es-toolkit';
 import { getCentroid } from './crawl';
-import { NEW_ENTRY, type LearnedPlace, type LearningHistory, type Visit } from './learning-types';
+import { NEW_ENTRY, type LearnedPlace, type SmartAlertHistory, type Visit } from './smart-alert-types';
 import { STAY_RADIUS_M } from './stay';
 
 export const VISITS_TO_LEARN = 3;
@@ -49,7 +49,7 @@ function createPlace(id: string, visits: Visit[]): LearnedPlace {
 }
 
 /** Appends a visit, and counts it towards its place or learns a new place from it. */
-export function addVisit(history: LearningHistory, visit: Visit, createId: () => string): LearningHistory {
+export function addVisit(history: SmartAlertHistory, visit: Visit, createId: () => string): SmartAlertHistory {
   const place = findPlaceAt(history.places, visit);
   if (place) {
     return {

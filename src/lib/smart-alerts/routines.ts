@@ -11,7 +11,7 @@ import {
 } from '@darbak/core/time';
 import { difference, maxBy, median, range, uniq } from 'es-toolkit';
 import type { Departure } from './departures';
-import type { Visit } from './learning-types';
+import type { Visit } from './smart-alert-types';
 
 /** A time at which the user currently makes one trip. */
 export interface Routine {

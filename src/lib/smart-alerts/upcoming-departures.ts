@@ -1,9 +1,9 @@
 import { getDistanceM, type LatLng } from '@darbak/core/geo';
 import { DAY_MS, getLocalDay, getTimeMs, getWeekday, HOUR_MS, MINUTE_MS } from '@darbak/core/time';
 import { range, sortBy } from 'es-toolkit';
-import type { RegularTrip } from './patterns';
+import type { SmartAlertTrip } from './patterns';
 
-export interface UpcomingDeparture extends RegularTrip {
+export interface UpcomingDeparture extends SmartAlertTrip {
   /** The same for one pattern on one day, even when the pattern's time shifts. */
   id: string;
   departAtMs: number;
@@ -22,7 +22,7 @@ const AT_PICKED_PLACE_DISTANCE_M = 1500;
 const PRESENCE_LEAD_MS = 4 * HOUR_MS;
 
 /** `position` is null when the phone does not know where the user is. */
-export function isOutOfTown({ from }: RegularTrip, position: LatLng | null): boolean {
+export function isOutOfTown({ from }: SmartAlertTrip, position: LatLng | null): boolean {
   return position !== null && getDistanceM(position, from) > OUT_OF_TOWN_DISTANCE_M;
 }
 
@@ -33,7 +33,7 @@ function hasLeft({ from, departAtMs }: UpcomingDeparture, position: LatLng | nul
 
 /** Returns the departures of the next seven days that are due an alert, earliest first. */
 export function listUpcomingDepartures(
-  trips: RegularTrip[],
+  trips: SmartAlertTrip[],
   position: LatLng | null,
   nowMs: number,
 ): UpcomingDeparture[] {

@@ -3,7 +3,7 @@ import { DAY_MS } from '@darbak/core/time';
 import { round, sortBy } from 'es-toolkit';
 import { z } from 'zod';
 import { locationFixSchema, type LocationFix } from '../location-fix';
-import type { Visit } from './learning-types';
+import type { Visit } from './smart-alert-types';
 import {
   estimateDepartureMs,
   extendStay,

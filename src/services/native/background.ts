@@ -6,7 +6,7 @@ import { toLocationFix, WATCH_OPTIONS } from './location';
 
 // The system stores these names, so they must never change.
 const LOCATION_TASKS: Record<TrackingPurpose, string> = {
-  learning: 'learning-locations',
+  smartAlerts: 'learning-locations',
   navigation: 'navigation-locations',
 };
 const PERIODIC_TASK = 'periodic-wake';
@@ -16,7 +16,7 @@ const PERIODIC_INTERVAL_MINUTES = 15;
 const GEOFENCE_RADIUS_M = 200;
 
 const TRACKING_OPTIONS: Record<TrackingPurpose, Location.LocationTaskOptions> = {
-  learning: {
+  smartAlerts: {
     accuracy: Location.Accuracy.Balanced,
     timeInterval: 60_000,
     distanceInterval: 0,
@@ -36,7 +36,7 @@ async function unregisterTask(name: string): Promise<void> {
 
 export const backgroundService: BackgroundService = {
   defineTasks({ onLocations, onWake }) {
-    for (const purpose of ['learning', 'navigation'] as const) {
+    for (const purpose of ['smartAlerts', 'navigation'] as const) {
       TaskManager.defineTask<{ locations: Location.LocationObject[] }>(
         LOCATION_TASKS[purpose],
         async ({ data, error }) => {

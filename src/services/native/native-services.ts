@@ -1,6 +1,7 @@
 import { getReactNativePersistence } from 'firebase/auth';
 import { t } from '@/i18n';
 import { createApiClient } from '../api-client';
+import { systemClock } from '../clock';
 import { readConfig } from '../config';
 import { createFirebaseServices, getFunctionsUrl } from '../firebase/firebase-services';
 import type { Services } from '../services';
@@ -14,16 +15,15 @@ import { createSessionStorage, createStorageService } from './storage';
 
 export function createNativeServices(): Services {
   const { backend, mapboxToken } = readConfig();
-  const clock = { getNowMs: () => Date.now() };
   const notifications = createNotificationService({
     favourites: t('settings.favouriteAlerts'),
     departures: t('smartAlerts.title'),
   });
   return {
     ...createFirebaseServices(backend, getReactNativePersistence(createSessionStorage()), notifications),
-    api: createApiClient(getFunctionsUrl(backend), clock),
+    api: createApiClient(getFunctionsUrl(backend), systemClock),
     background: backgroundService,
-    clock,
+    clock: systemClock,
     device: deviceService,
     location: locationService,
     map: createMapService(mapboxToken),

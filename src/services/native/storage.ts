@@ -1,3 +1,4 @@
+import { attempt } from 'es-toolkit';
 import { getRandomBytes } from 'expo-crypto';
 import * as SecureStore from 'expo-secure-store';
 import type { ReactNativeAsyncStorage } from 'firebase/auth';
@@ -10,27 +11,33 @@ const KEY_BYTE_COUNT = 24;
 /** The background task runs while the phone is locked. */
 const KEY_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
-async function createEncryptionKey(): Promise<string> {
+function createEncryptionKey(): string {
   const key = btoa(String.fromCharCode(...getRandomBytes(KEY_BYTE_COUNT)));
-  await SecureStore.setItemAsync(KEY_NAME, key, KEY_OPTIONS);
+  SecureStore.setItem(KEY_NAME, key, KEY_OPTIONS);
   return key;
 }
 
-/** A read that fails rejects. Only a read that succeeds and finds no key leads to a new one. */
-async function openEncrypted(): Promise<KeyValueStorage> {
-  const encryptionKey = (await SecureStore.getItemAsync(KEY_NAME, KEY_OPTIONS)) ?? (await createEncryptionKey());
+/** A read that fails throws. Only a read that succeeds and finds no key leads to a new one. */
+function createEncryptedStorage(): KeyValueStorage {
+  const encryptionKey = SecureStore.getItem(KEY_NAME, KEY_OPTIONS) ?? createEncryptionKey();
   return createMMKV({ id: 'learning', encryptionKey, encryptionType: 'AES-256' });
 }
 
 export function createStorageService(): StorageService {
-  return { userData: createMMKV({ id: 'user-data' }), cache: createMMKV({ id: 'cache' }), openEncrypted };
+  let encrypted: KeyValueStorage | undefined;
+  return {
+    userData: createMMKV({ id: 'user-data' }),
+    cache: createMMKV({ id: 'cache' }),
+    openEncrypted: () => (encrypted ??= createEncryptedStorage()),
+  };
 }
 
 export function createSessionStorage(): ReactNativeAsyncStorage {
   const storage = createMMKV({ id: 'session' });
   return {
     getItem: async (key) => storage.getString(key) ?? null,
-    setItem: async (key, value) => storage.set(key, value),
+    // With full storage, Firebase keeps the session in memory for the life of the process.
+    setItem: async (key, value) => void attempt(() => storage.set(key, value)),
     removeItem: async (key) => void storage.remove(key),
   };
 }

@@ -4,12 +4,12 @@ import { createPinnedPlace } from '@darbak/core/places';
 import { createGuidance, getSpanAt } from '@/lib/navigation/guidance';
 import { WORK } from '@dev/simulators/commute';
 import { simulateDrive } from '@dev/simulators/drive';
-import { NO_OBSERVATIONS } from '@functions/traffic/observations';
+import { NO_OBSERVATIONS } from '@functions/speed-model/observations';
 import { createJam, createReport, planCommute } from '@test/support/fixtures';
 import { installApp, restartApp, type TestServices } from '@test/support/test-services';
-import { usePreferences } from '../use-preferences';
-import { addReport } from '../use-reports';
-import { hideToast, useToast } from '../use-toast';
+import { addReport } from '../reports/use-reports';
+import { updatePreferences } from '../settings/use-preferences';
+import { hideToast, useToast } from '../ui/use-toast';
 import { endNavigation, resumeNavigation, startNavigation } from './navigation-session';
 import { getActiveTrip, useSavedTrip } from './use-navigation';
 
@@ -136,13 +136,13 @@ describe('speed sharing', () => {
   });
 
   it('sends about one batch a minute', async () => {
-    usePreferences.setState({ sharesSpeeds: true });
+    updatePreferences({ sharesSpeeds: true });
     await driveRoute(0, 9000);
     expect([7, 8, 9, 10]).toContain(services.api.listRequests('submitSpeedSamples').length);
   });
 
   it('omits the first and the last 500 m', async () => {
-    usePreferences.setState({ sharesSpeeds: true });
+    updatePreferences({ sharesSpeeds: true });
     const startMs = Date.now();
     await driveRoute(0, undefined);
     const samples = services.api.listRequests('submitSpeedSamples').flatMap((batch) => batch.samples);
@@ -153,7 +153,7 @@ describe('speed sharing', () => {
 
 describe('voice', () => {
   it('is silent when muted', async () => {
-    usePreferences.setState({ isVoiceEnabled: false });
+    updatePreferences({ isVoiceEnabled: false });
     await driveRoute(0, 2000);
     expect(services.speech.spokenTexts).toEqual([]);
   });

@@ -1,14 +1,15 @@
 import type { Route } from '@darbak/core/api/route';
 import { placeSchema, type Place } from '@darbak/core/api/search';
 import { HOUR_MS, SECOND_MS } from '@darbak/core/time';
+import { create } from 'zustand';
 import { t } from '@/i18n';
 import type { LocationFix } from '@/lib/location-fix';
 import { createGuidance } from '@/lib/navigation/guidance';
 import { applyLocation, applyTick, createNavigationState, type NavigationUpdate } from '@/lib/navigation/state-machine';
 import type { Unsubscribe } from '@/services/device';
+import { serializeCalls } from '@/services/serialize-calls';
 import type { Services } from '@/services/services';
-import { serializeCalls } from '../serialize-calls';
-import { useDevice } from '../use-device';
+import { useDevice } from '../device/use-device';
 import { ReportWatcher } from './report-watcher';
 import { RouteUpdater } from './route-updater';
 import { SpeedSharing } from './speed-sharing';
@@ -108,11 +109,11 @@ class NavigationSession {
   }
 }
 
-let session: NavigationSession | null = null;
+const useSession = create<{ session: NavigationSession | null }>(() => ({ session: null }));
 
 export function endNavigation({ speech }: Services): void {
-  session?.releaseResources();
-  session = null;
+  useSession.getState().session?.releaseResources();
+  useSession.setState({ session: null });
   useSavedTrip.setState({ savedTrip: null });
   useNavigation.setState({ trip: null });
   void speech.stopSpeaking();
@@ -126,7 +127,8 @@ export function resumeNavigation(services: Services, savedTrip: SavedTrip): void
   endNavigation(services);
   useNavigation.setState({ trip: { destination, route, startedAtMs, arrivedAtMs: null, guidance, state, ...notices } });
   useSavedTrip.setState({ savedTrip });
-  session = new NavigationSession(services);
+  const session = new NavigationSession(services);
+  useSession.setState({ session });
 
   const { position } = useDevice.getState();
   if (position) session.handleLocation(position);
@@ -141,6 +143,7 @@ export function startNavigation(services: Services, route: Route, destination: P
 
 /** Locations without a session come from a task that outlived a killed app, which is then stopped. */
 export async function handleNavigationLocations({ background }: Services, fixes: LocationFix[]): Promise<void> {
+  const { session } = useSession.getState();
   if (!session) return background.stopTracking('navigation');
   const latestFix = fixes.at(-1);
   if (latestFix) session.handleLocation(latestFix);

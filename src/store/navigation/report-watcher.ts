@@ -5,7 +5,7 @@ import { isEqual, sortBy } from 'es-toolkit';
 import { t } from '@/i18n';
 import { findReportOffsetM, getReportStage } from '@/lib/navigation/route-reports';
 import type { Services } from '@/services/services';
-import { findAuthorIdentity, useReports } from '../use-reports';
+import { findAuthorIdentity, useReports } from '../reports/use-reports';
 import { updateTrip, type ActiveTrip } from './use-navigation';
 import { speakText } from './voice';
 

@@ -3,8 +3,8 @@ import { MINUTE_MS } from '@darbak/core/time';
 import { noop } from 'es-toolkit';
 import { measureSpeed, type SpeedMeasurement } from '@/lib/navigation/speed-sampler';
 import type { Services } from '@/services/services';
-import { callWithIdentity } from '../credentials';
-import { usePreferences } from '../use-preferences';
+import { callWithIdentity } from '../account/credentials';
+import { usePreferences } from '../settings/use-preferences';
 import type { ActiveTrip } from './use-navigation';
 
 /** Measures one trip's speeds and sends them once a minute, while the user agrees to it. */

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { create } from 'zustand';
 import type { Guidance } from '@/lib/navigation/guidance';
 import type { NavigationState } from '@/lib/navigation/state-machine';
-import { createPersistedStore } from '../persistence';
+import { createPersistedStore } from '../storage/persistence';
 
 export interface ActiveTrip {
   destination: Place;
@@ -23,9 +23,8 @@ export interface ActiveTrip {
 export const useNavigation = create<{ trip: ActiveTrip | null }>(() => ({ trip: null }));
 
 /** What resuming needs after the app has been killed. */
-export const useSavedTrip = createPersistedStore(
-  'saved-trip',
-  {
+export const useSavedTrip = createPersistedStore('saved-trip', {
+  schemas: {
     savedTrip: z
       .object({
         destination: placeSchema,
@@ -37,8 +36,8 @@ export const useSavedTrip = createPersistedStore(
       })
       .nullable(),
   },
-  { savedTrip: null },
-);
+  initialState: { savedTrip: null },
+});
 export type SavedTrip = NonNullable<ReturnType<typeof useSavedTrip.getState>['savedTrip']>;
 
 export function getActiveTrip(): ActiveTrip | null {

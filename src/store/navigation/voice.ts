@@ -1,8 +1,8 @@
 import { t } from '@/i18n';
+import { serializeCalls } from '@/services/serialize-calls';
 import type { Services } from '@/services/services';
-import { serializeCalls } from '../serialize-calls';
-import { usePreferences } from '../use-preferences';
-import { showToast } from '../use-toast';
+import { updatePreferences, usePreferences } from '../settings/use-preferences';
+import { showToast } from '../ui/use-toast';
 
 /** A turn interrupts whatever is being said, because it cannot wait. A notice waits for its turn. */
 export const speakText = serializeCalls(
@@ -14,13 +14,13 @@ export const speakText = serializeCalls(
 );
 
 export function setVoiceEnabled({ speech }: Services, isVoiceEnabled: boolean): void {
-  usePreferences.setState({ isVoiceEnabled });
+  updatePreferences({ isVoiceEnabled });
   if (!isVoiceEnabled) void speech.stopSpeaking();
 }
 
 export async function warnAboutMissingVoice({ speech }: Services): Promise<void> {
   const { isVoiceEnabled, hasSeenVoiceNotice } = usePreferences.getState();
   if (!isVoiceEnabled || hasSeenVoiceNotice || (await speech.hasArabicVoice())) return;
-  usePreferences.setState({ hasSeenVoiceNotice: true });
+  updatePreferences({ hasSeenVoiceNotice: true });
   showToast(t('navigation.noArabicVoice'));
 }

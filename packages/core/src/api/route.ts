@@ -3,46 +3,11 @@ import { latLngSchema } from '../geo';
 import { polylineSchema } from '../polyline';
 import { speedSourceSchema, trafficLevelSchema } from '../traffic-level';
 import { headingSchema, isoTimeSchema, type Endpoint } from './endpoint';
+import { instructionSchema } from './instructions';
 
 export const MAX_FAVOURITE_ROUTES = 20;
 /** Another route is offered in place of the driver's own only when it saves this much. */
 export const MIN_DETOUR_SAVING_S = 300;
-
-const maneuverSchema = z.enum([
-  'depart',
-  'turn-left',
-  'turn-right',
-  'slight-left',
-  'slight-right',
-  'sharp-left',
-  'sharp-right',
-  'fork-left',
-  'fork-right',
-  'ramp-left',
-  'ramp-right',
-  'exit-left',
-  'exit-right',
-  'service-road',
-  'merge',
-  'roundabout',
-  'u-turn',
-  'arrive',
-  'arrive-left',
-  'arrive-right',
-]);
-export type Maneuver = z.infer<typeof maneuverSchema>;
-
-const instructionSchema = z.object({
-  maneuver: maneuverSchema,
-  text: z.string(),
-  /** The text for speech synthesis, with numbers as words. */
-  spokenText: z.string(),
-  /** Distance from the start of the route to the maneuver. */
-  offsetM: z.number(),
-  /** Distance from the maneuver to the next one. */
-  distanceM: z.number(),
-});
-export type Instruction = z.infer<typeof instructionSchema>;
 
 /** A stretch of one colour. It starts where the previous one ends. */
 const levelSpanSchema = z.object({ endM: z.number(), level: trafficLevelSchema });

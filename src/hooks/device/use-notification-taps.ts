@@ -1,0 +1,30 @@
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import type { NotificationTarget } from '@/lib/notification-target';
+import { listSmartAlertTrips } from '@/lib/smart-alerts/patterns';
+import type { Services } from '@/services/services';
+import { useFavourites } from '@/store/favourites/use-favourites';
+import { getActiveTrip } from '@/store/navigation/use-navigation';
+import { useSmartAlerts } from '@/store/smart-alerts/use-smart-alerts';
+import { openFavouriteRoute, openSmartAlertTrip } from '../route/trip-links';
+import { useServices } from '../use-services';
+
+/** A tap never leaves a running navigation. A target that has been deleted opens its tab. */
+async function openTarget(services: Services, target: NotificationTarget): Promise<void> {
+  if (getActiveTrip()) return;
+  if (target.type === 'departure') {
+    const trip = listSmartAlertTrips(useSmartAlerts.getState()).find(({ pattern }) => pattern.id === target.patternId);
+    return trip ? openSmartAlertTrip(trip, target.hasAlternative) : router.navigate('/smart-alerts');
+  }
+  const routeId = target.type === 'favouriteRoute' ? target.routeId : null;
+  const route = useFavourites.getState().routes.find(({ id }) => id === routeId);
+  return route ? openFavouriteRoute(route) : router.navigate('/favourites');
+}
+
+export function useNotificationTaps(): void {
+  const services = useServices();
+  useEffect(
+    () => services.notifications.watchTaps((target) => void openTarget(services, target).catch(console.warn)),
+    [services],
+  );
+}

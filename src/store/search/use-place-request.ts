@@ -1,0 +1,16 @@
+import type { Place } from '@darbak/core/api/search';
+import { create } from 'zustand';
+
+/** Another screen's request for Search to return a place. */
+export interface PlaceRequest {
+  role: 'origin' | 'destination';
+  onSelect: (place: Place) => void;
+  /** Called when the user picks their current position. Without it, `onSelect` receives that point. */
+  onSelectPosition?: () => void;
+}
+
+export const usePlaceRequest = create<{ request: PlaceRequest | null }>(() => ({ request: null }));
+
+export function setPlaceRequest(request: PlaceRequest): void {
+  usePlaceRequest.setState({ request });
+}

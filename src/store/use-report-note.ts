@@ -1,4 +1,0 @@
-import { create } from 'zustand';
-
-/** The note being typed. It survives closing the sheet and moving to the map, until the report is sent. */
-export const useReportNote = create(() => ({ note: '' }));

@@ -1,7 +1,8 @@
 import type { RegionId } from '@darbak/core/cities';
-import { MINUTE_MS } from '@darbak/core/time';
+import { getTravelTimeS } from '@darbak/core/speed';
+import { floorToMinute, MINUTE_MS } from '@darbak/core/time';
 import type { SegmentSpeed, SpeedSource } from '@darbak/core/traffic-level';
-import { clamp } from 'es-toolkit';
+import { clamp, once } from 'es-toolkit';
 import type { Dataset } from '../dataset/dataset';
 import { getEdgeRoad, NO_SEGMENT, type RoadGraph } from '../dataset/road-graph';
 import type { SegmentTable } from '../dataset/segment-table';
@@ -18,6 +19,20 @@ import {
 export interface RoadSpeed extends SegmentSpeed {
   source: SpeedSource;
   hasUnconfirmedClosure: boolean;
+  /** The factor on the road's free-flow travel time, at least 1. It excludes the graph's turn durations. */
+  slowdown: number;
+  /** The factor on the durations of the turns that leave the road's edges: below 1 where cars measured less. */
+  turnFactor: number;
+}
+
+/** `turnDurationS` is the graph's duration of the turns that leave the edges, since a car waits before a junction. */
+export function getRoadDurationS(speed: RoadSpeed, lengthM: number, turnDurationS: number): number {
+  return getTravelTimeS(lengthM, speed.freeFlowSpeed) * speed.slowdown + turnDurationS * speed.turnFactor;
+}
+
+/** The time that congestion adds. Ordinary waits at signals are no part of it, because empty roads have them too. */
+export function getRoadDelayS(speed: RoadSpeed, lengthM: number): number {
+  return getTravelTimeS(lengthM, speed.currentSpeed) - getTravelTimeS(lengthM, speed.freeFlowSpeed);
 }
 
 /** A live speed counts in full until the first age, then fades into the typical speed until the second. */
@@ -45,6 +60,7 @@ function applyIncidents(speed: RoadSpeed, incidents: Incident[], timeMs: number)
   return {
     ...speed,
     currentSpeed: speed.currentSpeed * speedFactor,
+    slowdown: speed.slowdown / speedFactor,
     closed,
     source: closed || speedFactor < 1 ? 'reported' : speed.source,
     hasUnconfirmedClosure: closures.length > 0 && !closed,
@@ -59,10 +75,33 @@ export class SpeedModel {
   constructor(
     readonly segments: SegmentTable,
     readonly observations: Observations,
-    private readonly congestion: Congestion,
-    private readonly timeMs: number,
+    private readonly region: RegionId,
+    readonly timeMs: number,
+    private readonly modelsByMinute = new Map<number, SpeedModel>(),
+    private readonly congestion: Congestion = getTypicalCongestion(region, timeMs),
   ) {
     this.localSlowdown = getSlowdown(congestion, LOCAL_STREET_LOAD, LOCAL_STREET_LOAD);
+  }
+
+  /** Returns the forecast from the same observations for the minute of `timeMs`. Each minute is created once. */
+  getModelAt(timeMs: number): SpeedModel {
+    const minuteMs = floorToMinute(timeMs);
+    let model = this.modelsByMinute.get(minuteMs);
+    if (!model) {
+      model = new SpeedModel(this.segments, this.observations, this.region, minuteMs, this.modelsByMinute);
+      this.modelsByMinute.set(minuteMs, model);
+    }
+    return model;
+  }
+
+  /** Returns the model of the same time without reports and live speeds. It keeps the learned typical speeds. */
+  readonly getTypicalModel = once(
+    (): SpeedModel => new SpeedModel(this.segments, NO_OBSERVATIONS, this.region, this.timeMs),
+  );
+
+  /** Returns every segment's `slowdown`, indexed by `segmentId - segments.firstSegmentId`. */
+  listSegmentSlowdowns(): Float32Array {
+    return this.segments.lat.map((_, index) => this.getSegmentSpeed(this.segments.firstSegmentId + index).slowdown);
   }
 
   /** Measurements take precedence over reports, except over a confirmed closure. */
@@ -80,6 +119,7 @@ export class SpeedModel {
       speed.source = 'live';
     }
     speed.currentSpeed = clamp(Math.round(speed.currentSpeed), MIN_SPEED_KMH, speed.freeFlowSpeed);
+    speed.slowdown = speed.freeFlowSpeed / speed.currentSpeed;
     return speed;
   }
 
@@ -93,6 +133,8 @@ export class SpeedModel {
     const typicalSpeed: RoadSpeed = {
       currentSpeed: freeFlowSpeed / slowdown,
       freeFlowSpeed,
+      slowdown,
+      turnFactor: 1,
       closed: false,
       source: 'typical',
       hasUnconfirmedClosure: false,
@@ -107,9 +149,9 @@ export function createSpeedModel(
   timeMs: number,
   observations: Observations = NO_OBSERVATIONS,
 ): SpeedModel {
-  return new SpeedModel(dataset.getSegments(region), observations, getTypicalCongestion(region, timeMs), timeMs);
+  return new SpeedModel(dataset.getSegments(region), observations, region, timeMs);
 }
 
 export function createUsualSpeedModel(dataset: Dataset, region: RegionId): SpeedModel {
-  return new SpeedModel(dataset.getSegments(region), NO_OBSERVATIONS, getUsualCongestion(region), 0);
+  return new SpeedModel(dataset.getSegments(region), NO_OBSERVATIONS, region, 0, new Map(), getUsualCongestion(region));
 }

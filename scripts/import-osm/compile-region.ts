@@ -56,7 +56,7 @@ export function compileRegion(
   writeDatasetFile(directory, region, 'graph', graph);
   writeDatasetFile(directory, region, 'landmarks', buildLandmarks(graph));
   writeDatasetFile(directory, region, 'coastlines', coastlines.map(encodePolyline));
-  writeDatasetFile(directory, region, 'segments', buildSegmentTable(segments, loads, firstSegmentId));
+  writeDatasetFile(directory, region, 'segments', buildSegmentTable(graph, segments, loads, firstSegmentId));
 
   return cities.map((city) => {
     const citySegments = segments.filter((segment) => segment.city === city);

@@ -1,5 +1,6 @@
 import type { LatLng } from '@darbak/core/geo';
 import type { PlaceKind } from '@darbak/core/place-kinds';
+import type { AddressTable } from './place-address';
 
 export interface PlaceRecord extends LatLng {
   providerId: string;
@@ -17,4 +18,5 @@ export interface PlaceRecord extends LatLng {
 /** One region's files for search, by kind. */
 export interface PlaceFiles {
   places: PlaceRecord[];
+  addresses: AddressTable;
 }

@@ -1,4 +1,4 @@
-import { toWesternDigits } from '@darbak/core/text';
+import { foldText } from '@darbak/core/text';
 
 /** One word of a name or a query. */
 export interface Token {
@@ -8,46 +8,12 @@ export interface Token {
   stem: string;
 }
 
-/** Hamza carriers are absent because decomposition turns them into a base letter and a mark. */
-const LETTER_FOLDS: Record<string, string> = {
-  ٱ: 'ا',
-  ء: '',
-  ة: 'ه',
-  ۃ: 'ه',
-  ہ: 'ه',
-  ھ: 'ه',
-  ە: 'ه',
-  ى: 'ي',
-  ی: 'ي',
-  ے: 'ي',
-  ک: 'ك',
-  ڪ: 'ك',
-  گ: 'ك',
-  پ: 'ب',
-  چ: 'ج',
-  ژ: 'ز',
-  ڤ: 'ف',
-  ٹ: 'ت',
-  ڈ: 'د',
-  ڑ: 'ر',
-  ں: 'ن',
-};
-const FOLDED_LETTERS = new RegExp(`[${Object.keys(LETTER_FOLDS).join('')}]`, 'g');
-/** Diacritics, bidi and zero-width marks, tatweel and apostrophes. */
-const IGNORED_CHARACTERS = /[\p{M}\p{Cf}ـ'’‘`ʿʾ]/gu;
 const WORDS = /[a-z]+|\d+|[^\P{L}a-z]+/gu;
 const ARABIC_ARTICLE = /^(?:[وب]?ال|لل)(?=..)/;
 const LATIN_ARTICLE = /^[ae]l(?=...)/;
 const LATIN_ARTICLE_WORDS = new Set(['al', 'el', 'the', 'ar', 'as', 'ash', 'az', 'ad', 'an']);
 /** First halves of names that people write as one word or two. */
 const COMPOUND_PREFIXES = new Set(['عبد', 'العبد', 'abdul', 'abdel']);
-
-function foldText(text: string): string {
-  return toWesternDigits(text.normalize('NFKD'))
-    .toLowerCase()
-    .replace(IGNORED_CHARACTERS, '')
-    .replace(FOLDED_LETTERS, (letter) => LETTER_FOLDS[letter]);
-}
 
 export function createToken(word: string): Token {
   return { word, stem: word.replace(ARABIC_ARTICLE, '').replace(LATIN_ARTICLE, '') };

@@ -1,5 +1,8 @@
+import { CITIES, findNearestCity, type RegionId } from '@darbak/core/cities';
+import type { LatLng } from '@darbak/core/geo';
 import type { PlaceKind } from '@darbak/core/place-kinds';
 import { memoize } from 'es-toolkit';
+import type { Dataset } from '../dataset/dataset';
 import type { PlaceRecord } from '../dataset/place-files';
 import { groupIntoMap } from '../group-into-map';
 import { EQUIVALENT_SPELLINGS, NICKNAMES } from './name-variants';
@@ -81,4 +84,13 @@ export function buildPlaceIndex(places: PlaceRecord[]): PlaceIndex {
     dictionary: new TermDictionary(namePostings.keys()),
     nameStems,
   };
+}
+
+const getIndexLoader = memoize((dataset: Dataset) =>
+  memoize((region: RegionId) => buildPlaceIndex(dataset.readPlaces(region))),
+);
+
+/** Regions are hundreds of kilometres apart, so only the one nearest to `point` can be within the search radius. */
+export function getPlaceIndex(dataset: Dataset, point: LatLng): PlaceIndex {
+  return getIndexLoader(dataset)(CITIES[findNearestCity(point)].region);
 }

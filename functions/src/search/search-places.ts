@@ -17,7 +17,13 @@ import { findMatches, generateInterpretations } from './interpretations';
 import type { PlaceIndex } from './place-index';
 import { parseQueryWords } from './query-words';
 
-const EMPTY_RESPONSE: SearchResponse = { results: [], bestMatch: null, suggestedCity: null, nextOffset: null };
+const EMPTY_RESPONSE: SearchResponse = {
+  results: [],
+  bestMatch: null,
+  isApproximate: false,
+  suggestedCity: null,
+  nextOffset: null,
+};
 
 function createResult(index: PlaceIndex, placeId: number, origin: LatLng): SearchResult {
   const { providerId, names, kind, district, accessPoint } = index.places[placeId];

@@ -6,6 +6,34 @@ const LATIN_LETTER = /[a-z]/i;
 const DIGIT_ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xff10];
 const NON_WESTERN_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\u0966-\u096f\u09e6-\u09ef\uff10-\uff19]/g;
 
+/** Hamza carriers are absent because decomposition turns them into a base letter and a mark. */
+const LETTER_FOLDS: Record<string, string> = {
+  ٱ: 'ا',
+  ء: '',
+  ة: 'ه',
+  ۃ: 'ه',
+  ہ: 'ه',
+  ھ: 'ه',
+  ە: 'ه',
+  ى: 'ي',
+  ی: 'ي',
+  ے: 'ي',
+  ک: 'ك',
+  ڪ: 'ك',
+  گ: 'ك',
+  پ: 'ب',
+  چ: 'ج',
+  ژ: 'ز',
+  ڤ: 'ف',
+  ٹ: 'ت',
+  ڈ: 'د',
+  ڑ: 'ر',
+  ں: 'ن',
+};
+const FOLDED_LETTERS = new RegExp(`[${Object.keys(LETTER_FOLDS).join('')}]`, 'g');
+/** Diacritics, bidi and zero-width marks, tatweel and apostrophes. */
+const IGNORED_CHARACTERS = /[\p{M}\p{Cf}ـ'’‘`ʿʾ]/gu;
+
 export function removeBidiControls(text: string): string {
   return text.replace(BIDI_CONTROLS, '');
 }
@@ -24,6 +52,14 @@ export function toWesternDigits(text: string): string {
     const offsets = DIGIT_ZEROS.map((zero) => digit.charCodeAt(0) - zero);
     return String(offsets.find((offset) => offset >= 0 && offset <= 9));
   });
+}
+
+/** Removes the differences between spellings of one word: case, hamza forms, diacritics, letter and digit variants. */
+export function foldText(text: string): string {
+  return toWesternDigits(text.normalize('NFKD'))
+    .toLowerCase()
+    .replace(IGNORED_CHARACTERS, '')
+    .replace(FOLDED_LETTERS, (letter) => LETTER_FOLDS[letter]);
 }
 
 /** Reduces typed or pasted text to one line without control characters. Everything else stays as typed. */

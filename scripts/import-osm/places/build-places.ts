@@ -2,12 +2,12 @@ import { getDistanceM, toLatLng, type LatLng } from '@darbak/core/geo';
 import { PLACE_KINDS } from '@darbak/core/place-kinds';
 import { minBy } from 'es-toolkit';
 import type { PlaceRecord } from '@functions/dataset/place-files';
+import { isInOutline, measureOutline } from '@functions/dataset/place-outline';
+import { createPointIndex } from '@functions/dataset/place-point-index';
 import type { RoadGraph } from '@functions/dataset/road-graph';
 import type { RegionElements } from '../osm/elements';
 import { findAccessPoint, isLargePlace } from './access-points';
 import { listCandidates, type Candidate } from './candidates';
-import { isInOutline, measureOutline } from './outline';
-import { createPointIndex } from './point-index';
 import { listStreets } from './streets';
 
 const MAX_DISTRICT_DISTANCE_M = 3500;

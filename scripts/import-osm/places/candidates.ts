@@ -1,12 +1,12 @@
 import { getDistanceM, type LatLng } from '@darbak/core/geo';
 import { PLACE_KINDS, type PlaceKind } from '@darbak/core/place-kinds';
 import { orderBy, uniq } from 'es-toolkit';
+import { measureOutline, type Outline } from '@functions/dataset/place-outline';
+import { createPointIndex } from '@functions/dataset/place-point-index';
 import { getNameKey } from '@functions/search/normalize';
 import type { RegionElements, Tags } from '../osm/elements';
 import { listNames } from '../osm/names';
-import { measureOutline, type Outline } from './outline';
 import { getPlaceKind } from './place-tags';
-import { createPointIndex } from './point-index';
 
 /** A place as one OpenStreetMap element describes it. An unnamed place has no `names`. */
 export interface Candidate extends LatLng {

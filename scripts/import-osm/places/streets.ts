@@ -2,19 +2,20 @@ import { findCity } from '@darbak/core/cities';
 import type { LatLng } from '@darbak/core/geo';
 import { createPath, getPointAt } from '@darbak/core/path';
 import { range, uniq } from 'es-toolkit';
+import { createPointIndex } from '@functions/dataset/place-point-index';
 import { isMainRoad } from '@functions/dataset/road-graph';
 import { groupIntoMap } from '@functions/group-into-map';
 import { getNameKey } from '@functions/search/normalize';
 import type { OsmWay } from '../osm/elements';
 import { listNames } from '../osm/names';
 import { parseRoad } from '../roads/road-tags';
-import { createPointIndex } from './point-index';
 
 export interface Street {
   providerId: string;
   names: string[];
   isMainRoad: boolean;
   points: LatLng[];
+  ways: OsmWay[];
 }
 
 const POINT_SPACING_M = 80;
@@ -28,7 +29,9 @@ function parseStreet(way: OsmWay): Street[] {
   const path = createPath(way.nodes);
   const intervalCount = Math.max(1, Math.ceil(path.lengthM / POINT_SPACING_M));
   const points = range(intervalCount + 1).map((index) => getPointAt(path, (path.lengthM * index) / intervalCount));
-  return [{ providerId: `street/${way.id}`, names: listNames(way.tags), isMainRoad: isMainRoad(road), points }];
+  return [
+    { providerId: `street/${way.id}`, names: listNames(way.tags), isMainRoad: isMainRoad(road), points, ways: [way] },
+  ];
 }
 
 function joinNearbyParts(parts: Street[]): Street[] {
@@ -46,7 +49,12 @@ function joinNearbyParts(parts: Street[]): Street[] {
       }
     }
     const names = uniq(joined.flatMap((part) => part.names));
-    streets.push({ ...first, names, points: joined.flatMap((part) => part.points) });
+    streets.push({
+      ...first,
+      names,
+      points: joined.flatMap((part) => part.points),
+      ways: joined.flatMap((part) => part.ways),
+    });
   }
   return streets;
 }

@@ -1,4 +1,4 @@
-import type { Instruction } from '@darbak/core/api/instructions';
+import { migrateInstructionV1 } from '@darbak/core/api/instructions';
 import type { LatLng } from '@darbak/core/geo';
 import { createPath } from '@darbak/core/path';
 import { encodePolyline } from '@darbak/core/polyline';
@@ -27,11 +27,13 @@ export function parseDrive(text: string): Drive {
 /** Returns a route along `points` that has no turns and no traffic. */
 export function createPlainRoute(points: LatLng[]): GuidedRoute {
   const { lengthM } = createPath(points);
-  const departure: Instruction = { maneuver: 'depart', text: '', spokenText: '', offsetM: 0, distanceM: lengthM };
   return {
     polyline: encodePolyline(points),
     lengthM,
-    instructions: [departure, { ...departure, maneuver: 'arrive', offsetM: lengthM, distanceM: 0 }],
+    instructions: [
+      migrateInstructionV1({ maneuver: 'depart', text: '', spokenText: '', offsetM: 0, distanceM: lengthM }),
+      migrateInstructionV1({ maneuver: 'arrive', text: '', spokenText: '', offsetM: lengthM, distanceM: 0 }),
+    ],
     spans: [{ endM: lengthM, level: 'green', durationS: 0, segmentId: null, speedLimitKmh: null, isTunnel: false }],
   };
 }

@@ -1,8 +1,9 @@
-import type { Maneuver } from '@darbak/core/api/instructions';
+import type { Instruction } from '@darbak/core/api/instructions';
 import { minBy } from 'es-toolkit';
 import { getRoadRank, isHighway, isLocalStreet, type Road } from '../dataset/road-graph';
 import type { Branch, Junction } from './junctions';
 
+export type Maneuver = Instruction['maneuver'];
 type Side = 'left' | 'right';
 
 const STRAIGHT_MAX_ANGLE_DEG = 25;

@@ -1,11 +1,11 @@
-import type { Instruction, Maneuver } from '@darbak/core/api/instructions';
+import { migrateInstructionV1, type Instruction } from '@darbak/core/api/instructions';
 import { spellDigits } from '@darbak/core/arabic-numbers';
 import { getBearingDeg, getDistanceM, getTurnAngleDeg, type LatLng } from '@darbak/core/geo';
 import { createPath, getPointAt, type Path } from '@darbak/core/path';
 import { removeBidiControls } from '@darbak/core/text';
 import type { EdgePath } from '../dataset/edge-path';
 import { getEdgeRoad, type RoadGraph } from '../dataset/road-graph';
-import { getSide } from './classify-junction';
+import { getSide, type Maneuver } from './classify-junction';
 import { listJunctions } from './junctions';
 import { phraseArrival, phraseDeparture, phraseStep, type Medium } from './phrases';
 import { refineSteps } from './refine-steps';
@@ -54,11 +54,13 @@ export function buildInstructions(
     ...steps.map((step) => ({ ...step, getText: (medium: Medium) => phraseStep(step, medium) })),
     createArrival(line, destination),
   ];
-  return instructions.map(({ maneuver, offsetM, getText }, index) => ({
-    maneuver,
-    text: getText('screen'),
-    spokenText: spellDigits(removeBidiControls(getText('speech'))),
-    offsetM: Math.round(offsetM),
-    distanceM: Math.round(instructions[index + 1]?.offsetM ?? offsetM) - Math.round(offsetM),
-  }));
+  return instructions.map(({ maneuver, offsetM, getText }, index) =>
+    migrateInstructionV1({
+      maneuver,
+      text: getText('screen'),
+      spokenText: spellDigits(removeBidiControls(getText('speech'))),
+      offsetM: Math.round(offsetM),
+      distanceM: Math.round(instructions[index + 1]?.offsetM ?? offsetM) - Math.round(offsetM),
+    }),
+  );
 }

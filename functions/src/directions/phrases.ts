@@ -1,7 +1,7 @@
-import type { Maneuver } from '@darbak/core/api/instructions';
 import { spellOrdinal } from '@darbak/core/arabic-numbers';
 import { hasArabicLetter, isolateBidi } from '@darbak/core/text';
 import { isHighway, type Road } from '../dataset/road-graph';
+import type { Maneuver } from './classify-junction';
 import type { Step } from './steps';
 
 /** An Arabic voice cannot read Latin letters, so speech leaves out a name that the screen shows. */

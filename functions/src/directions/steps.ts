@@ -1,6 +1,6 @@
-import type { Maneuver } from '@darbak/core/api/instructions';
 import { getTurnAngleDeg } from '@darbak/core/geo';
 import { getRoadRank, isHighway, type Road } from '../dataset/road-graph';
+import type { Maneuver } from './classify-junction';
 import { classifyAngle, classifyJunction, isServiceRoad, SLIGHT_MAX_ANGLE_DEG } from './classify-junction';
 import type { Junction } from './junctions';
 

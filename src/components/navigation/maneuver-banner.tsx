@@ -39,7 +39,7 @@ export function ManeuverBanner({ trip }: { trip: ActiveTrip }): ReactNode {
         paddingBottom={14}
         gap={16}
       >
-        <ManeuverIcon maneuver={instruction.maneuver} color="onBanner" size={64} />
+        <ManeuverIcon maneuver={instruction} color="onBanner" size={64} />
         <View flex={1}>
           <Text variant="display" color="$onBanner">
             {formatDistance(guidance.instructionOffsetsM[index] - state.offsetM)}
@@ -54,7 +54,7 @@ export function ManeuverBanner({ trip }: { trip: ActiveTrip }): ReactNode {
           <Text variant="label" color="$onBanner" flexShrink={0}>
             {t('navigation.then')}
           </Text>
-          <ManeuverIcon maneuver={followUp.maneuver} color="onBanner" size={24} />
+          <ManeuverIcon maneuver={followUp} color="onBanner" size={24} />
           <Text color="$onBanner" numberOfLines={1}>
             {followUp.text}
           </Text>

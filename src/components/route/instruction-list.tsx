@@ -13,7 +13,7 @@ export function InstructionList({ instructions }: { instructions: Instruction[] 
   return (
     <View>
       <SectionTitle title={t('route.directions')} />
-      {instructions.map(({ maneuver, text, distanceM }, index) => (
+      {instructions.map((instruction, index) => (
         <Row
           key={index}
           role="listitem"
@@ -23,9 +23,9 @@ export function InstructionList({ instructions }: { instructions: Instruction[] 
           borderTopWidth={index === 0 ? 0 : 1}
           borderColor="$border"
         >
-          <ManeuverIcon maneuver={maneuver} color="accent" size={26} />
-          <Text flex={1}>{text}</Text>
-          {distanceM > 0 && <Text variant="caption">{formatDistance(distanceM)}</Text>}
+          <ManeuverIcon maneuver={instruction} color="accent" size={26} />
+          <Text flex={1}>{instruction.text}</Text>
+          {instruction.distanceM > 0 && <Text variant="caption">{formatDistance(instruction.distanceM)}</Text>}
         </Row>
       ))}
     </View>

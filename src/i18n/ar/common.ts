@@ -8,6 +8,7 @@ export const common = {
   cancel: 'إلغاء',
   save: 'حفظ',
   done: 'تم',
+  ok: 'حسنًا',
   delete: 'حذف',
   rename: 'إعادة تسمية',
   undo: 'تراجع',
@@ -57,6 +58,10 @@ export const common = {
   },
   status: { ...TRAFFIC_LEVEL_LABELS, unknown: 'غير معروف' },
   source: { typical: 'حسب المعتاد', reported: 'حسب البلاغات', live: 'بيانات مباشرة' },
+  storageProblems: {
+    writeFailed: 'مساحة الجوال ممتلئة. دربك يعمل، لكن تغييراتك لن تُحفظ حتى تفرّغ بعض المساحة.',
+    newerVersion: 'بعض بياناتك محفوظ بإصدار أحدث من دربك. حدّث التطبيق لتفتحها وتحفظ تغييراتك.',
+  },
   crashTitle: 'حدث خطأ غير متوقع',
   crashBody: 'مفضلتك وبياناتك محفوظة. أعد المحاولة للمتابعة.',
 } as const;

@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { deleteAccountEndpoint } from '@darbak/core/api/account';
 import { createApiClient } from './api-client';
 
+const READ_ENDPOINT = { ...deleteAccountEndpoint, requiresIdentity: false };
 const server = createServer();
 beforeAll(() => once(server.listen(0, '127.0.0.1'), 'listening'));
 afterAll(() => server.close().closeAllConnections());
@@ -27,6 +28,20 @@ it.each<[string, string, RequestListener]>([
 it('gives up after timeoutMs', async () => {
   const call = createClient(() => {}).call(deleteAccountEndpoint, {}, { timeoutMs: 50 });
   await expect(call).rejects.toMatchObject({ code: 'unreachable' });
+});
+
+it('answers a read from its second attempt after a timeout', async () => {
+  const listener = jest.fn((_request, response) => response.end('{}')).mockImplementationOnce(() => {});
+  await expect(createClient(listener).call(READ_ENDPOINT, {}, { timeoutMs: 1000 })).resolves.toEqual({});
+});
+
+it.each([
+  ['a read', READ_ENDPOINT, 2],
+  ['a write', deleteAccountEndpoint, 1],
+])('limits the attempts at %s that keeps timing out', async (_, endpoint, expectedCount) => {
+  const listener = jest.fn();
+  await expect(createClient(listener).call(endpoint, {}, { timeoutMs: 500 })).rejects.toThrow();
+  expect(listener).toHaveBeenCalledTimes(expectedCount);
 });
 
 it.each([

@@ -5,7 +5,7 @@ import {
   type Endpoint,
   type ErrorCode,
 } from '@darbak/core/api/endpoint';
-import { create, isAxiosError, type AxiosResponse } from 'axios';
+import { AxiosError, create, isAxiosError, type AxiosResponse } from 'axios';
 import type { z } from 'zod';
 import type { Clock } from './clock';
 import type { Unsubscribe } from './device';
@@ -34,7 +34,7 @@ export interface CallOptions {
 }
 
 export interface ApiClient {
-  /** Rejects with an `ApiError`. */
+  /** Rejects with an `ApiError`. A read that times out is sent once more. */
   call<Request extends z.ZodType, Response extends z.ZodType>(
     endpoint: Endpoint<Request, Response>,
     request: z.input<Request>,
@@ -42,6 +42,8 @@ export interface ApiClient {
   ): Promise<z.output<Response>>;
   /** The device's time, corrected by the server's latest answer. */
   getServerNowMs(): number;
+  /** The server's time on its latest answer to this process, which does not depend on the device's clock. */
+  getLatestReplyMs(): number | null;
   /** Calls `listener` when an answer shows that `getServerNowMs` was wrong by a minute or more. */
   watchServerClock(listener: () => void): Unsubscribe;
 }
@@ -55,6 +57,10 @@ export function isTransientError(error: unknown): boolean {
   return ['unreachable', 'internal'].includes(getErrorCode(error));
 }
 
+function isTimeout(error: unknown): boolean {
+  return isAxiosError(error) && error.code === AxiosError.ETIMEDOUT;
+}
+
 function getCredentialHeaders(credentials: Credentials): Record<string, string> {
   return 'idToken' in credentials
     ? { Authorization: `Bearer ${credentials.idToken}` }
@@ -63,7 +69,11 @@ function getCredentialHeaders(credentials: Credentials): Record<string, string> 
 
 export function createApiClient(baseUrl: string, clock: Clock): ApiClient {
   // The system's HTTP cache expires entries by the phone's date, so it would repeat one answer after the date is set back.
-  const http = create({ baseURL: baseUrl, headers: { 'Cache-Control': 'no-cache' } });
+  const http = create({
+    baseURL: baseUrl,
+    headers: { 'Cache-Control': 'no-cache' },
+    transitional: { clarifyTimeoutError: true },
+  });
   const serverClock = new ServerClock(clock);
 
   function readServerTime(response: AxiosResponse | undefined): void {
@@ -73,18 +83,25 @@ export function createApiClient(baseUrl: string, clock: Clock): ApiClient {
 
   return {
     getServerNowMs: () => serverClock.getNowMs(),
+    getLatestReplyMs: () => serverClock.getLatestReplyMs(),
     watchServerClock: (listener) => serverClock.watchCorrections(listener),
 
     async call({ name, method, requiresIdentity, responseSchema }, request, options = {}) {
       const { credentials, signal, timeoutMs = REQUEST_TIMEOUT_MS } = options;
-      try {
-        const response = await http.request({
+      const sendRequest = (): Promise<AxiosResponse> =>
+        http.request({
           url: name,
           method,
           ...(method === 'GET' ? { params: request } : { data: request }),
           headers: requiresIdentity && credentials ? getCredentialHeaders(credentials) : {},
           timeout: timeoutMs,
           signal,
+        });
+      try {
+        const response = await sendRequest().catch((error: unknown) => {
+          // A function that has scaled to zero can take longer than timeoutMs to start. Only writes need an identity.
+          if (isTimeout(error) && !requiresIdentity) return sendRequest();
+          throw error;
         });
         readServerTime(response);
         return responseSchema.parse(response.data);

@@ -17,6 +17,10 @@ export class ServerClock {
     return latestReply ? latestReply.serverMs + getElapsedMs(clock, latestReply.receivedAt) : clock.getNowMs();
   }
 
+  getLatestReplyMs(): number | null {
+    return this.latestReply?.serverMs ?? null;
+  }
+
   synchronize(serverMs: number): void {
     const correctionMs = serverMs - this.getNowMs();
     this.latestReply = { serverMs, receivedAt: readClock(this.clock) };

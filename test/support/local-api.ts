@@ -33,6 +33,7 @@ export class LocalApi implements ApiClient {
 
   getBackendNowMs = () => this.phone.clock.getNowMs() + this.serverClockOffsetMs;
   getServerNowMs = () => this.serverClock.getNowMs();
+  getLatestReplyMs = () => this.serverClock.getLatestReplyMs();
   watchServerClock = (listener: () => void) => this.serverClock.watchCorrections(listener);
 
   resetServerClock() {

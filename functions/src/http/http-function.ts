@@ -11,13 +11,17 @@ type Reply<Body> = Body | JsonReply<Body>;
 type Handler<Input, Body> = (input: Input, request: Request) => Reply<Body> | Promise<Reply<Body>>;
 
 const MAX_BODY_BYTES = 512 * 1024;
+/**
+ * The instance counts of every HTTP function. A new project's quota can refuse a `maxInstances` above 10.
+ * A `minInstances` of 1 removes cold starts, and is billed for each function while idle.
+ */
+const INSTANCE_COUNTS = { minInstances: 0, maxInstances: 10 };
 const DEFAULT_OPTIONS: HttpsOptions = {
   region: FUNCTIONS_REGION,
   invoker: 'public',
   memory: '256MiB',
   cpu: 1,
   timeoutSeconds: 30,
-  maxInstances: 10,
 };
 
 function parseRequest<Input extends z.ZodType>(endpoint: Endpoint<Input>, request: Request): z.output<Input> {
@@ -46,10 +50,10 @@ function toRefusal(error: unknown): Refusal {
 export function createHttpFunction<Input extends z.ZodType, Output extends z.ZodType>(
   context: Context,
   endpoint: Endpoint<Input, Output>,
-  options: HttpsOptions,
+  options: Omit<HttpsOptions, keyof typeof INSTANCE_COUNTS>,
   handler: Handler<z.output<Input>, z.input<Output>>,
 ): HttpsFunction {
-  return onRequest({ ...DEFAULT_OPTIONS, ...options }, async (request, response) => {
+  return onRequest({ ...DEFAULT_OPTIONS, ...options, ...INSTANCE_COUNTS }, async (request, response) => {
     response.set(SERVER_TIME_HEADER, toIsoString(context.getNowMs()));
     response.set('Access-Control-Expose-Headers', SERVER_TIME_HEADER);
     try {

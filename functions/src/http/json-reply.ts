@@ -1,4 +1,6 @@
+import { createHash } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
+import { once } from 'es-toolkit';
 import type { Response } from 'express';
 import type { Request } from 'firebase-functions/v2/https';
 
@@ -8,6 +10,8 @@ const MIN_COMPRESSED_BYTES = 1024;
 export class JsonReply<Body> {
   private readonly plainBytes: Buffer;
   private readonly gzippedBytes: Buffer | null;
+  /** Weak, because it stands for both encodings. */
+  private readonly getEtag = once(() => `W/"${createHash('sha1').update(this.plainBytes).digest('base64url')}"`);
 
   constructor(
     body: Body,
@@ -17,9 +21,10 @@ export class JsonReply<Body> {
     this.gzippedBytes = this.plainBytes.length >= MIN_COMPRESSED_BYTES ? gzipSync(this.plainBytes) : null;
   }
 
-  /** Express adds the ETag, and answers 304 to a request that has it. */
+  /** The Functions Framework turns off Express's own ETags. Express still answers 304 to a request that has this one. */
   sendTo(request: Request, response: Response): void {
     response.type('json').vary('Accept-Encoding').set('Cache-Control', this.getCacheControl());
+    if (request.method === 'GET') response.set('ETag', this.getEtag());
     if (this.gzippedBytes && request.acceptsEncodings('gzip')) {
       response.set('Content-Encoding', 'gzip').send(this.gzippedBytes);
     } else {

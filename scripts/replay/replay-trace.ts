@@ -27,7 +27,7 @@ export function learnFromFixes(fixes: LocationFix[], initialHistory = EMPTY_HIST
   let trackerState = INITIAL_TRACKER_STATE;
   let history = initialHistory;
   for (const batch of chunk(fixes, BATCH_SIZE)) {
-    const { state, events } = trackLocations(trackerState, batch);
+    const { state, events } = trackLocations(trackerState, batch, Infinity);
     trackerState = state;
     history = recordVisits(history, events, randomUUID);
   }

@@ -27,7 +27,7 @@ export function listDepartures(visits: Visit[]): Departure[] {
     const from = stops[index];
     if (!from.placeId || !to.placeId || from.placeId === to.placeId || from.leftAtMs === null) return [];
     const durationMs = to.arrivedAtMs - from.leftAtMs;
-    if (durationMs > MAX_TRIP_DURATION_MS) return [];
+    if (durationMs < 0 || durationMs > MAX_TRIP_DURATION_MS) return [];
     const distanceM = getDistanceM(from, to);
     const isLocal = distanceM < MIN_DRIVE_DISTANCE_M || distanceM / (durationMs / SECOND_MS) <= MAX_WALKING_SPEED_MPS;
     return { fromPlaceId: from.placeId, toPlaceId: to.placeId, timeMs: from.leftAtMs, isLocal };

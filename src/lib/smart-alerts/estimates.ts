@@ -78,7 +78,7 @@ export function findEstimate(estimates: Estimate[], departure: UpcomingDeparture
 export function needsEstimate(estimates: Estimate[], departure: UpcomingDeparture, nowMs: number): boolean {
   const estimate = estimates.find((candidate) => isEstimateFor(candidate, departure));
   if (!estimate) return true;
-  return departure.departAtMs - nowMs <= REFRESH_LEAD_MS && nowMs - estimate.fetchedAtMs > MAX_CURRENT_AGE_MS;
+  return departure.departAtMs - nowMs <= REFRESH_LEAD_MS && Math.abs(nowMs - estimate.fetchedAtMs) > MAX_CURRENT_AGE_MS;
 }
 
 /** True when the estimate rests on what drivers observed shortly before this very departure. */

@@ -112,7 +112,7 @@ describe('further learning', () => {
   });
 
   it('discards visits after 90 days', () => {
-    const { visits } = learnTrips(planDays([100]), history);
+    const { visits } = learnTrips(planDays(listWeekOffsets(15, 2)), history);
     expect(visits[0].arrivedAtMs).toBeGreaterThan(NIGHT_MS + 10 * DAY_MS);
   });
 });

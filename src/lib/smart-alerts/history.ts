@@ -8,6 +8,8 @@ import type { SmartAlertHistory, Visit } from './smart-alert-types';
 import type { VisitEvent } from './visit-tracker';
 
 const VISIT_RETENTION_MS = 90 * DAY_MS;
+/** A date removes old visits only once this many visits have reached it, so that a wrong clock erases nothing. */
+const CORROBORATING_VISIT_COUNT = 10;
 /** Bounds the stored size for a courier, who makes dozens of stops a day. */
 const MAX_VISIT_COUNT = 2000;
 /** A visit that resumes this soon and this near was interrupted by wrong locations, not by a trip. */
@@ -32,7 +34,8 @@ function recordVisit(history: SmartAlertHistory, event: VisitEvent, createId: ()
   }
 
   const position = { lat: round(event.lat, COORDINATE_DECIMALS), lng: round(event.lng, COORDINATE_DECIMALS) };
-  const visits = removeOldVisits(history.visits, arrivedAtMs);
+  const recentTimesMs = history.visits.slice(-CORROBORATING_VISIT_COUNT).map((visit) => visit.arrivedAtMs);
+  const visits = removeOldVisits(history.visits, Math.min(arrivedAtMs, ...recentTimesMs));
   const updated = addVisit(
     { ...history, visits },
     { ...position, arrivedAtMs, leftAtMs, isApproximate, placeId: null },

@@ -1,10 +1,12 @@
-import { getLocalDay, getWeekday, HOUR_MS, WORKDAYS } from '@darbak/core/time';
-import { intersection, maxBy, median, sum } from 'es-toolkit';
+import { DAY_MS, getLocalDay, getWeekday, HOUR_MS, WORKDAYS } from '@darbak/core/time';
+import { inRange, intersection, maxBy, median, sum } from 'es-toolkit';
 import type { LearnedPlace, SmartAlertHistory, PlaceLabel, Visit } from './smart-alert-types';
 
 const MIN_LONGEST_HOME_STAY_MS = 6 * HOUR_MS;
 const MIN_WORK_STAY_MS = 3 * HOUR_MS;
 const MAX_STUDY_STAY_MS = 6.5 * HOUR_MS;
+/** A longer stay, or a negative one, means that the phone's date was changed during it. */
+const MAX_PLAUSIBLE_STAY_MS = 21 * DAY_MS;
 const MIN_WORKDAY_SHARE = 0.6;
 
 /**
@@ -15,7 +17,9 @@ export function suggestLabels({ visits, places, patterns }: SmartAlertHistory): 
   const listStays = ({ id }: LearnedPlace): Visit[] =>
     visits.filter(({ placeId, leftAtMs }) => placeId === id && leftAtMs !== null);
   const listDurationsMs = (place: LearnedPlace): number[] =>
-    listStays(place).map(({ arrivedAtMs, leftAtMs }) => (leftAtMs ?? arrivedAtMs) - arrivedAtMs);
+    listStays(place)
+      .map(({ arrivedAtMs, leftAtMs }) => (leftAtMs ?? arrivedAtMs) - arrivedAtMs)
+      .filter((durationMs) => inRange(durationMs, MAX_PLAUSIBLE_STAY_MS));
   const home = maxBy(
     places.filter((place) => Math.max(...listDurationsMs(place)) >= MIN_LONGEST_HOME_STAY_MS),
     (place) => sum(listDurationsMs(place)),

@@ -87,14 +87,32 @@ function applyFix(state: TrackerState, fix: LocationFix, events: VisitEvent[]): 
   return next;
 }
 
-/** Detects visits in a batch of locations. How the locations are divided into batches makes no difference. */
+/** Moves the times that lie after `nowMs`, which a wrong clock has left, so that they block no later location. */
+function rewindState(state: TrackerState, nowMs: number): TrackerState {
+  if (state.lastFixAtMs <= nowMs) return state;
+  const { stay } = state;
+  const rewoundStay = stay && {
+    ...stay,
+    arrivedAtMs: Math.min(stay.arrivedAtMs, nowMs),
+    lastSeenAtMs: Math.min(stay.lastSeenAtMs, nowMs),
+    fixes: stay.fixes.filter(({ timeMs }) => timeMs <= nowMs),
+  };
+  return { ...state, lastFixAtMs: 0, stay: rewoundStay, outsideFixes: [] };
+}
+
+/**
+ * Detects visits in a batch of locations that arrived at `nowMs`. A location dated later takes that time. How the
+ * locations are divided into batches makes no difference.
+ */
 export function trackLocations(
   state: TrackerState,
   fixes: LocationFix[],
+  nowMs: number,
 ): { state: TrackerState; events: VisitEvent[] } {
   const events: VisitEvent[] = [];
-  let next = state;
-  for (const fix of sortBy(fixes, ['timeMs'])) {
+  const pastFixes = fixes.map((fix) => ({ ...fix, timeMs: Math.min(fix.timeMs, nowMs) }));
+  let next = rewindState(state, nowMs);
+  for (const fix of sortBy(pastFixes, ['timeMs'])) {
     if (fix.accuracyM > MAX_ACCURACY_M || fix.timeMs <= next.lastFixAtMs) continue;
     next = { ...applyFix(next, fix, events), lastFixAtMs: fix.timeMs };
   }
@@ -103,6 +121,6 @@ export function trackLocations(
 
 /** Returns where the user is, as far as the phone knows. One location away from a visit is not yet believed. */
 export function getKnownPosition({ stay, outsideFixes, lastFixAtMs }: TrackerState, nowMs: number): LatLng | null {
-  if (nowMs - lastFixAtMs > MAX_SILENCE_MS) return null;
+  if (Math.abs(nowMs - lastFixAtMs) > MAX_SILENCE_MS) return null;
   return (stay?.isVisit ? outsideFixes[1] : outsideFixes.at(-1)) ?? stay;
 }

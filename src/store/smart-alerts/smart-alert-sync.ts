@@ -1,5 +1,6 @@
 import { routeEndpoint } from '@darbak/core/api/route';
 import { DAY_MS } from '@darbak/core/time';
+import { isEqual } from 'es-toolkit';
 import { composeSmartAlert } from '@/i18n/smart-alert-text';
 import {
   createEstimate,
@@ -17,6 +18,7 @@ import { serializeCalls } from '@/services/serialize-calls';
 import type { Services } from '@/services/services';
 import { usePreferences } from '../settings/use-preferences';
 import {
+  removeExpiredVisits,
   updatePattern,
   useScheduledAlerts,
   useSmartAlerts,
@@ -38,12 +40,19 @@ function replaceAlertRecord(id: string, ...replacement: ScheduledAlert[]): void 
   }));
 }
 
+function markFiredAlerts(nowMs: number): void {
+  for (const alert of useScheduledAlerts.getState().scheduledAlerts) {
+    if (!alert.hasFired && alert.fireAtMs <= nowMs) replaceAlertRecord(alert.id, { ...alert, hasFired: true });
+  }
+}
+
 /** The record of an alert whose time has come is kept for a day, which is what stops a second alert for it. */
 async function scheduleAlerts(services: Services): Promise<void> {
   const { clock, notifications } = services;
   const departures = (await notifications.getPermission()) === 'granted' ? listDueDepartures(services) : [];
-  const { estimates, scheduledAlerts } = useScheduledAlerts.getState();
   const nowMs = clock.getNowMs();
+  markFiredAlerts(nowMs);
+  const { estimates, scheduledAlerts } = useScheduledAlerts.getState();
 
   for (const { id, fireAtMs } of scheduledAlerts) {
     if (departures.some((departure) => departure.id === id)) continue;
@@ -55,10 +64,9 @@ async function scheduleAlerts(services: Services): Promise<void> {
     const { id, alertAtMs, pattern } = departure;
     const estimate = findEstimate(estimates, departure);
     const { title, body } = composeSmartAlert(departure, estimate);
-    const alert: ScheduledAlert = { id, fireAtMs: Math.max(alertAtMs, nowMs), text: title + body };
+    const alert: ScheduledAlert = { id, fireAtMs: Math.max(alertAtMs, nowMs), text: title + body, hasFired: false };
     const previous = scheduledAlerts.find((other) => other.id === id);
-    const isUnchanged = previous?.fireAtMs === alert.fireAtMs && previous.text === alert.text;
-    if (isUnchanged || (previous && previous.fireAtMs <= nowMs)) continue;
+    if (isEqual(previous, alert) || (previous && previous.fireAtMs <= nowMs)) continue;
 
     await notifications.scheduleNotification({
       id,
@@ -92,6 +100,7 @@ async function fetchEstimate({ api, clock }: Services, departure: UpcomingDepart
  * because the system can suspend a background task at any time.
  */
 export const syncSmartAlerts = serializeCalls(async (services: Services): Promise<void> => {
+  removeExpiredVisits(services);
   await scheduleAlerts(services);
   for (const { id } of listDueDepartures(services)) {
     const departure = listDueDepartures(services).find((current) => current.id === id);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { LocationFix } from '@/lib/location-fix';
 import { estimateSchema } from '@/lib/smart-alerts/estimates';
-import { recordVisits } from '@/lib/smart-alerts/history';
+import { recordVisits, removeOldVisits } from '@/lib/smart-alerts/history';
 import {
   departurePatternSchema,
   EMPTY_HISTORY,
@@ -31,7 +31,13 @@ export const useVisitTracker = createPersistedStore('tracker', {
   initialState: INITIAL_TRACKER_STATE,
 });
 
-const scheduledAlertSchema = z.object({ id: z.string(), fireAtMs: z.number(), text: z.string() });
+const scheduledAlertSchema = z.object({
+  id: z.string(),
+  fireAtMs: z.number(),
+  text: z.string(),
+  /** True once the clock has been past `fireAtMs`, after which the system no longer holds the notification. */
+  hasFired: z.boolean().default(false),
+});
 export type ScheduledAlert = z.infer<typeof scheduledAlertSchema>;
 
 export const useScheduledAlerts = createPersistedStore('alerts', {
@@ -40,8 +46,8 @@ export const useScheduledAlerts = createPersistedStore('alerts', {
 });
 
 /** The history is written first: if the app dies between the two writes, the visit is reported again and merges. */
-export function learnFromLocations({ device }: Services, fixes: LocationFix[]): void {
-  const { state, events } = trackLocations(useVisitTracker.getState(), fixes);
+export function learnFromLocations({ clock, device }: Services, fixes: LocationFix[]): void {
+  const { state, events } = trackLocations(useVisitTracker.getState(), fixes, clock.getNowMs());
   useSmartAlerts.setState((history) => recordVisits(history, events, device.createId));
   useVisitTracker.setState(state);
 }
@@ -53,6 +59,13 @@ export function resetVisitTracker(): void {
     visits: visits.map((visit) => ({ ...visit, leftAtMs: visit.leftAtMs ?? lastFixAtMs })),
   }));
   useVisitTracker.setState(INITIAL_TRACKER_STATE);
+}
+
+/** A visit expires only when the server's clock agrees, because the phone's date can be wrong. */
+export function removeExpiredVisits({ api, clock }: Services): void {
+  const { visits } = useSmartAlerts.getState();
+  const keptVisits = removeOldVisits(visits, Math.min(clock.getNowMs(), api.getLatestReplyMs() ?? 0));
+  if (keptVisits.length < visits.length) useSmartAlerts.setState({ visits: keptVisits });
 }
 
 export function updateLearnedPlace(id: string, changes: Partial<LearnedPlace>): void {

@@ -1,6 +1,4 @@
-// Hermes has no Intl.PluralRules, which i18next needs for the six Arabic plural forms.
-import '@formatjs/intl-pluralrules/polyfill-force.js';
-import '@formatjs/intl-pluralrules/locale-data/ar.js';
+import '@darbak/core/plural';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { about } from './ar/about';

@@ -1,3 +1,5 @@
+import { selectPluralForm } from './plural';
+
 // The words are in the genitive, as after a preposition, and in the forms that count a masculine noun.
 const UNITS = ['', 'واحد', 'اثنين', 'ثلاثة', 'أربعة', 'خمسة', 'ستة', 'سبعة', 'ثمانية', 'تسعة', 'عشرة'];
 const TEENS = ['', 'أحد عشر', 'اثني عشر', ...UNITS.slice(3, 10).map((unit) => `${unit} عشر`)];
@@ -28,12 +30,16 @@ function spellNumber(value: number): string {
 }
 
 function spellCount(count: number, noun: CountedNoun): string {
-  if (count === 1) return noun.singular;
-  if (count === 2) return noun.dual;
-  if (count === 200) return `مئتي ${noun.singular}`;
-  const lastTwoDigits = count % 100;
-  if (lastTwoDigits <= 2) return `${spellNumber(count)} ${noun.singular}`;
-  return `${spellNumber(count)} ${lastTwoDigits <= 10 ? noun.plural : noun.accusative}`;
+  // The dual of «مئة» drops its final letter before a noun.
+  const number = count === 200 ? 'مئتي' : spellNumber(count);
+  return selectPluralForm(count, {
+    zero: `${number} ${noun.singular}`,
+    one: noun.singular,
+    two: noun.dual,
+    few: `${number} ${noun.plural}`,
+    many: `${number} ${noun.accusative}`,
+    other: `${number} ${noun.singular}`,
+  });
 }
 
 export function spellOrdinal(value: number): string {

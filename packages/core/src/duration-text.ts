@@ -1,3 +1,5 @@
+import { selectPluralForm } from './plural';
+
 /** The dual changes its ending after a preposition or a noun: «دقيقتان», but «بعد دقيقتين». */
 type GrammaticalCase = 'nominative' | 'genitive';
 
@@ -10,10 +12,15 @@ const MINUTE: TimeUnit = { singular: 'دقيقة', nominative: 'دقيقتان',
 const HOUR: TimeUnit = { singular: 'ساعة', nominative: 'ساعتان', genitive: 'ساعتين', plural: 'ساعات' };
 
 function formatCount(count: number, unit: TimeUnit, grammaticalCase: GrammaticalCase): string {
-  if (count === 0) return '';
-  if (count === 1) return unit.singular;
-  if (count === 2) return unit[grammaticalCase];
-  return `${count} ${count <= 10 ? unit.plural : unit.singular}`;
+  const { singular, plural } = unit;
+  return selectPluralForm(count, {
+    zero: '',
+    one: singular,
+    two: unit[grammaticalCase],
+    few: `${count} ${plural}`,
+    many: `${count} ${singular}`,
+    other: `${count} ${singular}`,
+  });
 }
 
 /** A duration is shown as at least one minute. */

@@ -1,38 +1,51 @@
-import FlatQueue from 'flatqueue';
 import type { TurnTable } from '@functions/dataset/road-graph';
+import { BucketQueue } from '@functions/routing/path-search/bucket-queue';
 
 export interface ShortestPathTree {
   /** The time from the root to each edge, which includes that edge and excludes the root. */
   timesS: Float64Array;
   /** The root's parent is -1. */
   parents: Int32Array;
-  /** Every edge, nearest first. */
-  settledEdges: number[];
+  /** Every edge, each after its parent. */
+  settledEdges: Uint32Array;
 }
 
-/** Runs Dijkstra's algorithm over the whole graph. With reverse turns, times are from each edge to the root. */
-export function buildShortestPathTree(turns: TurnTable, edgeDurationsS: Float32Array, root: number): ShortestPathTree {
-  const { edgeFirstTurn, turnEdge, turnDurationS } = turns;
-  const timesS = new Float64Array(edgeDurationsS.length).fill(Infinity);
-  const parents = new Int32Array(edgeDurationsS.length).fill(-1);
-  const isSettled = new Uint8Array(edgeDurationsS.length);
-  const settledEdges: number[] = [];
-  const queue = new FlatQueue<number>();
-  timesS[root] = 0;
-  queue.push(root, 0);
+type Turns = Omit<TurnTable, 'turnDurationS'> & { turnDurationS: Uint8Array | Uint16Array };
 
-  for (let edge = queue.pop(); edge !== undefined; edge = queue.pop()) {
-    if (isSettled[edge]) continue;
-    isSettled[edge] = 1;
-    settledEdges.push(edge);
-    for (let turn = edgeFirstTurn[edge]; turn < edgeFirstTurn[edge + 1]; turn++) {
+/** Empty between calls. It is kept because an import builds hundreds of trees, and each would grow it again. */
+const queue = new BucketQueue();
+
+/**
+ * Runs Dijkstra's algorithm over the whole graph. With reverse turns, times are from each edge to the root. Of two
+ * paths that reach an edge within the same second, either may be kept.
+ */
+export function buildShortestPathTree(turns: Turns, edgeDurationsS: Float32Array, root: number): ShortestPathTree {
+  const { edgeFirstTurn, turnEdge, turnDurationS } = turns;
+  const edgeCount = edgeDurationsS.length;
+  const timesS = new Float64Array(edgeCount).fill(Infinity);
+  const parents = new Int32Array(edgeCount).fill(-1);
+  const settledFlags = new Uint8Array(edgeCount);
+  const settledEdges = new Uint32Array(edgeCount);
+  let settledCount = 0;
+  timesS[root] = 0;
+  queue.clearEntries();
+  queue.pushEdge(root, 0);
+
+  while (!queue.isEmpty()) {
+    const edge = queue.popEdge();
+    if (settledFlags[edge]) continue;
+    settledFlags[edge] = 1;
+    settledEdges[settledCount++] = edge;
+    const edgeTimeS = timesS[edge];
+    const endTurn = edgeFirstTurn[edge + 1];
+    for (let turn = edgeFirstTurn[edge]; turn < endTurn; turn++) {
       const next = turnEdge[turn];
-      const timeS = timesS[edge] + turnDurationS[turn] + edgeDurationsS[next];
-      if (timeS >= timesS[next]) continue;
+      const timeS = edgeTimeS + turnDurationS[turn] + edgeDurationsS[next];
+      if (timeS >= timesS[next] || settledFlags[next]) continue;
       timesS[next] = timeS;
       parents[next] = edge;
-      queue.push(next, timeS);
+      queue.pushEdge(next, timeS);
     }
   }
-  return { timesS, parents, settledEdges };
+  return { timesS, parents, settledEdges: settledEdges.subarray(0, settledCount) };
 }

@@ -12,8 +12,6 @@ export const route = {
   calculating: 'جارٍ حساب أسرع مسار',
   locating: 'جارٍ تحديد موقعك',
   arrivalAt: 'الوصول {{time}}',
-  delay: 'تأخير {{duration}}',
-  noDelay: 'دون تأخير',
   fastest: 'الأسرع',
   recommended: 'المقترح',
   yourRoute: 'مسارك',

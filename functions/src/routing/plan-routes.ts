@@ -83,8 +83,14 @@ function describePath(state: RegionState, path: EdgePath, via: string | null, de
   const { dataset, graph, speedModel, usualSpeedModel } = state;
   const evaluator = new PathEvaluator(graph, path, usualSpeedModel);
   const points = getPathPoints(graph, path);
+  const conditions = evaluator.getConditions(speedModel);
   return {
-    ...evaluator.getConditions(speedModel),
+    ...conditions,
+    closureCount: path.edges
+      .map((edge) => speedModel.getEdgeSpeed(graph, edge))
+      .filter((speed) => speed.closed || speed.hasUnconfirmedClosure).length,
+    departAt: toIsoString(state.timeMs),
+    legs: [{ lengthM: conditions.lengthM, durationS: conditions.durationS }],
     polyline: encodePolyline(points),
     via,
     instructions: buildInstructions(graph, path, points, destination),

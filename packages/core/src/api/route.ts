@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { latLngSchema } from '../geo';
-import { polylineSchema } from '../polyline';
+import { polylineSchema, tripPolylineSchema } from '../polyline';
 import { speedSourceSchema, trafficLevelSchema } from '../traffic-level';
 import { headingSchema, isoTimeSchema, type Endpoint } from './endpoint';
 import { instructionSchema } from './instructions';
@@ -8,6 +8,29 @@ import { instructionSchema } from './instructions';
 export const MAX_FAVOURITE_ROUTES = 20;
 /** Another route is offered in place of the driver's own only when it saves this much. */
 export const MIN_DETOUR_SAVING_S = 300;
+const MAX_STOP_COUNT = 20;
+const MAX_STAY_S = 12 * 3600;
+
+/** Where a main road and its service road run side by side in one direction, each is one carriageway. */
+const carriagewaySchema = z.enum(['main', 'service']);
+export type Carriageway = z.infer<typeof carriagewaySchema>;
+
+const stopSchema = latLngSchema.extend({
+  /** The time from arriving at the stop to leaving it. */
+  stayS: z.number().min(0).max(MAX_STAY_S).optional(),
+});
+export type Stop = z.infer<typeof stopSchema>;
+export const stopsSchema = z.array(stopSchema).max(MAX_STOP_COUNT);
+
+/** The drive to one stop or to the destination. Only a leg that ends at a stop has the optional fields. */
+const routeLegSchema = z.object({
+  lengthM: z.number(),
+  durationS: z.number(),
+  stayS: z.number().optional(),
+  /** Straight-line distance from the end of the leg to the stop. */
+  stopGapM: z.number().optional(),
+});
+export type RouteLeg = z.infer<typeof routeLegSchema>;
 
 /** A stretch of one colour. It starts where the previous one ends. */
 const levelSpanSchema = z.object({ endM: z.number(), level: trafficLevelSchema });
@@ -19,6 +42,8 @@ const routeSpanSchema = levelSpanSchema.extend({
   segmentId: z.int().nullable(),
   speedLimitKmh: z.number().nullable(),
   isTunnel: z.boolean(),
+  /** The other carriageway, where one runs beside the span. */
+  parallelRoad: carriagewaySchema.optional(),
 });
 export type RouteSpan = z.infer<typeof routeSpanSchema>;
 
@@ -26,10 +51,11 @@ export const routeConditionsSchema = z.object({
   status: trafficLevelSchema,
   source: speedSourceSchema,
   lengthM: z.number(),
+  /** Driving time, without the stays at stops. */
   durationS: z.number(),
-  /** Measured against free flow. */
+  /** The time that traffic adds to empty roads. */
   delayS: z.number(),
-  /** The mean typical duration from 06:00 to 22:00. */
+  /** The path's typical duration for the same day and time of departure. */
   usualDurationS: z.number(),
 });
 export type RouteConditions = z.infer<typeof routeConditionsSchema>;
@@ -38,7 +64,11 @@ const forecastEntrySchema = z.object({ departAt: isoTimeSchema, durationS: z.num
 export type ForecastEntry = z.infer<typeof forecastEntrySchema>;
 
 export const routeSchema = routeConditionsSchema.extend({
-  polyline: polylineSchema,
+  /** A whole minute. With `arriveBy`, it is the latest that arrives in time, and may have passed. */
+  departAt: isoTimeSchema,
+  /** One per stop, then one to the destination. They add up to `lengthM` and `durationS`. */
+  legs: z.array(routeLegSchema).min(1),
+  polyline: tripPolylineSchema,
   /** The road that best tells this route from the others. */
   via: z.string().nullable(),
   instructions: z.array(instructionSchema).min(2),
@@ -47,21 +77,38 @@ export const routeSchema = routeConditionsSchema.extend({
   forecast: z.array(forecastEntrySchema),
   /** Straight-line distance from the end of the road to the destination. */
   destinationGapM: z.number(),
+  /** The number of the path's edges that have a closure report, confirmed or not. */
+  closureCount: z.int(),
   /** The dataset that the `segmentId` of each span refers to. */
   datasetVersion: z.string(),
 });
 export type Route = z.infer<typeof routeSchema>;
 
-const routeRequestSchema = z.object({
-  origin: latLngSchema,
-  destination: latLngSchema,
-  headingDeg: headingSchema.optional(),
-  departAt: isoTimeSchema.optional(),
-  /** A known path, to be returned among the routes even when it is slow. */
-  preferredPolyline: polylineSchema.optional(),
-  /** Asks the server to read reports again instead of using this minute's copy. */
-  hasNewReports: z.boolean().optional(),
-});
+/** Adds the fields that a route stored by version 1 lacks. */
+export function upgradeRouteV1(route: Omit<Route, 'departAt' | 'legs' | 'closureCount'>): Route {
+  const { lengthM, durationS, forecast } = route;
+  return { ...route, departAt: forecast[0].departAt, legs: [{ lengthM, durationS }], closureCount: 0 };
+}
+
+const routeRequestSchema = z
+  .object({
+    origin: latLngSchema,
+    destination: latLngSchema,
+    stops: stopsSchema.optional(),
+    /** Marks the origin as a car in traffic, which keeps its own road and direction. */
+    headingDeg: headingSchema.optional(),
+    /** With `headingDeg`, keeps the first maneuver far enough ahead to be made. */
+    speedMps: z.number().min(0).optional(),
+    /** With `headingDeg`, the carriageway that the driver says the car is on. */
+    originRoad: carriagewaySchema.optional(),
+    departAt: isoTimeSchema.optional(),
+    arriveBy: isoTimeSchema.optional(),
+    /** A known path, to be returned among the routes even when it is slow. */
+    preferredPolyline: tripPolylineSchema.optional(),
+    /** Asks the server to read reports again instead of using this minute's copy. */
+    hasNewReports: z.boolean().optional(),
+  })
+  .refine(({ departAt, arriveBy }) => !departAt || !arriveBy, 'departAt and arriveBy exclude each other');
 export type RouteRequest = z.infer<typeof routeRequestSchema>;
 
 const routeResponseSchema = z.object({

@@ -7,6 +7,8 @@ const APP_ID = 'app.darbak';
 const FOREGROUND_LOCATION_TEXT = 'يستخدم دربك موقعك ليعرض الزحمة والأماكن من حولك، وليرشدك أثناء القيادة.';
 const BACKGROUND_LOCATION_TEXT =
   'يستخدم دربك موقعك في الخلفية ليتعلّم أوقات خروجك على جهازك، وينبّهك إلى حال طريقك قبل أن تخرج.';
+// Never shown. expo-location always links Core Motion, and App Store Connect rejects that without a text (ITMS-90683).
+const MOTION_TEXT = 'تتضمن خدمة الموقع في دربك دعم بيانات الحركة، ولا يقرأ دربك هذه البيانات ولا يحفظها.';
 
 const config: ExpoConfig = {
   // The native projects take their file names from this. `locales` gives the name on the home screen.
@@ -57,7 +59,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: FOREGROUND_LOCATION_TEXT,
         locationAlwaysAndWhenInUsePermission: BACKGROUND_LOCATION_TEXT,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: MOTION_TEXT,
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         androidForegroundServiceIcon: './assets/notification-icon.png',

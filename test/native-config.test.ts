@@ -39,11 +39,12 @@ describe('Android', () => {
 });
 
 describe('iOS', () => {
-  it('asks only for location, in Arabic', () => {
+  it('has an Arabic usage description for each protected API that it links', () => {
     const usageKeys = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
     expect(usageKeys.map((key) => [key, hasArabicLetter(ios.infoPlist[key])])).toEqual([
       ['NSLocationAlwaysAndWhenInUseUsageDescription', true],
       ['NSLocationWhenInUseUsageDescription', true],
+      ['NSMotionUsageDescription', true],
     ]);
   });
 

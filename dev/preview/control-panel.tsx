@@ -2,6 +2,7 @@ import type { LocalNotification } from '@/services/notifications';
 import { CITIES, CITY_IDS } from '@darbak/core/cities';
 import { HOUR_MS, MINUTE_MS } from '@darbak/core/time';
 import type { ReactNode } from 'react';
+import { PHONE_PLATFORMS, type PhonePlatform } from '../device.fake';
 import { TEST_LOGIN } from '../test-login';
 import type { PreviewControls } from './preview-controls';
 
@@ -9,6 +10,8 @@ export interface PanelState {
   controls: PreviewControls;
   nowMs: number;
   isOnline: boolean;
+  isForeground: boolean;
+  hasSignal: boolean;
   nextAlertAtMs: number | undefined;
   deliveredNotifications: LocalNotification[];
   outputTexts: string[];
@@ -28,6 +31,8 @@ export function readPanelState(controls: PreviewControls): PanelState {
     controls,
     nowMs: clock.getNowMs(),
     isOnline: device.isOnline,
+    isForeground: device.isForeground,
+    hasSignal: controls.car.hasSignal,
     nextAlertAtMs: notifications.listPending()[0]?.fireAtMs,
     deliveredNotifications: notifications.listDelivered().slice(-3),
     outputTexts: [...speech.spokenTexts.slice(-3), ...device.sharedTexts.slice(-1)],
@@ -47,19 +52,27 @@ function Section({ title, actions }: { title: string; actions: Record<string, ()
   );
 }
 
-function reinstallApp(): void {
-  localStorage.clear();
+function restartApp(platform: PhonePlatform): void {
+  localStorage.platform = platform;
   window.location.assign('/');
+}
+
+function reinstallApp(platform: PhonePlatform): void {
+  localStorage.clear();
+  restartApp(platform);
 }
 
 export function ControlPanel({
   controls,
   nowMs,
   isOnline,
+  isForeground,
+  hasSignal,
   nextAlertAtMs,
   deliveredNotifications,
   outputTexts,
 }: PanelState): ReactNode {
+  const { car } = controls;
   const { auth, background, device, location, notifications } = controls.services;
   return (
     <>
@@ -73,10 +86,11 @@ export function ControlPanel({
       <Section
         title="Drive (after starting a route)"
         actions={{
-          drive: () => controls.startDriving(1),
-          'drive 10× faster': () => controls.startDriving(10),
-          'leave the route': () => controls.startDriving(1, true),
-          stop: () => controls.stopDriving(),
+          drive: () => car.startDriving(1),
+          'drive 10× faster': () => car.startDriving(10),
+          'leave the route': () => car.startDriving(1, true),
+          stop: () => car.stopDriving(),
+          [hasSignal ? 'lose GPS' : 'regain GPS']: () => car.setSignal(!hasSignal),
         }}
       />
       <Section
@@ -95,8 +109,14 @@ export function ControlPanel({
           'load a generated week': () => controls.loadGeneratedWeek(),
           'background wake': () => background.wakeApp(),
           'test login': () => auth.signIn(TEST_LOGIN.email, TEST_LOGIN.password),
-          reinstall: reinstallApp,
+          [isForeground ? 'lock the screen' : 'unlock']: () => device.setForeground(!isForeground),
+          restart: () => restartApp(device.OS),
+          reinstall: () => reinstallApp(device.OS),
         }}
+      />
+      <Section
+        title={`Platform: ${device.OS}`}
+        actions={Object.fromEntries(PHONE_PLATFORMS.map((platform) => [platform, () => restartApp(platform)]))}
       />
       <h2>Notifications</h2>
       {deliveredNotifications.map(({ title, body, target }, index) => (

@@ -13,11 +13,14 @@
 }
 .preview iframe {
   flex: none;
+  box-sizing: content-box;
+  max-height: calc(100vh - 56px);
   border: 8px solid #1b1a25;
   border-radius: 32px;
 }
 .preview aside {
   width: 380px;
+  overflow-y: auto;
 }
 .preview h2 {
   margin: 14px 0 4px;

@@ -3,24 +3,22 @@ import { getActiveTrip } from '@/store/navigation/use-navigation';
 import { queryClient } from '@/store/query-client';
 import { updatePreferences } from '@/store/settings/use-preferences';
 import { routeEndpoint, type Route } from '@darbak/core/api/route';
-import { movePoint } from '@darbak/core/geo';
-import { getBearingAt, getPointAt } from '@darbak/core/path';
 import { decodePolyline } from '@darbak/core/polyline';
 import { getLocalDay, getTimeMs } from '@darbak/core/time';
 import { mountedMaps } from '../map/map-view';
 import { HOME, listWorkdays, planRoundTrips, simulateTrips, WORK } from '../simulators/commute';
+import { PreviewCar } from './preview-car';
 import type { PreviewServices } from './preview-services';
-
-const DRIVING_SPEED_MPS = 17;
-const OFF_ROUTE_DISTANCE_M = 70;
 
 /** What the panel beside the phone frame and the browser tests can do to the simulated phone. */
 export class PreviewControls {
   readonly maps = mountedMaps;
   readonly getActiveTrip = getActiveTrip;
-  private driveTimer: ReturnType<typeof setInterval> | undefined;
+  readonly car: PreviewCar;
 
-  constructor(readonly services: PreviewServices) {}
+  constructor(readonly services: PreviewServices) {
+    this.car = new PreviewCar(services.location);
+  }
 
   /** Moves the clock while the app is in the background, as when the user comes back later. */
   async jumpToTime(nowMs: number): Promise<void> {
@@ -30,33 +28,8 @@ export class PreviewControls {
     await queryClient.invalidateQueries();
   }
 
-  /** Puts the car `offsetM` along the active route, and `sidewaysM` to the right of it. */
   moveAlongRoute(offsetM: number, sidewaysM = 0): void {
-    const path = getActiveTrip()?.guidance.path;
-    if (!path) return;
-    const headingDeg = getBearingAt(path, offsetM);
-    const point = movePoint(getPointAt(path, offsetM), headingDeg + 90, sidewaysM);
-    this.services.location.setPosition({ ...point, headingDeg, speedMps: DRIVING_SPEED_MPS });
-  }
-
-  /** With `leavesRoute`, the car drives beside the route until a new one arrives. */
-  startDriving(speedFactor: number, leavesRoute = false): void {
-    const routeToLeave = leavesRoute ? getActiveTrip()?.route : undefined;
-    this.stopDriving();
-    this.driveTimer = setInterval(() => {
-      const trip = getActiveTrip();
-      if (!trip || trip.state.status === 'arrived') return this.stopDriving();
-      this.moveAlongRoute(
-        trip.state.offsetM + DRIVING_SPEED_MPS,
-        trip.route === routeToLeave ? OFF_ROUTE_DISTANCE_M : 0,
-      );
-    }, 1000 / speedFactor);
-  }
-
-  stopDriving(): void {
-    clearInterval(this.driveTimer);
-    const position = getActiveTrip()?.state.position;
-    if (position) this.services.location.setPosition(position);
+    this.car.moveAlongRoute(offsetM, sidewaysM);
   }
 
   /** Turns learning on and feeds it the past week of a commuter who takes the slowest of the suggested routes. */

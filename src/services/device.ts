@@ -12,6 +12,8 @@ export interface DeviceService {
   watchNetwork(listener: (isOnline: boolean) => void): Unsubscribe;
   /** The listener also receives the current value. */
   watchForeground(listener: (isForeground: boolean) => void): Unsubscribe;
+  /** In the background, Android runs timers only while a task's event is pending. */
+  startInterval(listener: () => void, intervalMs: number): Unsubscribe;
   /** Replaces what Android's back button does. */
   interceptBackButton(listener: () => void): Unsubscribe;
   keepScreenAwake(): Unsubscribe;

@@ -8,11 +8,13 @@ export interface LocationAccess {
   areServicesEnabled: boolean;
 }
 
+export type WatchPurpose = 'map' | 'navigation';
+
 export interface LocationService {
   getAccess(): Promise<LocationAccess>;
   requestForegroundPermission(): Promise<void>;
   requestBackgroundPermission(): Promise<void>;
   openLocationSettings(): Promise<void>;
-  watchPosition(purpose: 'map' | 'navigation', listener: (fix: LocationFix) => void): Unsubscribe;
+  watchPosition(purpose: WatchPurpose, listener: (fix: LocationFix) => void): Unsubscribe;
   watchCompass(listener: (headingDeg: number) => void): Unsubscribe;
 }

@@ -10,7 +10,7 @@ export interface LocalNotification {
   title: string;
   body: string;
   target: NotificationTarget;
-  /** Omit it to show the notification at once. */
+  /** The notification shows at once when this is omitted or has passed. */
   fireAtMs?: number;
 }
 

@@ -1,11 +1,13 @@
 import { MINUTE_MS } from '@darbak/core/time';
 import type { LocationFix } from '@/lib/location-fix';
 import type { BackgroundHandlers } from '@/services/background';
+import { getElapsedMs, readClock, type ClockReading } from '@/services/clock';
 import type { Services } from '@/services/services';
 import { checkFavouriteRoutes, isMonitored, receivePushMessage } from '@/store/favourites/favourite-checks';
 import { useFavourites } from '@/store/favourites/use-favourites';
 import { syncUploads } from '@/store/favourites/use-uploads';
 import { handleNavigationLocations } from '@/store/navigation/navigation-session';
+import { isTripNearTunnel } from '@/store/navigation/use-navigation';
 import { flushReportQueue } from '@/store/reports/use-report-queue';
 import { usePreferences } from '@/store/settings/use-preferences';
 import { syncSmartAlerts } from '@/store/smart-alerts/smart-alert-sync';
@@ -24,10 +26,10 @@ async function checkMonitoredRoutes(services: Services): Promise<void> {
 
 /** These run without any screen. One job that fails never stops the others, and is retried on the next wake. */
 export function createBackgroundHandlers(services: Services): BackgroundHandlers {
-  let syncedAtMs = -Infinity;
+  let lastSync: ClockReading | null = null;
 
   async function syncEverything(): Promise<void> {
-    syncedAtMs = services.clock.getNowMs();
+    lastSync = readClock(services.clock);
     await Promise.allSettled(
       [syncSmartAlerts, checkMonitoredRoutes, flushReportQueue, syncUploads].map((job) => job(services)),
     );
@@ -36,12 +38,13 @@ export function createBackgroundHandlers(services: Services): BackgroundHandlers
   async function handleSmartAlertLocations(fixes: LocationFix[]): Promise<void> {
     if (!usePreferences.getState().smartAlerts) return services.background.stopTracking('smartAlerts');
     learnFromLocations(services, fixes);
-    const isSyncDue = Math.abs(services.clock.getNowMs() - syncedAtMs) >= MIN_SYNC_INTERVAL_MS;
+    const isSyncDue = !lastSync || getElapsedMs(services.clock, lastSync) >= MIN_SYNC_INTERVAL_MS;
     await (isSyncDue ? syncEverything() : syncSmartAlerts(services));
   }
 
   return {
     onWake: syncEverything,
+    isSignalLossExpected: isTripNearTunnel,
     onLocations: (purpose, fixes) =>
       purpose === 'smartAlerts' ? handleSmartAlertLocations(fixes) : handleNavigationLocations(services, fixes),
   };

@@ -55,6 +55,12 @@ export function getSpanAt(guidance: Guidance, offsetM: number): RouteSpan {
   return guidance.spans[findFloorIndex(guidance.spanStartsM, offsetM)];
 }
 
+export function hasTunnelBetween({ spans, spanStartsM }: Guidance, startM: number, endM: number): boolean {
+  return spans
+    .slice(findFloorIndex(spanStartsM, startM), findFloorIndex(spanStartsM, endM) + 1)
+    .some(({ isTunnel }) => isTunnel);
+}
+
 export function getRemainingDurationS({ spans, spanStartsM, laterDurationsS }: Guidance, offsetM: number): number {
   const index = findFloorIndex(spanStartsM, offsetM);
   const { endM, durationS } = spans[index];

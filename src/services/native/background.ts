@@ -1,77 +1,76 @@
-import * as BackgroundTask from 'expo-background-task';
-import * as Location from 'expo-location';
-import * as TaskManager from 'expo-task-manager';
-import type { BackgroundService, TrackingPurpose } from '../background';
-import { toLocationFix, WATCH_OPTIONS } from './location';
+import type { LocationObject } from 'expo-location';
+import type { LocationFix } from '@/lib/location-fix';
+import type { BackgroundHandlers, BackgroundService } from '../background';
+import type { Clock } from '../clock';
+import { LocationThinner } from '../location-thinner';
+import type { NativeLibraries } from './libraries';
+import { toLocationFix } from './location';
+import { LOCATION_TASK_NAMES, LocationTask, type ServiceNotices } from './location-task';
+import { TimerKeepAlive } from './timer-keep-alive';
+import { unregisterTask } from './unregister-task';
 
 // The system stores these names, so they must never change.
-const LOCATION_TASKS: Record<TrackingPurpose, string> = {
-  smartAlerts: 'learning-locations',
-  navigation: 'navigation-locations',
-};
 const PERIODIC_TASK = 'periodic-wake';
 const GEOFENCE_TASK = 'route-origins';
 
 const PERIODIC_INTERVAL_MINUTES = 15;
 const GEOFENCE_RADIUS_M = 200;
 
-const TRACKING_OPTIONS: Record<TrackingPurpose, Location.LocationTaskOptions> = {
-  smartAlerts: {
-    accuracy: Location.Accuracy.Balanced,
-    timeInterval: 60_000,
-    distanceInterval: 0,
-    deferredUpdatesInterval: 60_000,
-  },
-  navigation: {
-    ...WATCH_OPTIONS.navigation,
-    activityType: Location.ActivityType.AutomotiveNavigation,
-    showsBackgroundLocationIndicator: true,
-  },
-};
+export function createBackgroundService(
+  libraries: NativeLibraries,
+  clock: Clock,
+  notices: ServiceNotices,
+): BackgroundService {
+  const { BackgroundTask, Location, Platform, TaskManager } = libraries;
+  const locationTask = new LocationTask(libraries, notices);
+  const thinner = new LocationThinner();
+  const keepAlive = new TimerKeepAlive(clock);
 
-/** expo-location's own stop functions need the permission, which the user may have revoked. */
-async function unregisterTask(name: string): Promise<void> {
-  if (await TaskManager.isTaskRegisteredAsync(name)) await TaskManager.unregisterTaskAsync(name);
-}
+  async function deliverLocations(handlers: BackgroundHandlers, fixes: LocationFix[]): Promise<void> {
+    const purposes = await locationTask.getPurposes();
+    const isNavigating = purposes.has('navigation');
+    const thinnedFixes = purposes.has('smartAlerts') ? thinner.thinLocations(fixes) : [];
+    await Promise.all([
+      isNavigating && Platform.OS === 'android' && keepAlive.holdEvent(!handlers.isSignalLossExpected()),
+      isNavigating && handlers.onLocations('navigation', fixes),
+      thinnedFixes.length > 0 && handlers.onLocations('smartAlerts', thinnedFixes),
+    ]);
+  }
 
-export const backgroundService: BackgroundService = {
-  defineTasks({ onLocations, onWake }) {
-    for (const purpose of ['smartAlerts', 'navigation'] as const) {
-      TaskManager.defineTask<{ locations: Location.LocationObject[] }>(
-        LOCATION_TASKS[purpose],
-        async ({ data, error }) => {
-          if (!error) await onLocations(purpose, data.locations.map(toLocationFix));
-        },
+  return {
+    defineTasks(handlers) {
+      // An event of a version 1 task can be what started this process.
+      for (const name of LOCATION_TASK_NAMES) {
+        TaskManager.defineTask<{ locations: LocationObject[] }>(name, async ({ data, error }) => {
+          if (!error) await deliverLocations(handlers, data.locations.map(toLocationFix));
+        });
+      }
+      TaskManager.defineTask(GEOFENCE_TASK, () => handlers.onWake());
+      TaskManager.defineTask(PERIODIC_TASK, () =>
+        handlers.onWake().then(() => BackgroundTask.BackgroundTaskResult.Success),
       );
-    }
-    TaskManager.defineTask(GEOFENCE_TASK, () => onWake());
-    TaskManager.defineTask(PERIODIC_TASK, () => onWake().then(() => BackgroundTask.BackgroundTaskResult.Success));
-  },
+      locationTask.restorePurposes().catch(console.warn);
+    },
 
-  registerPeriodicWake: () =>
-    BackgroundTask.registerTaskAsync(PERIODIC_TASK, { minimumInterval: PERIODIC_INTERVAL_MINUTES }),
+    registerPeriodicWake: () =>
+      BackgroundTask.registerTaskAsync(PERIODIC_TASK, { minimumInterval: PERIODIC_INTERVAL_MINUTES }),
 
-  startTracking: (purpose, { title, body }) =>
-    Location.startLocationUpdatesAsync(LOCATION_TASKS[purpose], {
-      ...TRACKING_OPTIONS[purpose],
-      pausesUpdatesAutomatically: false,
-      foregroundService: {
-        notificationTitle: title,
-        notificationBody: body,
-        killServiceOnDestroy: purpose === 'navigation',
-      },
-    }),
+    startTracking: (purpose) => locationTask.addPurpose(purpose),
 
-  stopTracking: (purpose) => unregisterTask(LOCATION_TASKS[purpose]),
+    stopTracking: (purpose) =>
+      locationTask.removePurpose(purpose).finally(() => {
+        if (purpose === 'navigation') keepAlive.releaseEvent();
+      }),
 
-  setGeofences(centres) {
-    if (centres.length === 0) return unregisterTask(GEOFENCE_TASK);
-    const regions = centres.map(({ lat, lng }, index) => ({
-      identifier: String(index),
-      latitude: lat,
-      longitude: lng,
-      radius: GEOFENCE_RADIUS_M,
-    }));
-    return Location.startGeofencingAsync(GEOFENCE_TASK, regions);
-  },
-};
+    setGeofences(centres) {
+      if (centres.length === 0) return unregisterTask(libraries, GEOFENCE_TASK);
+      const regions = centres.map(({ lat, lng }, index) => ({
+        identifier: String(index),
+        latitude: lat,
+        longitude: lng,
+        radius: GEOFENCE_RADIUS_M,
+      }));
+      return Location.startGeofencingAsync(GEOFENCE_TASK, regions);
+    },
+  };
+}

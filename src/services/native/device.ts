@@ -22,6 +22,11 @@ export const deviceService: DeviceService = {
     return () => subscription.remove();
   },
 
+  startInterval(listener, intervalMs) {
+    const timer = setInterval(listener, intervalMs);
+    return () => clearInterval(timer);
+  },
+
   interceptBackButton(listener) {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       listener();

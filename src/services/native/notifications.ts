@@ -1,9 +1,19 @@
-import * as Notifications from 'expo-notifications';
+import { SECOND_MS } from '@darbak/core/time';
+import type { NotificationResponse } from 'expo-notifications';
 import { notificationTargetSchema } from '@/lib/notification-target';
+import type { Clock } from '../clock';
 import type { NotificationChannel, NotificationService } from '../notifications';
+import type { NativeLibraries } from './libraries';
 import { toPermissionState } from './permission-state';
 
-export function createNotificationService(channelNames: Record<NotificationChannel, string>): NotificationService {
+/** Android drops a date that has passed. iOS rounds the date down to a second, and throws unless that is still ahead. */
+const MIN_SCHEDULE_DELAY_MS = 2 * SECOND_MS;
+
+export function createNotificationService(
+  { Notifications }: NativeLibraries,
+  clock: Clock,
+  channelNames: Record<NotificationChannel, string>,
+): NotificationService {
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
       shouldShowBanner: true,
@@ -33,7 +43,7 @@ export function createNotificationService(channelNames: Record<NotificationChann
         identifier: id,
         content: { title, body, data: target, sound: true },
         trigger:
-          fireAtMs === undefined
+          fireAtMs === undefined || fireAtMs < clock.getNowMs() + MIN_SCHEDULE_DELAY_MS
             ? { channelId: channel }
             : { channelId: channel, type: Notifications.SchedulableTriggerInputTypes.DATE, date: fireAtMs },
       });
@@ -42,7 +52,7 @@ export function createNotificationService(channelNames: Record<NotificationChann
     cancelNotification: (id) => Notifications.cancelScheduledNotificationAsync(id),
 
     watchTaps(listener) {
-      function handleResponse(response: Notifications.NotificationResponse | null): void {
+      function handleResponse(response: NotificationResponse | null): void {
         const target = notificationTargetSchema.safeParse(response?.notification.request.content.data).data;
         if (!target) return;
         Notifications.clearLastNotificationResponse();

@@ -27,10 +27,7 @@ const SAVE_INTERVAL_MS = 20 * SECOND_MS;
 export const MAX_RESUME_AGE_MS = 2 * HOUR_MS;
 
 const setTracking = serializeCalls(({ background }: Services, isOn: boolean): Promise<void> => {
-  const notice = { title: t('navigation.serviceTitle'), body: t('navigation.serviceNotice') };
-  return (isOn ? background.startTracking('navigation', notice) : background.stopTracking('navigation')).catch(
-    console.warn,
-  );
+  return (isOn ? background.startTracking('navigation') : background.stopTracking('navigation')).catch(console.warn);
 });
 
 /** Performs the effects of one trip. It lives outside React, because guidance goes on with the screen locked. */

@@ -1,9 +1,10 @@
+import { instructionV1Schema, migrateInstructionV1 } from '@darbak/core/api/instructions';
 import type { Report } from '@darbak/core/api/reports';
-import { routeSchema, type Route } from '@darbak/core/api/route';
+import { routeSchema, upgradeRouteV1, type Route } from '@darbak/core/api/route';
 import { placeSchema, type Place } from '@darbak/core/api/search';
 import { z } from 'zod';
 import { create } from 'zustand';
-import type { Guidance } from '@/lib/navigation/guidance';
+import { hasTunnelBetween, type Guidance } from '@/lib/navigation/guidance';
 import type { NavigationState } from '@/lib/navigation/state-machine';
 import { createPersistedStore } from '../storage/persistence';
 
@@ -22,6 +23,12 @@ export interface ActiveTrip {
 
 export const useNavigation = create<{ trip: ActiveTrip | null }>(() => ({ trip: null }));
 
+const routeV1Schema = routeSchema
+  .omit({ departAt: true, legs: true, closureCount: true })
+  .extend({ instructions: z.array(instructionV1Schema.transform(migrateInstructionV1)) })
+  .transform(upgradeRouteV1);
+const recordV1Schema = z.object({ savedTrip: z.looseObject({ route: routeV1Schema }).nullable() });
+
 /** What resuming needs after the app has been killed. */
 export const useSavedTrip = createPersistedStore('saved-trip', {
   schemas: {
@@ -37,11 +44,19 @@ export const useSavedTrip = createPersistedStore('saved-trip', {
       .nullable(),
   },
   initialState: { savedTrip: null },
+  migrations: [(record) => recordV1Schema.parse(record)],
 });
 export type SavedTrip = NonNullable<ReturnType<typeof useSavedTrip.getState>['savedTrip']>;
 
 export function getActiveTrip(): ActiveTrip | null {
   return useNavigation.getState().trip;
+}
+
+const TUNNEL_LOOKAHEAD_M = 500;
+
+export function isTripNearTunnel(): boolean {
+  const trip = getActiveTrip();
+  return trip !== null && hasTunnelBetween(trip.guidance, trip.state.offsetM, trip.state.offsetM + TUNNEL_LOOKAHEAD_M);
 }
 
 export function updateTrip(changes: Partial<ActiveTrip>): void {

@@ -19,6 +19,7 @@ function createNodeProject(displayName, options) {
   return {
     ...COMMON_OPTIONS,
     displayName,
+    globals: { PHONE_PLATFORM: 'android' },
     moduleNameMapper: PATH_ALIASES,
     transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
     transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES})`],
@@ -33,6 +34,7 @@ function createNativeProject(platform) {
     ...preset,
     ...COMMON_OPTIONS,
     displayName: platform,
+    globals: { PHONE_PLATFORM: platform },
     testMatch: ['<rootDir>/src/**/*.test.tsx', '<rootDir>/src/services/native/*.test.ts'],
     resolver: 'react-native-worklets/jest/resolver',
     moduleNameMapper: {
@@ -51,12 +53,16 @@ function createNativeProject(platform) {
   };
 }
 
+const UNIT_IGNORE_PATTERNS = ['/node_modules/', '\\.emulator\\.test', '/services/native/'];
+
 module.exports = {
   testTimeout: 180_000,
   projects: [
-    createNodeProject('unit', {
-      testMatch: ['**/*.test.ts'],
-      testPathIgnorePatterns: ['/node_modules/', '\\.emulator\\.test', '/services/native/'],
+    createNodeProject('unit', { testMatch: ['**/*.test.ts'], testPathIgnorePatterns: UNIT_IGNORE_PATTERNS }),
+    createNodeProject('unit-ios', {
+      globals: { PHONE_PLATFORM: 'ios' },
+      testMatch: ['<rootDir>/src/{services,store,tasks}/**/*.test.ts'],
+      testPathIgnorePatterns: UNIT_IGNORE_PATTERNS,
     }),
     createNodeProject('emulator', { testMatch: ['**/*.emulator.test.ts'] }),
     createNativeProject('ios'),

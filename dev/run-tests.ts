@@ -9,7 +9,7 @@ const startBackend = once(() => startEmulators(SAMPLE_DATASET_DIRECTORY));
 
 /** Each suite receives the remaining command-line arguments, such as a file name. */
 const SUITES: Record<string, (args: string[]) => Promise<void>> = {
-  unit: (args) => runCommand('jest', [...args, '--selectProjects', 'unit']),
+  unit: (args) => runCommand('jest', [...args, '--selectProjects', 'unit', 'unit-ios']),
   native: (args) => runCommand('jest', [...args, '--selectProjects', 'ios', 'android']),
   emulator: async (args) => {
     await startBackend();

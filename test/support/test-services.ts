@@ -6,8 +6,9 @@ import { connectStores } from '@/store/connect-stores';
 import { addFavourite, createFavouriteRoute } from '@/store/favourites/use-favourites';
 import { queryClient } from '@/store/query-client';
 import { createBackgroundHandlers } from '@/tasks/background-handlers';
+import type { PhonePlatform } from '@dev/device.fake';
 import { Listeners } from '@dev/listeners';
-import { createFakePhone } from '@dev/phone.fake';
+import { createFakePhone, startProcess, type FakePhone } from '@dev/phone.fake';
 import { FakePush } from '@dev/push.fake';
 import { HOME, WORK } from '@dev/simulators/commute';
 import { NIGHT_MS } from '@dev/times';
@@ -18,13 +19,16 @@ import { createReportFeed } from './report-feed.fake';
 import { createRouteUploads } from './route-uploads.fake';
 import { resetStores } from './store-registry';
 
+/** Each project in jest.config.js sets this. */
+declare const PHONE_PLATFORM: PhonePlatform;
+
 export type TestServices = ReturnType<typeof installApp>;
 
 /** Starts a fresh install with no UI, on fake timers that begin at `nowMs`. */
 export function installApp(nowMs = NIGHT_MS) {
   jest.useFakeTimers({ now: nowMs });
   const records: Record<string, string> = {};
-  const phone = createFakePhone(systemClock, records);
+  const phone = createFakePhone(systemClock, records, PHONE_PLATFORM);
   return restartApp({
     ...phone,
     records,
@@ -38,7 +42,7 @@ export function installApp(nowMs = NIGHT_MS) {
 }
 
 /** Drops what the app holds in memory, and starts it again on the same phone. */
-export function restartApp<Phone extends Parameters<typeof connectStores>[0]>(previous: Phone): Phone {
+export function restartApp<Phone extends FakePhone & Parameters<typeof connectStores>[0]>(previous: Phone): Phone {
   jest.useFakeTimers({ now: Date.now() });
   queryClient.clear();
   resetStores();
@@ -46,7 +50,7 @@ export function restartApp<Phone extends Parameters<typeof connectStores>[0]>(pr
     if (field instanceof Listeners) field.removeAll();
   }
   if (previous.api instanceof LocalApi) previous.api.resetServerClock();
-  const services = { ...previous };
+  const services = { ...previous, ...startProcess(previous) };
   connectStores(services);
   services.background.defineTasks(createBackgroundHandlers(services));
   return services;

@@ -3,7 +3,7 @@ import { deleteApp, getApp } from 'firebase/app';
 import { inMemoryPersistence } from 'firebase/auth';
 import { EMULATOR_BACKEND } from '@dev/addresses';
 import { createUser } from '@dev/backend/emulator-data';
-import { FakeNotifications } from '@dev/notifications.fake';
+import { createFakePhone } from '@dev/phone.fake';
 import { TEST_LOGIN } from '@dev/test-login';
 import { sendPush } from '@functions/alerts/send-push';
 import { submitReport } from '@functions/reports/submit-report';
@@ -11,7 +11,8 @@ import { advanceMinutes, COMMUTE, context, createDraft, createGuest, listDocumen
 import { createFirebaseServices } from './firebase-services';
 
 const { email, password } = TEST_LOGIN;
-const notifications = new FakeNotifications(context);
+const { notifications } = createFakePhone(context, {});
+notifications.permission = 'granted';
 const { auth, push, reportFeed, routeUploads } = createFirebaseServices(
   EMULATOR_BACKEND,
   inMemoryPersistence,

@@ -1,34 +1,34 @@
+import * as Audio from 'expo-audio';
+import * as BackgroundTask from 'expo-background-task';
+import * as Location from 'expo-location';
+import * as Notifications from 'expo-notifications';
+import * as Speech from 'expo-speech';
+import * as TaskManager from 'expo-task-manager';
 import { getReactNativePersistence } from 'firebase/auth';
-import { t } from '@/i18n';
+import { AppState, Linking, Platform } from 'react-native';
 import { createApiClient } from '../api-client';
 import { systemClock } from '../clock';
 import { readConfig } from '../config';
 import { createFirebaseServices, getFunctionsUrl } from '../firebase/firebase-services';
 import type { Services } from '../services';
-import { backgroundService } from './background';
 import { deviceService } from './device';
-import { locationService } from './location';
 import { createMapService } from './map';
-import { createNotificationService } from './notifications';
-import { speechService } from './speech';
+import { createPhoneServices } from './phone-services';
 import { createSessionStorage, createStorageService } from './storage';
 
 export function createNativeServices(): Services {
   const { backend, mapboxToken } = readConfig();
-  const notifications = createNotificationService({
-    favourites: t('settings.favouriteAlerts'),
-    departures: t('smartAlerts.title'),
-  });
+  const phoneServices = createPhoneServices(
+    { AppState, Audio, BackgroundTask, Linking, Location, Notifications, Platform, Speech, TaskManager },
+    systemClock,
+  );
   return {
-    ...createFirebaseServices(backend, getReactNativePersistence(createSessionStorage()), notifications),
+    ...phoneServices,
+    ...createFirebaseServices(backend, getReactNativePersistence(createSessionStorage()), phoneServices.notifications),
     api: createApiClient(getFunctionsUrl(backend), systemClock),
-    background: backgroundService,
     clock: systemClock,
     device: deviceService,
-    location: locationService,
     map: createMapService(mapboxToken),
-    notifications,
-    speech: speechService,
     storage: createStorageService(),
   };
 }

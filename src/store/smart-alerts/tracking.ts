@@ -1,4 +1,3 @@
-import { t } from '@/i18n';
 import { serializeCalls } from '@/services/serialize-calls';
 import type { Services } from '@/services/services';
 import { usePreferences } from '../settings/use-preferences';
@@ -8,10 +7,7 @@ import { resetVisitTracker } from './use-smart-alerts';
 export const syncSmartAlertTracking = serializeCalls(async (services: Services): Promise<void> => {
   const { background, location } = services;
   if (usePreferences.getState().smartAlerts && (await location.getAccess()).background === 'granted') {
-    await background.startTracking('smartAlerts', {
-      title: t('smartAlerts.title'),
-      body: t('smartAlerts.serviceNotice'),
-    });
+    await background.startTracking('smartAlerts');
   } else {
     await background.stopTracking('smartAlerts');
     resetVisitTracker();

@@ -5,6 +5,7 @@ const ROAD_CLASSES = ['motorway', 'trunk', 'primary', 'secondary', 'tertiary', '
 export type RoadClass = (typeof ROAD_CLASSES)[number];
 
 export const NO_SEGMENT = -1;
+export const PUBLIC_ZONE = 0;
 export const UNLIMITED_REACH_S = 0xffff;
 
 /** Attributes that the links of one or more OpenStreetMap ways share. */
@@ -22,8 +23,11 @@ export interface Road {
   isRamp: boolean;
   isRoundabout: boolean;
   isTunnel: boolean;
+  isBridge: boolean;
   /** Open only to traffic that starts or ends on it. */
   isDestinationOnly: boolean;
+  /** Private, or reached only through a private road or gate. Such a road is also `isDestinationOnly`. */
+  isPrivate: boolean;
 }
 
 /**
@@ -40,6 +44,8 @@ export interface RoadGraph {
   roads: Road[];
   /** Exit numbers by junction. */
   exitNumbers: Record<number, string>;
+  /** By junction on a roundabout, the bearing of every road that leaves it, including those that are not in the graph. */
+  roundaboutExitBearingsDeg: Record<number, number[]>;
 
   pointLat: Float64Array;
   pointLng: Float64Array;
@@ -58,6 +64,11 @@ export interface RoadGraph {
   edgeFreeFlowS: Float32Array;
   /** The id of the traffic segment that contains the edge, or `NO_SEGMENT`. */
   edgeSegment: Int32Array;
+  /**
+   * `PUBLIC_ZONE`, or the id of the compound of restricted roads that contains the edge. A trip may use a compound only
+   * when it starts or ends there. The public edges all reach each other, and each compound connects to them directly.
+   */
+  edgeZone: Uint32Array;
   /** The farthest that the edge lies from the nearer end of any fastest path through it; unlimited on main roads. */
   edgeReachS: Uint16Array;
 
@@ -121,7 +132,7 @@ export function isLocalStreet(road: Road): boolean {
   return road.roadClass === 'residential' || road.roadClass === 'service';
 }
 
-/** Main roads are the motorway, trunk, primary and secondary roads and their ramps. They carry traffic segments. */
+/** Main roads are the public motorway, trunk, primary and secondary roads and ramps. They carry traffic segments. */
 export function isMainRoad(road: Road): boolean {
-  return !isLocalStreet(road) && road.roadClass !== 'tertiary';
+  return !isLocalStreet(road) && road.roadClass !== 'tertiary' && !road.isPrivate;
 }

@@ -1,5 +1,5 @@
 import { hasArabicLetter, toPlainLine, toWesternDigits } from '@darbak/core/text';
-import { compact, uniq } from 'es-toolkit';
+import { compact, memoize, uniq } from 'es-toolkit';
 import { getNameKey } from '@functions/search/normalize';
 import type { OsmWay, Tags } from './elements';
 
@@ -10,11 +10,23 @@ const TRAILING_LATIN = /[\s\-–|/,،(]+[a-z][^\u0621-\u064a]*$/i;
 const ROAD_SUFFIX = /\s(street|st|road|rd)\.?$/i;
 /** An id that an import left in place of a name, such as "road_16". */
 const PLACEHOLDER_NAME = /^[a-z]+_\d+$/i;
+/** A mapper's note after the name of an ordinary street, such as "use for Riyadh Bus". */
+const BUS_ROUTE_NOTE = / \(?used? for \w+ bus\)?$/i;
 const MIN_TRANSLATION_LENGTH = 6;
 
+const listLanguageKeys = memoize((key: string) => LANGUAGE_SUFFIXES.map((suffix) => key + suffix));
+
+function cleanName(value: string): string {
+  return toWesternDigits(toPlainLine(value)).replace(PLACEHOLDER_NAME, '').replace(BUS_ROUTE_NOTE, '');
+}
+
 function listValues(tags: Tags, key: string): string[] {
-  const values = LANGUAGE_SUFFIXES.flatMap((suffix) => tags[key + suffix]?.split(';') ?? []);
-  return compact(values.map((value) => toWesternDigits(toPlainLine(value)).replace(PLACEHOLDER_NAME, '')));
+  const values: string[] = [];
+  for (const languageKey of listLanguageKeys(key)) {
+    const list = tags[languageKey];
+    if (list) values.push(...compact(list.split(';').map(cleanName)));
+  }
+  return values;
 }
 
 /** Removes the Latin half of a name written in both scripts. A short Latin part, such as a gate letter, stays. */
@@ -40,14 +52,14 @@ export function listNames(tags: Tags): string[] {
 
 /** Gives a road that is named only in Latin letters the Arabic name that another piece of the same road has. */
 export function addMissingArabicNames(ways: OsmWay[]): OsmWay[] {
-  const getLatinKey = ({ tags }: OsmWay): string =>
-    tags.highway ? getNameKey((tags['name:en'] ?? tags.name ?? '').replace(ROAD_SUFFIX, '')) : '';
+  const getLatinName = ({ tags }: OsmWay): string => (tags.highway && (tags['name:en'] ?? tags.name)) ?? '';
+  const getLatinKey = (way: OsmWay): string => getNameKey(getLatinName(way).replace(ROAD_SUFFIX, ''));
   const hasArabicName = ({ tags }: OsmWay): boolean => hasArabicLetter(getDisplayName(tags) ?? '');
   const arabicNames = new Map(ways.filter(hasArabicName).map((way) => [getLatinKey(way), getDisplayName(way.tags)]));
   arabicNames.delete('');
 
   return ways.map((way) => {
-    const arabicName = !hasArabicName(way) && arabicNames.get(getLatinKey(way));
+    const arabicName = getLatinName(way) && !hasArabicName(way) && arabicNames.get(getLatinKey(way));
     return arabicName ? { ...way, tags: { ...way.tags, 'name:ar': arabicName } } : way;
   });
 }

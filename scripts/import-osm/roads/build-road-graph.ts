@@ -1,12 +1,14 @@
 import type { RoadGraph } from '@functions/dataset/road-graph';
 import type { RegionElements, TaggedNode } from '../osm/elements';
 import { getDisplayName } from '../osm/names';
-import { keepLargestComponent } from './connectivity';
+import { applyAccessZones } from './access-zones';
+import { findAirsideWays } from './airside';
 import { createEdges } from './edges';
 import { buildLinks } from './links';
+import { parseNodeControls } from './node-controls';
 import { packGraph } from './pack-graph';
 import { parseRestrictions } from './restrictions';
-import { isBlockingNode } from './road-tags';
+import { getRoundaboutExitBearings } from './roundabout-exits';
 import { applyTurnRules, type TurnRule } from './turn-rules';
 import { connectEdges, listMedianUTurns } from './turns';
 
@@ -20,13 +22,17 @@ function getExitNumbers(nodes: TaggedNode[]): Map<number, string> {
 }
 
 export function buildRoadGraph({ nodes, ways, restrictions }: RegionElements): RoadGraph {
-  const signalNodeIds = new Set(nodes.filter(({ tags }) => tags.highway === 'traffic_signals').map(({ id }) => id));
-  const blockedNodeIds = new Set(nodes.filter(({ tags }) => isBlockingNode(tags)).map(({ id }) => id));
+  const controls = parseNodeControls(nodes);
+  const airsideWays = findAirsideWays(ways, controls);
+  const landsideWays = ways.filter((way) => !airsideWays.has(way));
 
-  const edges = buildLinks(ways, [...signalNodeIds, ...blockedNodeIds]).flatMap(createEdges);
-  connectEdges(edges, signalNodeIds, blockedNodeIds);
+  const edges = buildLinks(landsideWays, controls.keys()).flatMap(createEdges);
+  connectEdges(edges, controls);
 
   const uTurnRules = edges.flatMap(listMedianUTurns).map((sequence): TurnRule => ({ kind: 'medianUTurn', sequence }));
   const ruledEdges = applyTurnRules(edges, [...parseRestrictions(restrictions, edges), ...uTurnRules]);
-  return packGraph(keepLargestComponent(ruledEdges), getExitNumbers(nodes));
+  return packGraph(applyAccessZones(ruledEdges), {
+    exitNumbers: getExitNumbers(nodes),
+    roundaboutExitBearingsDeg: getRoundaboutExitBearings(ways),
+  });
 }

@@ -1,29 +1,56 @@
 import type { Edge } from './edges';
 
-function findReachableEdges(start: Edge, listNeighbours: (edge: Edge) => Edge[], candidates: Set<Edge>): Set<Edge> {
-  const reached = new Set([start]);
-  // A Set's iterator also visits the members that are added during the loop.
-  for (const edge of reached) {
-    for (const neighbour of listNeighbours(edge)) if (candidates.has(neighbour)) reached.add(neighbour);
+const UNASSIGNED = -1;
+
+/**
+ * Returns the id of each edge's strongly connected component, by `Edge.index`. An id is the index of one member. This
+ * is Tarjan's algorithm with an explicit stack, because a road graph is too deep for recursion.
+ */
+export function findComponents(edges: Edge[], isTurnAllowed: (from: Edge, to: Edge) => boolean): Int32Array {
+  const componentIds = new Int32Array(edges.length).fill(UNASSIGNED);
+  const visitOrders = new Int32Array(edges.length).fill(UNASSIGNED);
+  const lowLinks = new Int32Array(edges.length);
+  const nextTurnIndexes = new Uint8Array(edges.length);
+  const unassignedStack: number[] = [];
+  const searchStack: number[] = [];
+  let visitCount = 0;
+
+  function startVisit(index: number): void {
+    visitOrders[index] = lowLinks[index] = visitCount++;
+    unassignedStack.push(index);
+    searchStack.push(index);
   }
-  return reached;
+
+  function finishVisit(index: number): void {
+    searchStack.pop();
+    if (lowLinks[index] === visitOrders[index]) {
+      for (const member of unassignedStack.splice(unassignedStack.lastIndexOf(index))) componentIds[member] = index;
+    } else {
+      const parent = searchStack[searchStack.length - 1];
+      lowLinks[parent] = Math.min(lowLinks[parent], lowLinks[index]);
+    }
+  }
+
+  for (let root = 0; root < edges.length; root++) {
+    if (visitOrders[root] === UNASSIGNED) startVisit(root);
+    while (searchStack.length > 0) {
+      const edge = edges[searchStack[searchStack.length - 1]];
+      if (nextTurnIndexes[edge.index] === edge.turns.length) {
+        finishVisit(edge.index);
+        continue;
+      }
+      const next = edge.turns[nextTurnIndexes[edge.index]++].edge;
+      if (componentIds[next.index] !== UNASSIGNED || !isTurnAllowed(edge, next)) continue;
+      if (visitOrders[next.index] === UNASSIGNED) startVisit(next.index);
+      else lowLinks[edge.index] = Math.min(lowLinks[edge.index], visitOrders[next.index]);
+    }
+  }
+  return componentIds;
 }
 
-/** Returns the largest set of edges that can all reach each other, and removes the turns that leave it. */
-export function keepLargestComponent(edges: Edge[]): Edge[] {
-  const previousEdges = new Map<Edge, Edge[]>(edges.map((edge) => [edge, []]));
-  for (const edge of edges) for (const turn of edge.turns) previousEdges.get(turn.edge)?.push(edge);
-
-  const unassigned = new Set(edges);
-  let largest = new Set<Edge>();
-  for (const start of unassigned) {
-    if (unassigned.size <= largest.size) break;
-    const successors = findReachableEdges(start, (edge) => edge.turns.map((turn) => turn.edge), unassigned);
-    const component = findReachableEdges(start, (edge) => previousEdges.get(edge) ?? [], successors);
-    for (const edge of component) unassigned.delete(edge);
-    if (component.size > largest.size) largest = component;
-  }
-
-  for (const edge of largest) edge.turns = edge.turns.filter((turn) => largest.has(turn.edge));
-  return edges.filter((edge) => largest.has(edge));
+/** Returns the id of the component that has the most edges. */
+export function findLargestComponent(componentIds: Int32Array): number {
+  const sizes = new Uint32Array(componentIds.length);
+  for (const id of componentIds) sizes[id]++;
+  return sizes.reduce((largestId, size, id) => (size > sizes[largestId] ? id : largestId), 0);
 }

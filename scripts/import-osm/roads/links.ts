@@ -1,14 +1,18 @@
 import type { LatLng } from '@darbak/core/geo';
 import { createPath, slicePath } from '@darbak/core/path';
 import { range, sortBy } from 'es-toolkit';
-import { isLocalStreet, isMainRoad, type Road } from '@functions/dataset/road-graph';
+import { isLocalStreet, isMainRoad, PUBLIC_ZONE, type Road } from '@functions/dataset/road-graph';
 import type { OsmNode, OsmWay } from '../osm/elements';
-import { isReversedWay, parseRoad } from './road-tags';
+import { parseWayAccess, type Access } from './access-tags';
+import { parseRoad } from './road-tags';
 
 /** The piece of a way between two junctions. A one-way link has its points in the direction of travel. */
 export interface Link {
   wayId: number;
   road: Road;
+  access: Access;
+  /** See `RoadGraph.edgeZone`. */
+  zone: number;
   startNodeId: number;
   endNodeId: number;
   points: LatLng[];
@@ -18,6 +22,7 @@ export interface Link {
 interface RoadWay {
   wayId: number;
   road: Road;
+  access: Access;
   nodes: OsmNode[];
 }
 
@@ -42,7 +47,8 @@ function parseRoadWays(ways: OsmWay[]): RoadWay[] {
     const road = roadsByKey.get(key) ?? parsedRoad;
     roadsByKey.set(key, road);
     const distinctNodes = nodes.filter((node, index) => node.id !== nodes[index - 1]?.id);
-    return { wayId: id, road, nodes: isReversedWay(tags) ? distinctNodes.reverse() : distinctNodes };
+    const { access, directions } = parseWayAccess(tags);
+    return { wayId: id, road, access, nodes: directions[0] === 'backward' ? distinctNodes.reverse() : distinctNodes };
   });
 }
 
@@ -80,12 +86,13 @@ export function buildLinks(ways: OsmWay[], extraJunctionIds: Iterable<number>): 
   }
 
   const links: Link[] = [];
-  for (const { wayId, road, nodes } of roadWays) {
+  for (const { wayId, road, access, nodes } of roadWays) {
     let startIndex = 0;
     for (let index = 1; index < nodes.length; index++) {
       if (index < nodes.length - 1 && !junctionIds.has(nodes[index].id)) continue;
       const { points, lengthM } = createPath(nodes.slice(startIndex, index + 1));
-      links.push({ wayId, road, startNodeId: nodes[startIndex].id, endNodeId: nodes[index].id, points, lengthM });
+      const [startNodeId, endNodeId] = [nodes[startIndex].id, nodes[index].id];
+      links.push({ wayId, road, access, zone: PUBLIC_ZONE, startNodeId, endNodeId, points, lengthM });
       startIndex = index;
     }
   }

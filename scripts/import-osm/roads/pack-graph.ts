@@ -1,15 +1,32 @@
 import { getBounds } from '@darbak/core/geo';
 import { getTravelTimeS } from '@darbak/core/speed';
-import { uniq } from 'es-toolkit';
 import Flatbush from 'flatbush';
 import { NO_SEGMENT, UNLIMITED_REACH_S, type RoadGraph, type TurnTable } from '@functions/dataset/road-graph';
-import { groupIntoMap } from '@functions/group-into-map';
-import type { Edge } from './edges';
+import { getEndNodeId, numberEdges, type Edge } from './edges';
 import type { Link } from './links';
 
-function createIndexLookup<Item>(items: Item[]): (item: Item) => number {
-  const indexes = new Map(items.map((item, index) => [item, index]));
-  return (item) => indexes.get(item) ?? -1;
+/** What the directions need to know about some junctions, by OpenStreetMap node id. */
+interface JunctionDetails {
+  exitNumbers: Map<number, string>;
+  roundaboutExitBearingsDeg: Map<number, number[]>;
+}
+
+/** Numbers the distinct values of `items` in order of appearance, and returns the number of each item. */
+function indexDistinct<Item>(items: Item[]): { indexes: Uint32Array; indexByValue: Map<Item, number> } {
+  const indexByValue = new Map<Item, number>();
+  const indexes = items.map((item) => {
+    const index = indexByValue.get(item) ?? indexByValue.size;
+    indexByValue.set(item, index);
+    return index;
+  });
+  return { indexes: new Uint32Array(indexes), indexByValue };
+}
+
+/** Returns how often each integer below `valueCount` occurs in `values`. */
+function countValues(values: Uint32Array, valueCount: number): Uint32Array {
+  const counts = new Uint32Array(valueCount);
+  for (const value of values) counts[value]++;
+  return counts;
 }
 
 /** Returns `[0, counts[0], counts[0] + counts[1], ...]`. */
@@ -20,18 +37,22 @@ function toOffsets(counts: ArrayLike<number>): Uint32Array {
 }
 
 function packTurns(edges: Edge[]): TurnTable {
-  const getEdgeIndex = createIndexLookup(edges);
-  const turns = edges.flatMap((edge) => edge.turns);
-  return {
-    edgeFirstTurn: toOffsets(edges.map((edge) => edge.turns.length)),
-    turnEdge: Uint32Array.from(turns, (turn) => getEdgeIndex(turn.edge)),
-    turnDurationS: Uint8Array.from(turns, (turn) => turn.durationS),
-  };
+  numberEdges(edges);
+  const edgeFirstTurn = toOffsets(edges.map(({ turns }) => turns.length));
+  const turnEdge = new Uint32Array(edgeFirstTurn[edges.length]);
+  const turnDurationS = new Uint8Array(turnEdge.length);
+  let turnIndex = 0;
+  for (const { turns } of edges) {
+    for (const { edge, durationS } of turns) {
+      turnEdge[turnIndex] = edge.index;
+      turnDurationS[turnIndex++] = durationS;
+    }
+  }
+  return { edgeFirstTurn, turnEdge, turnDurationS };
 }
 
 function reverseTurnTable({ edgeFirstTurn, turnEdge, turnDurationS }: TurnTable): TurnTable {
-  const turnCounts = new Uint32Array(edgeFirstTurn.length - 1);
-  for (const edge of turnEdge) turnCounts[edge]++;
+  const turnCounts = countValues(turnEdge, edgeFirstTurn.length - 1);
   const reversed = {
     edgeFirstTurn: toOffsets(turnCounts),
     turnEdge: new Uint32Array(turnEdge.length),
@@ -59,32 +80,35 @@ function buildLinkIndex(links: Link[]): Uint8Array {
 }
 
 /** `edges` must be ordered by link. The result has no traffic segments and no limits on reach yet. */
-export function packGraph(edges: Edge[], exitNumbersByNodeId: Map<number, string>): RoadGraph {
-  const edgesByLink = groupIntoMap(edges, (edge) => edge.link);
-  const links = [...edgesByLink.keys()];
+export function packGraph(edges: Edge[], junctionDetails: JunctionDetails): RoadGraph {
+  const { indexes: edgeLink, indexByValue: linkIndexes } = indexDistinct(edges.map(({ link }) => link));
+  const links = [...linkIndexes.keys()];
+  const { indexes: linkRoad, indexByValue: roadIndexes } = indexDistinct(links.map(({ road }) => road));
+  const { indexes: edgeEndJunction, indexByValue: junctionIndexes } = indexDistinct(edges.map(getEndNodeId));
   const points = links.flatMap((link) => link.points);
-  const roads = uniq(links.map((link) => link.road));
-  const getRoadIndex = createIndexLookup(roads);
-  const getJunctionIndex = createIndexLookup(uniq(edges.map((edge) => edge.endNodeId)));
   const turns = packTurns(edges);
 
+  function keyByJunction<Value>(valuesByNodeId: Map<number, Value>): Record<number, Value> {
+    const entries = [...valuesByNodeId].filter(([nodeId]) => junctionIndexes.has(nodeId));
+    return Object.fromEntries(entries.map(([nodeId, value]) => [junctionIndexes.get(nodeId), value]));
+  }
+
   return {
-    roads,
-    exitNumbers: Object.fromEntries([...exitNumbersByNodeId].map(([id, exit]) => [getJunctionIndex(id), exit])),
-    pointLat: Float64Array.from(points, (point) => point.lat),
-    pointLng: Float64Array.from(points, (point) => point.lng),
-    linkRoad: Uint32Array.from(links, (link) => getRoadIndex(link.road)),
+    roads: [...roadIndexes.keys()],
+    exitNumbers: keyByJunction(junctionDetails.exitNumbers),
+    roundaboutExitBearingsDeg: keyByJunction(junctionDetails.roundaboutExitBearingsDeg),
+    pointLat: new Float64Array(points.map(({ lat }) => lat)),
+    pointLng: new Float64Array(points.map(({ lng }) => lng)),
+    linkRoad,
     linkFirstPoint: toOffsets(links.map((link) => link.points.length)),
-    linkFirstEdge: toOffsets([...edgesByLink.values()].map((linkEdges) => linkEdges.length)),
+    linkFirstEdge: toOffsets(countValues(edgeLink, links.length)),
     linkIndex: buildLinkIndex(links),
-    edgeLink: Uint32Array.from(
-      edges.map((edge) => edge.link),
-      createIndexLookup(links),
-    ),
-    edgeIsReversed: Uint8Array.from(edges, (edge) => Number(edge.isReversed)),
-    edgeEndJunction: Uint32Array.from(edges, (edge) => getJunctionIndex(edge.endNodeId)),
-    edgeLengthM: Float32Array.from(edges, ({ link }) => link.lengthM),
-    edgeFreeFlowS: Float32Array.from(edges, ({ link }) => getTravelTimeS(link.lengthM, link.road.freeFlowKmh)),
+    edgeLink,
+    edgeIsReversed: new Uint8Array(edges.map(({ isReversed }) => Number(isReversed))),
+    edgeEndJunction,
+    edgeLengthM: new Float32Array(edges.map(({ link }) => link.lengthM)),
+    edgeFreeFlowS: new Float32Array(edges.map(({ link }) => getTravelTimeS(link.lengthM, link.road.freeFlowKmh))),
+    edgeZone: new Uint32Array(edges.map(({ link }) => link.zone)),
     edgeSegment: new Int32Array(edges.length).fill(NO_SEGMENT),
     edgeReachS: new Uint16Array(edges.length).fill(UNLIMITED_REACH_S),
     turns,

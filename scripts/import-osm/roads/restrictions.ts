@@ -1,6 +1,6 @@
 import { groupIntoMap } from '@functions/group-into-map';
 import type { OsmMember, OsmRelation } from '../osm/elements';
-import type { Edge } from './edges';
+import { getEndNodeId, type Edge } from './edges';
 import type { TurnRule } from './turn-rules';
 
 const MAX_SEQUENCE_LENGTH = 12;
@@ -37,13 +37,15 @@ function parseRestriction(relation: OsmRelation, edgesByWay: Map<number, Edge[]>
 
   return listMemberIds(relation, 'way', 'from')
     .flatMap((wayId) => edgesByWay.get(wayId) ?? [])
-    .filter((edge) => viaWayIds.length > 0 || viaNodeIds.includes(edge.endNodeId))
+    .filter((edge) => viaWayIds.length > 0 || viaNodeIds.includes(getEndNodeId(edge)))
     .flatMap((edge) => extendSequence([edge], viaWayIds, toWayIds))
     .filter(matchesManeuver)
     .map((sequence) => ({ kind, sequence }));
 }
 
 export function parseRestrictions(relations: OsmRelation[], edges: Edge[]): TurnRule[] {
-  const edgesByWay = groupIntoMap(edges, (edge) => edge.link.wayId);
+  const fromWayIds = new Set(relations.flatMap((relation) => listMemberIds(relation, 'way', 'from')));
+  const fromEdges = edges.filter(({ link }) => fromWayIds.has(link.wayId));
+  const edgesByWay = groupIntoMap(fromEdges, ({ link }) => link.wayId);
   return relations.flatMap((relation) => parseRestriction(relation, edgesByWay));
 }

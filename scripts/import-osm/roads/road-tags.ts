@@ -2,6 +2,7 @@ import { toWesternDigits } from '@darbak/core/text';
 import type { Road, RoadClass } from '@functions/dataset/road-graph';
 import type { Tags } from '../osm/elements';
 import { getDisplayName } from '../osm/names';
+import { ACCESS, isRoundabout, parseWayAccess } from './access-tags';
 
 interface HighwayProfile {
   roadClass: RoadClass;
@@ -24,6 +25,7 @@ const HIGHWAY_PROFILES = new Map<string, HighwayProfile>([
   ['tertiary_link', { roadClass: 'tertiary', defaultKmh: 32, maxKmh: 40 }],
   ['unclassified', { roadClass: 'residential', defaultKmh: 32, maxKmh: 55 }],
   ['residential', { roadClass: 'residential', defaultKmh: 25, maxKmh: 32 }],
+  ['road', { roadClass: 'residential', defaultKmh: 25, maxKmh: 32 }],
   ['living_street', { roadClass: 'residential', defaultKmh: 15, maxKmh: 20 }],
   ['service', { roadClass: 'service', defaultKmh: 15, maxKmh: 25 }],
 ]);
@@ -33,15 +35,22 @@ const ROUNDABOUT_MAX_KMH = 35;
 const PLAUSIBLE_LIMIT_KMH = { min: 10, max: 140 };
 const KMH_PER_MPH = 1.609344;
 
-/** From the most specific key to the most general. */
-const ACCESS_KEYS = ['motorcar', 'motor_vehicle', 'vehicle', 'access'];
-const DENIED_ACCESS = ['no', 'private', 'military', 'emergency', 'agricultural', 'forestry', 'bus', 'psv'];
-const DESTINATION_ACCESS = ['destination', 'customers', 'delivery', 'permit', 'residents', 'students'];
-const DESTINATION_SERVICES = ['parking_aisle', 'driveway', 'drive-through'];
-const FIXED_BARRIERS = ['block', 'bollard', 'jersey_barrier', 'wall', 'fence', 'chain', 'ditch'];
+/** The share of a paved road's speed that each kind of unpaved surface allows, and its highest speed. */
+const UNPAVED_PROFILES = [
+  { surfaces: ['compacted', 'fine_gravel'], speedShare: 0.8, maxKmh: 50 },
+  { surfaces: ['unpaved', 'gravel', 'pebblestone', 'dirt', 'earth', 'ground', 'clay'], speedShare: 0.6, maxKmh: 30 },
+  { surfaces: ['sand', 'mud', 'grass', 'rock'], speedShare: 0.4, maxKmh: 15 },
+];
 
-function getAccess(tags: Tags): string | undefined {
-  return ACCESS_KEYS.map((key) => tags[key]).find((value) => value !== undefined);
+const DESTINATION_SERVICES = ['parking_aisle', 'driveway', 'drive-through'];
+/** These look like roads from a car, but no route uses them. */
+const UNROUTED_ROADWAYS = ['track', 'busway'];
+/** A way whose whole name is a bus service, such as "BRT 13" or "Riyadh Bus Route", runs beside the cars' road. */
+const BUS_SERVICE_NAME = /^(brt(\b|\d)|(used? for )?(\w+ )?bus( route| lane)?$)/i;
+const BUS_ONLY_NOTE = /\bbus(es)? only\b/i;
+
+function isBusway({ name, 'name:en': englishName }: Tags): boolean {
+  return BUS_SERVICE_NAME.test(name ?? englishName ?? '') || BUS_ONLY_NOTE.test(englishName ?? name ?? '');
 }
 
 function parseSpeedLimitKmh(maxspeed = ''): number | null {
@@ -52,40 +61,41 @@ function parseSpeedLimitKmh(maxspeed = ''): number | null {
   return isPlausible ? limitKmh : null;
 }
 
-/** True when traffic runs against the order of the way's nodes. */
-export function isReversedWay(tags: Tags): boolean {
-  return tags.oneway === '-1' || tags.oneway === 'reverse';
+function getFreeFlowKmh(tags: Tags, profile: HighwayProfile, speedLimitKmh: number | null): number {
+  const uncappedKmh = speedLimitKmh ? speedLimitKmh * FREE_FLOW_SHARE_OF_LIMIT : profile.defaultKmh;
+  const pavedKmh = Math.min(uncappedKmh, isRoundabout(tags) ? ROUNDABOUT_MAX_KMH : profile.maxKmh);
+  const unpaved = UNPAVED_PROFILES.find(({ surfaces }) => surfaces.includes(tags.surface ?? ''));
+  return Math.round(unpaved ? Math.min(pavedKmh * unpaved.speedShare, unpaved.maxKmh) : pavedKmh);
 }
 
-export function isBlockingNode(tags: Tags): boolean {
-  if (!tags.barrier) return false;
-  const access = getAccess(tags);
-  return access ? DENIED_ACCESS.includes(access) : FIXED_BARRIERS.includes(tags.barrier);
+/** True for a way that a driver sees as a road, whoever may use it. */
+export function isRoadway({ highway = '', area }: Tags): boolean {
+  return area !== 'yes' && (HIGHWAY_PROFILES.has(highway) || UNROUTED_ROADWAYS.includes(highway));
 }
 
 /** Returns null for a way that a private car cannot use. */
 export function parseRoad(tags: Tags): Road | null {
-  const { highway = '', oneway = '', junction = '', service = '' } = tags;
+  const { highway = '', service = '', bridge = 'no' } = tags;
   const profile = HIGHWAY_PROFILES.get(highway);
-  const access = getAccess(tags) ?? 'yes';
-  const isUnusable = tags.area === 'yes' || oneway === 'reversible' || service === 'emergency_access';
-  if (!profile || isUnusable || DENIED_ACCESS.includes(access)) return null;
+  if (!profile || !isRoadway(tags)) return null;
+  const { access, directions } = parseWayAccess(tags);
+  const isUnusable = tags.oneway === 'reversible' || service === 'emergency_access' || isBusway(tags);
+  if (isUnusable || access === ACCESS.denied) return null;
 
-  const isRoundabout = junction === 'roundabout' || junction === 'circular';
-  const isImpliedOneWay = (isRoundabout || highway === 'motorway') && oneway !== 'no';
   const speedLimitKmh = parseSpeedLimitKmh(tags.maxspeed);
-  const uncappedKmh = speedLimitKmh ? Math.round(speedLimitKmh * FREE_FLOW_SHARE_OF_LIMIT) : profile.defaultKmh;
   return {
     name: getDisplayName(tags),
     ref: getDisplayName(tags, 'ref'),
-    destination: getDisplayName(tags, 'destination'),
+    destination: getDisplayName(tags, 'destination') ?? getDisplayName(tags, 'destination:street'),
     roadClass: profile.roadClass,
-    freeFlowKmh: Math.min(uncappedKmh, isRoundabout ? ROUNDABOUT_MAX_KMH : profile.maxKmh),
+    freeFlowKmh: getFreeFlowKmh(tags, profile, speedLimitKmh),
     speedLimitKmh,
-    isOneWay: isImpliedOneWay || isReversedWay(tags) || ['yes', 'true', '1'].includes(oneway),
+    isOneWay: directions.length === 1,
     isRamp: highway.endsWith('_link'),
-    isRoundabout,
+    isRoundabout: isRoundabout(tags),
     isTunnel: tags.tunnel === 'yes',
-    isDestinationOnly: DESTINATION_ACCESS.includes(access) || DESTINATION_SERVICES.includes(service),
+    isBridge: bridge !== 'no',
+    isDestinationOnly: access !== ACCESS.public || DESTINATION_SERVICES.includes(service),
+    isPrivate: access === ACCESS.private,
   };
 }

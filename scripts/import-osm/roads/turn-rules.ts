@@ -1,5 +1,5 @@
-import { groupIntoMap } from '@functions/group-into-map';
 import { isSameEdge, type Edge, type Turn } from './edges';
+import type { Link } from './links';
 import { MEDIAN_U_TURN_S } from './turns';
 
 /** A rule about the last turn of a sequence of edges, for drivers who followed the whole sequence. */
@@ -25,8 +25,9 @@ function getRuledTurns(turns: Turn[], { kind, sequence }: TurnRule): Turn[] {
  * of a sequence is replaced by a copy that only the previous edge leads to, so other traffic is not affected.
  */
 export function applyTurnRules(edges: Edge[], rules: TurnRule[]): Edge[] {
-  const edgesByLink = groupIntoMap(edges, (edge) => edge.link);
+  const copiesByLink = new Map<Link, Edge[]>();
   const previousEdgeByCopy = new Map<Edge, Edge>();
+  const listCopies = (link: Link): Edge[] => copiesByLink.get(link) ?? [];
 
   function findOrCreateCopy(previous: Edge, via: Edge): Edge | undefined {
     const turn = previous.turns.find(({ edge }) => isSameEdge(edge, via));
@@ -34,17 +35,20 @@ export function applyTurnRules(edges: Edge[], rules: TurnRule[]): Edge[] {
     const copy = { ...turn.edge };
     previous.turns = previous.turns.map((other) => (other === turn ? { ...turn, edge: copy } : other));
     previousEdgeByCopy.set(copy, previous);
-    edgesByLink.get(copy.link)?.push(copy);
+    copiesByLink.set(copy.link, [...listCopies(copy.link), copy]);
     return copy;
   }
 
   for (const rule of rules) {
     const [from, ...laterEdges] = rule.sequence;
-    for (const start of (edgesByLink.get(from.link) ?? []).filter((edge) => isSameEdge(edge, from))) {
+    for (const start of [from, ...listCopies(from.link).filter((copy) => isSameEdge(copy, from))]) {
       let current: Edge | undefined = start;
       for (const via of laterEdges.slice(0, -1)) current = current && findOrCreateCopy(current, via);
       if (current) current.turns = getRuledTurns(current.turns, rule);
     }
   }
-  return [...edgesByLink.values()].flat();
+  return edges.flatMap((edge, index) => {
+    const isLastOfLink = edge.link !== edges[index + 1]?.link;
+    return isLastOfLink && copiesByLink.has(edge.link) ? [edge, ...listCopies(edge.link)] : edge;
+  });
 }

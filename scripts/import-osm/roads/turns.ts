@@ -1,8 +1,11 @@
 import { getTurnAngleDeg } from '@darbak/core/geo';
 import { inRange } from 'es-toolkit';
+import { MAX_MEDIAN_CROSSING_M, MEDIAN_U_TURN_MIN_ANGLE_DEG } from '@functions/dataset/median-u-turn';
 import { getRoadRank, isHighway, isMainRoad } from '@functions/dataset/road-graph';
 import { groupIntoMap } from '@functions/group-into-map';
-import type { Edge } from './edges';
+import { ACCESS } from './access-tags';
+import { getEndNodeId, getStartNodeId, isReversal, type Edge } from './edges';
+import type { NodeControl, NodeControls } from './node-controls';
 
 const ROAD_CHANGE_S = 3;
 const RIGHT_TURN_S = 9;
@@ -12,7 +15,6 @@ const SHARP_TURN_S = 30;
 const REVERSAL_S = 60;
 /** Added to the two left turns of a U-turn across a median, for the wait for a gap in oncoming traffic. */
 export const MEDIAN_U_TURN_S = 15;
-const SIGNAL_S = 20;
 /** Few signals are mapped, so crossing an equal or larger road costs time without one too. */
 const MAIN_ROAD_CROSSING_S = 12;
 const STREET_CROSSING_S = 4;
@@ -20,8 +22,8 @@ const STREET_CROSSING_S = 4;
 const STRAIGHT_MAX_ANGLE_DEG = 35;
 const CROSSING_MIN_ANGLE_DEG = 55;
 const SHARP_MIN_ANGLE_DEG = 135;
-const MAX_MEDIAN_WIDTH_M = 50;
-const U_TURN_MIN_ANGLE_DEG = 150;
+
+const NO_CONTROL: NodeControl = { access: ACCESS.public, waitS: 0, isSignal: false };
 
 function getAngleDeg(from: Edge, to: Edge): number {
   return getTurnAngleDeg(from.endBearingDeg, to.startBearingDeg);
@@ -30,7 +32,7 @@ function getAngleDeg(from: Edge, to: Edge): number {
 function getManeuverDurationS(from: Edge, to: Edge, crossingS: number): number {
   const fromRoad = from.link.road;
   const toRoad = to.link.road;
-  if (from.link === to.link && from.isReversed !== to.isReversed) return REVERSAL_S;
+  if (isReversal(from, to)) return REVERSAL_S;
   if (fromRoad.isRoundabout) return 0;
   if (toRoad.isRoundabout) return RIGHT_TURN_S;
 
@@ -58,17 +60,17 @@ function isImpossibleTurn(from: Edge, to: Edge): boolean {
   return joinsRampAndHighway && Math.abs(getAngleDeg(from, to)) >= SHARP_MIN_ANGLE_DEG;
 }
 
-/** Fills in the `turns` of every edge. No turn passes through a node in `blockedNodeIds`. */
-export function connectEdges(edges: Edge[], signalNodeIds: Set<number>, blockedNodeIds: Set<number>): void {
-  const edgesByStartNode = groupIntoMap(edges, (edge) => edge.startNodeId);
+/** Fills in the `turns` and the `endAccess` of every edge. */
+export function connectEdges(edges: Edge[], controls: NodeControls): void {
+  const edgesByStartNode = groupIntoMap(edges, getStartNodeId);
   for (const edge of edges) {
-    const isBlocked = blockedNodeIds.has(edge.endNodeId);
-    const signalS = signalNodeIds.has(edge.endNodeId) ? SIGNAL_S : 0;
-    const nextEdges = edgesByStartNode.get(edge.endNodeId) ?? [];
-    const crossingS = signalS > 0 ? 0 : getCrossingDurationS(edge, nextEdges);
+    const { access, waitS, isSignal } = controls.get(getEndNodeId(edge)) ?? NO_CONTROL;
+    const nextEdges = edgesByStartNode.get(getEndNodeId(edge)) ?? [];
+    const crossingS = isSignal ? 0 : getCrossingDurationS(edge, nextEdges);
+    edge.endAccess = access;
     edge.turns = nextEdges
-      .filter((next) => (isBlocked ? next.link === edge.link : !isImpossibleTurn(edge, next)))
-      .map((next) => ({ edge: next, durationS: getManeuverDurationS(edge, next, crossingS) + signalS }));
+      .filter((next) => (access === ACCESS.denied ? isReversal(edge, next) : !isImpossibleTurn(edge, next)))
+      .map((next) => ({ edge: next, durationS: getManeuverDurationS(edge, next, crossingS) + waitS }));
   }
 }
 
@@ -76,9 +78,9 @@ export function connectEdges(edges: Edge[], signalNodeIds: Set<number>, blockedN
 export function listMedianUTurns(from: Edge): Edge[][] {
   if (!from.link.road.isOneWay || from.link.road.isRoundabout) return [];
   return from.turns.flatMap(({ edge: via }) => {
-    if (via.link.lengthM > MAX_MEDIAN_WIDTH_M || getAngleDeg(from, via) >= 0) return [];
+    if (via.link.lengthM > MAX_MEDIAN_CROSSING_M || getAngleDeg(from, via) >= 0) return [];
     return via.turns
-      .filter(({ edge: to }) => to.link.road.isOneWay && Math.abs(getAngleDeg(from, to)) >= U_TURN_MIN_ANGLE_DEG)
+      .filter(({ edge: to }) => to.link.road.isOneWay && Math.abs(getAngleDeg(from, to)) >= MEDIAN_U_TURN_MIN_ANGLE_DEG)
       .map(({ edge: to }) => [from, via, to]);
   });
 }

@@ -25,7 +25,7 @@ const SUITES: Record<string, (args: string[]) => Promise<void>> = {
 runMain(async () => {
   const [suiteName, ...args] = process.argv.slice(2);
   if (suiteName && !SUITES[suiteName]) throw new Error(`Usage: npm test -- [${Object.keys(SUITES).join('|')}] [FILE]`);
-  buildSampleDataset();
+  await buildSampleDataset();
   for (const runSuite of suiteName ? [SUITES[suiteName]] : Object.values(SUITES)) await runSuite(args);
   await exitCleanly(0);
 });

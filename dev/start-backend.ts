@@ -6,7 +6,7 @@ import { runMain } from './processes';
 import { TEST_LOGIN } from './test-login';
 
 runMain(async () => {
-  await startEmulators(prepareDataset());
+  await startEmulators(await prepareDataset());
   await createUser(TEST_LOGIN);
   startScheduler();
   console.log(`The backend is ready at ${FUNCTIONS_URL}. Press Ctrl-C to stop.`);

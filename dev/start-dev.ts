@@ -25,7 +25,7 @@ runMain(async () => {
     stdio: ['ignore', 'ignore', 'inherit'],
   });
 
-  const datasetDirectory = prepareDataset();
+  const datasetDirectory = await prepareDataset();
   const bundling = buildFirstBundle();
   await startEmulators(datasetDirectory);
   setBackendNowMs(getNextRushHourMs());

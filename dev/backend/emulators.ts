@@ -2,6 +2,7 @@ import { copyFileSync, existsSync, mkdirSync, openSync, writeFileSync } from 'no
 import { join } from 'node:path';
 import { EMULATOR_PORTS } from '@darbak/core/emulator-ports';
 import { bundleServerCode } from '@scripts/bundle-server';
+import { assertDatasetIsImported } from '@scripts/imported-dataset';
 import { IMPORTED_DATASET_DIRECTORY } from '@scripts/paths';
 import { mapValues } from 'es-toolkit';
 import waitOn from 'wait-on';
@@ -15,10 +16,13 @@ const START_TIMEOUT_MS = 180_000;
 const LOG_PATH = join(BACKEND_DIRECTORY, 'emulators.log');
 
 /** Returns the directory of the imported dataset, or else generates the sample cities and returns theirs. */
-export function prepareDataset(): string {
-  if (existsSync(IMPORTED_DATASET_DIRECTORY)) return IMPORTED_DATASET_DIRECTORY;
+export async function prepareDataset(): Promise<string> {
+  if (existsSync(IMPORTED_DATASET_DIRECTORY)) {
+    assertDatasetIsImported(IMPORTED_DATASET_DIRECTORY);
+    return IMPORTED_DATASET_DIRECTORY;
+  }
   console.log('Generating the sample cities. For real roads, run "npm run import:osm".');
-  buildSampleDataset();
+  await buildSampleDataset();
   return SAMPLE_DATASET_DIRECTORY;
 }
 

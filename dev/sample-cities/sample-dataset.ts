@@ -1,6 +1,7 @@
 import { CITIES, listRegionCities, REGION_IDS, type CityId, type RegionId } from '@darbak/core/cities';
 import { compileDataset } from '@scripts/import-osm/compile-dataset';
 import type { OsmWay, RegionElements } from '@scripts/import-osm/osm/elements';
+import { createExtract } from '@scripts/import-osm/osm/extract';
 import { compact, zipObject } from 'es-toolkit';
 import { SAMPLE_DATASET_DIRECTORY } from '../paths';
 import { parseCoordinates, type CityTable } from './city-table';
@@ -43,7 +44,8 @@ function createRegionElements(region: RegionId, regionIndex: number): RegionElem
   };
 }
 
-export function buildSampleDataset(): void {
+export async function buildSampleDataset(): Promise<void> {
   const elements = zipObject([...REGION_IDS], REGION_IDS.map(createRegionElements));
-  compileDataset(elements, { outputDirectory: SAMPLE_DATASET_DIRECTORY, isSample: true });
+  const options = { outputDirectory: SAMPLE_DATASET_DIRECTORY, isSample: true, allowsFewerRoads: true };
+  await compileDataset([createExtract(elements)], options);
 }

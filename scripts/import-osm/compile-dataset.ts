@@ -1,37 +1,23 @@
 import { createHash } from 'node:crypto';
 import { mkdirSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { CITIES, CITY_IDS, findCity, REGION_IDS, type CityId, type RegionId } from '@darbak/core/cities';
-import { sumBy } from 'es-toolkit';
-import {
-  DATASET_FORMAT_VERSION,
-  MANIFEST_FILE,
-  type CitySummary,
-  type Manifest,
-} from '@functions/dataset/dataset-files';
-import { compileRegion } from './compile-region';
-import { ImportError } from './import-error';
-import type { RegionElements } from './osm/elements';
-import { parseRoad } from './roads/road-tags';
+import { REGION_IDS, type RegionId } from '@darbak/core/cities';
+import { compact, sumBy } from 'es-toolkit';
+import { DATASET_FORMAT_VERSION, MANIFEST_FILE, type Manifest } from '@functions/dataset/dataset-files';
+import type { CityCounts } from './compile-region';
+import type { Extract } from './osm/extract';
+import { assertCitiesHaveRoads, assertRoadLengthsArePlausible } from './road-coverage';
+import { withWorkerPool, type WorkerPool } from './worker-pool';
 
 interface CompileOptions {
   outputDirectory: string;
   isSample: boolean;
-  onRegionStart?: (region: RegionId) => void;
+  /** Accepts a city with implausibly few roads, or with far fewer than in `outputDirectory`. */
+  allowsFewerRoads: boolean;
+  onWarnings?: (region: RegionId, warnings: string[]) => void;
 }
 
 const VERSION_LENGTH = 12;
-
-function assertCitiesHaveRoads(elements: Record<RegionId, RegionElements>): void {
-  const hasRoads = (city: CityId): boolean =>
-    elements[CITIES[city].region].ways.some(
-      ({ nodes, tags }) => nodes.some((node) => findCity(node) === city) && parseRoad(tags) !== null,
-    );
-  const emptyCities = CITY_IDS.filter((city) => !hasRoads(city));
-  if (emptyCities.length > 0) {
-    throw new ImportError(`The input has no roads in ${emptyCities.join(', ')}. It must cover all five cities.`);
-  }
-}
 
 function hashDirectory(directory: string): string {
   const hash = createHash('sha256');
@@ -39,28 +25,60 @@ function hashDirectory(directory: string): string {
   return hash.digest('hex').slice(0, VERSION_LENGTH);
 }
 
+function summarizeCities(cityCounts: CityCounts[]): Manifest['cities'] {
+  const entries = cityCounts.map(({ city, ...counts }, index) => {
+    const firstSegmentId = sumBy(cityCounts.slice(0, index), ({ segmentCount }) => segmentCount);
+    return [city, { ...counts, firstSegmentId }];
+  });
+  return Object.fromEntries(entries);
+}
+
+/** No task depends on another that runs at the same time, so the output is the same for any number of threads. */
+async function compileRegions(
+  pool: WorkerPool,
+  directory: string,
+  extracts: Extract[],
+  options: CompileOptions,
+): Promise<Manifest['cities']> {
+  const roadTasks = REGION_IDS.map((region) => {
+    const serializedParts = extracts.map((extract) => extract[region]);
+    return pool.runTask('compileRoads', directory, region, serializedParts);
+  });
+  const regions = compact(await Promise.all(roadTasks));
+
+  const cityCounts = regions.flatMap((roads) => roads.cityCounts);
+  assertCitiesHaveRoads(cityCounts);
+  if (!options.allowsFewerRoads) assertRoadLengthsArePlausible(cityCounts, options.outputDirectory);
+  for (const { region, warnings } of regions) options.onWarnings?.(region, warnings);
+
+  const cities = summarizeCities(cityCounts);
+  await Promise.all([
+    ...regions.map((roads) =>
+      pool.runTask('compileTraffic', directory, roads, cities[roads.cityCounts[0].city].firstSegmentId),
+    ),
+    ...regions.map(({ region, graph }) => pool.runTask('compileLandmarks', directory, region, graph)),
+  ]);
+  return cities;
+}
+
 /** Compiles into a staging directory first, so a failure leaves the dataset in `outputDirectory` intact. */
-export function compileDataset(elements: Record<RegionId, RegionElements>, options: CompileOptions): Manifest {
-  assertCitiesHaveRoads(elements);
+export async function compileDataset(extracts: Extract[], options: CompileOptions): Promise<Manifest> {
   const stagingDirectory = `${options.outputDirectory}.staging`;
   rmSync(stagingDirectory, { recursive: true, force: true });
   mkdirSync(stagingDirectory, { recursive: true });
-
-  const summaries: [CityId, CitySummary][] = [];
-  for (const region of REGION_IDS) {
-    options.onRegionStart?.(region);
-    const firstSegmentId = sumBy(summaries, ([, summary]) => summary.segmentCount);
-    summaries.push(...compileRegion(stagingDirectory, region, elements[region], firstSegmentId));
+  try {
+    const cities = await withWorkerPool((pool) => compileRegions(pool, stagingDirectory, extracts, options));
+    const manifest: Manifest = {
+      formatVersion: DATASET_FORMAT_VERSION,
+      datasetVersion: hashDirectory(stagingDirectory),
+      isSample: options.isSample,
+      cities,
+    };
+    writeFileSync(join(stagingDirectory, MANIFEST_FILE), JSON.stringify(manifest, null, 2));
+    rmSync(options.outputDirectory, { recursive: true, force: true });
+    renameSync(stagingDirectory, options.outputDirectory);
+    return manifest;
+  } finally {
+    rmSync(stagingDirectory, { recursive: true, force: true });
   }
-
-  const manifest: Manifest = {
-    formatVersion: DATASET_FORMAT_VERSION,
-    datasetVersion: hashDirectory(stagingDirectory),
-    isSample: options.isSample,
-    cities: Object.fromEntries(summaries) as Manifest['cities'],
-  };
-  writeFileSync(join(stagingDirectory, MANIFEST_FILE), JSON.stringify(manifest, null, 2));
-  rmSync(options.outputDirectory, { recursive: true, force: true });
-  renameSync(stagingDirectory, options.outputDirectory);
-  return manifest;
 }

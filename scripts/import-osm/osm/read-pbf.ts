@@ -3,7 +3,6 @@ import type { TransformCallback } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import { OSMTransform } from 'osm-pbf-parser-node';
-import { ImportError } from '../import-error';
 import type { OsmMember, Tags } from './elements';
 
 export type PbfElement =
@@ -39,15 +38,11 @@ export async function readPbf(
   onElement: (element: PbfElement) => void,
   onProgress: (byteCount: number) => void,
 ): Promise<void> {
-  try {
-    const header = await buffer(createReadStream(path, { end: SIGNATURE_SEARCH_BYTES }));
-    if (!header.includes(SIGNATURE)) throw new Error('it is not an .osm.pbf file');
+  const header = await buffer(createReadStream(path, { end: SIGNATURE_SEARCH_BYTES }));
+  if (!header.includes(SIGNATURE)) throw new Error('it is not an .osm.pbf file');
 
-    const file = createReadStream(path).on('data', (chunk) => onProgress(chunk.length));
-    await pipeline(file, new PbfParser(), async (blocks: AsyncIterable<PbfElement[]>) => {
-      for await (const elements of blocks) elements.forEach(onElement);
-    });
-  } catch (cause) {
-    throw new ImportError(`Cannot import ${path}: ${(cause as Error).message}`, { cause });
-  }
+  const file = createReadStream(path).on('data', (chunk) => onProgress(chunk.length));
+  await pipeline(file, new PbfParser(), async (blocks: AsyncIterable<PbfElement[]>) => {
+    for await (const elements of blocks) elements.forEach(onElement);
+  });
 }

@@ -1,11 +1,11 @@
-import { mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { CITIES } from '@darbak/core/cities';
 import { noop } from 'es-toolkit';
 import { encodeDataBlock, encodeHeaderBlock } from '@test/support/pbf-writer';
-import { compileDataset } from './compile-dataset';
-import { readExtracts } from './osm/read-extracts';
+import { mergeRegionElements } from './osm/extract';
+import { readExtracts } from './read-extracts';
 
 const directory = mkdtempSync(join(tmpdir(), 'darbak-'));
 afterAll(() => rmSync(directory, { recursive: true }));
@@ -23,25 +23,31 @@ const EXTRACT = Buffer.concat([
   ]),
 ]);
 
-function readBytes(...contents: Buffer[]) {
+async function readRiyadh(...contents: Buffer[]) {
   const paths = contents.map((_, index) => join(directory, `${index}.osm.pbf`));
   paths.forEach((path, index) => writeFileSync(path, contents[index]));
-  return readExtracts(paths, noop);
+  const extracts = await readExtracts(paths, noop);
+  return mergeRegionElements(extracts.map(({ riyadh }) => riyadh));
 }
 
 it('keeps only what lies in the cities', async () => {
-  expect((await readBytes(EXTRACT)).riyadh).toMatchObject({
+  expect(await readRiyadh(EXTRACT)).toMatchObject({
     nodes: [{ id: 1 }],
     ways: [{ nodes: [{ id: 1 }, { id: 2 }] }],
   });
 });
 
+it('keeps a node whose only tag is an access tag', async () => {
+  const block = encodeDataBlock([{ type: 'node', id: 1, lat, lon: lng, tags: { motor_vehicle: 'no' } }]);
+  expect((await readRiyadh(Buffer.concat([encodeHeaderBlock(), block]))).nodes).toHaveLength(1);
+});
+
 it('reads a multipolygon as an area', async () => {
-  expect((await readBytes(EXTRACT)).riyadh.areas).toMatchObject([{ tags: { shop: 'mall' } }]);
+  expect((await readRiyadh(EXTRACT)).areas).toMatchObject([{ tags: { shop: 'mall' } }]);
 });
 
 it('counts an element of overlapping files once', async () => {
-  expect(await readBytes(EXTRACT, EXTRACT)).toEqual(await readBytes(EXTRACT));
+  expect(await readRiyadh(EXTRACT, EXTRACT)).toEqual(await readRiyadh(EXTRACT));
 });
 
 it.each([
@@ -50,14 +56,5 @@ it.each([
   ['an XML file', Buffer.from('<?xml version="1.0"?><osm></osm>'), 'it is not an .osm.pbf file'],
   ['an empty file', Buffer.alloc(0), 'it is not an .osm.pbf file'],
 ])('names the fault of %s', async (_, content, message) => {
-  await expect(readBytes(content)).rejects.toThrow(message);
-});
-
-it('names the cities without roads and leaves outputDirectory as it was', async () => {
-  const elements = await readBytes(EXTRACT);
-  const filesBefore = readdirSync(directory);
-  expect(() => compileDataset(elements, { outputDirectory: directory, isSample: false })).toThrow(
-    'no roads in jeddah, dammam, mecca, medina',
-  );
-  expect(readdirSync(directory)).toEqual(filesBefore);
+  await expect(readRiyadh(content)).rejects.toThrow(message);
 });

@@ -1,0 +1,37 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { availableParallelism, tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { Piscina } from 'piscina';
+import { bundleServerCode } from '../bundle-server';
+import type { Tasks } from './worker';
+
+export interface WorkerPool {
+  /** Arguments and results are copied between threads, so they must be plain data. */
+  runTask<Name extends keyof Tasks>(
+    name: Name,
+    ...args: Parameters<Tasks[Name]>
+  ): Promise<Awaited<ReturnType<Tasks[Name]>>>;
+  onProgress(listener: (byteCount: number) => void): void;
+}
+
+/** One per region. More threads would add memory use and no speed. */
+const MAX_THREAD_COUNT = 4;
+
+/** Each thread has its own heap, and exits as soon as it is idle, which returns that memory. */
+export async function withWorkerPool<Result>(runTasks: (pool: WorkerPool) => Promise<Result>): Promise<Result> {
+  const bundleDirectory = mkdtempSync(join(tmpdir(), 'darbak-import-'));
+  const filename = join(bundleDirectory, 'worker.js');
+  // A worker thread cannot load TypeScript.
+  bundleServerCode(join(__dirname, 'worker.ts'), filename);
+  const maxThreads = Math.min(MAX_THREAD_COUNT, availableParallelism());
+  const piscina = new Piscina({ filename, minThreads: 0, maxThreads, idleTimeout: 0 });
+  try {
+    return await runTasks({
+      runTask: (name, ...args) => piscina.run({ name, args }),
+      onProgress: (listener) => piscina.on('message', listener),
+    });
+  } finally {
+    await piscina.destroy();
+    rmSync(bundleDirectory, { recursive: true });
+  }
+}

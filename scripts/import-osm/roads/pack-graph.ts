@@ -102,6 +102,7 @@ export function packGraph(edges: Edge[], junctionDetails: JunctionDetails): Road
     linkRoad,
     linkFirstPoint: toOffsets(links.map((link) => link.points.length)),
     linkFirstEdge: toOffsets(countValues(edgeLink, links.length)),
+    linkCarriageway: new Uint8Array(links.length),
     linkIndex: buildLinkIndex(links),
     edgeLink,
     edgeIsReversed: new Uint8Array(edges.map(({ isReversed }) => Number(isReversed))),

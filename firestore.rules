@@ -1,11 +1,16 @@
 rules_version = '2';
 
 // Whatever has no rule here is closed to clients: reportAuthors, reportVotes, rateLimits, speedSamples, speedHistory,
-// trafficSnapshots and alertStates.
+// trafficSnapshots, speedTotals, speedProfiles, segmentKeys and deletedUsers.
 service cloud.firestore {
   match /databases/{database}/documents {
     function isOwner(userId) {
       return request.auth != null && request.auth.uid == userId;
+    }
+
+    // An ID token stays valid for up to an hour after its user was deleted.
+    function isExistingOwner(userId) {
+      return isOwner(userId) && !exists(/databases/$(database)/documents/deletedUsers/$(userId));
     }
 
     function hasExactKeys(data, keys) {
@@ -29,11 +34,22 @@ service cloud.firestore {
         && isMinuteOfDay(schedule.endMinute);
     }
 
-    function isMonitoredRoute(route) {
-      return hasExactKeys(route, ['name', 'polyline', 'schedule'])
-        && isText(route.name, 1, 80)
+    function hasRouteFields(route) {
+      return isText(route.name, 1, 80)
         && isText(route.polyline, 4, 20000)
         && (route.schedule == null || isSchedule(route.schedule));
+    }
+
+    function isMonitoredRoute(route) {
+      return hasExactKeys(route, ['name', 'polyline', 'schedule', 'routeId', 'phoneId', 'expiresAt'])
+        && hasRouteFields(route)
+        && route.routeId.matches('[0-9a-f-]{36}')
+        && isText(route.phoneId, 1, 64)
+        && route.expiresAt is timestamp;
+    }
+
+    function isVersion1Route(route) {
+      return hasExactKeys(route, ['name', 'polyline', 'schedule']) && hasRouteFields(route);
     }
 
     // The owner writes pushToken and nothing else. A role, a plan or any other field is the server's to write.
@@ -47,17 +63,25 @@ service cloud.firestore {
       allow list: if request.query.limit <= 500;
     }
 
+    match /alertStates/{userId} {
+      allow delete: if isOwner(userId);
+    }
+
     match /users/{userId} {
       allow get: if isOwner(userId);
-      allow create: if isOwner(userId) && isProfileChange(request.resource.data.keys());
-      allow update: if isOwner(userId) && isProfileChange(request.resource.data.diff(resource.data).affectedKeys());
+      allow create: if isExistingOwner(userId) && isProfileChange(request.resource.data.keys());
+      allow update: if isExistingOwner(userId)
+        && isProfileChange(request.resource.data.diff(resource.data).affectedKeys());
       allow delete: if isOwner(userId) && resource.data.keys().hasOnly(['pushToken']);
 
-      match /favouriteRoutes/{routeId} {
+      match /favouriteRoutes/{documentId} {
         allow read, delete: if isOwner(userId);
-        allow create, update: if isOwner(userId)
-          && routeId.matches('[0-9a-f-]{36}')
+        // Rules cannot count documents, so the limit of 20 routes is the 20 document ids from 0 to 19.
+        allow create, update: if isExistingOwner(userId)
+          && documentId.matches('1?[0-9]')
           && isMonitoredRoute(request.resource.data);
+        // Version 1 used the route's UUID as documentId. It can still edit those documents.
+        allow update: if isExistingOwner(userId) && documentId.size() == 36 && isVersion1Route(request.resource.data);
       }
 
       match /alerts/{alertId} {

@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs';
+import { MAX_FAVOURITE_ROUTES } from '@darbak/core/api/route';
 import { EMULATOR_PORTS } from '@darbak/core/emulator-ports';
 import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
+import { omit, range } from 'es-toolkit';
 import {
   collection,
   collectionGroup,
@@ -17,8 +19,11 @@ import {
 } from 'firebase/firestore';
 import { HOST, PROJECT_ID } from '@dev/addresses';
 
-const ROUTE_PATH = 'users/owner/favouriteRoutes/00000000-0000-4000-8000-000000000000';
-const ROUTE = { name: 'العمل', polyline: 'abcd', schedule: null };
+const ROUTE_ID = '00000000-0000-4000-8000-000000000000';
+const VERSION_1_ROUTE_PATH = `users/owner/favouriteRoutes/${ROUTE_ID}`;
+const VERSION_1_ROUTE = { name: 'العمل', polyline: 'abcd', schedule: null };
+const ROUTE_PATH = 'users/owner/favouriteRoutes/0';
+const ROUTE = { ...VERSION_1_ROUTE, routeId: ROUTE_ID, phoneId: 'phone', expiresAt: new Date() };
 const SCHEDULE = { weekdays: [0, 1], startMinute: 360, endMinute: 540 };
 const SERVER_COLLECTIONS = [
   'reportAuthors',
@@ -27,7 +32,10 @@ const SERVER_COLLECTIONS = [
   'speedSamples',
   'speedHistory',
   'trafficSnapshots',
-  'alertStates',
+  'speedTotals',
+  'speedProfiles',
+  'segmentKeys',
+  'deletedUsers',
 ];
 
 let environment: RulesTestEnvironment;
@@ -78,6 +86,8 @@ describe.each<[string, object, string[], string[]]>([
   ['reports/a', { type: 'jam' }, ['get', 'list'], ['get', 'list']],
   ['users/owner', { pushToken: 'token' }, ['get', 'create', 'update', 'delete'], []],
   [ROUTE_PATH, { ...ROUTE, schedule: SCHEDULE }, ['get', 'list', 'create', 'update', 'delete'], []],
+  [VERSION_1_ROUTE_PATH, VERSION_1_ROUTE, ['get', 'list', 'update', 'delete'], []],
+  ['alertStates/owner', { routes: {} }, ['delete'], []],
   ['users/owner/alerts/a', { title: 'x' }, ['get', 'list', 'delete'], []],
   ...SERVER_COLLECTIONS.map((name): [string, object, [], []] => [`${name}/owner`, { value: 1 }, [], []]),
 ])('%s', (path, data, ownerOperations, publicOperations) => {
@@ -96,13 +106,30 @@ it.each([
   ['a pushToken of the wrong type', 'users/owner', { pushToken: 7 }],
   ['an oversized pushToken', 'users/owner', { pushToken: 'x'.repeat(257) }],
   ['a route with a plan', ROUTE_PATH, { ...ROUTE, plan: 'paid' }],
-  ['a route without a polyline', ROUTE_PATH, { name: 'x', schedule: null }],
+  ['a route without a polyline', ROUTE_PATH, omit(ROUTE, ['polyline'])],
+  ['a route that never expires', ROUTE_PATH, { ...ROUTE, expiresAt: null }],
   ['a name of the wrong type', ROUTE_PATH, { ...ROUTE, name: 7 }],
   ['an oversized name', ROUTE_PATH, { ...ROUTE, name: 'x'.repeat(81) }],
   ['an oversized polyline', ROUTE_PATH, { ...ROUTE, polyline: 'x'.repeat(20_001) }],
   ['an eighth weekday', ROUTE_PATH, { ...ROUTE, schedule: { ...SCHEDULE, weekdays: [7] } }],
   ['a schedule with a role', ROUTE_PATH, { ...ROUTE, schedule: { ...SCHEDULE, role: 'admin' } }],
 ])('refuses the owner %s', async (_, path, data) => {
+  expect(await isAllowed(setDoc(doc(clients.owner, path), data))).toBe(false);
+});
+
+it('lets the owner create 20 routes', async () => {
+  const documentIds = [...range(-1, 30).map(String), '00', '01', '100', ROUTE_ID];
+  const results = await Promise.all(
+    documentIds.map((id) => isAllowed(setDoc(doc(clients.owner, `users/owner/favouriteRoutes/${id}`), ROUTE))),
+  );
+  expect(documentIds.filter((_, index) => results[index])).toEqual(range(MAX_FAVOURITE_ROUTES).map(String));
+});
+
+it.each([
+  [ROUTE_PATH, ROUTE],
+  ['users/owner', { pushToken: 'token' }],
+])('refuses %s to the token of a deleted user', async (path, data) => {
+  await writeAsServer('deletedUsers/owner', {});
   expect(await isAllowed(setDoc(doc(clients.owner, path), data))).toBe(false);
 });
 

@@ -8,6 +8,7 @@ export class Refusal extends Error {
   constructor(
     readonly code: ErrorCode,
     message: string,
+    readonly scope?: 'address',
   ) {
     super(message);
   }

@@ -1,14 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import type { ReportDraft } from '@darbak/core/api/reports';
+import type { Report, ReportDraft } from '@darbak/core/api/reports';
 import { createPath, getBearingAt, getPointAt } from '@darbak/core/path';
 import { decodePolyline } from '@darbak/core/polyline';
 import { MINUTE_MS } from '@darbak/core/time';
 import { getTrafficLevel } from '@darbak/core/traffic-level';
+import { chunk, range } from 'es-toolkit';
+import type { ReportFeed } from '@/services/report-feed';
 import { createEmulatorContext } from '@dev/backend/emulator-context';
 import { clearEmulatorData } from '@dev/backend/emulator-data';
 import { SAMPLE_DATASET_DIRECTORY } from '@dev/paths';
+import { HOME } from '@dev/simulators/commute';
 import { NIGHT_MS } from '@dev/times';
 import type { Caller } from '@functions/http/caller';
+import { submitReport } from '@functions/reports/submit-report';
 import { createRegionState } from '@functions/routing/region-state';
 import { readObservations } from '@functions/traffic/observation-cache';
 import { planCommute } from './fixtures';
@@ -43,8 +47,38 @@ export function createGuest(address: string = randomUUID()): Caller {
   return { identity: `guest:${randomUUID()}`, address, token: null };
 }
 
+/** Stores `count` closures by independent authors on the street at `HOME`. */
+export async function storeClosures(count: number) {
+  const { firestore } = context;
+  const { id } = await submitReport(context, createGuest(), createDraft(HOME));
+  const report = (await firestore.doc(`reports/${id}`).get()).data()!;
+  for (const copyIds of chunk(
+    range(1, count).map(() => randomUUID()),
+    250,
+  )) {
+    const batch = firestore.batch();
+    for (const copyId of copyIds) {
+      const author = { identityHash: copyId, addressHash: copyId, expiresAt: report.expiresAt };
+      batch.set(firestore.doc(`reports/${copyId}`), { ...report, id: copyId });
+      batch.set(firestore.doc(`reportAuthors/${copyId}`), author);
+    }
+    await batch.commit();
+  }
+}
+
 export async function listDocuments(collectionId: string) {
   return (await context.firestore.collectionGroup(collectionId).get()).docs.map((document) => document.data());
+}
+
+/** Returns the first snapshot of Riyadh's reports. */
+export function readFeed(reportFeed: ReportFeed) {
+  return new Promise<Report[]>((resolve, reject) => {
+    function handleReports(reports: Report[]) {
+      unsubscribe();
+      resolve(reports);
+    }
+    const unsubscribe = reportFeed.watchReports(['riyadh'], nowMs, handleReports, reject);
+  });
 }
 
 export async function readRegionState() {

@@ -1,5 +1,5 @@
 import { advanceMinutes, COMMUTE, context, listDocuments } from '@test/support/emulator';
-import { range } from 'es-toolkit';
+import { Query, Timestamp } from 'firebase-admin/firestore';
 import { checkFavourites } from './check-favourites';
 
 const ROUTE = { name: 'العمل', polyline: COMMUTE.polyline, schedule: null };
@@ -17,14 +17,48 @@ it('sends nothing while the route is green', async () => {
   expect(await listDocuments('alerts')).toEqual([]);
 });
 
+it("gives a user's alert state an expiry", async () => {
+  await saveRoutes('driver', [ROUTE]);
+  await checkFavourites(context);
+  expect(await listDocuments('alertStates')).toMatchObject([{ expiresAt: expect.any(Timestamp) }]);
+});
+
+it('deletes the alert state of a user who has no route left', async () => {
+  await saveRoutes('driver', [ROUTE]);
+  await checkFavourites(context);
+  await context.firestore.doc('users/driver/favouriteRoutes/0').delete();
+  await checkFavourites(context);
+  expect(await listDocuments('alertStates')).toEqual([]);
+});
+
+it("reads one page of a user's 490 documents", async () => {
+  await saveRoutes('driver', Array(490).fill(ROUTE));
+  const getDocuments = jest.spyOn(Query.prototype, 'get');
+  await checkFavourites(context);
+  const snapshots = await Promise.all(getDocuments.mock.results.map(({ value }) => value));
+  getDocuments.mockRestore();
+  const documents = snapshots.flatMap(({ docs }) => docs).filter(({ ref }) => ref.parent.id === 'favouriteRoutes');
+  expect(documents.length).toBe(100);
+});
+
 describe('at rush hour', () => {
   beforeEach(() => advanceMinutes(MINUTES_TO_RUSH_HOUR));
 
-  it('sends one alert, worded as expected, from overlapping and repeated runs', async () => {
+  it('sends one alert from overlapping and repeated runs', async () => {
     await saveRoutes('driver', [ROUTE]);
     await Promise.all([checkFavourites(context), checkFavourites(context)]);
     await checkFavourites(context);
-    expect(await listDocuments('alerts')).toMatchObject([{ title: 'العمل', body: expect.stringContaining('متوقعة') }]);
+    expect(await listDocuments('alerts')).toMatchObject([{ title: 'العمل', changes: [{ isExpected: true }] }]);
+  });
+
+  it('sends each phone its own alert', async () => {
+    await saveRoutes('driver', [
+      { ...ROUTE, routeId: 'a', phoneId: 'first' },
+      { ...ROUTE, routeId: 'b', phoneId: 'second' },
+    ]);
+    await checkFavourites(context);
+    const alerts = await listDocuments('alerts');
+    expect(alerts.map(({ changes }) => changes[0].routeId).sort()).toEqual(['a', 'b']);
   });
 
   it('continues after an invalid document', async () => {
@@ -34,14 +68,8 @@ describe('at rush hour', () => {
   });
 
   it('evaluates 20 routes per user, also across a page boundary', async () => {
-    await saveRoutes(
-      'first',
-      range(490).map(() => ROUTE),
-    );
-    await saveRoutes(
-      'second',
-      range(30).map(() => ROUTE),
-    );
+    await saveRoutes('first', Array(90).fill(ROUTE));
+    await saveRoutes('second', Array(30).fill(ROUTE));
     await checkFavourites(context);
     expect((await listDocuments('alerts')).map(({ changes }) => changes.length)).toEqual([20, 20]);
   });

@@ -1,36 +1,25 @@
-import { applyAlertPolicy, type AlertState } from '@darbak/core/alert-policy';
+import { applyAlertPolicy } from '@darbak/core/alert-policy';
 import type { RouteEvaluation } from '@darbak/core/api/route';
 import type { RegionId } from '@darbak/core/cities';
 import type { MonitoredRoute, RouteChange } from '@darbak/core/route-alerts';
-import { isEqual, mapValues, memoize } from 'es-toolkit';
-import { Timestamp, type DocumentReference, type DocumentSnapshot } from 'firebase-admin/firestore';
+import { memoize } from 'es-toolkit';
 import { logger } from 'firebase-functions/v2';
 import type { Context } from '../context';
+import { groupIntoMap } from '../group-into-map';
 import { evaluatePolyline } from '../routing/evaluate-polyline';
 import { createRegionState, type RegionState } from '../routing/region-state';
 import { readObservations } from '../traffic/observation-cache';
+import {
+  deleteUnusedAlertStates,
+  getAlertStateReference,
+  readAlertStates,
+  writeAlertStates,
+  type AlertStates,
+} from './alert-states';
 import { generateUserPages, type UserRoutes } from './monitored-routes';
 import { sendPush } from './send-push';
 
-type EvaluatedRoute = MonitoredRoute & { id: string; evaluation: RouteEvaluation };
-type AlertStates = Record<string, AlertState>;
-type StoredState = { lastStatus: AlertState['lastStatus']; lastAlertAt: Timestamp | null };
-
-export function getAlertStateReference({ firestore }: Context, userId: string): DocumentReference {
-  return firestore.doc(`alertStates/${userId}`);
-}
-
-function readStates(snapshot: DocumentSnapshot): AlertStates {
-  const storedStates: Record<string, StoredState> = snapshot.get('routes') ?? {};
-  return mapValues(storedStates, ({ lastStatus, lastAlertAt }) => ({
-    lastStatus,
-    lastAlertAtMs: lastAlertAt?.toMillis() ?? null,
-  }));
-}
-
-function toStoredState({ lastStatus, lastAlertAtMs }: AlertState): StoredState {
-  return { lastStatus, lastAlertAt: lastAlertAtMs === null ? null : Timestamp.fromMillis(lastAlertAtMs) };
-}
+type EvaluatedRoute = MonitoredRoute & { evaluation: RouteEvaluation };
 
 /** A new route starts from green. The phone knows the status at which it was saved, and drops an alert that repeats it. */
 function decideAlerts(
@@ -40,13 +29,13 @@ function decideAlerts(
 ): { states: AlertStates; changes: RouteChange[] } {
   const states: AlertStates = {};
   const changes: RouteChange[] = [];
-  for (const { id, name, schedule, evaluation } of routes) {
-    const previousState = previousStates[id] ?? { lastStatus: 'green', lastAlertAtMs: null };
+  for (const { routeId, name, schedule, evaluation } of routes) {
+    const previousState = previousStates[routeId] ?? { lastStatus: 'green', lastAlertAtMs: null };
     const { state, shouldAlert } = applyAlertPolicy(previousState, evaluation.status, schedule, nowMs);
-    states[id] = state;
+    states[routeId] = state;
     if (!shouldAlert || evaluation.status === 'unknown') continue;
-    const { status, delayS, isExpected } = evaluation;
-    changes.push({ routeId: id, name, status, delayS, isExpected });
+    const { status, durationS, usualDurationS, delayS, isExpected } = evaluation;
+    changes.push({ routeId, name, status, durationS, usualDurationS, delayS, isExpected });
   }
   return { states, changes };
 }
@@ -62,10 +51,16 @@ async function checkUser(
   const reference = getAlertStateReference(context, userId);
   // The alert and the state that it changes are written together, so an overlapping or retried run sends no duplicate.
   await context.firestore.runTransaction(async (transaction) => {
-    const previousStates = readStates(await transaction.get(reference));
-    const { states, changes } = decideAlerts(previousStates, evaluatedRoutes, context.getNowMs());
-    if (!isEqual(states, previousStates)) transaction.set(reference, { routes: mapValues(states, toStoredState) });
-    if (changes.length > 0) sendPush(context, transaction, userId, changes);
+    const snapshot = await transaction.get(reference);
+    const nowMs = context.getNowMs();
+    const userStates: AlertStates = {};
+    // A phone deletes the messages that it has handled, so no message mixes the routes of two phones.
+    for (const phoneRoutes of groupIntoMap(evaluatedRoutes, ({ phoneId }) => phoneId).values()) {
+      const { states, changes } = decideAlerts(readAlertStates(snapshot), phoneRoutes, nowMs);
+      Object.assign(userStates, states);
+      if (changes.length > 0) sendPush(context, transaction, userId, changes);
+    }
+    writeAlertStates(transaction, snapshot, userStates, nowMs);
   });
 }
 
@@ -73,7 +68,10 @@ export async function checkFavourites(context: Context): Promise<void> {
   const getRegionState = memoize(async (region: RegionId) =>
     createRegionState(context.getDataset(), region, context.getNowMs(), await readObservations(context, region)),
   );
+  const userIds = new Set<string>();
   for await (const users of generateUserPages(context.firestore)) {
+    for (const { userId } of users) userIds.add(userId);
     await Promise.all(users.map((user) => checkUser(context, user, getRegionState).catch(logger.error)));
   }
+  await deleteUnusedAlertStates(context, userIds);
 }

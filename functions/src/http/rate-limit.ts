@@ -3,8 +3,9 @@ import type { Context } from '../context';
 import { Refusal } from '../refusal';
 
 export interface RateLimit {
-  /** A hash of whoever is limited. */
+  /** A hash of the identity or the network address that is limited. */
   key: string;
+  scope?: 'address';
   maxCount: number;
   windowMs: number;
 }
@@ -17,11 +18,11 @@ export async function consumeRateLimits(
 ): Promise<void> {
   const nowMs = context.getNowMs();
   const snapshots = await transaction.getAll(...limits.map(({ key }) => context.firestore.doc(`rateLimits/${key}`)));
-  limits.forEach(({ maxCount, windowMs }, index) => {
+  limits.forEach(({ scope, maxCount, windowMs }, index) => {
     const uses: Timestamp[] = snapshots[index].get('usedAt') ?? [];
     const recentUses = uses.filter((usedAt) => usedAt.toMillis() > nowMs - windowMs);
     if (recentUses.length >= maxCount) {
-      throw new Refusal('rate_limited', `The limit is ${maxCount} requests in ${windowMs / 1000} s`);
+      throw new Refusal('rate_limited', `The limit is ${maxCount} requests in ${windowMs / 1000} s`, scope);
     }
     transaction.set(snapshots[index].ref, {
       usedAt: [...recentUses, Timestamp.fromMillis(nowMs)],

@@ -12,12 +12,11 @@ export function createReportFunctions(context: Context): Record<string, HttpsFun
     submitReport: createHttpFunction(context, submitReportEndpoint, { memory: '1GiB' }, async (draft, request) =>
       submitReport(context, await identifyCaller(context, request), draft),
     ),
-    submitReportVote: createHttpFunction(context, submitReportVoteEndpoint, {}, async (vote, request) => {
-      await submitReportVote(context, await identifyCaller(context, request), vote);
-      return {};
-    }),
-    deleteReport: createHttpFunction(context, deleteReportEndpoint, {}, async ({ reportId }, request) => {
-      await withdrawReport(context, await identifyCaller(context, request), reportId);
+    submitReportVote: createHttpFunction(context, submitReportVoteEndpoint, {}, async (vote, request) => ({
+      report: await submitReportVote(context, await identifyCaller(context, request), vote),
+    })),
+    deleteReport: createHttpFunction(context, deleteReportEndpoint, {}, async (withdrawal, request) => {
+      await withdrawReport(context, await identifyCaller(context, request), withdrawal);
       return {};
     }),
   };

@@ -1,4 +1,4 @@
-import type { Report } from '@darbak/core/api/reports';
+import { getAffectedHeadingDeg, type Report } from '@darbak/core/api/reports';
 import { range } from 'es-toolkit';
 import type { RoadGraph } from '../dataset/road-graph';
 import { snapToRoad, type EdgePosition } from '../dataset/snapping';
@@ -12,12 +12,11 @@ export function snapReport(graph: RoadGraph, report: ReportLocation): EdgePositi
   return snapToRoad(graph, report, MAX_ROAD_DISTANCE_M, report.headingDeg ?? undefined)[0];
 }
 
-/** A closure, or a report without a heading, affects both directions of a two-way street. */
 export function listAffectedEdges(graph: RoadGraph, report: ReportLocation): number[] {
   const position = snapReport(graph, report);
   if (!position) return [];
   const link = graph.edgeLink[position.edge];
-  const affectsBothDirections = report.type === 'closure' || report.headingDeg === null;
+  const affectsBothDirections = getAffectedHeadingDeg(report) === null;
   return range(graph.linkFirstEdge[link], graph.linkFirstEdge[link + 1]).filter(
     (edge) => affectsBothDirections || graph.edgeIsReversed[edge] === graph.edgeIsReversed[position.edge],
   );

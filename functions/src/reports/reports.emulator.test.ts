@@ -1,5 +1,5 @@
 import type { ReportVote } from '@darbak/core/api/reports';
-import { HOUR_MS, toIsoString } from '@darbak/core/time';
+import { HOUR_MS, MINUTE_MS, toIsoString } from '@darbak/core/time';
 import { HOME, WORK } from '@dev/simulators/commute';
 import { NIGHT_MS } from '@dev/times';
 import {
@@ -11,6 +11,7 @@ import {
   readRegionState,
   readSegment,
   SEGMENT_ID,
+  storeClosures,
 } from '@test/support/emulator';
 import { range } from 'es-toolkit';
 import type { Caller } from '../http/caller';
@@ -38,6 +39,33 @@ describe('expiry', () => {
       toIsoString(NIGHT_MS + expectedHours * HOUR_MS),
     );
   });
+
+  it.each([
+    ['is 50 minutes slow', -70, 20],
+    ['is 3 hours slow', -200, 20],
+    ['is 3 hours fast', 160, 20],
+    ['was set forward since', -20, 200],
+  ])("of a jam observed 20 minutes ago is in 40 when the phone's clock %s", async (_, observedMinutes, ageMinutes) => {
+    const observedAt = toIsoString(NIGHT_MS + observedMinutes * MINUTE_MS);
+    const draft = createDraft({ type: 'jam', observedAt, ageS: ageMinutes * 60 });
+    expect((await submitReport(context, AUTHOR, draft)).expiresAt).toBe(toIsoString(NIGHT_MS + 40 * MINUTE_MS));
+  });
+});
+
+it('refuses a point in the sea', async () => {
+  const draft = createDraft({ lat: 21.45, lng: 39.06 });
+  await expect(submitReport(context, AUTHOR, draft)).rejects.toMatchObject({ code: 'no_road_nearby' });
+});
+
+it('refuses a report that arrives after its withdrawal', async () => {
+  await withdrawReport(context, AUTHOR, { reportId: DRAFT.id, isPending: true });
+  await expect(submitReport(context, AUTHOR, DRAFT)).rejects.toMatchObject({ code: 'report_expired' });
+});
+
+it('applies a new accident in a region with 2,000 closures', async () => {
+  await storeClosures(2000);
+  await submitReport(context, AUTHOR, createDraft({ type: 'accident' }));
+  expect(await readSegment()).toEqual({ level: 'red', source: 'reported' });
 });
 
 describe('limits', () => {
@@ -59,7 +87,7 @@ describe('limits', () => {
   it('refuse the 301st report of one network address', async () => {
     const submitAsNewGuest = () => submitReport(context, createGuest('carrier'), createDraft());
     for (let count = 0; count < 300; count++) await submitAsNewGuest();
-    await expect(submitAsNewGuest()).rejects.toMatchObject({ code: 'rate_limited' });
+    await expect(submitAsNewGuest()).rejects.toMatchObject({ code: 'rate_limited', scope: 'address' });
   });
 });
 
@@ -82,18 +110,28 @@ describe('with one closure report', () => {
   });
 
   it('its author can withdraw it', async () => {
-    await withdrawReport(context, AUTHOR, DRAFT.id);
+    await withdrawReport(context, AUTHOR, { reportId: DRAFT.id });
     expect(await listDocuments('reports')).toEqual([]);
   });
 
   it('nobody else can withdraw it', async () => {
-    await expect(withdrawReport(context, createGuest(), DRAFT.id)).rejects.toMatchObject({ code: 'not_author' });
+    await expect(withdrawReport(context, createGuest(), { reportId: DRAFT.id })).rejects.toMatchObject({
+      code: 'not_author',
+    });
   });
 
-  it('a confirmation turns the road grey and moves the route off it', async () => {
+  it('a confirmation turns the road grey', async () => {
+    await sendVote('confirm');
+    expect(await readSegment()).toEqual({ level: 'grey', source: 'reported' });
+  });
+
+  it('a vote returns the report with its new counts', async () => {
+    expect(await sendVote('dismiss')).toMatchObject({ confirmCount: 0, dismissCount: 1 });
+  });
+
+  it('a confirmation moves the route off the road', async () => {
     await sendVote('confirm');
     const [route] = planRoutes(await readRegionState(), { origin: HOME, destination: WORK }).routes;
-    expect(await readSegment()).toEqual({ level: 'grey', source: 'reported' });
     expect(route.spans.map(({ segmentId }) => segmentId)).not.toContain(SEGMENT_ID);
   });
 
@@ -113,14 +151,15 @@ describe('with one closure report', () => {
     expect(await listDocuments('reports')).toHaveLength(expectedCount);
   });
 
-  it.each<[string, (voter: Caller) => Caller, string]>([
-    ['the same identity', (voter) => ({ ...voter, address: 'other' }), 'already_voted'],
-    ['the same address', (voter) => createGuest(voter.address), 'already_voted'],
-    ['the author', () => AUTHOR, 'own_report'],
-  ])('a further vote from %s is refused', async (_, getNextVoter, code) => {
+  it.each<[string, (voter: Caller) => Caller, object]>([
+    ['the same identity', (voter) => ({ ...voter, address: 'other' }), { code: 'already_voted', scope: undefined }],
+    ['the same address', (voter) => createGuest(voter.address), { code: 'already_voted', scope: 'address' }],
+    ["the author's address", () => createGuest(AUTHOR.address), { code: 'already_voted', scope: 'address' }],
+    ['the author', () => AUTHOR, { code: 'own_report' }],
+  ])('a further vote from %s is refused', async (_, getNextVoter, refusal) => {
     const voter = createGuest();
     await sendVote('confirm', voter);
-    await expect(sendVote('confirm', getNextVoter(voter))).rejects.toMatchObject({ code });
+    await expect(sendVote('confirm', getNextVoter(voter))).rejects.toMatchObject(refusal);
   });
 });
 

@@ -1,19 +1,14 @@
-import {
-  getAuthorId,
-  MAX_REPORTS_PER_HOUR,
-  REPORT_LIFETIMES_MS,
-  type Report,
-  type ReportDraft,
-} from '@darbak/core/api/reports';
+import { getAuthorId, REPORT_LIFETIMES_MS, type Report, type ReportDraft } from '@darbak/core/api/reports';
 import { CITIES } from '@darbak/core/cities';
 import { toLatLng } from '@darbak/core/geo';
-import { HOUR_MS } from '@darbak/core/time';
 import { Timestamp } from 'firebase-admin/firestore';
 import type { Context } from '../context';
 import { getEdgeRoad } from '../dataset/road-graph';
+import { snapToRoad } from '../dataset/snapping';
 import { hashCaller, type Caller } from '../http/caller';
 import { consumeRateLimits } from '../http/rate-limit';
 import { Refusal, requireCity } from '../refusal';
+import { getObservedAtMs } from './observation-time';
 import {
   AUTHOR_HASH_SCOPE,
   getAuthorsCollection,
@@ -21,20 +16,21 @@ import {
   toReport,
   type ReportDocument,
 } from './report-documents';
+import { getReportLimits } from './report-limits';
 import { snapReport } from './report-road';
 
-/** Generous, because a mobile carrier puts many drivers behind one address. */
-const MAX_REPORTS_PER_ADDRESS_PER_HOUR = 300;
+/** Allows for a car park or an unmapped street, and excludes the sea and the desert. */
+const MAX_ACCEPTED_ROAD_DISTANCE_M = 250;
 
 function createReportDocument(context: Context, caller: Caller, draft: ReportDraft): ReportDocument {
-  const { id, type, note, observedAt, headingDeg = null } = draft;
+  const { id, type, note, headingDeg = null } = draft;
   const city = requireCity(draft, 'lat, lng');
-  const nowMs = context.getNowMs();
-  const createdAtMs = observedAt ? Math.min(nowMs, Date.parse(observedAt)) : nowMs;
-  const expiresAtMs = createdAtMs + REPORT_LIFETIMES_MS[type];
-  if (expiresAtMs <= nowMs) throw new Refusal('report_expired', `A ${type} with observedAt ${observedAt} has expired`);
-
+  const createdAtMs = getObservedAtMs(draft, context.getNowMs());
   const graph = context.getDataset().getGraph(CITIES[city].region);
+  if (snapToRoad(graph, draft, MAX_ACCEPTED_ROAD_DISTANCE_M).length === 0) {
+    throw new Refusal('no_road_nearby', `No road is within ${MAX_ACCEPTED_ROAD_DISTANCE_M} m of lat, lng`);
+  }
+
   const position = snapReport(graph, { ...draft, headingDeg });
   return {
     id,
@@ -48,15 +44,14 @@ function createReportDocument(context: Context, caller: Caller, draft: ReportDra
     confirmCount: 0,
     dismissCount: 0,
     createdAt: Timestamp.fromMillis(createdAtMs),
-    expiresAt: Timestamp.fromMillis(expiresAtMs),
+    expiresAt: Timestamp.fromMillis(createdAtMs + REPORT_LIFETIMES_MS[type]),
   };
 }
 
 /** A repeated `draft.id` returns the stored report and does not count against the limits. */
 export async function submitReport(context: Context, caller: Caller, draft: ReportDraft): Promise<Report> {
-  const document = createReportDocument(context, caller, draft);
   const author = hashCaller(context, caller, AUTHOR_HASH_SCOPE);
-  const limitKeys = hashCaller(context, caller, 'reportLimit');
+  const { identityLimit, addressLimit } = getReportLimits(context, caller);
   const reportReference = getReportsCollection(context).doc(draft.id);
   const authorReference = getAuthorsCollection(context).doc(draft.id);
 
@@ -71,10 +66,8 @@ export async function submitReport(context: Context, caller: Caller, draft: Repo
       return toReport(storedReport);
     }
 
-    await consumeRateLimits(context, transaction, [
-      { key: limitKeys.identityHash, maxCount: MAX_REPORTS_PER_HOUR, windowMs: HOUR_MS },
-      { key: limitKeys.addressHash, maxCount: MAX_REPORTS_PER_ADDRESS_PER_HOUR, windowMs: HOUR_MS },
-    ]);
+    const document = createReportDocument(context, caller, draft);
+    await consumeRateLimits(context, transaction, [identityLimit, addressLimit]);
     transaction.create(reportReference, document);
     transaction.create(authorReference, { ...author, expiresAt: document.expiresAt });
     return toReport(document);

@@ -1,13 +1,24 @@
 import { composeRouteAlert, type RouteChange } from './route-alerts';
 
-const CHANGE: RouteChange = { routeId: 'a', name: 'العمل', status: 'red', delayS: 720, isExpected: false };
+const CHANGE: RouteChange = {
+  routeId: 'a',
+  name: 'العمل',
+  status: 'red',
+  durationS: 1920,
+  usualDurationS: 1440,
+  delayS: 720,
+  isExpected: false,
+};
 
-it('names the route, its status and the delay', () => {
-  expect(composeRouteAlert([CHANGE])).toEqual({ title: 'العمل', body: 'زحمة شديدة الآن، بتأخير 12 دقيقة' });
+it('words a change as its status followed by describeConditions', () => {
+  expect(composeRouteAlert([CHANGE])).toEqual({
+    title: 'العمل',
+    body: 'زحمة شديدة الآن. 32 دقيقة، أطول من المعتاد بـ8 دقائق، والزحمة تضيف 12 دقيقة',
+  });
 });
 
 it('words a change of typical speeds as expected', () => {
-  expect(composeRouteAlert([{ ...CHANGE, isExpected: true }]).body).toContain('متوقعة حسب المعتاد');
+  expect(composeRouteAlert([{ ...CHANGE, isExpected: true }]).body).toContain('زحمة شديدة متوقعة');
 });
 
 it('gives each route a line, with Latin names bidi-isolated', () => {

@@ -1,6 +1,8 @@
+import { sha256 } from 'js-sha256';
 import { z } from 'zod';
 import { alertScheduleSchema } from './alert-policy';
 import { isoTimeSchema } from './api/endpoint';
+import { describeConditions } from './conditions-text';
 import { formatDuration } from './duration-text';
 import { polylineSchema } from './polyline';
 import { isolateBidi } from './text';
@@ -10,19 +12,30 @@ import { TRAFFIC_LEVEL_LABELS, trafficLevelSchema } from './traffic-level';
 export const MAX_NAME_LENGTH = 80;
 export const MAX_ALERT_AGE_MS = 30 * MINUTE_MS;
 
-/** What a registered user uploads for each route with notify on. firestore.rules allows the same fields. */
+/** What a registered user uploads for each route with notify on. firestore.rules allows these and `expiresAt`. */
 export const monitoredRouteSchema = z.object({
+  routeId: z.string(),
+  /** Distinguishes the phones of one account, each of which has its own favourites. */
+  phoneId: z.string(),
   name: z.string().min(1).max(MAX_NAME_LENGTH),
   polyline: polylineSchema,
   schedule: alertScheduleSchema.nullable(),
 });
 export type MonitoredRoute = z.infer<typeof monitoredRouteSchema>;
 
+/** Differs for each account on one phone, and does not reveal `guestId`. */
+export function getPhoneId(guestId: string, userId: string): string {
+  return sha256(`phone/${guestId}/${userId}`);
+}
+
 const routeChangeSchema = z.object({
   routeId: z.string(),
   name: z.string(),
   status: trafficLevelSchema,
   delayS: z.number(),
+  /** The two durations are missing from a message that version 1 wrote. */
+  durationS: z.number().optional(),
+  usualDurationS: z.number().optional(),
   /** True when typical speeds alone explain the status. */
   isExpected: z.boolean(),
 });
@@ -31,17 +44,17 @@ export type RouteChange = z.infer<typeof routeChangeSchema>;
 export const pushMessageSchema = z.object({
   title: z.string(),
   body: z.string(),
-  /** Lets the phone pass each route through its own cooldown. */
+  /** The routes for the phone to check. */
   changes: z.array(routeChangeSchema),
   createdAt: isoTimeSchema,
 });
 export type PushMessage = z.infer<typeof pushMessageSchema>;
 
-function describeChange({ status, delayS, isExpected }: RouteChange): string {
+function describeChange({ status, durationS, usualDurationS, delayS, isExpected }: RouteChange): string {
   if (status === 'grey') return 'جزء من المسار مغلق';
-  const label = TRAFFIC_LEVEL_LABELS[status];
-  const delay = formatDuration(delayS, 'genitive');
-  return isExpected ? `${label} متوقعة حسب المعتاد، بتأخير نحو ${delay}` : `${label} الآن، بتأخير ${delay}`;
+  const label = `${TRAFFIC_LEVEL_LABELS[status]} ${isExpected ? 'متوقعة' : 'الآن'}`;
+  if (durationS === undefined || usualDurationS === undefined) return label;
+  return `${label}. ${formatDuration(durationS)}، ${describeConditions({ durationS, usualDurationS, delayS })}`;
 }
 
 /** Routes that worsen in the same check share one notification. */

@@ -41,7 +41,12 @@ export const ERROR_STATUSES = {
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;
 
-export const refusalSchema = z.object({ error: z.string(), code: z.enum(Object.keys(ERROR_STATUSES) as ErrorCode[]) });
+export const refusalSchema = z.object({
+  error: z.string(),
+  code: z.enum(Object.keys(ERROR_STATUSES) as ErrorCode[]),
+  /** Present when the limit is that of the network address, which the caller may share with others. */
+  scope: z.literal('address').optional(),
+});
 
 const EARLIEST_TIME_MS = Date.UTC(2000, 0);
 const LATEST_TIME_MS = Date.UTC(2100, 0);

@@ -31,6 +31,8 @@ export const reportDraftSchema = latLngSchema.extend({
   note: noteSchema.nullish(),
   headingDeg: headingSchema.optional(),
   observedAt: isoTimeSchema.optional(),
+  /** The time since the observation. Unlike `observedAt`, it does not need a correct clock. */
+  ageS: z.number().min(0).optional(),
 });
 export type ReportDraft = z.infer<typeof reportDraftSchema>;
 
@@ -40,7 +42,7 @@ export const reportSchema = latLngSchema.extend({
   note: z.string().nullable(),
   city: cityIdSchema,
   roadName: z.string().nullable(),
-  /** The direction of travel that the report affects; null for both. */
+  /** The author's direction of travel, which selects the carriageway. Null when it is unknown. */
   headingDeg: headingSchema.nullable(),
   authorId: z.string(),
   confirmCount: z.int(),
@@ -49,6 +51,15 @@ export const reportSchema = latLngSchema.extend({
   expiresAt: isoTimeSchema,
 });
 export type Report = z.infer<typeof reportSchema>;
+
+/** Returns the one direction of travel that `report` affects, or null when it affects both directions of its road. */
+export function getAffectedHeadingDeg({ type, headingDeg }: Pick<Report, 'type' | 'headingDeg'>): number | null {
+  return type === 'closure' ? null : headingDeg;
+}
+
+export function isDisputed({ confirmCount, dismissCount }: Report): boolean {
+  return dismissCount > confirmCount;
+}
 
 const reportVoteSchema = z.enum(['confirm', 'dismiss']);
 export type ReportVote = z.infer<typeof reportVoteSchema>;
@@ -74,13 +85,18 @@ export const submitReportVoteEndpoint = {
   method: 'POST',
   requiresIdentity: true,
   requestSchema: z.object({ reportId: z.guid(), vote: reportVoteSchema }),
-  responseSchema: emptySchema,
+  /** `report` is null when the vote has ended it. */
+  responseSchema: z.object({ report: reportSchema.nullable() }),
 } satisfies Endpoint;
 
 export const deleteReportEndpoint = {
   name: 'deleteReport',
   method: 'POST',
   requiresIdentity: true,
-  requestSchema: z.object({ reportId: z.guid() }),
+  requestSchema: z.object({
+    reportId: z.guid(),
+    /** True when the report's submission is unconfirmed, and so may still arrive. */
+    isPending: z.boolean().optional(),
+  }),
   responseSchema: emptySchema,
 } satisfies Endpoint;

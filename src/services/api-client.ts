@@ -22,6 +22,7 @@ export class ApiError extends Error {
   constructor(
     readonly code: ApiErrorCode,
     message: string = code,
+    readonly scope?: 'address',
   ) {
     super(message);
   }
@@ -109,7 +110,7 @@ export function createApiClient(baseUrl: string, clock: Clock): ApiClient {
         const response = isAxiosError(error) ? error.response : undefined;
         readServerTime(response);
         const refusal = refusalSchema.safeParse(response?.data).data;
-        throw new ApiError(refusal?.code ?? 'unreachable', `${name}: ${refusal?.error ?? error}`);
+        throw new ApiError(refusal?.code ?? 'unreachable', `${name}: ${refusal?.error ?? error}`, refusal?.scope);
       }
     },
   };

@@ -1,9 +1,9 @@
 import { findNearestCity } from '@darbak/core/cities';
-import { toLatLng } from '@darbak/core/geo';
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getTravelHeadingDeg, type LocationFix } from '@/lib/location-fix';
+import type { LocationFix } from '@/lib/location-fix';
+import { getReportLocation } from '@/lib/reports/report-location';
 import { useDevice } from '@/store/device/use-device';
 import { useCity } from '@/store/map/use-city';
 import { FLOATING_SHADOW } from '@/tamagui.config';
@@ -13,14 +13,20 @@ import { LocateFixed, Megaphone } from '../ui/icons';
 import { Sheet } from '../ui/sheet';
 import { ReportForm } from './report-form';
 
-/** A vaguer position could put the report on another road. */
+/** A less accurate position could put the report on another road. */
 const MAX_ACCURACY_M = 100;
 
-/** The report is placed where the button was tapped, not where the car is by the time that the type is chosen. */
+/** One opening of the sheet. Closing the sheet aborts `controller`. */
+interface Opening {
+  fix: LocationFix;
+  controller: AbortController;
+}
+
 export function ReportButton({ isDriving = false }: { isDriving?: boolean }): ReactNode {
   const { t } = useTranslation();
-  const [fix, setFix] = useState<LocationFix | null>(null);
-  const closeSheet = (): void => setFix(null);
+  const [opening, setOpening] = useState<Opening | null>(null);
+  const closeSheet = (): void => setOpening(null);
+  useEffect(() => () => opening?.controller.abort(), [opening]);
 
   function pickOnMap(): void {
     closeSheet();
@@ -33,7 +39,7 @@ export function ReportButton({ isDriving = false }: { isDriving?: boolean }): Re
     const isElsewhere =
       !position || position.accuracyM > MAX_ACCURACY_M || (pickedCity && pickedCity !== findNearestCity(position));
     if (isElsewhere && !isDriving) pickOnMap();
-    else setFix(position);
+    else if (position) setOpening({ fix: position, controller: new AbortController() });
   }
 
   return (
@@ -45,7 +51,7 @@ export function ReportButton({ isDriving = false }: { isDriving?: boolean }): Re
         boxShadow={FLOATING_SHADOW}
         onPress={startReport}
       />
-      <Sheet isOpen={fix !== null} isModal={!isDriving} title={t('reports.title')} onClose={closeSheet}>
+      <Sheet isOpen={opening !== null} isModal={!isDriving} title={t('reports.title')} onClose={closeSheet}>
         {!isDriving && (
           <Banner
             icon={LocateFixed}
@@ -53,9 +59,10 @@ export function ReportButton({ isDriving = false }: { isDriving?: boolean }): Re
             action={{ label: t('reports.pickOnMap'), onPress: pickOnMap }}
           />
         )}
-        {fix && (
+        {opening && (
           <ReportForm
-            getLocation={() => ({ ...toLatLng(fix), headingDeg: getTravelHeadingDeg(fix) })}
+            getLocation={() => getReportLocation(opening.fix, useDevice.getState().position)}
+            isOpen={() => !opening.controller.signal.aborted}
             hasNote={!isDriving}
             onDone={closeSheet}
           />

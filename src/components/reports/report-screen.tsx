@@ -1,6 +1,6 @@
 import { toPosition } from '@darbak/core/geo';
 import { View } from '@tamagui/core';
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image } from 'react-native';
@@ -22,6 +22,7 @@ const PIN_SIZE = { width: 50, height: 60 };
 export function ReportScreen(): ReactNode {
   const { t } = useTranslation();
   const { origin } = useSearchOrigin();
+  const screen = useNavigation();
   const pinPosition = useRef(origin);
   return (
     <Screen isFullBleed>
@@ -47,7 +48,12 @@ export function ReportScreen(): ReactNode {
         <Text role="heading" variant="title">
           {t('reports.title')}
         </Text>
-        <ReportForm getLocation={() => pinPosition.current} hasNote onDone={() => router.dismissTo('/')} />
+        <ReportForm
+          getLocation={() => pinPosition.current}
+          isOpen={() => screen.isFocused()}
+          hasNote
+          onDone={() => router.dismissTo('/')}
+        />
       </BottomPanel>
     </Screen>
   );

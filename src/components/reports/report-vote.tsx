@@ -3,7 +3,9 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '@/hooks/use-services';
+import { useDevice } from '@/store/device/use-device';
 import { useReports, voteOnReport } from '@/store/reports/use-reports';
+import { showToast } from '@/store/ui/use-toast';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { Check, X } from '../ui/icons';
@@ -15,12 +17,18 @@ export function ReportVoteQuestion({ report }: { report: Report }): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
   const hasVoted = useReports((state) => state.votedReportIds.includes(report.id));
+  const isOnline = useDevice((state) => state.isOnline);
   const {
     mutate: sendVote,
+    data: result,
     isPending,
     isError,
-  } = useMutation({ mutationFn: (vote: ReportVote) => voteOnReport(services, report.id, vote) });
+  } = useMutation({
+    mutationFn: (vote: ReportVote) => voteOnReport(services, report.id, vote),
+    onSuccess: (newResult) => newResult === 'reportEnded' && showToast(t('reports.reportEnded')),
+  });
 
+  if (result === 'sharedAddress') return <Banner message={t('reports.sharedAddress')} />;
   if (hasVoted) return <Banner icon={Check} message={t('reports.voted')} />;
   return (
     <>
@@ -42,7 +50,7 @@ export function ReportVoteQuestion({ report }: { report: Report }): ReactNode {
           onPress={() => sendVote('dismiss')}
         />
       </Row>
-      {isError && <FieldError message={t('common.requestFailed')} />}
+      {isError && <FieldError message={t(isOnline ? 'reports.serverError' : 'common.offline')} />}
     </>
   );
 }

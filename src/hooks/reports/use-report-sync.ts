@@ -2,8 +2,9 @@ import { CITIES, findNearestCity } from '@darbak/core/cities';
 import { useEffect } from 'react';
 import { useDevice } from '@/store/device/use-device';
 import { useNavigation } from '@/store/navigation/use-navigation';
-import { flushReportQueue, useReportQueue } from '@/store/reports/use-report-queue';
-import { watchRegionReports } from '@/store/reports/use-reports';
+import { flushReportQueue } from '@/store/reports/report-delivery';
+import { watchRegionReports } from '@/store/reports/report-subscription';
+import { useReportQueue } from '@/store/reports/use-report-queue';
 import { useInterval } from '../device/use-interval';
 import { useActiveCity } from '../map/use-active-city';
 import { useServices } from '../use-services';
@@ -23,6 +24,6 @@ export function useReportSync(): void {
     if (isOnline && (isForeground || tripCity)) return watchRegionReports(services, region);
   }, [isForeground, isOnline, region, services, tripCity]);
 
-  const hasQueuedReports = useReportQueue(({ queuedReports }) => queuedReports.length > 0);
-  useInterval(() => void flushReportQueue(services), QUEUE_RETRY_INTERVAL_MS, isOnline && hasQueuedReports);
+  const hasRequests = useReportQueue(({ queuedReports, withdrawals }) => queuedReports.length + withdrawals.length > 0);
+  useInterval(() => void flushReportQueue(services), QUEUE_RETRY_INTERVAL_MS, isOnline && hasRequests);
 }

@@ -1,4 +1,4 @@
-import type { Report } from '@darbak/core/api/reports';
+import { getAffectedHeadingDeg, type Report } from '@darbak/core/api/reports';
 import { getTurnAngleDeg } from '@darbak/core/geo';
 import { listProjections, type Path } from '@darbak/core/path';
 
@@ -13,10 +13,9 @@ const PASSED_DISTANCE_M = 40;
 
 /** Returns where along `path` the report lies, or null when it is on another road or in the other direction. */
 export function findReportOffsetM(path: Path, report: Report): number | null {
+  const headingDeg = getAffectedHeadingDeg(report);
   const affectsDirection = (bearingDeg: number): boolean =>
-    report.type === 'closure' ||
-    report.headingDeg === null ||
-    Math.abs(getTurnAngleDeg(report.headingDeg, bearingDeg)) <= MAX_HEADING_DIFFERENCE_DEG;
+    headingDeg === null || Math.abs(getTurnAngleDeg(headingDeg, bearingDeg)) <= MAX_HEADING_DIFFERENCE_DEG;
   const projection = listProjections(path, report).find(
     ({ distanceM, bearingDeg }) => distanceM <= MAX_DISTANCE_FROM_ROUTE_M && affectsDirection(bearingDeg),
   );

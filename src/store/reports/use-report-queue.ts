@@ -1,38 +1,75 @@
-import {
-  REPORT_LIFETIMES_MS,
-  reportDraftSchema,
-  submitReportEndpoint,
-  type ReportDraft,
-} from '@darbak/core/api/reports';
-import { findCity } from '@darbak/core/cities';
-import { toIsoString } from '@darbak/core/time';
+import { reportDraftSchema } from '@darbak/core/api/reports';
+import { identity } from 'es-toolkit';
 import { z } from 'zod';
-import { getErrorCode, isTransientError } from '@/services/api-client';
-import { serializeCalls } from '@/services/serialize-calls';
-import type { Services } from '@/services/services';
-import { callWithIdentity, listIdentities } from '../account/credentials';
-import { useDevice } from '../device/use-device';
+import { updateById } from '@/lib/update-by-id';
 import { createPersistedStore } from '../storage/persistence';
 import { createListSchema } from '../storage/record-format';
-import { addReport } from './use-reports';
 
-const queuedReportSchema = reportDraftSchema.omit({ observedAt: true }).extend({
-  /** By the device's clock. It is corrected when the report is sent, by which time the server's clock is known. */
+const limitReasonSchema = z.enum(['rate_limited', 'address_limited']);
+export const failureReasonSchema = z.enum([
+  ...limitReasonSchema.options,
+  'report_expired',
+  'outside_cities',
+  'no_road_nearby',
+  'not_author',
+  'refused',
+]);
+export type FailureReason = z.infer<typeof failureReasonSchema>;
+
+const queuedReportSchema = reportDraftSchema.omit({ observedAt: true, ageS: true }).extend({
+  /** By the phone's clock. */
   queuedAtMs: z.number(),
+  /** The server's time minus the phone's, as far as it was known at `queuedAtMs`. */
+  clockOffsetMs: z.number().default(0),
   /** A retry must come from the same author to be recognised. */
   identity: z.string(),
+  /** The latest refusal by an hourly limit, after which the report waits. */
+  limit: z.object({ reason: limitReasonSchema, refusedAtMs: z.number() }).nullable().default(null),
 });
-type QueuedReport = z.infer<typeof queuedReportSchema>;
+export type QueuedReport = z.infer<typeof queuedReportSchema>;
 
-const failureReasonSchema = z.enum(['report_expired', 'rate_limited', 'outside_cities', 'refused']);
-export type FailureReason = z.infer<typeof failureReasonSchema>;
-const failureSchema = z.object({ reportId: z.string(), reason: failureReasonSchema });
+/** What the user recognises a report by. */
+const reportSummarySchema = z.object({ type: reportDraftSchema.shape.type, observedAtMs: z.number() });
 
-/** Every report passes through this queue, so none is lost when the connection or the app dies. */
+const withdrawalSchema = z.object({
+  id: z.string(),
+  identity: z.string().optional(),
+  isPending: z.boolean(),
+  report: reportSummarySchema,
+});
+export type Withdrawal = z.infer<typeof withdrawalSchema>;
+
+const failureSchema = z.object({
+  reportId: z.string(),
+  reason: failureReasonSchema,
+  /** Null for a failure that version 1 stored. */
+  report: reportSummarySchema.nullable().default(null),
+});
+export type ReportFailure = z.infer<typeof failureSchema>;
+
+/** Every report and withdrawal passes through this queue, so none is lost with the connection or the process. */
 export const useReportQueue = createPersistedStore('report-queue', {
-  schemas: { queuedReports: createListSchema(queuedReportSchema), failures: createListSchema(failureSchema) },
-  initialState: { queuedReports: [], failures: [] },
+  schemas: {
+    queuedReports: createListSchema(queuedReportSchema),
+    withdrawals: createListSchema(withdrawalSchema),
+    failures: createListSchema(failureSchema),
+  },
+  initialState: { queuedReports: [], withdrawals: [], failures: [] },
+  // The fields that version 2 adds have schema defaults.
+  migrations: [identity],
 });
+
+export function findQueuedReport(reportId: string): QueuedReport | undefined {
+  return useReportQueue.getState().queuedReports.find(({ id }) => id === reportId);
+}
+
+export function findFailure(reportId: string): ReportFailure | undefined {
+  return useReportQueue.getState().failures.find((failure) => failure.reportId === reportId);
+}
+
+export function enqueueReport(report: QueuedReport): void {
+  useReportQueue.setState(({ queuedReports }) => ({ queuedReports: [...queuedReports, report] }));
+}
 
 export function dequeueReport(reportId: string): void {
   useReportQueue.setState(({ queuedReports }) => ({
@@ -40,51 +77,27 @@ export function dequeueReport(reportId: string): void {
   }));
 }
 
+export function setReportLimit(reportId: string, limit: QueuedReport['limit']): void {
+  useReportQueue.setState(({ queuedReports }) => ({ queuedReports: updateById(queuedReports, reportId, { limit }) }));
+}
+
+export function enqueueWithdrawal(withdrawal: Withdrawal): void {
+  useReportQueue.setState(({ withdrawals }) => ({ withdrawals: [...withdrawals, withdrawal] }));
+  dequeueReport(withdrawal.id);
+}
+
+export function dequeueWithdrawal(reportId: string): void {
+  useReportQueue.setState(({ withdrawals }) => ({ withdrawals: withdrawals.filter(({ id }) => id !== reportId) }));
+}
+
+export function recordFailure(failure: ReportFailure): void {
+  dismissFailure(failure.reportId);
+  useReportQueue.setState(({ failures }) => ({ failures: [...failures, failure] }));
+  dequeueReport(failure.reportId);
+}
+
 export function dismissFailure(reportId: string): void {
   useReportQueue.setState(({ failures }) => ({
     failures: failures.filter((failure) => failure.reportId !== reportId),
   }));
-}
-
-function failReport(reportId: string, reason: FailureReason): void {
-  useReportQueue.setState(({ failures }) => ({ failures: [...failures, { reportId, reason }] }));
-  dequeueReport(reportId);
-}
-
-async function sendQueuedReport(services: Services, { queuedAtMs, identity, ...draft }: QueuedReport): Promise<void> {
-  const ageMs = Math.max(0, services.clock.getNowMs() - queuedAtMs);
-  if (ageMs >= REPORT_LIFETIMES_MS[draft.type]) return failReport(draft.id, 'report_expired');
-  if (!useDevice.getState().isOnline) return;
-  try {
-    const observedAt = toIsoString(services.api.getServerNowMs() - ageMs);
-    addReport(await callWithIdentity(services, submitReportEndpoint, { ...draft, observedAt }, identity));
-    dequeueReport(draft.id);
-  } catch (error) {
-    // A young report that the server calls expired had a wrong clock, which this very answer has corrected.
-    if (isTransientError(error) || getErrorCode(error) === 'report_expired') return;
-    failReport(draft.id, failureReasonSchema.catch('refused').parse(getErrorCode(error)));
-  }
-}
-
-export const flushReportQueue = serializeCalls(async (services: Services): Promise<void> => {
-  for (const report of useReportQueue.getState().queuedReports) {
-    if (useReportQueue.getState().queuedReports.includes(report)) await sendQueuedReport(services, report);
-  }
-});
-
-export async function submitReport(
-  services: Services,
-  draft: Omit<ReportDraft, 'id' | 'observedAt'>,
-): Promise<'sent' | 'queued' | FailureReason> {
-  if (findCity(draft) === null) return 'outside_cities';
-  const id = services.device.createId();
-  const report: QueuedReport = { ...draft, id, queuedAtMs: services.clock.getNowMs(), identity: listIdentities()[0] };
-  useReportQueue.setState(({ queuedReports }) => ({ queuedReports: [...queuedReports, report] }));
-  await flushReportQueue(services);
-
-  const { queuedReports, failures } = useReportQueue.getState();
-  dismissFailure(id);
-  return (
-    failures.find(({ reportId }) => reportId === id)?.reason ?? (queuedReports.includes(report) ? 'queued' : 'sent')
-  );
 }

@@ -1,5 +1,4 @@
 import {
-  deleteReportEndpoint,
   getAuthorId,
   reportSchema,
   submitReportVoteEndpoint,
@@ -7,18 +6,18 @@ import {
   type Report,
   type ReportVote,
 } from '@darbak/core/api/reports';
-import { listRegionCities, type RegionId } from '@darbak/core/cities';
+import type { CityId } from '@darbak/core/cities';
 import { z } from 'zod';
-import { getErrorCode } from '@/services/api-client';
-import type { Unsubscribe } from '@/services/device';
+import { ApiError } from '@/services/api-client';
 import type { Services } from '@/services/services';
 import { callWithIdentity, listIdentities } from '../account/credentials';
 import { createPersistedStore } from '../storage/persistence';
 import { createListSchema } from '../storage/record-format';
 
-const FIRST_RETRY_DELAY_MS = 1000;
-const MAX_RETRY_DELAY_MS = 60_000;
-const REMEMBERED_VOTE_COUNT = 100;
+/** `sharedAddress`: the author or an earlier voter used the same network address, so the vote did not count. */
+export type VoteResult = 'counted' | 'reportEnded' | 'sharedAddress';
+
+const MAX_STORED_VOTE_COUNT = 100;
 
 /** The last known reports, which may include expired ones. */
 export const useReports = createPersistedStore('reports', {
@@ -26,7 +25,7 @@ export const useReports = createPersistedStore('reports', {
   initialState: { reports: [], votedReportIds: [] },
 });
 
-function removeReport(reportId: string): void {
+export function removeReport(reportId: string): void {
   useReports.setState(({ reports }) => ({ reports: reports.filter(({ id }) => id !== reportId) }));
 }
 
@@ -34,32 +33,10 @@ export function addReport(report: Report): void {
   useReports.setState(({ reports }) => ({ reports: [...reports.filter(({ id }) => id !== report.id), report] }));
 }
 
-/** Keeps the reports of `region` current. After an error, it subscribes again with exponential backoff. */
-export function watchRegionReports({ api, reportFeed }: Services, region: RegionId): Unsubscribe {
-  const cities = listRegionCities(region);
-  let retryDelayMs = FIRST_RETRY_DELAY_MS;
-  let retryTimer: ReturnType<typeof setTimeout> | undefined;
-  let unsubscribe: Unsubscribe;
-
-  function storeReports(regionReports: Report[]): void {
-    retryDelayMs = FIRST_RETRY_DELAY_MS;
-    useReports.setState(({ reports }) => ({
-      reports: [...reports.filter(({ city }) => !cities.includes(city)), ...regionReports],
-    }));
-  }
-
-  function subscribeToFeed(): void {
-    unsubscribe = reportFeed.watchReports(cities, api.getServerNowMs(), storeReports, () => {
-      retryTimer = setTimeout(subscribeToFeed, retryDelayMs);
-      retryDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS);
-    });
-  }
-
-  subscribeToFeed();
-  return () => {
-    clearTimeout(retryTimer);
-    unsubscribe();
-  };
+export function replaceCityReports(cities: CityId[], cityReports: Report[]): void {
+  useReports.setState(({ reports }) => ({
+    reports: [...reports.filter(({ city }) => !cities.includes(city)), ...cityReports],
+  }));
 }
 
 /** Returns the identity under which this phone wrote `report`, if it did. */
@@ -67,19 +44,27 @@ export function findAuthorIdentity({ id, authorId }: Report): Identity | undefin
   return listIdentities().find((identity) => getAuthorId(identity, id) === authorId);
 }
 
-export async function withdrawReport(services: Services, report: Report): Promise<void> {
-  await callWithIdentity(services, deleteReportEndpoint, { reportId: report.id }, findAuthorIdentity(report));
-  removeReport(report.id);
+function getRefusedVoteResult(error: unknown): VoteResult {
+  if (!(error instanceof ApiError)) throw error;
+  if (error.code === 'not_found') return 'reportEnded';
+  // Without a scope, the earlier vote is this identity's own, and its reply was lost.
+  if (error.code === 'already_voted') return error.scope === 'address' ? 'sharedAddress' : 'counted';
+  throw error;
 }
 
-export async function voteOnReport(services: Services, reportId: string, vote: ReportVote): Promise<void> {
-  try {
-    await callWithIdentity(services, submitReportVoteEndpoint, { reportId, vote });
-  } catch (error) {
-    if (getErrorCode(error) === 'not_found') removeReport(reportId);
-    else if (getErrorCode(error) !== 'already_voted') throw error;
+export async function voteOnReport(services: Services, reportId: string, vote: ReportVote): Promise<VoteResult> {
+  const result = await callWithIdentity(services, submitReportVoteEndpoint, { reportId, vote }).then(
+    ({ report }): VoteResult => {
+      if (report) addReport(report);
+      return report ? 'counted' : 'reportEnded';
+    },
+    getRefusedVoteResult,
+  );
+  if (result === 'reportEnded') removeReport(reportId);
+  if (result !== 'sharedAddress') {
+    useReports.setState(({ votedReportIds }) => ({
+      votedReportIds: [...votedReportIds, reportId].slice(-MAX_STORED_VOTE_COUNT),
+    }));
   }
-  useReports.setState(({ votedReportIds }) => ({
-    votedReportIds: [...votedReportIds, reportId].slice(-REMEMBERED_VOTE_COUNT),
-  }));
+  return result;
 }

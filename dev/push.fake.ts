@@ -5,11 +5,12 @@ import type { PushListener, PushService } from '@/services/push';
 import type { PushMessage } from '@darbak/core/route-alerts';
 import { Listeners } from './listeners';
 
-/** Records each call to `send`. */
+/** Records each call to `send`. As in Firestore, a message stays in the inbox until a listener has handled it. */
 export class FakePush implements PushService {
   readonly sent: { userId: string | null; title: string; body: string; target?: NotificationTarget }[] = [];
-  private readonly receivers = new Listeners<Parameters<PushListener>>();
-  private readonly inbox: Parameters<PushListener>[] = [];
+  /** Newest first. */
+  inbox: Parameters<PushListener>[] = [];
+  private readonly receivers = new Listeners<[Parameters<PushListener>]>();
 
   constructor(private readonly notifications: NotificationService) {}
 
@@ -18,20 +19,25 @@ export class FakePush implements PushService {
   }
 
   onReceive(listener: PushListener): Unsubscribe {
-    return this.receivers.addListener(listener);
+    void this.receivePending(listener);
+    return this.receivers.addListener((delivery) => this.callListener(listener, delivery));
   }
 
   async receivePending(listener: PushListener): Promise<void> {
-    for (const delivery of this.inbox.splice(0)) await listener(...delivery);
+    for (const delivery of this.inbox) await this.callListener(listener, delivery);
   }
 
   async send(userId: string | null, title: string, body: string, target?: NotificationTarget): Promise<void> {
     this.sent.push({ userId, title, body, target });
   }
 
-  /** Plays the server's part. The message waits in the inbox while nothing listens. */
+  /** Writes `message` to the inbox, as the server does. */
   async deliverMessage(userId: string, message: PushMessage): Promise<void> {
-    if (this.receivers.count > 0) await this.receivers.notifyListeners(userId, message);
-    else this.inbox.push([userId, message]);
+    this.inbox = [[userId, message], ...this.inbox];
+    await this.receivers.notifyListeners(this.inbox[0]);
+  }
+
+  private async callListener(listener: PushListener, delivery: Parameters<PushListener>): Promise<void> {
+    if (await listener(...delivery)) this.inbox = this.inbox.filter((other) => other !== delivery);
   }
 }

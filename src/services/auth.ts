@@ -29,8 +29,10 @@ export interface AuthService {
   signOut(): Promise<void>;
   sendPasswordReset(email: string): Promise<void>;
   reauthenticate(password: string): Promise<void>;
-  /** Refreshes an expired token. Returns null when nobody is signed in. */
-  getIdToken(): Promise<string | null>;
+  /** Refreshes the token when it has expired or `forceRefresh` is true. Returns null when nobody is signed in. */
+  getIdToken(forceRefresh?: boolean): Promise<string | null>;
+  /** Asks the server about the session. Ends it and returns null when it was revoked or its user was deleted. */
+  verifySession(): Promise<AuthUser | null>;
   /** The listener also receives the restored session. */
   watchUser(listener: (user: AuthUser | null) => void): Unsubscribe;
 }

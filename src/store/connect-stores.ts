@@ -1,9 +1,9 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import type { Services } from '@/services/services';
 import { applySessionUser } from './account/account';
+import { useSession } from './account/use-session';
 import { useDevice } from './device/use-device';
 import { useFavourites } from './favourites/use-favourites';
-import { useUploads } from './favourites/use-uploads';
 import { useSavedTrip } from './navigation/use-navigation';
 import { useReportQueue } from './reports/use-report-queue';
 import { useReports } from './reports/use-reports';
@@ -17,7 +17,7 @@ const USER_DATA_STORES: Persistence[] = [
   useFavourites,
   useRecentPlaces,
   useReportQueue,
-  useUploads,
+  useSession,
   useSavedTrip,
 ];
 const CACHE_STORES: Persistence[] = [useReports];

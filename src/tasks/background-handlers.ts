@@ -3,26 +3,17 @@ import type { LocationFix } from '@/lib/location-fix';
 import type { BackgroundHandlers } from '@/services/background';
 import { getElapsedMs, readClock, type ClockReading } from '@/services/clock';
 import type { Services } from '@/services/services';
-import { checkFavouriteRoutes, isMonitored, receivePushMessage } from '@/store/favourites/favourite-checks';
-import { useFavourites } from '@/store/favourites/use-favourites';
-import { syncUploads } from '@/store/favourites/use-uploads';
+import { syncAccount } from '@/store/account/account';
+import { checkMonitoredRoutes } from '@/store/favourites/favourite-checks';
 import { handleNavigationLocations } from '@/store/navigation/navigation-session';
 import { isTripNearTunnel } from '@/store/navigation/use-navigation';
-import { flushReportQueue } from '@/store/reports/use-report-queue';
+import { flushReportQueue } from '@/store/reports/report-delivery';
 import { usePreferences } from '@/store/settings/use-preferences';
 import { syncSmartAlerts } from '@/store/smart-alerts/smart-alert-sync';
 import { learnFromLocations } from '@/store/smart-alerts/use-smart-alerts';
 
 /** Locations wake the app every minute, which is too often to use the radio each time. */
 const MIN_SYNC_INTERVAL_MS = 5 * MINUTE_MS;
-
-async function checkMonitoredRoutes(services: Services): Promise<void> {
-  if (!useFavourites.getState().routes.some(isMonitored)) return;
-  await Promise.allSettled([
-    checkFavouriteRoutes(services),
-    services.push.receivePending((userId, message) => receivePushMessage(services, userId, message)),
-  ]);
-}
 
 /** These run without any screen. One job that fails never stops the others, and is retried on the next wake. */
 export function createBackgroundHandlers(services: Services): BackgroundHandlers {
@@ -31,7 +22,7 @@ export function createBackgroundHandlers(services: Services): BackgroundHandlers
   async function syncEverything(): Promise<void> {
     lastSync = readClock(services.clock);
     await Promise.allSettled(
-      [syncSmartAlerts, checkMonitoredRoutes, flushReportQueue, syncUploads].map((job) => job(services)),
+      [syncSmartAlerts, checkMonitoredRoutes, flushReportQueue, syncAccount].map((job) => job(services)),
     );
   }
 

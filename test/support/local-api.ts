@@ -4,7 +4,6 @@ import { ServerClock } from '@/services/server-clock';
 import type { FakePhone } from '@dev/phone.fake';
 import { Refusal } from '@functions/refusal';
 import { NO_OBSERVATIONS } from '@functions/speed-model/observations';
-import { createReportHandlers } from './local-handlers/reports';
 import { createRoutingHandlers } from './local-handlers/routing';
 import { createSearchHandlers } from './local-handlers/search';
 import { createTrafficHandlers } from './local-handlers/traffic';
@@ -21,7 +20,6 @@ export class LocalApi implements ApiClient {
   private serverClock: ServerClock;
 
   readonly handlers: LocalHandlers = {
-    ...createReportHandlers(this),
     ...createRoutingHandlers(this),
     ...createSearchHandlers(),
     ...createTrafficHandlers(this),
@@ -46,7 +44,7 @@ export class LocalApi implements ApiClient {
     try {
       return await this.handlers[name](requestSchema.parse(request), options?.credentials);
     } catch (error) {
-      throw error instanceof Refusal ? new ApiError(error.code) : error;
+      throw error instanceof Refusal ? new ApiError(error.code, error.message, error.scope) : error;
     } finally {
       this.serverClock.synchronize(this.getBackendNowMs());
     }

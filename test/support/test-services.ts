@@ -9,14 +9,11 @@ import { createBackgroundHandlers } from '@/tasks/background-handlers';
 import type { PhonePlatform } from '@dev/device.fake';
 import { Listeners } from '@dev/listeners';
 import { createFakePhone, startProcess, type FakePhone } from '@dev/phone.fake';
-import { FakePush } from '@dev/push.fake';
 import { HOME, WORK } from '@dev/simulators/commute';
 import { NIGHT_MS } from '@dev/times';
-import { createAuth } from './auth.fake';
+import { createFakeFirebase } from './firebase.fake';
 import { planCommute } from './fixtures';
 import { LocalApi } from './local-api';
-import { createReportFeed } from './report-feed.fake';
-import { createRouteUploads } from './route-uploads.fake';
 import { resetStores } from './store-registry';
 
 /** Each project in jest.config.js sets this. */
@@ -32,12 +29,8 @@ export function installApp(nowMs = NIGHT_MS) {
   return restartApp({
     ...phone,
     records,
-    api: new LocalApi(phone),
-    auth: createAuth(),
+    ...createFakeFirebase(phone, new LocalApi(phone)),
     map: {} as MapService,
-    push: new FakePush(phone.notifications),
-    reportFeed: createReportFeed(),
-    routeUploads: createRouteUploads(phone),
   });
 }
 

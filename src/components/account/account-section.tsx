@@ -3,7 +3,9 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '@/hooks/use-services';
+import { ApiError } from '@/services/api-client';
 import { deleteAccount, getAuthErrorCode, signOut } from '@/store/account/account';
+import { dismissSessionNotice } from '@/store/account/use-session';
 import { usePreferences } from '@/store/settings/use-preferences';
 import { showToast } from '@/store/ui/use-toast';
 import { Button } from '../ui/button';
@@ -13,20 +15,21 @@ import { LinkRow, RowContent, RowGroup, SectionTitle } from '../ui/list';
 import { Sheet } from '../ui/sheet';
 import { Text } from '../ui/text';
 import { PasswordField } from './password-field';
+import { SessionNoticeBanner } from './session-notice-banner';
 
 function DeleteAccountForm({ onDeleted }: { onDeleted: () => void }): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
   const [password, setPassword] = useState('');
   const deletion = useMutation({ mutationFn: () => deleteAccount(services, password), onSuccess: onDeleted });
+  const errorMessage =
+    deletion.error instanceof ApiError
+      ? t('account.deletionUnconfirmed')
+      : t(`account.errors.${getAuthErrorCode(deletion.error)}`);
   return (
     <>
       <Text variant="muted">{t('account.deleteBody')}</Text>
-      <PasswordField
-        value={password}
-        error={deletion.isError ? t(`account.errors.${getAuthErrorCode(deletion.error)}`) : undefined}
-        onChangeText={setPassword}
-      />
+      <PasswordField value={password} error={deletion.isError ? errorMessage : undefined} onChangeText={setPassword} />
       <Button
         label={t('account.deleteConfirm')}
         tone="danger"
@@ -42,6 +45,7 @@ export function AccountSection(): ReactNode {
   const { t } = useTranslation();
   const email = usePreferences((state) => state.email);
   const [isDeleting, setIsDeleting] = useState(false);
+  if (isDeleting && email === null) setIsDeleting(false);
 
   function endSession(): void {
     signOut();
@@ -49,12 +53,13 @@ export function AccountSection(): ReactNode {
   }
 
   function confirmDeletion(): void {
-    setIsDeleting(false);
-    showToast(t('account.deleted'));
+    dismissSessionNotice();
+    showToast(t('account.notices.accountDeleted'));
   }
 
   return (
     <>
+      <SessionNoticeBanner />
       {email === null ? (
         <RowGroup>
           <LinkRow

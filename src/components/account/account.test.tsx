@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { AuthError } from '@/services/auth';
 import { advanceTime, installAsGuest, pressControl, renderApp, typeText } from '@test/support/render-app';
 import type { TestServices } from '@test/support/test-services';
@@ -24,7 +24,7 @@ it('shows the cause of a failed sign-in', async () => {
   expect(screen.getByText('البريد الإلكتروني أو كلمة المرور غير صحيحة')).toBeOnTheScreen();
 });
 
-it('gives up on a sign-in after 15 s', async () => {
+it('times out a sign-in after 15 s', async () => {
   services.auth.signIn.mockReturnValue(new Promise(() => {}));
   await pressControl('دخول');
   await advanceTime(15_000);
@@ -35,6 +35,20 @@ it('sends a password reset', async () => {
   await pressControl('نسيت كلمة المرور');
   await pressControl('إرسال رابط الاستعادة');
   expect(services.auth.sendPasswordReset).toHaveBeenCalledWith('driver@example.com');
+});
+
+it('says on resume that a revoked session has ended', async () => {
+  await pressControl('دخول');
+  services.auth.revokeSession();
+  for (const isForeground of [false, true]) act(() => services.device.setForeground(isForeground));
+  await advanceTime();
+  expect(screen.getByText('انتهت جلستك، وتستخدم دربك الآن كضيف')).toBeOnTheScreen();
+});
+
+it('finishes a sign-out without a background wake', async () => {
+  await pressControl('دخول');
+  await pressControl('تسجيل الخروج');
+  expect(services.auth.currentUser).toBeNull();
 });
 
 describe('deleting the account', () => {

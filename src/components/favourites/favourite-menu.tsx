@@ -3,12 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { deleteFavourite } from '@/hooks/favourites/favourite-actions';
 import { formatSchedule } from '@/i18n/format';
-import {
-  isFavouriteRoute,
-  renameFavourite,
-  updateFavouriteRoute,
-  type Favourite,
-} from '@/store/favourites/use-favourites';
+import { isFavouriteRoute, renameFavourite, setRouteSchedule, type Favourite } from '@/store/favourites/use-favourites';
 import { CalendarClock, Pencil, Trash } from '../ui/icons';
 import { MenuSheet, type MenuItem } from '../ui/menu-sheet';
 import { NameForm } from '../ui/name-form';
@@ -19,7 +14,13 @@ export interface MenuTarget {
   isRenaming?: boolean;
 }
 
-export function FavouriteMenu({ target, onClose }: { target: MenuTarget | null; onClose: () => void }): ReactNode {
+interface FavouriteMenuProps {
+  target: MenuTarget | null;
+  onScheduleSave: (routeId: string) => void;
+  onClose: () => void;
+}
+
+export function FavouriteMenu({ target, onScheduleSave, onClose }: FavouriteMenuProps): ReactNode {
   const { t } = useTranslation();
 
   function listItems(favourite: Favourite): (MenuItem | false)[] {
@@ -30,7 +31,8 @@ export function FavouriteMenu({ target, onClose }: { target: MenuTarget | null; 
 
     function saveSchedule(schedule: AlertSchedule | null): void {
       onClose();
-      updateFavouriteRoute(favourite.id, { schedule });
+      setRouteSchedule(favourite.id, schedule);
+      onScheduleSave(favourite.id);
     }
 
     return [

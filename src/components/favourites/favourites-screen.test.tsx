@@ -1,11 +1,16 @@
 import { CITIES } from '@darbak/core/cities';
-import { MINUTE_MS } from '@darbak/core/time';
+import { movePoint } from '@darbak/core/geo';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@darbak/core/time';
 import { act, screen } from 'expo-router/testing-library';
+import { openDestination } from '@/hooks/route/trip-links';
+import { formatClockTime } from '@/i18n/format';
 import type { FavouriteRoute } from '@/lib/favourites/favourite-types';
-import { useFavourites } from '@/store/favourites/use-favourites';
+import { setRouteNotify, useFavourites } from '@/store/favourites/use-favourites';
+import { getActiveTrip } from '@/store/navigation/use-navigation';
+import { HOME } from '@dev/simulators/commute';
 import { createJam, planCommute } from '@test/support/fixtures';
-import { advanceTime, installAsGuest, pressControl, renderApp, typeText } from '@test/support/render-app';
-import { saveMonitoredRoute, type TestServices } from '@test/support/test-services';
+import { advanceTime, installAsGuest, pressControl, renderApp, setSwitch, typeText } from '@test/support/render-app';
+import { saveMonitoredRoute, shiftPhoneClock, type TestServices } from '@test/support/test-services';
 
 let services: TestServices;
 let favourite: FavouriteRoute;
@@ -59,10 +64,112 @@ it('leads to the system settings when notifications are blocked', async () => {
   expect(services.device.settingsOpenCount).toBe(1);
 });
 
-it('opens the saved path from a notification at a cold start, and offers a faster one', async () => {
+it('opens the saved path beside a faster one from a notification at a cold start', async () => {
   services.api.observations = createJam(planCommute());
   services.notifications.launchTarget = { type: 'favouriteRoute', routeId: favourite.id };
   await renderApp(services);
   expect(screen.getByRole('radio', { name: /^مسارك/ })).toBeChecked();
   expect(screen.getByText(/يوجد مسار يوفّر/)).toBeOnTheScreen();
+});
+
+it('closes an open menu when a notification opens a route', async () => {
+  await renderApp(services, '/favourites');
+  await pressControl('خيارات العمل');
+  await act(() => services.notifications.taps.notifyListeners({ type: 'favouriteRoute', routeId: favourite.id }));
+  await advanceTime();
+  expect(screen.queryByRole('button', { name: /^أوقات التنبيه/, includeHiddenElements: true })).toBeNull();
+});
+
+it('shows a two-day-old status as unknown', async () => {
+  jest.advanceTimersByTime(2 * DAY_MS);
+  services.device.setOnline(false);
+  await renderApp(services, '/favourites');
+  expect(screen.getByText('غير معروف')).toBeOnTheScreen();
+});
+
+it('names the server when a check fails online', async () => {
+  services.api.isServerUp = false;
+  await renderApp(services, '/favourites');
+  expect(screen.getByText(/خادم دربك لا يستجيب/)).toBeOnTheScreen();
+});
+
+it("shows the arrival time by the server's clock", async () => {
+  const arrivalTime = formatClockTime(Date.now() + 5000 + favourite.conditions!.durationS * 1000);
+  shiftPhoneClock(services, 3 * HOUR_MS);
+  await renderApp(services, '/favourites');
+  await advanceTime(5000);
+  expect(screen.getByText(`الوصول ${arrivalTime}`)).toBeOnTheScreen();
+});
+
+it('turns notify on when alert hours are saved', async () => {
+  setRouteNotify(favourite.id, false);
+  await renderApp(services, '/favourites');
+  await pressControl('خيارات العمل');
+  await pressControl(/^أوقات التنبيه/);
+  await setSwitch('في أي وقت', false);
+  await pressControl('حفظ');
+  expect(useFavourites.getState().routes).toMatchObject([{ notify: true, schedule: { startMinute: 360 } }]);
+});
+
+describe('Start', () => {
+  async function pressStart() {
+    await renderApp(services, '/favourites');
+    await pressControl('ابدأ إلى العمل');
+  }
+
+  it('follows the saved path although another is faster', async () => {
+    services.api.observations = createJam(planCommute());
+    await pressStart();
+    expect(getActiveTrip()?.route.polyline).toBe(favourite.polyline);
+  });
+
+  it("plans from the driver's position", async () => {
+    const position = movePoint(HOME, 180, 2000);
+    services.location.setPosition(position);
+    await pressStart();
+    expect(services.api.listRequests('route')).toMatchObject([{ origin: position }]);
+  });
+
+  it('opens Route Preview when the saved path no longer exists', async () => {
+    services.api.handlers.route = () => ({ routes: [planCommute()], preferredIndex: null });
+    await pressStart();
+    expect(screen.getPathname()).toBe('/route');
+  });
+
+  it.each([
+    ['offline', () => services.device.setOnline(false), 'يلزم الاتصال بالإنترنت لبدء الملاحة'],
+    ['without location', () => (services.location.access.foreground = 'blocked'), 'الملاحة تحتاج إلى موقعك الدقيق'],
+    ['when the server is down', () => (services.api.isServerUp = false), 'تعذّر إيجاد المسار، حاول مرة أخرى'],
+  ])('says why it cannot start %s', async (_, blockStart, message) => {
+    blockStart();
+    await pressStart();
+    expect(screen.getByText(message)).toBeOnTheScreen();
+  });
+});
+
+describe("Route Preview to a saved route's destination", () => {
+  async function previewFrom(position: typeof HOME) {
+    services.location.setPosition(position);
+    await renderApp(services);
+    act(() => openDestination(favourite.destination));
+    await advanceTime();
+  }
+
+  it('shows the same trip as saved', async () => {
+    await previewFrom(movePoint(HOME, 180, 15));
+    expect(screen.getByRole('button', { name: 'محفوظ' })).toBeOnTheScreen();
+  });
+
+  it('names the saved route when it refuses another origin', async () => {
+    await previewFrom(CITIES.riyadh.centre);
+    await pressControl('حفظ المسار');
+    expect(screen.getByText(/مسار آخر إلى هذه الوجهة: «العمل»/)).toBeOnTheScreen();
+  });
+
+  it('replaces the saved route', async () => {
+    await previewFrom(CITIES.riyadh.centre);
+    await pressControl('حفظ المسار');
+    await pressControl('استبداله بهذا المسار');
+    expect(useFavourites.getState().routes).toMatchObject([{ name: 'العمل', origin: CITIES.riyadh.centre }]);
+  });
 });

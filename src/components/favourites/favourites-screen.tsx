@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { View } from '@tamagui/core';
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
+import ServerOff from 'lucide-react-native/icons/server-off';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { deleteFavourite } from '@/hooks/favourites/favourite-actions';
@@ -8,12 +9,7 @@ import { useFavouriteCheck } from '@/hooks/favourites/use-favourite-monitoring';
 import { openDestination } from '@/hooks/route/trip-links';
 import { useServices } from '@/hooks/use-services';
 import { requestBackgroundLocation, requestNotifications, useDevice } from '@/store/device/use-device';
-import {
-  isFavouriteRoute,
-  updateFavouriteRoute,
-  useFavourites,
-  type Favourite,
-} from '@/store/favourites/use-favourites';
+import { isFavouriteRoute, setRouteNotify, useFavourites, type Favourite } from '@/store/favourites/use-favourites';
 import { updatePreferences, usePreferences } from '@/store/settings/use-preferences';
 import { AlertBlockers } from '../alert-blockers';
 import { PlaceCard } from '../search/place-card';
@@ -28,16 +24,25 @@ import { FavouriteMenu, type MenuTarget } from './favourite-menu';
 import { RouteCard } from './route-card';
 import { SwipeRow } from './swipe-row';
 
+function OutdatedBanner(): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useDevice((state) => state.isOnline);
+  const { isError } = useFavouriteCheck();
+  if (!isOnline) return <Banner icon={WifiOff} message={t('common.outdated')} />;
+  return isError && <Banner icon={ServerOff} message={t('favourites.serverError')} />;
+}
+
 export function FavouritesScreen(): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
   const contentStyle = useContentStyle(true);
   const { routes, places } = useFavourites();
-  const { isError, refetch } = useFavouriteCheck();
-  const isOutdated = !useDevice((state) => state.isOnline) || isError;
+  const { refetch } = useFavouriteCheck();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const [isOfferingBackground, setIsOfferingBackground] = useState(false);
   const [menuTarget, setMenuTarget] = useState<MenuTarget | null>(null);
+  // A sheet is drawn above every screen, including one that a notification opens.
+  if (!useIsFocused() && menuTarget) setMenuTarget(null);
 
   async function refreshStatuses(): Promise<void> {
     setIsRefreshing(true);
@@ -46,7 +51,7 @@ export function FavouritesScreen(): ReactNode {
   }
 
   async function setNotify(routeId: string, notify: boolean): Promise<void> {
-    updateFavouriteRoute(routeId, { notify });
+    setRouteNotify(routeId, notify);
     if (!notify) return;
     await requestNotifications(services);
     if (
@@ -107,7 +112,7 @@ export function FavouritesScreen(): ReactNode {
           renderItem={({ item }) => renderRow(item)}
           ListHeaderComponent={
             <View gap={10}>
-              {routes.length > 0 && isOutdated && <Banner icon={WifiOff} message={t('common.outdated')} />}
+              {routes.length > 0 && <OutdatedBanner />}
               {routes.some(({ notify }) => notify) && <AlertBlockers preference="notifyFavourites" />}
             </View>
           }
@@ -117,7 +122,11 @@ export function FavouritesScreen(): ReactNode {
           onRefresh={refreshStatuses}
         />
       )}
-      <FavouriteMenu target={menuTarget} onClose={() => setMenuTarget(null)} />
+      <FavouriteMenu
+        target={menuTarget}
+        onScheduleSave={(routeId) => setNotify(routeId, true)}
+        onClose={() => setMenuTarget(null)}
+      />
       <ConfirmSheet
         isOpen={isOfferingBackground}
         title={t('favourites.backgroundTitle')}

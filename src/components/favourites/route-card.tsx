@@ -1,13 +1,21 @@
 import type { LevelSpan } from '@darbak/core/api/route';
+import { describeConditions } from '@darbak/core/conditions-text';
 import { formatDuration } from '@darbak/core/duration-text';
+import { SECOND_MS } from '@darbak/core/time';
 import { View } from '@tamagui/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useNowMs } from '@/hooks/device/use-now';
+import { useServerNowMs } from '@/hooks/device/use-now';
+import { useStartTrip } from '@/hooks/favourites/start-trip';
 import { openFavouriteRoute } from '@/hooks/route/trip-links';
-import { formatAge, formatSchedule, formatVia, joinFacts } from '@/i18n/format';
+import { formatAge, formatClockTime, formatSchedule, formatVia, joinFacts } from '@/i18n/format';
 import type { FavouriteRoute } from '@/lib/favourites/favourite-types';
+import { hasRecentStatus } from '@/lib/favourites/status-age';
+import { usePreferences } from '@/store/settings/use-preferences';
+import { TOUCH_TARGET_SIZE } from '@/tamagui.config';
 import { StatusBadge } from '../ui/badge';
+import { Button } from '../ui/button';
+import { Navigation } from '../ui/icons';
 import { Card, Divider, Row } from '../ui/layout';
 import { Toggle } from '../ui/list';
 import { MenuButton } from '../ui/menu-sheet';
@@ -30,12 +38,58 @@ function TrafficStrip({ spans }: { spans: LevelSpan[] }): ReactNode {
   );
 }
 
-export function RouteCard({ route, onNotifyChange, onMenuPress }: RouteCardProps): ReactNode {
+function RouteConditions({ route, nowMs }: { route: FavouriteRoute; nowMs: number }): ReactNode {
   const { t } = useTranslation();
-  const { name, conditions, schedule } = route;
-  const checked = t('favourites.checked', { age: formatAge(route.lastCheckedAtMs, useNowMs()) });
+  const { conditions } = route;
+  if (!conditions) return <Text variant="muted">{t('favourites.roadsChanged')}</Text>;
+
+  const duration = formatDuration(conditions.durationS);
+  if (!hasRecentStatus(route, nowMs)) return <Text variant="muted">{t('favourites.lastDuration', { duration })}</Text>;
   return (
-    <Card gap={6} paddingBottom={4}>
+    <>
+      {conditions.status === 'grey' ? (
+        <Text marginBottom={4}>{t('favourites.closed')}</Text>
+      ) : (
+        <View marginBottom={4}>
+          <Row alignItems="baseline" flexWrap="wrap" rowGap={0}>
+            <Text variant="heading">{duration}</Text>
+            <Text>{t('favourites.arrival', { time: formatClockTime(nowMs + conditions.durationS * SECOND_MS) })}</Text>
+          </Row>
+          <Text variant="muted">{describeConditions(conditions)}</Text>
+        </View>
+      )}
+      <TrafficStrip spans={conditions.spans} />
+    </>
+  );
+}
+
+function NotifyRow({ route, onNotifyChange, onMenuPress }: RouteCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { name, notify, schedule, accountId } = route;
+  const isOfOtherAccount = usePreferences(({ userId }) => userId !== null && (accountId ?? userId) !== userId);
+  return (
+    <Row>
+      <Toggle label={t('favourites.notifyFor', { name })} isOn={notify} onChange={onNotifyChange} />
+      <View flex={1}>
+        <Text>{t('favourites.notify')}</Text>
+        {schedule && <Text variant="caption">{formatSchedule(schedule)}</Text>}
+        {isOfOtherAccount && <Text variant="caption">{t('favourites.otherAccount')}</Text>}
+      </View>
+      <MenuButton name={name} onPress={onMenuPress} />
+    </Row>
+  );
+}
+
+export function RouteCard(props: RouteCardProps): ReactNode {
+  const { route } = props;
+  const { name, destination, polyline } = route;
+  const { t } = useTranslation();
+  const nowMs = useServerNowMs();
+  const { startTrip, isStarting } = useStartTrip({ destination, preferredPolyline: polyline });
+  const conditions = hasRecentStatus(route, nowMs) ? route.conditions : null;
+  const checked = t('favourites.checked', { age: formatAge(route.lastCheckedAtMs, nowMs) });
+  return (
+    <Card gap={8} paddingBottom={4}>
       <Touchable flexDirection="column" alignItems="stretch" gap={4} onPress={() => openFavouriteRoute(route)}>
         <Row justifyContent="space-between">
           <Text variant="subtitle" numberOfLines={2}>
@@ -43,32 +97,23 @@ export function RouteCard({ route, onNotifyChange, onMenuPress }: RouteCardProps
           </Text>
           <StatusBadge status={conditions?.status ?? 'unknown'} />
         </Row>
-        {conditions ? (
-          <>
-            <Row alignItems="baseline" flexWrap="wrap" rowGap={0}>
-              <Text variant="heading">{formatDuration(conditions.durationS)}</Text>
-              <Text variant="muted">
-                {t('favourites.usual', { duration: formatDuration(conditions.usualDurationS) })}
-              </Text>
-            </Row>
-            <TrafficStrip spans={conditions.spans} />
-          </>
-        ) : (
-          <Text variant="muted">{t('favourites.roadsChanged')}</Text>
-        )}
-        <Text variant="caption" marginVertical={4}>
+        <RouteConditions route={route} nowMs={nowMs} />
+      </Touchable>
+      <Row marginVertical={2}>
+        <Text variant="caption" flex={1}>
           {joinFacts(formatVia(route.via), conditions && t(`common.source.${conditions.source}`), checked)}
         </Text>
-      </Touchable>
-      <Divider />
-      <Row>
-        <Toggle label={t('favourites.notifyFor', { name })} isOn={route.notify} onChange={onNotifyChange} />
-        <View flex={1}>
-          <Text>{t('favourites.notify')}</Text>
-          {route.notify && schedule && <Text variant="caption">{formatSchedule(schedule)}</Text>}
-        </View>
-        <MenuButton name={name} onPress={onMenuPress} />
+        <Button
+          minHeight={TOUCH_TARGET_SIZE}
+          icon={Navigation}
+          label={t('route.start')}
+          aria-label={t('favourites.startTo', { name })}
+          isBusy={isStarting}
+          onPress={startTrip}
+        />
       </Row>
+      <Divider />
+      <NotifyRow {...props} />
     </Card>
   );
 }

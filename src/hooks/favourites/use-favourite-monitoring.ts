@@ -1,14 +1,12 @@
 import { MINUTE_MS } from '@darbak/core/time';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { noop } from 'es-toolkit';
 import { useEffect } from 'react';
 import { useDevice } from '@/store/device/use-device';
 import { checkFavouriteRoutes, receivePushMessage } from '@/store/favourites/favourite-checks';
 import { syncGeofences } from '@/store/favourites/geofences';
 import { useFavourites } from '@/store/favourites/use-favourites';
-import { syncUploads } from '@/store/favourites/use-uploads';
 import { usePreferences } from '@/store/settings/use-preferences';
-import { useInterval } from '../device/use-interval';
+import { useAccountSync } from '../account/use-account-sync';
 import { useServices } from '../use-services';
 
 /** The minutely check of the saved routes. All its callers share one request. */
@@ -31,16 +29,13 @@ export function useFavouriteMonitoring(): void {
   const notifyFavourites = usePreferences((state) => state.notifyFavourites);
   const monitoredRoutesKey = useFavourites(({ routes }) =>
     JSON.stringify(
-      routes.filter(({ notify }) => notify && notifyFavourites).map(({ id, name, schedule }) => [id, name, schedule]),
+      routes
+        .filter(({ notify }) => notify && notifyFavourites)
+        .map(({ id, name, schedule, accountId }) => [id, name, schedule, accountId ?? userId]),
     ),
   );
   useFavouriteCheck();
-
-  // A failed upload is retried by the interval.
-  useInterval(() => void syncUploads(services).catch(noop), MINUTE_MS, isConnected);
-  useEffect(() => {
-    if (isConnected) syncUploads(services).catch(noop);
-  }, [isConnected, monitoredRoutesKey, services, userId]);
+  useAccountSync(monitoredRoutesKey);
 
   useEffect(() => {
     syncGeofences(services).catch(console.warn);

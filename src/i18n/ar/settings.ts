@@ -1,7 +1,7 @@
 export const settings = {
   title: 'الإعدادات',
   guestTitle: 'تستخدم دربك كضيف',
-  guestBody: 'سجّل الدخول ليتابع الخادم مساراتك المفضلة',
+  guestBody: 'سجّل الدخول أو أنشئ حسابًا',
   general: 'عام',
   defaultCity: 'المدينة الافتراضية',
   theme: 'المظهر',

@@ -17,8 +17,11 @@ export const favouriteRouteSchema = z.object({
   createdAtMs: z.number(),
   /** Null when the status is unknown, because the saved path no longer fits the roads. */
   conditions: savedRouteConditionsSchema.nullable().catch(null),
+  /** By the server's clock. */
   lastCheckedAtMs: z.number(),
   notify: z.boolean(),
+  /** The only account under which the route may be uploaded. Null until one has monitored it since notify was set. */
+  accountId: z.string().nullable().default(null),
   schedule: alertScheduleSchema.nullable(),
   alertState: alertStateSchema,
 });

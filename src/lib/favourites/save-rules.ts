@@ -1,11 +1,41 @@
+import { MAX_FAVOURITE_ROUTES } from '@darbak/core/api/route';
 import { getDistanceM, type LatLng } from '@darbak/core/geo';
+import { createPath, getPointAt, projectOntoPath } from '@darbak/core/path';
+import { decodePolyline } from '@darbak/core/polyline';
+import { range } from 'es-toolkit';
+import type { FavouritePlace, FavouriteRoute } from './favourite-types';
 
 export type SaveResult = 'saved' | 'duplicate' | 'full';
 
-export const MAX_FAVOURITE_PLACES = 50;
+const MAX_FAVOURITE_PLACES = 50;
 const DUPLICATE_DISTANCE_M = 50;
+const PATH_SAMPLE_COUNT = 40;
 
-export function getSaveResult(destination: LatLng, savedDestinations: LatLng[], maxCount: number): SaveResult {
-  if (savedDestinations.some((saved) => getDistanceM(saved, destination) <= DUPLICATE_DISTANCE_M)) return 'duplicate';
-  return savedDestinations.length >= maxCount ? 'full' : 'saved';
+function isSamePoint(first: LatLng, second: LatLng): boolean {
+  return getDistanceM(first, second) <= DUPLICATE_DISTANCE_M;
+}
+
+/** Returns the saved route that prevents saving another one to `destination`, whatever their origins. */
+export function findDuplicateRoute(routes: FavouriteRoute[], destination: LatLng): FavouriteRoute | undefined {
+  return routes.find((route) => isSamePoint(route.destination, destination));
+}
+
+/** True when `polyline` from `origin` is the trip that `route` holds, allowing for the scatter of a position. */
+export function isSavedPath(route: FavouriteRoute, origin: LatLng, polyline: string): boolean {
+  if (!isSamePoint(route.origin, origin)) return false;
+  const [savedPath, path] = [route.polyline, polyline].map((line) => createPath(decodePolyline(line)));
+  return range(PATH_SAMPLE_COUNT).every((index) => {
+    const point = getPointAt(path, (path.lengthM * index) / PATH_SAMPLE_COUNT);
+    return projectOntoPath(savedPath, point).distanceM <= DUPLICATE_DISTANCE_M;
+  });
+}
+
+export function getRouteSaveResult(routes: FavouriteRoute[], destination: LatLng): SaveResult {
+  if (findDuplicateRoute(routes, destination)) return 'duplicate';
+  return routes.length >= MAX_FAVOURITE_ROUTES ? 'full' : 'saved';
+}
+
+export function getPlaceSaveResult(places: FavouritePlace[], place: LatLng): SaveResult {
+  if (places.some((savedPlace) => isSamePoint(savedPlace, place))) return 'duplicate';
+  return places.length >= MAX_FAVOURITE_PLACES ? 'full' : 'saved';
 }

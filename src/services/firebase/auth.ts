@@ -7,8 +7,9 @@ import {
   sendPasswordResetEmail,
   signInWithEmailAndPassword,
   type Auth,
+  type User,
 } from 'firebase/auth';
-import { AuthError, type AuthErrorCode, type AuthService } from '../auth';
+import { AuthError, type AuthErrorCode, type AuthService, type AuthUser } from '../auth';
 
 const ERROR_CODES: Partial<Record<string, AuthErrorCode>> = {
   'auth/invalid-credential': 'wrongCredentials',
@@ -25,6 +26,10 @@ const ERROR_CODES: Partial<Record<string, AuthErrorCode>> = {
 
 function throwAuthError(error: FirebaseError): never {
   throw new AuthError(ERROR_CODES[error.code] ?? 'unknown');
+}
+
+function toAuthUser(user: User | null): AuthUser | null {
+  return user && { uid: user.uid, email: user.email ?? '' };
 }
 
 export function createAuthService(auth: Auth): AuthService {
@@ -49,11 +54,18 @@ export function createAuthService(auth: Auth): AuthService {
         throwAuthError,
       );
     },
-    async getIdToken() {
+    async getIdToken(forceRefresh) {
       await auth.authStateReady();
-      return (await auth.currentUser?.getIdToken().catch(throwAuthError)) ?? null;
+      return (await auth.currentUser?.getIdToken(forceRefresh).catch(throwAuthError)) ?? null;
     },
-    watchUser: (listener) =>
-      onAuthStateChanged(auth, (user) => listener(user && { uid: user.uid, email: user.email ?? '' })),
+    async verifySession() {
+      await auth.authStateReady();
+      // The SDK signs out before it rejects for a revoked session.
+      await auth.currentUser?.reload().catch((error: FirebaseError) => {
+        if (auth.currentUser) throwAuthError(error);
+      });
+      return toAuthUser(auth.currentUser);
+    },
+    watchUser: (listener) => onAuthStateChanged(auth, (user) => listener(toAuthUser(user))),
   };
 }

@@ -1,5 +1,11 @@
 import { mapValues } from 'es-toolkit';
-import { Timestamp, type QueryDocumentSnapshot } from 'firebase/firestore';
+import {
+  collection,
+  Timestamp,
+  type CollectionReference,
+  type Firestore,
+  type QueryDocumentSnapshot,
+} from 'firebase/firestore';
 import type { z } from 'zod';
 
 /** Converts Timestamps to ISO 8601 strings, then validates. Returns undefined for a document of another shape. */
@@ -8,4 +14,8 @@ export function parseDocument<Value>(schema: z.ZodType<Value>, document: QueryDo
     value instanceof Timestamp ? value.toDate().toISOString() : value,
   );
   return schema.safeParse(fields).data;
+}
+
+export function getInbox(firestore: Firestore, userId: string): CollectionReference {
+  return collection(firestore, 'users', userId, 'alerts');
 }

@@ -1,37 +1,30 @@
 import { pushMessageSchema } from '@darbak/core/route-alerts';
-import { noop } from 'es-toolkit';
+import { noop, orderBy, withTimeout } from 'es-toolkit';
 import { onAuthStateChanged, type Auth } from 'firebase/auth';
-import {
-  collection,
-  deleteDoc,
-  getDocsFromServer,
-  onSnapshot,
-  type CollectionReference,
-  type Firestore,
-  type QuerySnapshot,
-} from 'firebase/firestore';
+import { deleteDoc, getDocsFromServer, onSnapshot, type Firestore, type QuerySnapshot } from 'firebase/firestore';
+import { REQUEST_TIMEOUT_MS } from '../api-client';
 import type { NotificationService } from '../notifications';
 import type { PushListener, PushService } from '../push';
-import { parseDocument } from './documents';
+import { getInbox, parseDocument } from './documents';
 
 const GUEST_TOKEN = 'local';
 
 async function deliverMessages(userId: string, snapshot: QuerySnapshot, listener: PushListener): Promise<void> {
-  for (const { type, doc } of snapshot.docChanges()) {
-    if (type !== 'added') continue;
+  const deliveries = snapshot.docChanges().flatMap(({ type, doc }) => {
     const message = parseDocument(pushMessageSchema, doc);
-    if (message) await listener(userId, message);
-    await deleteDoc(doc.ref);
+    return type === 'added' && message ? { message, reference: doc.ref } : [];
+  });
+  for (const { message, reference } of orderBy(deliveries, [(delivery) => delivery.message.createdAt], ['desc'])) {
+    if (await listener(userId, message)) await withTimeout(() => deleteDoc(reference), REQUEST_TIMEOUT_MS);
   }
 }
 
 /** Push without a vendor: the server writes to the user's Firestore inbox, and the phone shows local notifications. */
 export function createPushService(auth: Auth, firestore: Firestore, notifications: NotificationService): PushService {
-  const getInbox = (userId: string): CollectionReference => collection(firestore, 'users', userId, 'alerts');
   return {
     async register() {
       if ((await notifications.requestPermission()) !== 'granted') return null;
-      return auth.currentUser ? getInbox(auth.currentUser.uid).path : GUEST_TOKEN;
+      return auth.currentUser ? getInbox(firestore, auth.currentUser.uid).path : GUEST_TOKEN;
     },
 
     onReceive(listener) {
@@ -41,7 +34,7 @@ export function createPushService(auth: Auth, firestore: Firestore, notification
         if (!user) return;
         const onMessages = (snapshot: QuerySnapshot): void =>
           void deliverMessages(user.uid, snapshot, listener).catch(console.warn);
-        stopInbox = onSnapshot(getInbox(user.uid), onMessages, console.warn);
+        stopInbox = onSnapshot(getInbox(firestore, user.uid), onMessages, console.warn);
       });
       return () => {
         stopAuth();
@@ -52,7 +45,7 @@ export function createPushService(auth: Auth, firestore: Firestore, notification
     async receivePending(listener) {
       await auth.authStateReady();
       const userId = auth.currentUser?.uid;
-      if (userId) await deliverMessages(userId, await getDocsFromServer(getInbox(userId)), listener);
+      if (userId) await deliverMessages(userId, await getDocsFromServer(getInbox(firestore, userId)), listener);
     },
 
     async send(userId, title, body, target = { type: 'favourites' }) {

@@ -1,5 +1,6 @@
 import { movePoint } from '@darbak/core/geo';
-import { MINUTE_MS, toIsoString } from '@darbak/core/time';
+import { HOUR_MS, MINUTE_MS, toIsoString } from '@darbak/core/time';
+import type { TrafficLevel } from '@darbak/core/traffic-level';
 import type { FavouriteRoute } from '@/lib/favourites/favourite-types';
 import { HOME, WORK } from '@dev/simulators/commute';
 import { NO_OBSERVATIONS } from '@functions/speed-model/observations';
@@ -9,11 +10,13 @@ import {
   installApp,
   restartApp,
   saveMonitoredRoute,
+  shiftPhoneClock,
   type TestServices,
 } from '@test/support/test-services';
 import { updatePreferences } from '../settings/use-preferences';
+import { receivePushMessage } from './favourite-checks';
 import { syncGeofences } from './geofences';
-import { updateFavouriteRoute } from './use-favourites';
+import { setRouteNotify, setRouteSchedule } from './use-favourites';
 
 const JAM = createJam(planCommute());
 let services: TestServices;
@@ -32,7 +35,7 @@ async function wakeAppWith(observations = NO_OBSERVATIONS) {
 }
 
 describe('a background wake', () => {
-  it('alerts once for green, red, green, red, with a target that opens the route', async () => {
+  it('alerts once for green, red, green, red', async () => {
     for (const observations of [JAM, NO_OBSERVATIONS, JAM]) await wakeAppWith(observations);
     expect(services.push.sent).toMatchObject([{ title: 'العمل', target: { routeId: favourite.id } }]);
   });
@@ -44,11 +47,11 @@ describe('a background wake', () => {
   });
 
   it.each([
-    ["the route's toggle is off", () => updateFavouriteRoute(favourite.id, { notify: false })],
+    ["the route's toggle is off", () => setRouteNotify(favourite.id, false)],
     ['alerts are off in Settings', () => updatePreferences({ notifyFavourites: false })],
     [
       'it is outside the alert hours',
-      () => updateFavouriteRoute(favourite.id, { schedule: { weekdays: [0], startMinute: 360, endMinute: 540 } }),
+      () => setRouteSchedule(favourite.id, { weekdays: [0], startMinute: 360, endMinute: 540 }),
     ],
   ])('sends nothing when %s', async (_, disableAlerts) => {
     disableAlerts();
@@ -57,29 +60,74 @@ describe('a background wake', () => {
   });
 });
 
-describe('an alert from the server', () => {
-  beforeEach(() => services.auth.signIn('driver', ''));
+describe("with the phone's clock set 3 hours forward", () => {
+  it('the cooldown holds', async () => {
+    await wakeAppWith(JAM);
+    shiftPhoneClock(services, 3 * HOUR_MS);
+    for (const observations of [NO_OBSERVATIONS, JAM]) await wakeAppWith(observations);
+    expect(services.push.sent).toHaveLength(1);
+  });
 
-  function deliverServerAlert(userId: string, ageMinutes: number) {
-    jest.advanceTimersByTime(60 * MINUTE_MS);
-    const changes = [{ routeId: favourite.id, name: '', status: 'red' as const, delayS: 600, isExpected: false }];
+  it("the alert hours follow the server's clock", async () => {
+    setRouteSchedule(favourite.id, { weekdays: [0], startMinute: 240, endMinute: 300 });
+    shiftPhoneClock(services, 3 * HOUR_MS);
+    await wakeAppWith(JAM);
+    expect(services.push.sent).toHaveLength(1);
+  });
+});
+
+describe('an alert from the server', () => {
+  beforeEach(async () => {
+    await services.auth.signIn('driver', '');
+    jest.advanceTimersByTime(HOUR_MS);
+  });
+
+  function deliverServerAlert({ userId = 'driver', ageMinutes = 0, status = 'red', routeId = favourite.id } = {}) {
+    const changes = [{ routeId, name: '', status: status as TrafficLevel, delayS: 600, isExpected: false }];
     const createdAt = toIsoString(Date.now() - ageMinutes * MINUTE_MS);
     return services.push.deliverMessage(userId, { title: '', body: '', changes, createdAt });
   }
 
   it("is not repeated by the phone's own check", async () => {
-    await deliverServerAlert('driver', 0);
+    await deliverServerAlert();
     await wakeAppWith(JAM);
     expect(services.push.sent).toHaveLength(1);
   });
 
+  it('is not shown for a closure that has ended', async () => {
+    await deliverServerAlert({ status: 'grey' });
+    await wakeAppWith(NO_OBSERVATIONS);
+    expect(services.push.sent).toEqual([]);
+  });
+
+  it('gives way to the worse status that the check finds', async () => {
+    await deliverServerAlert({ status: 'orange' });
+    await wakeAppWith(JAM);
+    expect(services.push.sent).toMatchObject([{ body: expect.stringContaining('زحمة شديدة') }]);
+  });
+
+  it('makes an open app check the route', async () => {
+    services.push.onReceive((userId, message) => receivePushMessage(services, userId, message));
+    await deliverServerAlert();
+    expect(services.api.listRequests('getRouteStatuses')).toHaveLength(1);
+  });
+
   it.each([
-    ['is shown when it is recent', 'driver', 0, 1],
-    ['is dropped after 30 minutes', 'driver', 31, 0],
-    ['is dropped when it is for another user', 'previous driver', 0, 0],
-  ])('%s', async (_, userId, ageMinutes, expectedCount) => {
+    ["leaves the inbox when it is for this phone's route", {}, 0],
+    ["stays in the inbox when it is for another phone's route", { routeId: 'other' }, 1],
+  ])('%s', async (_, alert, expectedCount) => {
+    await deliverServerAlert(alert);
+    await wakeAppWith();
+    expect(services.push.inbox).toHaveLength(expectedCount);
+  });
+
+  it.each([
+    ['is shown when it is recent', {}, 1],
+    ['is dropped after 30 minutes', { ageMinutes: 31 }, 0],
+    ['is dropped when it is for another user', { userId: 'previous driver' }, 0],
+  ])('after a failed check, %s', async (_, alert, expectedCount) => {
     services.api.isServerUp = false;
-    await deliverServerAlert(userId, ageMinutes);
+    await deliverServerAlert(alert);
     await wakeAppWith();
     expect(services.push.sent).toHaveLength(expectedCount);
   });

@@ -1,8 +1,11 @@
 import { applyAlertPolicy } from '@darbak/core/alert-policy';
 import { routeStatusesEndpoint } from '@darbak/core/api/route';
 import { composeRouteAlert, MAX_ALERT_AGE_MS, type PushMessage, type RouteChange } from '@darbak/core/route-alerts';
+import { isWorseLevel } from '@darbak/core/traffic-level';
+import { attemptAsync, noop } from 'es-toolkit';
 import type { FavouriteRoute } from '@/lib/favourites/favourite-types';
 import type { NotificationTarget } from '@/lib/notification-target';
+import { serializeCalls } from '@/services/serialize-calls';
 import type { Services } from '@/services/services';
 import { usePreferences } from '../settings/use-preferences';
 import { useFavourites } from './use-favourites';
@@ -14,13 +17,14 @@ export function isMonitored(route: FavouriteRoute): boolean {
 }
 
 /** Passes statuses from the phone's own checks and from the server through one cooldown, and notifies at most once. */
-async function applyStatuses({ clock, push }: Services, updates: StatusUpdate[]): Promise<void> {
+async function applyStatuses({ api, push }: Services, updates: StatusUpdate[]): Promise<void> {
+  const nowMs = api.getServerNowMs();
   const changes: RouteChange[] = [];
   const routes = useFavourites.getState().routes.map((route) => {
     const update = updates.find(({ routeId }) => routeId === route.id);
     if (!update) return route;
     if (!isMonitored(route)) return { ...route, alertState: { ...route.alertState, lastStatus: update.status } };
-    const { state, shouldAlert } = applyAlertPolicy(route.alertState, update.status, route.schedule, clock.getNowMs());
+    const { state, shouldAlert } = applyAlertPolicy(route.alertState, update.status, route.schedule, nowMs);
     if (shouldAlert) changes.push({ ...update, name: route.name });
     return { ...route, alertState: state };
   });
@@ -34,13 +38,13 @@ async function applyStatuses({ clock, push }: Services, updates: StatusUpdate[])
 }
 
 /** Refreshes the status of every saved route with one request. */
-export async function checkFavouriteRoutes(services: Services): Promise<void> {
+export const checkFavouriteRoutes = serializeCalls(async (services: Services): Promise<void> => {
   const checkedRoutes = useFavourites.getState().routes;
   if (checkedRoutes.length === 0) return;
   const polylines = checkedRoutes.map(({ polyline }) => polyline);
   const { statuses } = await services.api.call(routeStatusesEndpoint, { polylines });
 
-  const lastCheckedAtMs = services.clock.getNowMs();
+  const lastCheckedAtMs = services.api.getServerNowMs();
   const updates: StatusUpdate[] = [];
   const routes = useFavourites.getState().routes.map((route) => {
     const evaluation = statuses[checkedRoutes.findIndex(({ id }) => id === route.id)];
@@ -51,17 +55,36 @@ export async function checkFavouriteRoutes(services: Services): Promise<void> {
   });
   useFavourites.setState({ routes });
   await applyStatuses(services, updates);
+});
+
+/**
+ * A message makes the phone check its routes. Its own statuses are used only when that check fails. Returns false for
+ * a message that was not handled, such as one for another phone of the account.
+ */
+export async function receivePushMessage(services: Services, userId: string, message: PushMessage): Promise<boolean> {
+  const findRoute = ({ routeId }: StatusUpdate): FavouriteRoute | undefined =>
+    useFavourites.getState().routes.find(({ id }) => id === routeId);
+  const routes = message.changes.flatMap((change) => findRoute(change) ?? []);
+  if (userId !== usePreferences.getState().userId || routes.length === 0) return false;
+
+  const createdAtMs = Date.parse(message.createdAt);
+  const nowMs = services.api.getServerNowMs();
+  if (routes.every(({ lastCheckedAtMs }) => createdAtMs < lastCheckedAtMs && lastCheckedAtMs <= nowMs)) return true;
+  const [checkError] = await attemptAsync(() => checkFavouriteRoutes(services));
+  if (!checkError) return true;
+
+  if (services.api.getServerNowMs() - createdAtMs > MAX_ALERT_AGE_MS) return false;
+  const worsenedChanges = message.changes.filter((change) => {
+    const route = findRoute(change);
+    return route && isWorseLevel(change.status, route.alertState.lastStatus);
+  });
+  await applyStatuses(services, worsenedChanges);
+  return true;
 }
 
-/** Drops an alert that is for another user, is too old, or predates the phone's own check of that route. */
-export async function receivePushMessage(services: Services, userId: string, message: PushMessage): Promise<void> {
-  const ageMs = services.api.getServerNowMs() - Date.parse(message.createdAt);
-  if (userId !== usePreferences.getState().userId || ageMs > MAX_ALERT_AGE_MS) return;
-
-  const sentAtMs = services.clock.getNowMs() - ageMs;
-  const uncheckedRoutes = useFavourites.getState().routes.filter(({ lastCheckedAtMs }) => lastCheckedAtMs <= sentAtMs);
-  await applyStatuses(
-    services,
-    message.changes.filter(({ routeId }) => uncheckedRoutes.some(({ id }) => id === routeId)),
-  );
+/** The job of a background wake. The check comes first, because it supersedes every waiting message. */
+export async function checkMonitoredRoutes(services: Services): Promise<void> {
+  if (!useFavourites.getState().routes.some(isMonitored)) return;
+  await checkFavouriteRoutes(services).catch(noop);
+  await services.push.receivePending((userId, message) => receivePushMessage(services, userId, message));
 }

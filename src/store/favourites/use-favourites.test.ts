@@ -4,7 +4,7 @@ import { range } from 'es-toolkit';
 import { WORK } from '@dev/simulators/commute';
 import { installApp, restartApp, saveMonitoredRoute, type TestServices } from '@test/support/test-services';
 import { updatePreferences, usePreferences } from '../settings/use-preferences';
-import { addFavourite, createFavouritePlace, useFavourites } from './use-favourites';
+import { addFavourite, createFavouritePlace, replaceFavouriteRoute, useFavourites } from './use-favourites';
 
 let services: TestServices;
 beforeEach(() => void (services = installApp()));
@@ -33,13 +33,28 @@ describe('addFavourite', () => {
   });
 });
 
+describe('replaceFavouriteRoute', () => {
+  it("keeps the replaced route's alert settings", () => {
+    const route = saveMonitoredRoute(services);
+    replaceFavouriteRoute(route, { ...route, id: 'new', notify: false });
+    expect(useFavourites.getState().routes).toMatchObject([{ id: 'new', notify: true }]);
+  });
+
+  it('changes nothing when the new route duplicates a third one', () => {
+    const route = saveMonitoredRoute(services);
+    addFavourite({ ...route, id: 'third', destination: createPlace(80) });
+    replaceFavouriteRoute(route, { ...route, id: 'new', destination: createPlace(40) });
+    expect(useFavourites.getState().routes).toMatchObject([{ id: route.id }, { id: 'third' }]);
+  });
+});
+
 describe('after a restart', () => {
   beforeEach(() => {
     addFavourite({ ...createPlace(0), name: 'الأول' });
     addFavourite({ ...createPlace(500), name: 'الثاني' });
   });
 
-  it('an unreadable favourite does not take the others with it', () => {
+  it('an unreadable favourite leaves the others readable', () => {
     services.records['user/favourites'] = services.records['user/favourites'].replace('"الأول"', '7');
     restartApp(services);
     expect(useFavourites.getState().places).toMatchObject([{ name: 'الثاني' }]);
@@ -52,7 +67,7 @@ describe('after a restart', () => {
     expect(usePreferences.getState().defaultCity).toBe('dammam');
   });
 
-  it('an unreadable record is set aside before it is overwritten', () => {
+  it('an unreadable record is backed up before it is overwritten', () => {
     services.records['user/favourites'] = '{"version":1,"sta';
     restartApp(services);
     addFavourite(createPlace(0));

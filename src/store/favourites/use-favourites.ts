@@ -1,13 +1,14 @@
-import { MAX_FAVOURITE_ROUTES, type Route } from '@darbak/core/api/route';
+import type { AlertSchedule } from '@darbak/core/alert-policy';
+import type { Route } from '@darbak/core/api/route';
 import type { Place } from '@darbak/core/api/search';
-import { sortBy } from 'es-toolkit';
+import { identity, pick, sortBy } from 'es-toolkit';
 import {
   favouritePlaceSchema,
   favouriteRouteSchema,
   type FavouritePlace,
   type FavouriteRoute,
 } from '@/lib/favourites/favourite-types';
-import { getSaveResult, MAX_FAVOURITE_PLACES, type SaveResult } from '@/lib/favourites/save-rules';
+import { getPlaceSaveResult, getRouteSaveResult, type SaveResult } from '@/lib/favourites/save-rules';
 import { updateById } from '@/lib/update-by-id';
 import type { Services } from '@/services/services';
 import { createPersistedStore } from '../storage/persistence';
@@ -18,6 +19,8 @@ export type Favourite = FavouritePlace | FavouriteRoute;
 export const useFavourites = createPersistedStore('favourites', {
   schemas: { places: createListSchema(favouritePlaceSchema), routes: createListSchema(favouriteRouteSchema) },
   initialState: { places: [], routes: [] },
+  // The fields that version 2 adds have schema defaults.
+  migrations: [identity],
 });
 
 export function isFavouriteRoute(favourite: Favourite): favourite is FavouriteRoute {
@@ -29,7 +32,7 @@ export function createFavouritePlace({ clock, device }: Services, place: Place):
 }
 
 export function createFavouriteRoute(
-  { clock, device }: Services,
+  { api, clock, device }: Services,
   trip: { name: string; origin: Place; destination: Place },
   route: Route,
 ): FavouriteRoute {
@@ -40,8 +43,9 @@ export function createFavouriteRoute(
     via: route.via,
     createdAtMs: clock.getNowMs(),
     conditions: { ...route, isExpected: route.source === 'typical' },
-    lastCheckedAtMs: clock.getNowMs(),
+    lastCheckedAtMs: api.getLatestReplyMs() ?? api.getServerNowMs(),
     notify: false,
+    accountId: null,
     schedule: null,
     alertState: { lastStatus: route.status, lastAlertAtMs: null },
   } satisfies FavouriteRoute);
@@ -51,12 +55,11 @@ export function createFavouriteRoute(
 export function addFavourite(favourite: Favourite): SaveResult {
   const { places, routes } = useFavourites.getState();
   if (isFavouriteRoute(favourite)) {
-    const destinations = routes.map(({ destination }) => destination);
-    const result = getSaveResult(favourite.destination, destinations, MAX_FAVOURITE_ROUTES);
+    const result = getRouteSaveResult(routes, favourite.destination);
     if (result === 'saved') useFavourites.setState({ routes: sortBy([...routes, favourite], ['createdAtMs']) });
     return result;
   }
-  const result = getSaveResult(favourite, places, MAX_FAVOURITE_PLACES);
+  const result = getPlaceSaveResult(places, favourite);
   if (result === 'saved') useFavourites.setState({ places: sortBy([...places, favourite], ['createdAtMs']) });
   return result;
 }
@@ -75,6 +78,28 @@ export function renameFavourite(id: string, name: string): void {
   }));
 }
 
-export function updateFavouriteRoute(id: string, changes: Partial<FavouriteRoute>): void {
-  useFavourites.setState(({ routes }) => ({ routes: updateById(routes, id, changes) }));
+/** `route` takes the list position and the alert settings of `replacedRoute`. Nothing changes unless it is saved. */
+export function replaceFavouriteRoute(replacedRoute: FavouriteRoute, route: FavouriteRoute): SaveResult {
+  const otherRoutes = useFavourites.getState().routes.filter(({ id }) => id !== replacedRoute.id);
+  const result = getRouteSaveResult(otherRoutes, route.destination);
+  const replacement = { ...route, ...pick(replacedRoute, ['createdAtMs', 'notify', 'accountId', 'schedule']) };
+  if (result === 'saved') useFavourites.setState({ routes: sortBy([...otherRoutes, replacement], ['createdAtMs']) });
+  return result;
+}
+
+/** Turning notify on is the user's consent to upload the route under the current account, or the next one. */
+export function setRouteNotify(id: string, notify: boolean): void {
+  useFavourites.setState(({ routes }) => ({ routes: updateById(routes, id, { notify, accountId: null }) }));
+}
+
+export function setRouteSchedule(id: string, schedule: AlertSchedule | null): void {
+  useFavourites.setState(({ routes }) => ({ routes: updateById(routes, id, { schedule }) }));
+}
+
+/** Gives `accountId` to each route that has notify on and no account yet. */
+export function assignRoutesToAccount(accountId: string): void {
+  const isUnassigned = (route: FavouriteRoute): boolean => route.notify && route.accountId === null;
+  const { routes } = useFavourites.getState();
+  if (!routes.some(isUnassigned)) return;
+  useFavourites.setState({ routes: routes.map((route) => (isUnassigned(route) ? { ...route, accountId } : route)) });
 }

@@ -2,7 +2,6 @@ import { mapValues } from 'es-toolkit';
 import version1Records from '@test/support/records-v1.json';
 import { installApp, restartApp, type TestServices } from '@test/support/test-services';
 import { useFavourites } from '../favourites/use-favourites';
-import { useUploads } from '../favourites/use-uploads';
 import { useSavedTrip } from '../navigation/use-navigation';
 import { useReportQueue } from '../reports/use-report-queue';
 import { useReports } from '../reports/use-reports';
@@ -15,6 +14,7 @@ let services: TestServices;
 // The fixture is what version 1 wrote to users' phones, so it never changes.
 beforeEach(() => {
   services = installApp();
+  services.auth.currentUser = { uid: 'driver', email: 'driver' };
   Object.assign(
     services.records,
     mapValues(version1Records, (record) => JSON.stringify(record)),
@@ -27,7 +27,6 @@ it.each([
   ['user/recent-places', useRecentPlaces],
   ['user/report-queue', useReportQueue],
   ['user/saved-trip', useSavedTrip],
-  ['user/uploads', useUploads],
   ['cache/reports', useReports],
   ['learning/alerts', useScheduledAlerts],
   ['learning/history', useSmartAlerts],

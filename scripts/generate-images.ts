@@ -49,6 +49,7 @@ const MAP_IMAGES = {
   jam: drawPin('#F79A12', 'car-front', '#1B1A25'),
   closure: drawPin('#4C505B', 'construction'),
   destination: drawPin(ACCENT, 'circle-dot'),
+  result: createSvg(28, 28, `${drawDisc(14, 9, ACCENT, '#fff')}<circle cx="14" cy="14" r="2.5" fill="#fff"/>`),
   origin: createSvg(24, 24, drawDisc(12, 6.5, '#fff', ACCENT)),
   position: createSvg(72, 72, POSITION_DOT),
   heading: createSvg(

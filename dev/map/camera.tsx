@@ -3,7 +3,7 @@ import type { CameraStop } from '@rnmapbox/maps';
 import { identity, isUndefined, omitBy } from 'es-toolkit';
 import type { Map as MapLibreMap } from 'maplibre-gl';
 import { useEffectEvent, useImperativeHandle, useLayoutEffect, type ComponentProps } from 'react';
-import { useMapHost } from './map-view';
+import { useMapHost } from './map-host';
 
 function applyCameraStop(map: MapLibreMap, { bounds, padding, centerCoordinate, ...stop }: CameraStop): void {
   const options = omitBy(

@@ -3,7 +3,8 @@ import type { LineLayerStyle } from '@rnmapbox/maps';
 import { chunk, kebabCase } from 'es-toolkit';
 import type { FilterSpecification, LayerSpecification, Map as MapLibreMap } from 'maplibre-gl';
 import { useEffect, type ComponentProps } from 'react';
-import { mountedMaps, useMapHost } from './map-view';
+import { useStyledMap } from './map-host';
+import { mountedMaps } from './map-view';
 
 type LayerProps = Omit<ComponentProps<MapService['LineLayer']>, 'style'> & { style?: object };
 
@@ -15,15 +16,17 @@ function setStyleProperty(map: MapLibreMap, layerId: string, name: string, value
 }
 
 function useLayer(type: 'line' | 'symbol', { id, sourceID = '', belowLayerID, filter, style }: LayerProps): void {
-  const { map } = useMapHost();
+  const map = useStyledMap();
   useEffect(() => {
+    if (!map) return;
     map.addLayer({ id, type, source: sourceID } as LayerSpecification, belowLayerID);
     return () => void (mountedMaps.has(map) && map.getLayer(id) && map.removeLayer(id));
   }, [belowLayerID, id, map, sourceID, type]);
 
-  useEffect(() => void map.setFilter(id, filter as FilterSpecification | undefined), [filter, id, map]);
+  useEffect(() => void map?.setFilter(id, filter as FilterSpecification | undefined), [filter, id, map]);
 
   useEffect(() => {
+    if (!map) return;
     for (const [name, value] of Object.entries(style ?? {})) setStyleProperty(map, id, kebabCase(name), value);
   }, [id, map, style]);
 }

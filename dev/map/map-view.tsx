@@ -1,112 +1,87 @@
-import type { MapService } from '@/services/map';
-import { maxBy } from 'es-toolkit';
-import type { Feature } from 'geojson';
+import type { MapHandle, MapService } from '@/services/map';
 import { Map as MapLibreMap, type MapMouseEvent } from 'maplibre-gl';
 import {
-  createContext,
-  use,
   useEffect,
   useEffectEvent,
+  useImperativeHandle,
   useRef,
   useState,
   type ComponentProps,
   type ReactNode,
 } from 'react';
 import { createBasemapStyle } from './basemap-style';
-
-interface PressTarget {
-  radius: number;
-  onPress: (features: Feature[], event: MapMouseEvent) => void;
-}
-
-interface MapHost {
-  map: MapLibreMap;
-  /** By source id. */
-  pressTargets: Map<string, PressTarget>;
-}
+import { createMapHandle } from './map-handle';
+import { MapHostContext } from './map-host';
+import { Ornaments } from './ornaments';
 
 /** Every map that is mounted, for browser tests to query. A map leaves this set when it is removed. */
 export const mountedMaps = new Set<MapLibreMap>();
 
-const MapContext = createContext<MapHost | null>(null);
 const LONG_PRESS_MS = 550;
 
-export function useMapHost(): MapHost {
-  const host = use(MapContext);
-  if (!host) throw new Error('useMapHost must be called inside MapView');
-  return host;
-}
-
-/** As in Mapbox, only the topmost source under the finger receives the press. */
-function dispatchPress({ map, pressTargets }: MapHost, event: MapMouseEvent): void {
-  const { x, y } = event.point;
-  const hits = [...pressTargets].flatMap(([sourceId, { radius, onPress }]) => {
-    const nearbyFeatures = map.queryRenderedFeatures([
-      [x - radius, y - radius],
-      [x + radius, y + radius],
-    ]);
-    const features = nearbyFeatures.filter(({ source }) => source === sourceId);
-    return features.length > 0 ? { features, onPress } : [];
-  });
-  const topmost = maxBy(hits, ({ features }) => map.getLayersOrder().indexOf(features[0].layer.id));
-  topmost?.onPress(topmost.features, event);
-}
-
-function StyledMapView(props: ComponentProps<MapService['MapView']>): ReactNode {
+/** As in Mapbox, the children mount after the first layout, and a change of style keeps the camera. */
+export function MapView({ ref, ...props }: ComponentProps<MapService['MapView']>): ReactNode {
+  const { styleURL, children } = props;
   const containerRef = useRef<HTMLDivElement>(null);
-  const [host, setHost] = useState<MapHost | null>(null);
+  const [map, setMap] = useState<MapLibreMap | null>(null);
+  const [loadedStyleUrl, setLoadedStyleUrl] = useState<string>();
+  if (loadedStyleUrl && loadedStyleUrl !== styleURL) setLoadedStyleUrl(undefined);
+  useImperativeHandle<MapHandle | null, MapHandle | null>(ref, () => map && createMapHandle(map), [map]);
 
   const reportLoad = useEffectEvent(() => props.onDidFinishLoadingStyle?.());
-  const reportLongPress = useEffectEvent(({ lngLat, point }: MapMouseEvent) =>
-    props.onLongPress?.({
+  const reportPress = useEffectEvent((handlerName: 'onPress' | 'onLongPress', { lngLat, point }: MapMouseEvent) =>
+    props[handlerName]?.({
       type: 'Feature',
       geometry: { type: 'Point', coordinates: lngLat.toArray() },
       properties: { screenPointX: point.x, screenPointY: point.y },
     }),
   );
-  const reportMove = useEffectEvent((map: MapLibreMap, isGestureActive: boolean) => {
-    const [sw, ne] = map.getBounds().toArray();
+  const reportMove = useEffectEvent((target: MapLibreMap, isGestureActive: boolean) => {
+    const [sw, ne] = target.getBounds().toArray();
     const camera = {
-      center: map.getCenter().toArray(),
-      zoom: map.getZoom(),
-      heading: map.getBearing(),
-      pitch: map.getPitch(),
+      center: target.getCenter().toArray(),
+      zoom: target.getZoom(),
+      heading: target.getBearing(),
+      pitch: target.getPitch(),
     };
     props.onCameraChanged?.({ properties: { ...camera, bounds: { ne, sw } }, gestures: { isGestureActive } });
   });
 
   useEffect(() => {
     if (!containerRef.current) return;
-    const style = createBasemapStyle(props.styleURL === 'dark' ? 'dark' : 'light');
-    const map = new MapLibreMap({ container: containerRef.current, style, attributionControl: false, maxZoom: 18 });
-    const newHost: MapHost = { map, pressTargets: new Map() };
+    const newMap = new MapLibreMap({ container: containerRef.current, attributionControl: false, maxZoom: 18 });
     let pressedAtMs = 0;
-    mountedMaps.add(map);
-    map.on('mousedown', ({ originalEvent }) => (pressedAtMs = originalEvent.timeStamp));
-    map.on('click', (event) =>
-      event.originalEvent.timeStamp - pressedAtMs >= LONG_PRESS_MS
-        ? reportLongPress(event)
-        : dispatchPress(newHost, event),
+    mountedMaps.add(newMap);
+    newMap.on('mousedown', ({ originalEvent }) => (pressedAtMs = originalEvent.timeStamp));
+    // A source hit-tests only its child layers. The app's sources have none, so every tap goes to the map.
+    newMap.on('click', (event) =>
+      reportPress(event.originalEvent.timeStamp - pressedAtMs >= LONG_PRESS_MS ? 'onLongPress' : 'onPress', event),
     );
-    map.on('contextmenu', (event) => reportLongPress(event));
-    map.on('move', ({ originalEvent }) => reportMove(map, originalEvent instanceof UIEvent));
-    map.on('style.load', () => {
-      setHost(newHost);
+    newMap.on('contextmenu', (event) => reportPress('onLongPress', event));
+    newMap.on('move', ({ originalEvent }) => reportMove(newMap, originalEvent instanceof UIEvent));
+    const layoutFrame = requestAnimationFrame(() => setMap(newMap));
+    return () => {
+      cancelAnimationFrame(layoutFrame);
+      mountedMaps.delete(newMap);
+      newMap.remove();
+    };
+  }, []);
+
+  useEffect(() => {
+    if (!map) return;
+    const subscription = map.on('style.load', () => {
+      setLoadedStyleUrl(styleURL);
       reportLoad();
     });
-    return () => {
-      mountedMaps.delete(map);
-      map.remove();
-    };
-  }, [props.styleURL]);
+    map.setStyle(createBasemapStyle(styleURL === 'dark' ? 'dark' : 'light'), { diff: false });
+    return () => subscription.unsubscribe();
+  }, [map, styleURL]);
 
   return (
-    <div ref={containerRef} dir="ltr" style={{ flex: 1 }}>
-      {host && <MapContext value={host}>{props.children}</MapContext>}
+    <div style={{ flex: 1, position: 'relative' }}>
+      <div ref={containerRef} dir="ltr" style={{ position: 'absolute', inset: 0 }} />
+      <Ornaments {...props} />
+      {map && <MapHostContext value={{ map, isStyleLoaded: loadedStyleUrl === styleURL }}>{children}</MapHostContext>}
     </div>
   );
-}
-
-export function MapView(props: ComponentProps<MapService['MapView']>): ReactNode {
-  return <StyledMapView key={props.styleURL} {...props} />;
 }

@@ -1,22 +1,16 @@
 import type { MapService } from '@/services/map';
 import { Asset } from 'expo-asset';
-import type { Feature, GeoJSON } from 'geojson';
-import type { GeoJSONSource, MapMouseEvent } from 'maplibre-gl';
+import type { GeoJSON } from 'geojson';
+import type { GeoJSONSource } from 'maplibre-gl';
 import { useEffect, type ComponentProps } from 'react';
-import { mountedMaps, useMapHost } from './map-view';
+import { useMapHost, useStyledMap } from './map-host';
+import { mountedMaps } from './map-view';
 
-const DEFAULT_HITBOX_WIDTH = 44;
-
-export function ShapeSource({
-  id = '',
-  shape,
-  lineMetrics = false,
-  hitbox,
-  onPress,
-}: ComponentProps<MapService['ShapeSource']>): null {
-  const { map, pressTargets } = useMapHost();
+export function ShapeSource({ id = '', shape, lineMetrics = false }: ComponentProps<MapService['ShapeSource']>): null {
+  const map = useStyledMap();
 
   useEffect(() => {
+    if (!map) return;
     map.addSource(id, { type: 'geojson', data: { type: 'FeatureCollection', features: [] }, lineMetrics });
     return () => {
       if (!mountedMaps.has(map)) return;
@@ -25,16 +19,7 @@ export function ShapeSource({
     };
   }, [id, lineMetrics, map]);
 
-  useEffect(() => void map.getSource<GeoJSONSource>(id)?.setData(shape as GeoJSON), [id, map, shape]);
-
-  useEffect(() => {
-    if (!onPress) return;
-    const reportPress = (features: Feature[], { lngLat, point }: MapMouseEvent): void =>
-      onPress({ features, point, coordinates: { latitude: lngLat.lat, longitude: lngLat.lng } });
-    pressTargets.set(id, { radius: (hitbox?.width ?? DEFAULT_HITBOX_WIDTH) / 2, onPress: reportPress });
-    return () => void pressTargets.delete(id);
-  }, [hitbox, id, onPress, pressTargets]);
-
+  useEffect(() => void map?.getSource<GeoJSONSource>(id)?.setData(shape as GeoJSON), [id, map, shape]);
   return null;
 }
 

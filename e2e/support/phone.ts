@@ -1,5 +1,6 @@
 import type { LatLng } from '@darbak/core/geo';
 import { expect, type Locator, type Page } from '@playwright/test';
+import type { LineLayerSpecification } from 'maplibre-gl';
 import type {} from '@dev/preview/preview-controls';
 
 /** One simulated phone: the app in a browser page, and the controls of the device around it. */
@@ -86,16 +87,62 @@ export class Phone {
     return this.page.evaluate(() => window.preview!.services.notifications.listDelivered());
   }
 
+  /** Returns the camera of the topmost map. */
+  getCamera() {
+    return this.page.evaluate(() => {
+      const map = [...window.preview!.maps].at(-1)!;
+      return { centre: { ...map.getCenter() }, zoom: map.getZoom() };
+    });
+  }
+
+  /** Moves the topmost map as a drag would. */
+  async panMap(centre: LatLng, zoom?: number) {
+    const camera = { center: centre, zoom: zoom ?? (await this.getCamera()).zoom };
+    await this.page.evaluate((options) => {
+      [...window.preview!.maps].at(-1)!.jumpTo(options, { originalEvent: new MouseEvent('mousemove') });
+    }, camera);
+    await this.waitForMaps();
+  }
+
+  /** Taps the topmost map at `offset`, in points, from where it draws `point`. */
+  async tapMap(point: LatLng, offset = { x: 0, y: 0 }) {
+    await this.waitForMaps();
+    const { x, y } = await this.page.evaluate((lngLat) => [...window.preview!.maps].at(-1)!.project(lngLat), point);
+    await this.page
+      .locator('.maplibregl-canvas')
+      .last()
+      .click({ position: { x: x + offset.x, y: y + offset.y } });
+  }
+
+  /** Taps the head of the upright pin at `point`. */
+  tapPin(point: LatLng) {
+    return this.tapMap(point, { x: 0, y: -29 });
+  }
+
+  /** Returns the names of the topmost map's logo and attribution where something else covers them. */
+  listCoveredOrnaments() {
+    return this.page.evaluate(() => {
+      const container = [...window.preview!.maps].at(-1)!.getContainer().parentElement!;
+      return [...container.querySelectorAll<HTMLElement>('[data-ornament]')]
+        .filter((ornament) => {
+          const { left, right, top, bottom } = ornament.getBoundingClientRect();
+          const isCoveredAt = (x: number, y: number) => !ornament.contains(document.elementFromPoint(x, y));
+          return [left + 1, right - 1].some((x) => isCoveredAt(x, top + 1) || isCoveredAt(x, bottom - 1));
+        })
+        .map(({ dataset }) => dataset.ornament);
+    });
+  }
+
   /** Returns what the topmost map draws on `layerId`, each with the screen position of a point on it. */
   listDrawnFeatures(layerId: string) {
     return this.page.evaluate((id) => {
       const map = [...window.preview!.maps].at(-1);
       if (!map?.getLayer(id)) return [];
-      return map.queryRenderedFeatures({ layers: [id] }).map(({ geometry, properties }) => {
+      return map.queryRenderedFeatures({ layers: [id] }).map(({ geometry, properties, layer }) => {
         const numbers = (geometry as GeoJSON.LineString).coordinates.flat(2);
         const index = 2 * Math.floor(numbers.length / 4);
         const { x, y } = map.project([numbers[index], numbers[index + 1]]);
-        return { properties, x, y };
+        return { properties, color: String((layer as LineLayerSpecification).paint?.['line-color']), x, y };
       });
     }, layerId);
   }

@@ -13,11 +13,18 @@ export interface CameraHandle {
   setCamera(stop: CameraStop): void;
 }
 
+/** Screen coordinates are density-independent points on both platforms. */
+export type MapHandle = Pick<
+  Mapbox.MapView,
+  'getPointInView' | 'getZoom' | 'queryRenderedFeaturesInRect' | 'setFeatureState'
+>;
+
 /** The parts of `@rnmapbox/maps` that the app uses. */
 export interface MapService {
-  MapView: ComponentType<ComponentProps<typeof Mapbox.MapView>>;
+  MapView: ComponentType<ComponentProps<typeof Mapbox.MapView> & { ref?: Ref<MapHandle> }>;
   Camera: ComponentType<{ ref?: Ref<CameraHandle>; defaultSettings: CameraStop }>;
-  ShapeSource: MapComponent<typeof Mapbox.ShapeSource, 'id' | 'shape' | 'lineMetrics' | 'onPress' | 'hitbox'>;
+  /** Has no `onPress`, which hit-tests only child layers. Use `useMapTap`. */
+  ShapeSource: MapComponent<typeof Mapbox.ShapeSource, 'id' | 'shape' | 'lineMetrics'>;
   LineLayer: MapComponent<typeof Mapbox.LineLayer, LayerKey>;
   SymbolLayer: MapComponent<typeof Mapbox.SymbolLayer, LayerKey>;
   Images: MapComponent<typeof Mapbox.Images, 'images'>;

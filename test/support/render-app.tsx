@@ -1,10 +1,15 @@
-import { LineLayer, MapView, ShapeSource } from '@rnmapbox/maps';
+import { fromPosition, type LatLng } from '@darbak/core/geo';
+import { LineLayer, ShapeSource } from '@rnmapbox/maps';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import type { LineString } from 'geojson';
 import { AppProviders } from '@/components/app-providers';
 import { createMapService } from '@/services/native/map';
 import { updatePreferences } from '@/store/settings/use-preferences';
 import { HOME } from '@dev/simulators/commute';
-import { installApp, type TestServices } from './test-services';
+import { toScreenPoint } from './mapbox/camera';
+import { listNativeMaps } from './mapbox/native-map';
+import { getPinCentre } from './mapbox/rendering';
+import { installApp, restartApp, type TestServices } from './test-services';
 
 /** Returns the services of a guest at `HOME` who has finished onboarding and allowed location. */
 export function installAsGuest(nowMs?: number) {
@@ -29,14 +34,19 @@ export async function renderApp(services: TestServices, initialUrl = '/') {
 
 /** Lets timers, requests and the renders that they cause finish. */
 export async function advanceTime(durationMs = 0) {
-  for (const stepMs of [durationMs, 1, 1]) {
+  for (const stepMs of [durationMs, 0, 1, 1]) {
     await act(() => jest.advanceTimersByTimeAsync(stepMs));
-    // A map mounts its children after its first layout.
-    for (const map of screen.UNSAFE_queryAllByType(MapView)) {
-      if (map.findAllByType(ShapeSource).length > 0) continue;
-      fireEvent(map.children[0] as typeof map, 'layout', { nativeEvent: { layout: { width: 390, height: 844 } } });
-    }
+    for (const map of listNativeMaps()) map.deliverEvents();
   }
+}
+
+/** Ends the app's process, waits for `closedMs`, and returns the services of the next launch. */
+export async function relaunchApp(previous: TestServices, closedMs = 0) {
+  screen.unmount();
+  jest.setSystemTime(Date.now() + closedMs);
+  const services = restartApp(previous);
+  await renderApp(services);
+  return services;
 }
 
 export async function pressControl(name: string | RegExp, role = 'button') {
@@ -62,8 +72,39 @@ export function getLayerProps(id: string) {
   return screen.UNSAFE_getAllByType(LineLayer).findLast(({ props }) => props.id === id)!.props;
 }
 
+export function getTopMap() {
+  return listNativeMaps().at(-1)!;
+}
+
+export function getCamera() {
+  return getTopMap().camera;
+}
+
+/** Drags the topmost map to `centre`, and lets it come to rest. */
+export async function panMap(centre: LatLng, zoom = getCamera().zoom) {
+  const map = getTopMap();
+  map.camera = { centre, zoom };
+  map.reportCamera(true);
+  await advanceTime(1000);
+}
+
+export async function tapMap(point: LatLng) {
+  getTopMap().tapAt(toScreenPoint(getCamera(), point));
+  await advanceTime();
+}
+
+/** Taps the topmost map where it draws a pin, or a part of a line that no other line shares. */
 export async function pressFeature(sourceId: string, index = 0) {
-  const { onPress, shape } = getSourceProps(sourceId);
-  act(() => onPress({ features: [shape.features[index]] }));
+  const map = getTopMap();
+  const target = map.listSourceFeatures(sourceId)[index];
+  const drawnFeatures = map.listDrawnFeatures();
+  if (target.geometry.type === 'LineString') {
+    const otherLines = drawnFeatures.filter(({ feature }) => feature !== target).map(({ feature }) => feature.geometry);
+    const sharedPositions = new Set(otherLines.flatMap((line) => (line as LineString).coordinates.map(String)));
+    const positions = target.geometry.coordinates.filter((position) => !sharedPositions.has(String(position)));
+    return tapMap(fromPosition(positions[Math.floor(positions.length / 2)]));
+  }
+  const pin = drawnFeatures.find(({ feature }) => feature === target)!;
+  map.tapAt(getPinCentre(map.camera, pin));
   await advanceTime();
 }

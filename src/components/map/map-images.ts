@@ -6,8 +6,9 @@ import heading from '@assets/map/heading.png';
 import jam from '@assets/map/jam.png';
 import origin from '@assets/map/origin.png';
 import position from '@assets/map/position.png';
+import result from '@assets/map/result.png';
 
-export const MAP_IMAGES = { accident, arrow, closure, destination, heading, jam, origin, position };
+export const MAP_IMAGES = { accident, arrow, closure, destination, heading, jam, origin, position, result };
 
 /** The images are drawn at three times their size on screen. */
 export const MAP_IMAGE_SCALE = 1 / 3;

@@ -2,10 +2,14 @@ import type { LevelSpan } from '@darbak/core/api/route';
 import { toPosition } from '@darbak/core/geo';
 import { decodePolyline } from '@darbak/core/polyline';
 import type { LineLayerStyle } from '@rnmapbox/maps';
+import { compact, minBy } from 'es-toolkit';
 import type { Feature } from 'geojson';
 import { memo, type ReactNode } from 'react';
+import type { MapTap } from '@/hooks/map/map-context';
+import { useMapTap } from '@/hooks/map/use-map-tap';
 import { useColors } from '@/hooks/ui/use-colors';
 import { useServices } from '@/hooks/use-services';
+import { getLineDistanceM } from '@/lib/map/nearest-line';
 import type { MapExpression } from '@/services/map';
 import type { ColorName } from '@/tamagui.config';
 
@@ -17,6 +21,7 @@ interface RouteLineProps {
 }
 
 const SOURCE_ID = 'route';
+const ALTERNATIVES_LAYER_ID = 'alternative-lines';
 
 function getLineStyle(width: number): LineLayerStyle {
   return {
@@ -71,24 +76,32 @@ export function RouteLine({ polyline, spans, travelledFraction = 0 }: RouteLineP
   );
 }
 
-export function AlternativeLines({
-  polylines,
-  onPress,
-}: {
+interface AlternativeLinesProps {
   polylines: string[];
+  selectedPolyline: string | undefined;
   onPress: (polyline: string) => void;
-}): ReactNode {
+}
+
+export function AlternativeLines({ polylines, selectedPolyline, onPress }: AlternativeLinesProps): ReactNode {
   const { ShapeSource, LineLayer, labelLayerId } = useServices().map;
   const { accent } = useColors();
+
+  function pressNearestLine(features: Feature[], { point }: MapTap): void {
+    // The selected route comes first, so that it wins the tie on a road that it shares with an alternative.
+    const candidates = compact([selectedPolyline, ...features.map(({ properties }) => polylines[properties?.index])]);
+    const nearest = minBy(candidates, (polyline) => Math.round(getLineDistanceM(polyline, point)));
+    if (nearest && nearest !== selectedPolyline) onPress(nearest);
+  }
+  useMapTap({ kind: 'line', layerIds: [ALTERNATIVES_LAYER_ID], onTap: pressNearestLine });
+
   return (
     <>
       <ShapeSource
         id="alternatives"
         shape={{ type: 'FeatureCollection', features: polylines.map(createLineFeature) }}
-        onPress={({ features }) => onPress(polylines[features[0].properties?.index])}
       />
       <LineLayer
-        id="alternative-lines"
+        id={ALTERNATIVES_LAYER_ID}
         sourceID="alternatives"
         belowLayerID={labelLayerId}
         style={{ ...getLineStyle(6), lineColor: accent, lineOpacity: 0.4 }}

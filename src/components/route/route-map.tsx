@@ -24,7 +24,6 @@ const PADDING = 48;
 export function RouteMap({ origin, destination, routes, selected, topInset, onSelect }: RouteMapProps): ReactNode {
   const cameraRef = useRef<CameraHandle>(null);
   const [height, setHeight] = useState(0);
-  const [isLoaded, setIsLoaded] = useState(false);
   const { west, south, east, north } = getBounds([
     origin,
     destination,
@@ -32,23 +31,20 @@ export function RouteMap({ origin, destination, routes, selected, topInset, onSe
   ]);
 
   useEffect(() => {
-    if (!isLoaded || height < topInset + 2.5 * PADDING) return;
+    if (height < topInset + 2.5 * PADDING) return;
     cameraRef.current?.setCamera({
       bounds: { ne: [east, north], sw: [west, south] },
       padding: { paddingTop: topInset + PADDING, paddingBottom: PADDING, paddingLeft: PADDING, paddingRight: PADDING },
       animationDuration: 400,
     });
-  }, [west, south, east, north, height, isLoaded, topInset]);
+  }, [west, south, east, north, height, topInset]);
 
   return (
     <View flex={1} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
-      <BaseMap
-        cameraRef={cameraRef}
-        initialCamera={{ centerCoordinate: toPosition(destination), zoomLevel: 12 }}
-        onLoad={() => setIsLoaded(true)}
-      >
+      <BaseMap cameraRef={cameraRef} initialCamera={{ centerCoordinate: toPosition(destination), zoomLevel: 12 }}>
         <AlternativeLines
           polylines={routes.filter((route) => route !== selected).map(({ polyline }) => polyline)}
+          selectedPolyline={selected?.polyline}
           onPress={onSelect}
         />
         {selected && <RouteLine polyline={selected.polyline} spans={selected.spans} />}

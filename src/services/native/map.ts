@@ -14,7 +14,7 @@ export function createMapService(accessToken: string): MapService {
   // Android's telemetry setting needs the token to be in place.
   void setAccessToken(accessToken).then(() => setTelemetryEnabled(false));
   return {
-    MapView,
+    MapView: MapView as MapService['MapView'],
     Camera: Camera as MapService['Camera'],
     ShapeSource,
     LineLayer,

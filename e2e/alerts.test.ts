@@ -61,7 +61,7 @@ test('a guest makes no Authentication call', async ({ page, phone }) => {
   expect(ports).not.toContain(EMULATOR_PORTS.auth);
 });
 
-test('registration uploads the monitored route, and after a restart sign-out removes it', async ({ page, phone }) => {
+test('sign-out after a restart removes the route that registration uploaded', async ({ page, phone }) => {
   const { firestore } = createEmulatorContext(SAMPLE_DATASET_DIRECTORY, getBackendNowMs);
   const countUploads = async () => (await firestore.collectionGroup('favouriteRoutes').get()).size;
   await monitorRoute(phone);

@@ -5,7 +5,7 @@ import { createPersistedStore } from '../storage/persistence';
 export const useSession = createPersistedStore('uploads', {
   schemas: {
     userId: z.string().nullable(),
-    /** True from sign-out until the uploads are gone. The session is kept that long, and used for nothing else. */
+    /** True from sign-out until the uploads are gone. The session is kept that long, but no function receives it. */
     isSigningOut: z.boolean(),
     /** When `deleteAccount` was sent, while its outcome is unknown. */
     deletionSentAtMs: z.number().nullable(),

@@ -1,0 +1,28 @@
+import { expect } from '@playwright/test';
+import { test } from './fixtures';
+
+test('report states', async ({ page, phone, captureScreen }) => {
+  const { width, height } = page.viewportSize()!;
+  await phone.startAsGuest();
+  await phone.tapButton('إضافة بلاغ');
+  await phone.tapButton('إرسال بلاغ: إغلاق');
+  await expect(phone.getText('وصل بلاغك')).toBeVisible();
+  await captureScreen('report-closure-sent');
+  await expect(phone.getText('وصل بلاغك')).toBeHidden();
+  const pins = await phone.listDrawnFeatures('reports-symbols');
+  const pin = pins.find(({ x, y }) => Math.hypot(x - width / 2, y - height / 2) < 60)!;
+  await page.mouse.click(pin.x, pin.y - 25);
+  await captureScreen('report-own-closure');
+  await phone.tapButton('سحب البلاغ');
+  await expect(phone.getText('سُحب بلاغك')).toBeVisible();
+
+  await phone.setOnline(false);
+  await phone.setPosition({ lat: 21.45, lng: 39.06 });
+  await phone.tapButton('إضافة بلاغ');
+  await phone.tapButton('إرسال بلاغ: حادث');
+  await expect(phone.getText('حفظنا بلاغك')).toBeVisible();
+  await phone.setOnline(true);
+  await expect(phone.getText('لم يُرسَل')).toBeVisible();
+  await expect(phone.getText('حفظنا بلاغك')).toBeHidden();
+  await captureScreen('report-failure');
+});

@@ -9,7 +9,10 @@ function listFunctionNames(requests: Request[]) {
   return uniq(requests.map((request) => new URL(request.url()).pathname.split('/').at(-1)));
 }
 
-test('of the functions that a signed-in user calls, only submitReport receives an identity', async ({ page, phone }) => {
+test('of the functions that a signed-in user calls, only submitReport receives an identity', async ({
+  page,
+  phone,
+}) => {
   const requests: Request[] = [];
   const { uid } = await createUser(TEST_LOGIN);
   await phone.startAsGuest();

@@ -1,5 +1,6 @@
 import type { Route } from '@darbak/core/api/route';
 import type { Place } from '@darbak/core/api/search';
+import { createPinnedPlace } from '@darbak/core/places';
 import { isolateBidi } from '@darbak/core/text';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -32,7 +33,7 @@ export function SaveRouteButton({ route, origin, destination }: PreviewedRoute):
   const closeSheet = (): void => setIsSheetOpen(false);
 
   function saveRoute(name: string, replacedRoute?: FavouriteRoute): void {
-    const start = origin.isCurrentPosition ? { ...origin.place, name: t('route.startPoint') } : origin.place;
+    const start = origin.isCurrentPosition ? createPinnedPlace(origin.place) : origin.place;
     const favourite = createFavouriteRoute(services, { name, origin: start, destination }, route);
     closeSheet();
     if (replacedRoute) replaceRoute(replacedRoute, favourite);

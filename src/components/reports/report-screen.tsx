@@ -1,10 +1,11 @@
 import { toPosition } from '@darbak/core/geo';
 import { View } from '@tamagui/core';
 import { router, useNavigation } from 'expo-router';
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image } from 'react-native';
 import { useSearchOrigin } from '@/hooks/search/use-search-origin';
+import { useMapViewport } from '@/store/map/use-map-viewport';
 import { BaseMap } from '../map/base-map';
 import { MAP_IMAGES } from '../map/map-images';
 import { PositionMarker } from '../map/position-marker';
@@ -17,18 +18,22 @@ import { ReportForm } from './report-form';
 import { ReportPins } from './report-pins';
 
 const PIN_SIZE = { width: 50, height: 60 };
+const MIN_INITIAL_ZOOM = 15.5;
 
-/** The pin stays at the centre of the map, and the user drags the map beneath it. */
+/** The pin starts where the Map was centred. It stays at the centre, and the user drags the map beneath it. */
 export function ReportScreen(): ReactNode {
   const { t } = useTranslation();
   const { origin } = useSearchOrigin();
   const screen = useNavigation();
-  const pinPosition = useRef(origin);
+  const [viewport] = useState(() => useMapViewport.getState().viewport);
+  const initialCentre = viewport?.centre ?? origin;
+  const zoomLevel = Math.max(viewport?.zoom ?? 0, MIN_INITIAL_ZOOM);
+  const pinPosition = useRef(initialCentre);
   return (
     <Screen isFullBleed>
       <View flex={1}>
         <BaseMap
-          initialCamera={{ centerCoordinate: toPosition(origin), zoomLevel: 15.5 }}
+          initialCamera={{ centerCoordinate: toPosition(initialCentre), zoomLevel }}
           onCameraMove={(centre) => (pinPosition.current = centre)}
         >
           <PositionMarker />

@@ -12,8 +12,10 @@ import {
   advanceTime,
   getSourceProps,
   installAsGuest,
+  panMap,
   pressControl,
   pressFeature,
+  relaunchApp,
   renderApp,
   typeText,
 } from '@test/support/render-app';
@@ -56,6 +58,26 @@ it.each([
   await pressControl('إضافة بلاغ');
   await pressControl('إرسال بلاغ: زحمة');
   expect(services.api.listRequests('submitReport')[0].note).toBe(expectedNote);
+});
+
+it('starts the pin where the Map was centred when location is off', async () => {
+  services.location.access.foreground = 'blocked';
+  services = await relaunchApp(services);
+  await panMap(HOME, 16);
+  await pressControl('إضافة بلاغ');
+  await pressControl('إرسال بلاغ: زحمة');
+  expect(services.api.listRequests('submitReport')).toMatchObject([HOME]);
+});
+
+it('keeps the sheet of a withdrawn pending report closed when the feed delivers that report', async () => {
+  services.api.isServerUp = false;
+  await pressControl('إضافة بلاغ');
+  await pressControl('إرسال بلاغ: زحمة');
+  await pressFeature('reports');
+  await pressControl('سحب البلاغ');
+  await receiveReport(createReport({ id: services.api.listRequests('submitReport')[0].id, type: 'jam' }));
+  await advanceTime();
+  expect(screen.queryByRole('heading', { name: 'زحمة' })).toBeNull();
 });
 
 it('names a report that is refused after its sheet was closed', async () => {

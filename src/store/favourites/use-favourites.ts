@@ -87,13 +87,17 @@ export function replaceFavouriteRoute(replacedRoute: FavouriteRoute, route: Favo
   return result;
 }
 
+export function updateFavouriteRoute(id: string, changes: Partial<FavouriteRoute>): void {
+  useFavourites.setState(({ routes }) => ({ routes: updateById(routes, id, changes) }));
+}
+
 /** Turning notify on is the user's consent to upload the route under the current account, or the next one. */
 export function setRouteNotify(id: string, notify: boolean): void {
-  useFavourites.setState(({ routes }) => ({ routes: updateById(routes, id, { notify, accountId: null }) }));
+  updateFavouriteRoute(id, { notify, accountId: null });
 }
 
 export function setRouteSchedule(id: string, schedule: AlertSchedule | null): void {
-  useFavourites.setState(({ routes }) => ({ routes: updateById(routes, id, { schedule }) }));
+  updateFavouriteRoute(id, { schedule });
 }
 
 /** Gives `accountId` to each route that has notify on and no account yet. */

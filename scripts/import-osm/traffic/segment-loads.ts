@@ -61,23 +61,27 @@ export function getCongestedDurations(
   return edgeLoads.map((load, edge) => graph.edgeFreeFlowS[edge] * (1 + congestion * load));
 }
 
+function getMeanTimeS(tripShares: Float32Array, timesS: Float64Array): number {
+  let meanTimeS = 0;
+  for (let edge = 0; edge < tripShares.length; edge++) meanTimeS += tripShares[edge] * timesS[edge];
+  return meanTimeS;
+}
+
 /** Returns a function that measures the extra travel time of sampled trips, whose drivers avoid congested roads. */
 function createExtraTimeMeter(graph: RoadGraph, segments: Segment[], demand: Demand): (loads: number[]) => number {
   const samples = sampleEdges(demand.homeWeights, CALIBRATION_HOME_COUNT).map((home) => {
     const { timesS } = buildShortestPathTree(demand.turns, graph.edgeFreeFlowS, home);
-    return { home, tripShares: getTripShares(demand.placeWeights, timesS) };
+    const tripShares = getTripShares(demand.placeWeights, timesS);
+    return { home, tripShares, freeFlowTimeS: getMeanTimeS(tripShares, timesS) };
   });
 
-  function getTotalTimeS(edgeDurationsS: Float32Array): number {
-    return sumBy(samples, ({ home, tripShares }) => {
-      const { timesS } = buildShortestPathTree(demand.turns, edgeDurationsS, home);
-      return tripShares.reduce((totalS, share, edge) => totalS + share * timesS[edge], 0);
-    });
-  }
-
-  const freeFlowTimeS = getTotalTimeS(graph.edgeFreeFlowS);
-  return (loads) =>
-    getTotalTimeS(getCongestedDurations(graph, segments, loads, CALIBRATION_CONGESTION)) / freeFlowTimeS - 1;
+  return (loads) => {
+    const durationsS = getCongestedDurations(graph, segments, loads, CALIBRATION_CONGESTION);
+    const congestedTimeS = sumBy(samples, ({ home, tripShares }) =>
+      getMeanTimeS(tripShares, buildShortestPathTree(demand.turns, durationsS, home).timesS),
+    );
+    return congestedTimeS / sumBy(samples, ({ freeFlowTimeS }) => freeFlowTimeS) - 1;
+  };
 }
 
 function getCalibratedLoads(graph: RoadGraph, segments: Segment[], demand: Demand): Float32Array {

@@ -66,7 +66,8 @@ export function getEdgeUsage(
   for (const origin of origins) {
     const { timesS, parents, settledEdges } = buildShortestPathTree(turns, graph.edgeFreeFlowS, origin);
     const flows = getTripShares(destinationWeights, timesS);
-    for (const edge of settledEdges.reverse()) {
+    for (let index = settledEdges.length - 1; index >= 0; index--) {
+      const edge = settledEdges[index];
       if (edge !== origin) flows[parents[edge]] += flows[edge];
       // One sampled origin stands for a district. The square root keeps its own street from looking like a corridor.
       usage[edge] += Math.sqrt(flows[edge]);

@@ -2,9 +2,9 @@ import { createHash } from 'node:crypto';
 import { mkdirSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { REGION_IDS, type RegionId } from '@darbak/core/cities';
-import { compact, sumBy } from 'es-toolkit';
+import { noop, sumBy } from 'es-toolkit';
 import { DATASET_FORMAT_VERSION, MANIFEST_FILE, type Manifest } from '@functions/dataset/dataset-files';
-import type { CityCounts } from './compile-region';
+import type { CityCounts, RegionRoads } from './compile-region';
 import type { Extract } from './osm/extract';
 import { assertCitiesHaveRoads, assertRoadLengthsArePlausible } from './road-coverage';
 import { withWorkerPool, type WorkerPool } from './worker-pool';
@@ -25,40 +25,63 @@ function hashDirectory(directory: string): string {
   return hash.digest('hex').slice(0, VERSION_LENGTH);
 }
 
+function countSegments(cityCounts: CityCounts[]): number {
+  return sumBy(cityCounts, ({ segmentCount }) => segmentCount);
+}
+
 function summarizeCities(cityCounts: CityCounts[]): Manifest['cities'] {
-  const entries = cityCounts.map(({ city, ...counts }, index) => {
-    const firstSegmentId = sumBy(cityCounts.slice(0, index), ({ segmentCount }) => segmentCount);
-    return [city, { ...counts, firstSegmentId }];
-  });
+  const entries = cityCounts.map(({ city, ...counts }, index) => [
+    city,
+    { ...counts, firstSegmentId: countSegments(cityCounts.slice(0, index)) },
+  ]);
   return Object.fromEntries(entries);
 }
 
-/** No task depends on another that runs at the same time, so the output is the same for any number of threads. */
+async function finishRegion(
+  pool: WorkerPool,
+  directory: string,
+  roads: RegionRoads,
+  firstSegmentId: number,
+): Promise<void> {
+  const { region, graph, segments, placeWeights } = roads;
+  const [morningLoad, eveningLoad] = await Promise.all([
+    pool.runTask('getSegmentLoads', graph, segments, placeWeights, 'morning'),
+    pool.runTask('getSegmentLoads', graph, segments, placeWeights, 'evening'),
+  ]);
+  await Promise.all([
+    pool.runTask('compileTraffic', directory, roads, { morningLoad, eveningLoad }, firstSegmentId),
+    pool.runTask('compileLandmarks', directory, region, graph),
+  ]);
+}
+
+/**
+ * `compileRoads` needs most of the memory, so it runs for one region at a time. Meanwhile, the other threads finish the
+ * earlier regions on typed arrays. The output is the same for any number of threads.
+ */
 async function compileRegions(
   pool: WorkerPool,
   directory: string,
   extracts: Extract[],
   options: CompileOptions,
 ): Promise<Manifest['cities']> {
-  const roadTasks = REGION_IDS.map((region) => {
+  const cityCounts: CityCounts[] = [];
+  const completions: Promise<void>[] = [];
+  for (const region of REGION_IDS) {
     const serializedParts = extracts.map((extract) => extract[region]);
-    return pool.runTask('compileRoads', directory, region, serializedParts);
-  });
-  const regions = compact(await Promise.all(roadTasks));
+    const roads = await pool.runTask('compileRoads', directory, region, serializedParts);
+    if (!roads) continue;
+    options.onWarnings?.(region, roads.warnings);
+    const completion = finishRegion(pool, directory, roads, countSegments(cityCounts));
+    // Without a handler, a rejection before the `Promise.all` below would end the process.
+    completion.catch(noop);
+    completions.push(completion);
+    cityCounts.push(...roads.cityCounts);
+  }
 
-  const cityCounts = regions.flatMap((roads) => roads.cityCounts);
   assertCitiesHaveRoads(cityCounts);
   if (!options.allowsFewerRoads) assertRoadLengthsArePlausible(cityCounts, options.outputDirectory);
-  for (const { region, warnings } of regions) options.onWarnings?.(region, warnings);
-
-  const cities = summarizeCities(cityCounts);
-  await Promise.all([
-    ...regions.map((roads) =>
-      pool.runTask('compileTraffic', directory, roads, cities[roads.cityCounts[0].city].firstSegmentId),
-    ),
-    ...regions.map(({ region, graph }) => pool.runTask('compileLandmarks', directory, region, graph)),
-  ]);
-  return cities;
+  await Promise.all(completions);
+  return summarizeCities(cityCounts);
 }
 
 /** Compiles into a staging directory first, so a failure leaves the dataset in `outputDirectory` intact. */

@@ -2,7 +2,6 @@ import { findCity, listRegionCities, type CityId, type RegionId } from '@darbak/
 import { encodePolyline } from '@darbak/core/polyline';
 import { range, sumBy } from 'es-toolkit';
 import { writeDatasetFile, type CitySummary } from '@functions/dataset/dataset-files';
-import type { PlaceRecord } from '@functions/dataset/place-files';
 import { getLinkPoints, listEquivalentEdges, type RoadGraph } from '@functions/dataset/road-graph';
 import { mergeRegionElements } from './osm/extract';
 import { compilePlaces } from './places/compile-places';
@@ -11,9 +10,10 @@ import { buildRoadGraph } from './roads/build-road-graph';
 import { estimateEdgeReach } from './roads/edge-reach';
 import { parseRoad } from './roads/road-tags';
 import { buildSegmentGeometry } from './traffic/segment-geometry';
-import { getCongestedDurations, getSegmentLoads } from './traffic/segment-loads';
+import { getCongestedDurations } from './traffic/segment-loads';
 import { buildSegmentTable } from './traffic/segment-table';
 import { buildSegments, type Segment } from './traffic/segments';
+import { getPlaceWeights, type EdgeWeights } from './traffic/trip-sampling';
 
 export interface CityCounts extends Omit<CitySummary, 'firstSegmentId'> {
   city: CityId;
@@ -24,7 +24,7 @@ export interface RegionRoads {
   region: RegionId;
   graph: RoadGraph;
   segments: Segment[];
-  places: PlaceRecord[];
+  placeWeights: EdgeWeights;
   /** In the order of `segments`. */
   cityCounts: CityCounts[];
   warnings: string[];
@@ -58,7 +58,7 @@ export function compileRoads(directory: string, region: RegionId, serializedPart
     const placeCount = places.filter((place) => findCity(place) === city).length;
     return { city, ...countRoads(graph, city), segmentCount: citySegments.length, placeCount };
   });
-  return { region, graph, segments, places, cityCounts, warnings };
+  return { region, graph, segments, placeWeights: getPlaceWeights(graph, places), cityCounts, warnings };
 }
 
 function assignSegmentIds(graph: RoadGraph, segments: Segment[], firstSegmentId: number): void {
@@ -70,10 +70,13 @@ function assignSegmentIds(graph: RoadGraph, segments: Segment[], firstSegmentId:
 }
 
 /** Writes the segment table, and the graph, whose reach depends on the segments' loads. */
-export function compileTraffic(directory: string, roads: RegionRoads, firstSegmentId: number): void {
-  const { region, graph, segments, places } = roads;
+export function compileTraffic(
+  directory: string,
+  { region, graph, segments }: RegionRoads,
+  loads: { morningLoad: Float32Array; eveningLoad: Float32Array },
+  firstSegmentId: number,
+): void {
   assignSegmentIds(graph, segments, firstSegmentId);
-  const loads = getSegmentLoads(graph, segments, places);
   const peakDurations = Object.values(loads).map((load) =>
     getCongestedDurations(graph, segments, load, PEAK_CONGESTION),
   );

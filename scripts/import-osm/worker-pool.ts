@@ -14,7 +14,7 @@ export interface WorkerPool {
   onProgress(listener: (byteCount: number) => void): void;
 }
 
-/** One per region. More threads would add memory use and no speed. */
+/** More threads would add memory use and little speed. */
 const MAX_THREAD_COUNT = 4;
 
 /** Each thread has its own heap, and exits as soon as it is idle, which returns that memory. */

@@ -1,10 +1,12 @@
 import { parentPort } from 'node:worker_threads';
 import { compileLandmarks, compileRoads, compileTraffic } from './compile-region';
 import { readExtract } from './osm/extract';
+import { getSegmentLoads } from './traffic/segment-loads';
 
 const TASKS = {
   readExtract: (path: string) => readExtract(path, (byteCount) => parentPort?.postMessage(byteCount)),
   compileRoads,
+  getSegmentLoads,
   compileTraffic,
   compileLandmarks,
 };

@@ -16,15 +16,20 @@ const MIN_TRANSLATION_LENGTH = 6;
 
 const listLanguageKeys = memoize((key: string) => LANGUAGE_SUFFIXES.map((suffix) => key + suffix));
 
-function cleanName(value: string): string {
-  return toWesternDigits(toPlainLine(value)).replace(PLACEHOLDER_NAME, '').replace(BUS_ROUTE_NOTE, '');
-}
+/** Memoized, because every piece of a road repeats its names. */
+const parseNameList = memoize((list: string): string[] =>
+  compact(
+    list
+      .split(';')
+      .map((value) => toWesternDigits(toPlainLine(value)).replace(PLACEHOLDER_NAME, '').replace(BUS_ROUTE_NOTE, '')),
+  ),
+);
 
 function listValues(tags: Tags, key: string): string[] {
   const values: string[] = [];
   for (const languageKey of listLanguageKeys(key)) {
     const list = tags[languageKey];
-    if (list) values.push(...compact(list.split(';').map(cleanName)));
+    if (list) values.push(...parseNameList(list));
   }
   return values;
 }

@@ -3,12 +3,12 @@ import { PUBLIC_ZONE, type Road } from '@functions/dataset/road-graph';
 import { groupIntoMap } from '@functions/group-into-map';
 import { ACCESS, type Access } from './access-tags';
 import { findComponents, findLargestComponent } from './connectivity';
-import { isReversal, numberEdges, type Edge, type Turn } from './edges';
+import { isReversal, numberEdges, type Edge } from './edges';
 import type { Link } from './links';
 
 /** Turning back in front of a gate does not pass it. */
 function getGateAccess(from: Edge, to: Edge): Access {
-  return isReversal(from, to) ? ACCESS.public : from.endAccess;
+  return isReversal(from, to) ? ACCESS.public : from.endControl.access;
 }
 
 /** Sets the `access` of each link to what a round trip to it from the largest public network needs. */
@@ -37,8 +37,8 @@ function keepConnectedEdges(edges: Edge[]): Edge[] {
 
   const connectedEdges = edges.filter(isConnected);
   for (const from of connectedEdges) {
-    const isKept = ({ edge }: Turn): boolean => isConnected(edge) && isTurnAllowed(from, edge);
-    if (!from.turns.every(isKept)) from.turns = from.turns.filter(isKept);
+    const isKept = (to: Edge): boolean => isConnected(to) && isTurnAllowed(from, to);
+    if (!from.nextEdges.every(isKept)) from.nextEdges = from.nextEdges.filter(isKept);
   }
   return connectedEdges;
 }

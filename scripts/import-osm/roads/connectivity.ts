@@ -35,11 +35,11 @@ export function findComponents(edges: Edge[], isTurnAllowed: (from: Edge, to: Ed
     if (visitOrders[root] === UNASSIGNED) startVisit(root);
     while (searchStack.length > 0) {
       const edge = edges[searchStack[searchStack.length - 1]];
-      if (nextTurnIndexes[edge.index] === edge.turns.length) {
+      if (nextTurnIndexes[edge.index] === edge.nextEdges.length) {
         finishVisit(edge.index);
         continue;
       }
-      const next = edge.turns[nextTurnIndexes[edge.index]++].edge;
+      const next = edge.nextEdges[nextTurnIndexes[edge.index]++];
       if (componentIds[next.index] !== UNASSIGNED || !isTurnAllowed(edge, next)) continue;
       if (visitOrders[next.index] === UNASSIGNED) startVisit(next.index);
       else lowLinks[edge.index] = Math.min(lowLinks[edge.index], visitOrders[next.index]);

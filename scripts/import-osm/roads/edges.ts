@@ -1,7 +1,7 @@
 import { getBearingDeg } from '@darbak/core/geo';
 import { createPath, getPointAt } from '@darbak/core/path';
-import { ACCESS, type Access } from './access-tags';
 import type { Link } from './links';
+import { NO_CONTROL, type NodeControl } from './node-controls';
 
 /** A link in one direction of travel. The compiler works on these objects, then packs them into a `RoadGraph`. */
 export interface Edge {
@@ -9,23 +9,33 @@ export interface Edge {
   index: number;
   link: Link;
   isReversed: boolean;
-  /** Who may pass the node at the edge's end. */
-  endAccess: Access;
+  endControl: NodeControl;
   startBearingDeg: number;
   endBearingDeg: number;
-  turns: Turn[];
+  /** The edges that a car may turn into. Edges that end at one node share this array, so it is replaced, never changed. */
+  nextEdges: readonly Edge[];
+  /** The time that crossing the other roads at the edge's end takes. */
+  crossingS: number;
+  /** The next edges that complete a U-turn across a median. */
+  medianUTurnEdges: readonly Edge[];
 }
 
-export interface Turn {
-  edge: Edge;
-  durationS: number;
-}
-
+const NO_EDGES: readonly Edge[] = [];
 /** Bearings are measured over this distance, so that a kink at the junction does not decide the turn angle. */
 const BEARING_BASELINE_M = 15;
 
 function createEdge(link: Link, isReversed: boolean, startBearingDeg: number, endBearingDeg: number): Edge {
-  return { index: -1, link, isReversed, endAccess: ACCESS.public, startBearingDeg, endBearingDeg, turns: [] };
+  return {
+    index: -1,
+    link,
+    isReversed,
+    endControl: NO_CONTROL,
+    startBearingDeg,
+    endBearingDeg,
+    nextEdges: NO_EDGES,
+    crossingS: 0,
+    medianUTurnEdges: NO_EDGES,
+  };
 }
 
 export function createEdges(link: Link): Edge[] {

@@ -1,7 +1,8 @@
 import type { LatLng } from '@darbak/core/geo';
 import { createPath, slicePath } from '@darbak/core/path';
-import { range, sortBy } from 'es-toolkit';
+import { partition, range } from 'es-toolkit';
 import { isLocalStreet, isMainRoad, PUBLIC_ZONE, type Road } from '@functions/dataset/road-graph';
+import { groupIntoMap } from '@functions/group-into-map';
 import type { OsmNode, OsmWay } from '../osm/elements';
 import { parseWayAccess, type Access } from './access-tags';
 import { parseRoad } from './road-tags';
@@ -33,8 +34,12 @@ const FIRST_GENERATED_NODE_ID = -1e12;
 const SORT_CELL_DEG = 0.01;
 const CELLS_PER_ROW = 360 / SORT_CELL_DEG;
 
-function getCellIndex({ points: [{ lat, lng }] }: Link): number {
-  return Math.floor(lat / SORT_CELL_DEG) * CELLS_PER_ROW + Math.floor(lng / SORT_CELL_DEG);
+function sortByArea(links: Link[]): Link[] {
+  const linksByCell = groupIntoMap(
+    links,
+    ({ points: [{ lat, lng }] }) => Math.floor(lat / SORT_CELL_DEG) * CELLS_PER_ROW + Math.floor(lng / SORT_CELL_DEG),
+  );
+  return [...linksByCell].sort(([firstCell], [secondCell]) => firstCell - secondCell).flatMap(([, cell]) => cell);
 }
 
 /** Ways with equal attributes share one `Road` object. */
@@ -96,5 +101,6 @@ export function buildLinks(ways: OsmWay[], extraJunctionIds: Iterable<number>): 
       startIndex = index;
     }
   }
-  return sortBy(divideLongLinks(links), [({ road }) => isLocalStreet(road), getCellIndex]);
+  const [localLinks, largerLinks] = partition(divideLongLinks(links), ({ road }) => isLocalStreet(road));
+  return [...sortByArea(largerLinks), ...sortByArea(localLinks)];
 }

@@ -10,6 +10,8 @@ export interface NodeControl {
 
 export type NodeControls = Map<number, NodeControl>;
 
+export const NO_CONTROL: NodeControl = { access: ACCESS.public, waitS: 0, isSignal: false };
+
 const SIGNAL_WAIT_S = 20;
 const GATE_WAIT_S = 30;
 const GATES = ['gate', 'lift_gate', 'swing_gate', 'sliding_gate', 'toll_booth', 'border_control', 'checkpoint'];

@@ -4,6 +4,7 @@ import Flatbush from 'flatbush';
 import { NO_SEGMENT, UNLIMITED_REACH_S, type RoadGraph, type TurnTable } from '@functions/dataset/road-graph';
 import { getEndNodeId, numberEdges, type Edge } from './edges';
 import type { Link } from './links';
+import { getTurnDurationS } from './turns';
 
 /** What the directions need to know about some junctions, by OpenStreetMap node id. */
 interface JunctionDetails {
@@ -38,14 +39,14 @@ function toOffsets(counts: ArrayLike<number>): Uint32Array {
 
 function packTurns(edges: Edge[]): TurnTable {
   numberEdges(edges);
-  const edgeFirstTurn = toOffsets(edges.map(({ turns }) => turns.length));
+  const edgeFirstTurn = toOffsets(edges.map(({ nextEdges }) => nextEdges.length));
   const turnEdge = new Uint32Array(edgeFirstTurn[edges.length]);
   const turnDurationS = new Uint8Array(turnEdge.length);
   let turnIndex = 0;
-  for (const { turns } of edges) {
-    for (const { edge, durationS } of turns) {
-      turnEdge[turnIndex] = edge.index;
-      turnDurationS[turnIndex++] = durationS;
+  for (const from of edges) {
+    for (const to of from.nextEdges) {
+      turnEdge[turnIndex] = to.index;
+      turnDurationS[turnIndex++] = getTurnDurationS(from, to);
     }
   }
   return { edgeFirstTurn, turnEdge, turnDurationS };

@@ -12,7 +12,7 @@ function listMemberIds({ members }: OsmRelation, type: OsmMember['type'], role: 
 /** Returns every continuation of `sequence` that runs along `viaWayIds` and ends on one of `toWayIds`. */
 function extendSequence(sequence: Edge[], viaWayIds: number[], toWayIds: number[]): Edge[][] {
   const hasPassedVia = viaWayIds.every((wayId) => sequence.some(({ link }) => link.wayId === wayId));
-  return sequence[sequence.length - 1].turns.flatMap(({ edge }) => {
+  return sequence[sequence.length - 1].nextEdges.flatMap((edge) => {
     if (hasPassedVia && toWayIds.includes(edge.link.wayId)) return [[...sequence, edge]];
     const isNewViaEdge = viaWayIds.includes(edge.link.wayId) && sequence.every(({ link }) => link !== edge.link);
     const canExtend = isNewViaEdge && sequence.length < MAX_SEQUENCE_LENGTH;

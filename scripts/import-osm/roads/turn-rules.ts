@@ -1,6 +1,5 @@
-import { isSameEdge, type Edge, type Turn } from './edges';
+import { isSameEdge, type Edge } from './edges';
 import type { Link } from './links';
-import { MEDIAN_U_TURN_S } from './turns';
 
 /** A rule about the last turn of a sequence of edges, for drivers who followed the whole sequence. */
 export interface TurnRule {
@@ -8,16 +7,12 @@ export interface TurnRule {
   sequence: Edge[];
 }
 
-function getRuledTurns(turns: Turn[], { kind, sequence }: TurnRule): Turn[] {
-  const isTarget = (turn: Turn): boolean => isSameEdge(turn.edge, sequence[sequence.length - 1]);
-  switch (kind) {
-    case 'prohibited':
-      return turns.filter((turn) => !isTarget(turn));
-    case 'mandatory':
-      return turns.filter(isTarget);
-    case 'medianUTurn':
-      return turns.map((turn) => (isTarget(turn) ? { ...turn, durationS: turn.durationS + MEDIAN_U_TURN_S } : turn));
-  }
+/** `edge` is the last but one of the rule's sequence, or a copy of it. */
+function applyRule(edge: Edge, { kind, sequence }: TurnRule): void {
+  const target = sequence[sequence.length - 1];
+  if (kind === 'prohibited') edge.nextEdges = edge.nextEdges.filter((next) => !isSameEdge(next, target));
+  if (kind === 'mandatory') edge.nextEdges = edge.nextEdges.filter((next) => isSameEdge(next, target));
+  if (kind === 'medianUTurn') edge.medianUTurnEdges = [...edge.medianUTurnEdges, target];
 }
 
 /**
@@ -30,10 +25,10 @@ export function applyTurnRules(edges: Edge[], rules: TurnRule[]): Edge[] {
   const listCopies = (link: Link): Edge[] => copiesByLink.get(link) ?? [];
 
   function findOrCreateCopy(previous: Edge, via: Edge): Edge | undefined {
-    const turn = previous.turns.find(({ edge }) => isSameEdge(edge, via));
-    if (!turn || previousEdgeByCopy.get(turn.edge) === previous) return turn?.edge;
-    const copy = { ...turn.edge };
-    previous.turns = previous.turns.map((other) => (other === turn ? { ...turn, edge: copy } : other));
+    const next = previous.nextEdges.find((edge) => isSameEdge(edge, via));
+    if (!next || previousEdgeByCopy.get(next) === previous) return next;
+    const copy = { ...next };
+    previous.nextEdges = previous.nextEdges.map((edge) => (edge === next ? copy : edge));
     previousEdgeByCopy.set(copy, previous);
     copiesByLink.set(copy.link, [...listCopies(copy.link), copy]);
     return copy;
@@ -44,7 +39,7 @@ export function applyTurnRules(edges: Edge[], rules: TurnRule[]): Edge[] {
     for (const start of [from, ...listCopies(from.link).filter((copy) => isSameEdge(copy, from))]) {
       let current: Edge | undefined = start;
       for (const via of laterEdges.slice(0, -1)) current = current && findOrCreateCopy(current, via);
-      if (current) current.turns = getRuledTurns(current.turns, rule);
+      if (current) applyRule(current, rule);
     }
   }
   return edges.flatMap((edge, index) => {

@@ -4,8 +4,8 @@ import { MAX_MEDIAN_CROSSING_M, MEDIAN_U_TURN_MIN_ANGLE_DEG } from '@functions/d
 import { getRoadRank, isHighway, isMainRoad } from '@functions/dataset/road-graph';
 import { groupIntoMap } from '@functions/group-into-map';
 import { ACCESS } from './access-tags';
-import { getEndNodeId, getStartNodeId, isReversal, type Edge } from './edges';
-import type { NodeControl, NodeControls } from './node-controls';
+import { getEndNodeId, getStartNodeId, isReversal, isSameEdge, type Edge } from './edges';
+import { NO_CONTROL, type NodeControls } from './node-controls';
 
 const ROAD_CHANGE_S = 3;
 const RIGHT_TURN_S = 9;
@@ -14,7 +14,7 @@ const SHARP_TURN_S = 30;
 /** Turning around on a two-way street. */
 const REVERSAL_S = 60;
 /** Added to the two left turns of a U-turn across a median, for the wait for a gap in oncoming traffic. */
-export const MEDIAN_U_TURN_S = 15;
+const MEDIAN_U_TURN_S = 15;
 /** Few signals are mapped, so crossing an equal or larger road costs time without one too. */
 const MAIN_ROAD_CROSSING_S = 12;
 const STREET_CROSSING_S = 4;
@@ -23,13 +23,12 @@ const STRAIGHT_MAX_ANGLE_DEG = 35;
 const CROSSING_MIN_ANGLE_DEG = 55;
 const SHARP_MIN_ANGLE_DEG = 135;
 
-const NO_CONTROL: NodeControl = { access: ACCESS.public, waitS: 0, isSignal: false };
-
 function getAngleDeg(from: Edge, to: Edge): number {
   return getTurnAngleDeg(from.endBearingDeg, to.startBearingDeg);
 }
 
-function getManeuverDurationS(from: Edge, to: Edge, crossingS: number): number {
+function getManeuverDurationS(from: Edge, to: Edge): number {
+  const { crossingS } = from;
   const fromRoad = from.link.road;
   const toRoad = to.link.road;
   if (isReversal(from, to)) return REVERSAL_S;
@@ -60,27 +59,32 @@ function isImpossibleTurn(from: Edge, to: Edge): boolean {
   return joinsRampAndHighway && Math.abs(getAngleDeg(from, to)) >= SHARP_MIN_ANGLE_DEG;
 }
 
-/** Fills in the `turns` and the `endAccess` of every edge. */
+export function getTurnDurationS(from: Edge, to: Edge): number {
+  const isMedianUTurn = from.medianUTurnEdges.some((edge) => isSameEdge(edge, to));
+  return getManeuverDurationS(from, to) + from.endControl.waitS + (isMedianUTurn ? MEDIAN_U_TURN_S : 0);
+}
+
+/** Fills in the `endControl`, `nextEdges` and `crossingS` of every edge. */
 export function connectEdges(edges: Edge[], controls: NodeControls): void {
   const edgesByStartNode = groupIntoMap(edges, getStartNodeId);
   for (const edge of edges) {
-    const { access, waitS, isSignal } = controls.get(getEndNodeId(edge)) ?? NO_CONTROL;
-    const nextEdges = edgesByStartNode.get(getEndNodeId(edge)) ?? [];
-    const crossingS = isSignal ? 0 : getCrossingDurationS(edge, nextEdges);
-    edge.endAccess = access;
-    edge.turns = nextEdges
-      .filter((next) => (access === ACCESS.denied ? isReversal(edge, next) : !isImpossibleTurn(edge, next)))
-      .map((next) => ({ edge: next, durationS: getManeuverDurationS(edge, next, crossingS) + waitS }));
+    const control = controls.get(getEndNodeId(edge)) ?? NO_CONTROL;
+    const leavingEdges = edgesByStartNode.get(getEndNodeId(edge)) ?? [];
+    const isPossible = (next: Edge): boolean =>
+      control.access === ACCESS.denied ? isReversal(edge, next) : !isImpossibleTurn(edge, next);
+    edge.endControl = control;
+    edge.nextEdges = leavingEdges.every(isPossible) ? leavingEdges : leavingEdges.filter(isPossible);
+    edge.crossingS = control.isSignal ? 0 : getCrossingDurationS(edge, leavingEdges);
   }
 }
 
 /** Returns each sequence of carriageway, median opening and opposite carriageway that starts with `from`. */
 export function listMedianUTurns(from: Edge): Edge[][] {
   if (!from.link.road.isOneWay || from.link.road.isRoundabout) return [];
-  return from.turns.flatMap(({ edge: via }) => {
+  return from.nextEdges.flatMap((via) => {
     if (via.link.lengthM > MAX_MEDIAN_CROSSING_M || getAngleDeg(from, via) >= 0) return [];
-    return via.turns
-      .filter(({ edge: to }) => to.link.road.isOneWay && Math.abs(getAngleDeg(from, to)) >= MEDIAN_U_TURN_MIN_ANGLE_DEG)
-      .map(({ edge: to }) => [from, via, to]);
+    return via.nextEdges
+      .filter((to) => to.link.road.isOneWay && Math.abs(getAngleDeg(from, to)) >= MEDIAN_U_TURN_MIN_ANGLE_DEG)
+      .map((to) => [from, via, to]);
   });
 }

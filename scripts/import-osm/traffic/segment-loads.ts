@@ -1,5 +1,4 @@
 import { mean, meanBy, sumBy } from 'es-toolkit';
-import type { PlaceRecord } from '@functions/dataset/place-files';
 import { listEquivalentEdges, type RoadClass, type RoadGraph, type TurnTable } from '@functions/dataset/road-graph';
 import { LOCAL_STREET_LOAD } from '@functions/speed-model/typical-congestion';
 import { buildShortestPathTree } from '../roads/shortest-path-tree';
@@ -98,12 +97,9 @@ function getCalibratedLoads(graph: RoadGraph, segments: Segment[], demand: Deman
 export function getSegmentLoads(
   graph: RoadGraph,
   segments: Segment[],
-  places: PlaceRecord[],
-): { morningLoad: Float32Array; eveningLoad: Float32Array } {
-  const homeWeights = getHomeWeights(graph);
-  const placeWeights = getPlaceWeights(graph, places);
-  return {
-    morningLoad: getCalibratedLoads(graph, segments, { homeWeights, placeWeights, turns: graph.turns }),
-    eveningLoad: getCalibratedLoads(graph, segments, { homeWeights, placeWeights, turns: graph.reverseTurns }),
-  };
+  placeWeights: EdgeWeights,
+  period: 'morning' | 'evening',
+): Float32Array {
+  const turns = period === 'morning' ? graph.turns : graph.reverseTurns;
+  return getCalibratedLoads(graph, segments, { homeWeights: getHomeWeights(graph), placeWeights, turns });
 }

@@ -6,7 +6,6 @@ import type { Segment } from './segments';
 import {
   getEdgeUsage,
   getHomeWeights,
-  getPlaceWeights,
   getTripShares,
   sampleEdges,
   type EdgeWeights,

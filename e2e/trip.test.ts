@@ -32,7 +32,6 @@ test('acceptance check 6: navigation', async ({ page, phone }) => {
   await phone.startAsGuest();
   await phone.previewRouteTo(DESTINATION);
   await phone.tapButton('ابدأ');
-  await phone.tapButton('لا، شكرًا');
   const [firstPolyline, totalKm] = [await getPolyline(), await getRemainingKm()];
 
   await advanceTime(page, 120_000);

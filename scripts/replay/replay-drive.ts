@@ -1,22 +1,56 @@
-import { migrateInstructionV1 } from '@darbak/core/api/instructions';
+import { migrateInstructionV1, type Instruction } from '@darbak/core/api/instructions';
 import type { LatLng } from '@darbak/core/geo';
 import { createPath } from '@darbak/core/path';
 import { encodePolyline } from '@darbak/core/polyline';
 import { SECOND_MS } from '@darbak/core/time';
 import { z } from 'zod';
-import { createGuidance, type GuidedRoute } from '@/lib/navigation/guidance';
-import { applyLocation, createNavigationState } from '@/lib/navigation/state-machine';
+import { createGuidance, type Guidance, type GuidedRoute } from '@/lib/navigation/guidance';
+import {
+  applyLocation,
+  applyTick,
+  createNavigationState,
+  TICK_INTERVAL_MS,
+  type NavigationEvent,
+  type NavigationUpdate,
+} from '@/lib/navigation/state-machine';
+
+const pointSchema = z.tuple([z.number(), z.number()]).transform(([lat, lng]) => ({ lat, lng }));
+/** A speed that is missing, null or negative is unknown. */
+const fixSchema = z
+  .tuple([z.number(), z.number(), z.number(), z.number().nullish()])
+  .transform(([timeS, lat, lng, speedMps]) => ({
+    timeS,
+    lat,
+    lng,
+    speedMps: typeof speedMps === 'number' && speedMps >= 0 ? speedMps : null,
+  }));
 
 const driveSchema = z.object({
-  points: z.array(z.tuple([z.number(), z.number()]).transform(([lat, lng]) => ({ lat, lng }))).min(2),
-  fixes: z
-    .array(z.tuple([z.number(), z.number(), z.number()]).transform(([timeS, lat, lng]) => ({ timeS, lat, lng })))
-    .min(1),
+  points: z.array(pointSchema).min(2),
+  fixes: z.array(fixSchema).min(1),
+  maneuverOffsetsM: z
+    .array(z.number().min(0))
+    .refine(
+      (offsetsM) => offsetsM.every((offsetM, index) => offsetM >= (offsetsM[index - 1] ?? 0)),
+      'must be in ascending order',
+    )
+    .default([]),
 });
 export type Drive = z.infer<typeof driveSchema>;
 
-/** Drive files give no accuracy, so every location counts as a good one. */
+interface DriveReplay {
+  rerouteTimesS: number[];
+  arrivalTimeS: number | null;
+  /** When guidance first moved past each of `maneuverOffsetsM`, or null when it never did. */
+  maneuverTimesS: (number | null)[];
+}
+
+type TimedEvent = NavigationEvent & { timeS: number };
+
+/** Drive files give no accuracy, so every location counts as usable. */
 const ASSUMED_ACCURACY_M = 10;
+/** The route has no tunnel, so later ticks in a gap between locations change nothing. */
+const MAX_TICKED_GAP_MS = 60 * SECOND_MS;
 
 export function parseDrive(text: string): Drive {
   const result = driveSchema.safeParse(JSON.parse(text));
@@ -24,37 +58,65 @@ export function parseDrive(text: string): Drive {
   throw new Error(`${result.error.issues[0].path.join('.')}: ${result.error.issues[0].message}`);
 }
 
-/** Returns a route along `points` that has no turns and no traffic. */
-export function createPlainRoute(points: LatLng[]): GuidedRoute {
+/** Returns a route along `points` without traffic, with a turn at each of `maneuverOffsetsM`. */
+export function createPlainRoute(points: LatLng[], maneuverOffsetsM: number[] = []): GuidedRoute {
   const { lengthM } = createPath(points);
+  const offsetsM = [0, ...maneuverOffsetsM.map((offsetM) => Math.min(offsetM, lengthM)), lengthM];
+  function createInstruction(maneuver: Instruction['maneuver'], index: number): Instruction {
+    const offsetM = offsetsM[index];
+    return migrateInstructionV1({
+      maneuver,
+      text: '',
+      spokenText: '',
+      offsetM,
+      distanceM: (offsetsM[index + 1] ?? lengthM) - offsetM,
+    });
+  }
   return {
     polyline: encodePolyline(points),
     lengthM,
-    instructions: [
-      migrateInstructionV1({ maneuver: 'depart', text: '', spokenText: '', offsetM: 0, distanceM: lengthM }),
-      migrateInstructionV1({ maneuver: 'arrive', text: '', spokenText: '', offsetM: lengthM, distanceM: 0 }),
-    ],
+    instructions: (['depart', ...maneuverOffsetsM.map(() => 'turn-left' as const), 'arrive'] as const).map(
+      createInstruction,
+    ),
     spans: [{ endM: lengthM, level: 'green', durationS: 0, segmentId: null, speedLimitKmh: null, isTunnel: false }],
   };
 }
 
-export function replayDrive({ points, fixes }: Drive): { rerouteTimesS: number[]; arrivalTimeS: number | null } {
-  const guidance = createGuidance(createPlainRoute(points));
-  let state = createNavigationState(guidance, fixes[0].timeS * SECOND_MS);
-  const rerouteTimesS: number[] = [];
-  for (const { timeS, lat, lng } of fixes) {
-    const fix = {
-      lat,
-      lng,
-      timeMs: timeS * SECOND_MS,
-      accuracyM: ASSUMED_ACCURACY_M,
-      speedMps: null,
-      headingDeg: null,
-    };
-    const update = applyLocation(guidance, state, fix);
+/** Applies each location, and the ticks between locations, as the navigation session does. */
+function listEvents(guidance: Guidance, fixes: Drive['fixes']): TimedEvent[] {
+  const events: TimedEvent[] = [];
+  let state = createNavigationState(guidance, 0);
+  function recordUpdate(update: NavigationUpdate, timeS: number): void {
     state = update.state;
-    if (update.events.some(({ type }) => type === 'offRoute')) rerouteTimesS.push(timeS);
-    if (state.status === 'arrived') return { rerouteTimesS, arrivalTimeS: timeS };
+    events.push(...update.events.map((event) => ({ ...event, timeS })));
   }
-  return { rerouteTimesS, arrivalTimeS: null };
+
+  let monotonicMs = 0;
+  let previousTimeS = fixes[0].timeS;
+  for (const { timeS, ...fix } of fixes) {
+    // A time that goes back says nothing about the interval, so the usual one is assumed.
+    const gapMs = timeS < previousTimeS ? TICK_INTERVAL_MS : Math.round((timeS - previousTimeS) * SECOND_MS);
+    for (let tickMs = TICK_INTERVAL_MS; tickMs < Math.min(gapMs, MAX_TICKED_GAP_MS); tickMs += TICK_INTERVAL_MS) {
+      recordUpdate(applyTick(guidance, state, monotonicMs + tickMs), previousTimeS + tickMs / SECOND_MS);
+    }
+    monotonicMs += gapMs;
+    previousTimeS = timeS;
+    recordUpdate(
+      applyLocation(guidance, state, { ...fix, timeMs: monotonicMs, accuracyM: ASSUMED_ACCURACY_M, headingDeg: null }),
+      timeS,
+    );
+  }
+  return events;
+}
+
+export function replayDrive({ points, fixes, maneuverOffsetsM }: Drive): DriveReplay {
+  const events = listEvents(createGuidance(createPlainRoute(points, maneuverOffsetsM)), fixes);
+  const passEvents = events.filter((event) => event.type === 'maneuverPassed');
+  return {
+    rerouteTimesS: events.filter(({ type }) => type === 'offRoute').map(({ timeS }) => timeS),
+    arrivalTimeS: events.find(({ type }) => type === 'arrived')?.timeS ?? null,
+    maneuverTimesS: maneuverOffsetsM.map(
+      (_, index) => passEvents.find(({ instructionIndex }) => instructionIndex === index + 1)?.timeS ?? null,
+    ),
+  };
 }

@@ -37,6 +37,6 @@ export function createBackgroundHandlers(services: Services): BackgroundHandlers
     onWake: syncEverything,
     isSignalLossExpected: isTripNearTunnel,
     onLocations: (purpose, fixes) =>
-      purpose === 'smartAlerts' ? handleSmartAlertLocations(fixes) : handleNavigationLocations(services, fixes),
+      purpose === 'smartAlerts' ? handleSmartAlertLocations(fixes) : handleNavigationLocations(fixes),
   };
 }

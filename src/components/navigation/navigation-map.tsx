@@ -1,7 +1,9 @@
-import { toPosition } from '@darbak/core/geo';
+import { getBounds, toPosition } from '@darbak/core/geo';
+import { slicePath } from '@darbak/core/path';
 import { View } from '@tamagui/core';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { Image } from 'react-native';
+import { FOLLOW_PITCH_DEG, getFollowCamera, type MapViewport } from '@/lib/navigation/camera';
 import type { CameraHandle } from '@/services/map';
 import type { ActiveTrip } from '@/store/navigation/use-navigation';
 import { BaseMap } from '../map/base-map';
@@ -9,46 +11,84 @@ import { MAP_IMAGES } from '../map/map-images';
 import { MarkerLayer } from '../map/marker-layer';
 import { ReportPins } from '../reports/report-pins';
 import { RouteLine } from '../route/route-line';
+import { ApproachLine, TurnArrow } from './guidance-layers';
 
-interface NavigationMapProps {
+/** `free`: the driver has moved the map. */
+export type CameraMode = 'follow' | 'overview' | 'free';
+
+interface NavigationMapProps extends Omit<MapViewport, 'height'> {
   trip: ActiveTrip;
-  isFollowing: boolean;
+  cameraMode: CameraMode;
   onUserMove: () => void;
 }
 
-const PITCH_DEG = 55;
-const STANDSTILL_ZOOM = 16.6;
-const ZOOM_OUT_PER_MPS = 0.035;
-/** The camera glides for as long as the next location takes to arrive. */
-const GLIDE_MS = 1000;
-/** How far down the map the car sits. */
-const CAR_HEIGHT_FRACTION = 0.72;
-const ARROW_SIZE = 56;
+/** The camera's animation lasts until the next location arrives. */
+const FOLLOW_ANIMATION_MS = 1000;
+const OVERVIEW_ANIMATION_MS = 500;
+/** Clears the destination's pin and the controls on each side. */
+const OVERVIEW_PADDING = { top: 52, bottom: 28, side: 100 };
+const CAR_SIZE = 56;
 
-export function NavigationMap({ trip, isFollowing, onUserMove }: NavigationMapProps): ReactNode {
+/** A marker would jump once a second. Fixed on the screen, the car moves as smoothly as the camera. */
+function FixedCar({ centreY }: { centreY: number }): ReactNode {
+  return (
+    <View position="absolute" left={0} right={0} top={centreY - CAR_SIZE / 2} alignItems="center" pointerEvents="none">
+      <Image
+        testID="car"
+        source={MAP_IMAGES.arrow}
+        style={{ width: CAR_SIZE, height: CAR_SIZE, transform: [{ scaleY: 0.85 }] }}
+      />
+    </View>
+  );
+}
+
+export function NavigationMap({ trip, cameraMode, topInset, bottomInset, onUserMove }: NavigationMapProps): ReactNode {
   const { route, guidance, destination } = trip;
-  const { position, headingDeg, speedMps, offsetM } = trip.state;
+  const { path, instructions, instructionOffsetsM } = guidance;
+  const { status, instructionIndex, position, headingDeg, speedMps, offsetM } = trip.state;
   const cameraRef = useRef<CameraHandle>(null);
   const [height, setHeight] = useState(0);
-  const [isLoaded, setIsLoaded] = useState(false);
+  const { carY, zoomLevel } = getFollowCamera({ height, topInset, bottomInset }, speedMps ?? 0);
+  const isFollowing = cameraMode === 'follow';
+  const hasTurnArrow = isFollowing && status === 'onRoute' && instructions[instructionIndex].type !== 'arrive';
 
   useEffect(() => {
-    if (!isFollowing || !isLoaded) return;
+    if (!isFollowing) return;
     cameraRef.current?.setCamera({
       centerCoordinate: toPosition(position),
       heading: headingDeg,
-      pitch: PITCH_DEG,
-      zoomLevel: STANDSTILL_ZOOM - ZOOM_OUT_PER_MPS * Math.min(speedMps ?? 0, 40),
+      pitch: FOLLOW_PITCH_DEG,
+      zoomLevel,
       padding: {
-        paddingTop: (2 * CAR_HEIGHT_FRACTION - 1) * height,
-        paddingBottom: 0,
+        paddingTop: Math.max(0, 2 * carY - height),
+        paddingBottom: Math.max(0, height - 2 * carY),
         paddingLeft: 0,
         paddingRight: 0,
       },
       animationMode: 'linearTo',
-      animationDuration: GLIDE_MS,
+      animationDuration: FOLLOW_ANIMATION_MS,
     });
-  }, [position, headingDeg, speedMps, height, isFollowing, isLoaded]);
+  }, [position, headingDeg, zoomLevel, carY, height, isFollowing]);
+
+  const fitRemainingRoute = useEffectEvent(() => {
+    const { west, south, east, north } = getBounds([position, destination, ...slicePath(path, offsetM, path.lengthM)]);
+    const { top, bottom, side } = OVERVIEW_PADDING;
+    cameraRef.current?.setCamera({
+      bounds: { ne: [east, north], sw: [west, south] },
+      heading: 0,
+      pitch: 0,
+      padding: {
+        paddingTop: topInset + top,
+        paddingBottom: bottomInset + bottom,
+        paddingLeft: side,
+        paddingRight: side,
+      },
+      animationDuration: OVERVIEW_ANIMATION_MS,
+    });
+  });
+  useEffect(() => {
+    if (cameraMode === 'overview') fitRemainingRoute();
+  }, [cameraMode, path]);
 
   return (
     <View flex={1} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
@@ -57,16 +97,21 @@ export function NavigationMap({ trip, isFollowing, onUserMove }: NavigationMapPr
         initialCamera={{
           centerCoordinate: toPosition(position),
           heading: headingDeg,
-          pitch: PITCH_DEG,
-          zoomLevel: STANDSTILL_ZOOM,
+          pitch: FOLLOW_PITCH_DEG,
+          zoomLevel,
         }}
         onCameraMove={(_centre, isByUser) => isByUser && onUserMove()}
-        onLoad={() => setIsLoaded(true)}
       >
         <RouteLine
           polyline={route.polyline}
           spans={guidance.spans}
-          travelledFraction={Math.min(1, offsetM / guidance.path.lengthM)}
+          travelledFraction={Math.min(1, offsetM / Math.max(1, path.lengthM))}
+        />
+        {status === 'approaching' && <ApproachLine points={[path.points[0], position]} />}
+        <TurnArrow
+          path={path}
+          offsetM={hasTurnArrow ? instructionOffsetsM[instructionIndex] : null}
+          zoomLevel={Math.round(2 * zoomLevel) / 2}
         />
         <ReportPins />
         <MarkerLayer id="destination" shape="pin" markers={[{ point: destination, image: 'destination' }]} />
@@ -76,22 +121,7 @@ export function NavigationMap({ trip, isFollowing, onUserMove }: NavigationMapPr
           markers={isFollowing ? [] : [{ point: position, image: 'arrow', rotationDeg: headingDeg }]}
         />
       </BaseMap>
-      {/* A marker would jump once a second. Fixed on the screen, the arrow moves as smoothly as the camera. */}
-      {isFollowing && (
-        <View
-          position="absolute"
-          left={0}
-          right={0}
-          top={height * CAR_HEIGHT_FRACTION - ARROW_SIZE / 2}
-          alignItems="center"
-          pointerEvents="none"
-        >
-          <Image
-            source={MAP_IMAGES.arrow}
-            style={{ width: ARROW_SIZE, height: ARROW_SIZE, transform: [{ scaleY: 0.85 }] }}
-          />
-        </View>
-      )}
+      {isFollowing && <FixedCar centreY={carY} />}
     </View>
   );
 }

@@ -1,14 +1,15 @@
-import { getPointAt } from '@darbak/core/path';
+import { fromPosition } from '@darbak/core/geo';
+import { createPath, getPointAt, projectOntoPath } from '@darbak/core/path';
 import { createPinnedPlace } from '@darbak/core/places';
 import { MINUTE_MS } from '@darbak/core/time';
 import { ShapeSource } from '@rnmapbox/maps';
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { startNavigation } from '@/store/navigation/navigation-session';
 import { getActiveTrip } from '@/store/navigation/use-navigation';
 import { usePreferences } from '@/store/settings/use-preferences';
 import { WORK } from '@dev/simulators/commute';
 import { planCommute } from '@test/support/fixtures';
-import { advanceTime, installAsGuest, pressControl, renderApp } from '@test/support/render-app';
+import { advanceTime, getSourceProps, installAsGuest, pressControl, renderApp } from '@test/support/render-app';
 import { restartApp, type TestServices } from '@test/support/test-services';
 
 const ROUTE = planCommute();
@@ -49,7 +50,46 @@ it('shares the arrival time as text', async () => {
   expect(services.device.sharedTexts).toEqual([expect.stringMatching(/إلى العمل، ووصولي المتوقع 4:\d\d ص/)]);
 });
 
-it('stores the answer about sharing speeds', async () => {
+it('does not ask about sharing speeds while driving', () => {
+  expect(screen.queryByText('لا، شكرًا')).toBeNull();
+});
+
+it('keeps the report sheet usable on arrival', async () => {
+  await pressControl('إضافة بلاغ');
+  await driveTo(ROUTE.lengthM, 20 * MINUTE_MS);
+  await pressControl('إرسال بلاغ: حادث');
+  expect(services.api.listRequests('submitReport')).toHaveLength(1);
+});
+
+it('shows the weak-signal notice when locations stop at a standstill', async () => {
+  await driveTo(900);
+  await advanceTime(5000);
+  expect(screen.getByText(/إشارة الموقع ضعيفة/)).toBeOnTheScreen();
+});
+
+it('names the current road', async () => {
+  const { offsetM, roadName } = ROUTE.instructions[1];
+  await driveTo(offsetM + 50);
+  expect(screen.getByLabelText(`أنت في ${roadName}`)).toBeOnTheScreen();
+});
+
+it('draws an arrow through the next turn', async () => {
+  await driveTo(ROUTE.instructions[2].offsetM - 50);
+  const { path, instructionOffsetsM } = getActiveTrip()!.guidance;
+  const [shaft] = getSourceProps('turn-arrow').shape.features;
+  const turn = getPointAt(path, instructionOffsetsM[2]);
+  expect(projectOntoPath(createPath(shaft.geometry.coordinates.map(fromPosition)), turn).distanceM).toBeCloseTo(0);
+});
+
+it('lists only the remaining steps on a tap on the banner', async () => {
+  await driveTo(ROUTE.instructions[1].offsetM + 50);
+  fireEvent.press(screen.getByTestId('maneuver-banner'));
+  expect(screen.getByText(ROUTE.instructions.at(-1)!.text)).toBeOnTheScreen();
+  expect(screen.queryByText(ROUTE.instructions[1].text)).toBeNull();
+});
+
+it('stores the answer about sharing speeds on arrival', async () => {
+  await driveTo(ROUTE.lengthM, 20 * MINUTE_MS);
   await pressControl('لا، شكرًا');
   expect(usePreferences.getState().sharesSpeeds).toBe(false);
 });

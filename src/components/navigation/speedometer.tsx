@@ -3,7 +3,6 @@ import { styled, View } from '@tamagui/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FLOATING_SHADOW } from '@/tamagui.config';
-import { Row } from '../ui/layout';
 import { Text } from '../ui/text';
 
 const Dial = styled(View, {
@@ -20,7 +19,7 @@ export function Speedometer({ speedMps, limitKmh }: { speedMps: number | null; l
   const { t } = useTranslation();
   const speedKmh = speedMps === null ? null : Math.round(speedMps * KMH_PER_MPS);
   return (
-    <Row gap={6}>
+    <View flexDirection="column-reverse" alignItems="center" gap={6}>
       <Dial
         minWidth={72}
         minHeight={72}
@@ -42,6 +41,6 @@ export function Speedometer({ speedMps, limitKmh }: { speedMps: number | null; l
           <Text variant="subtitle">{limitKmh}</Text>
         </Dial>
       )}
-    </Row>
+    </View>
   );
 }

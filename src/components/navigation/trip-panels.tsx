@@ -4,6 +4,7 @@ import { SECOND_MS } from '@darbak/core/time';
 import { View } from '@tamagui/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import { useNowMs } from '@/hooks/device/use-now';
 import { useServices } from '@/hooks/use-services';
 import { formatClockTime, formatDistance, joinFacts } from '@/i18n/format';
@@ -16,6 +17,7 @@ import { IconBadge } from '../ui/icon';
 import { Flag, Share2 } from '../ui/icons';
 import { BottomPanel, Row } from '../ui/layout';
 import { Text } from '../ui/text';
+import { SpeedSharingQuestion } from './trip-questions';
 
 interface TripPanelProps {
   trip: ActiveTrip;
@@ -45,30 +47,29 @@ export function ProgressPanel({ trip: { guidance, state, destination }, onEnd }:
   );
 }
 
-export function ArrivalPanel({
-  trip: { destination, startedAtMs, arrivedAtMs, state },
-  onEnd,
-}: TripPanelProps): ReactNode {
+export function ArrivalPanel({ trip: { destination, summary }, onEnd }: TripPanelProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <BottomPanel paddingTop={20} paddingHorizontal={20} gap={14}>
-      <Row gap={12}>
-        <IconBadge icon={Flag} tone="primary" size={52} />
-        <View flex={1} alignItems="flex-start">
-          <Text role="heading" variant="subtitle">
-            {t('navigation.arrived')}
-          </Text>
-          <Text variant="muted">{destination.name}</Text>
-        </View>
-        <StarButton place={destination} />
-      </Row>
-      <Row>
-        <Figure
-          label={t('navigation.tripDuration')}
-          value={formatDuration(((arrivedAtMs ?? startedAtMs) - startedAtMs) / SECOND_MS)}
-        />
-        <Figure label={t('navigation.tripDistance')} value={formatDistance(state.travelledM)} />
-      </Row>
+    <BottomPanel paddingTop={20} paddingHorizontal={20} gap={14} maxHeight="80%">
+      <ScrollView contentContainerStyle={{ gap: 14 }}>
+        <Row gap={12}>
+          <IconBadge icon={Flag} tone="primary" size={52} />
+          <View flex={1} alignItems="flex-start">
+            <Text role="heading" variant="subtitle">
+              {t('navigation.arrived')}
+            </Text>
+            <Text variant="muted">{destination.name}</Text>
+          </View>
+          <StarButton place={destination} />
+        </Row>
+        {summary && (
+          <Row>
+            <Figure label={t('navigation.tripDuration')} value={formatDuration(summary.durationS)} />
+            <Figure label={t('navigation.tripDistance')} value={formatDistance(summary.distanceM)} />
+          </Row>
+        )}
+        <SpeedSharingQuestion />
+      </ScrollView>
       <Button label={t('common.done')} onPress={onEnd} />
     </BottomPanel>
   );

@@ -1,4 +1,4 @@
-import { styled, View, type ViewProps } from '@tamagui/core';
+import { styled, View, type GetProps, type ViewProps } from '@tamagui/core';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FLOATING_SHADOW } from '@/tamagui.config';
@@ -18,7 +18,7 @@ export const Card = styled(View, {
 export const Divider = styled(View, { height: 1, backgroundColor: '$border' });
 
 /** Floats over a map at its top, below the status bar. Touches between its children reach the map. */
-export function TopOverlay(props: ViewProps): ReactNode {
+export function TopOverlay(props: GetProps<typeof View>): ReactNode {
   const top = useSafeAreaInsets().top + 8;
   return <View position="absolute" top={top} left={12} right={12} gap={8} pointerEvents="box-none" {...props} />;
 }

@@ -1,5 +1,5 @@
 import { spellDistance } from '@darbak/core/arabic-numbers';
-import { getNextInstructionIndex, type Guidance } from './guidance';
+import type { Guidance } from './guidance';
 
 /** The latest announcement. Stage -1 is the first mention of a maneuver that is still far away. */
 export interface AnnouncedStage {
@@ -15,6 +15,13 @@ export interface Announcement extends AnnouncedStage {
   text: string;
 }
 
+interface Progress {
+  instructionIndex: number;
+  offsetM: number;
+  speedMps: number | null;
+  announced: AnnouncedStage | null;
+}
+
 /** A stage begins at its lead time before the maneuver, but no later than at its distance. */
 const STAGES = [
   { leadS: 60, minDistanceM: 800 },
@@ -24,7 +31,9 @@ const STAGES = [
 const FINAL_STAGE = STAGES.length - 1;
 /** About the time that a sentence takes. A stage is skipped when the next would begin before it has been spoken. */
 const SENTENCE_DURATION_S = 4;
+/** A maneuver that follows within this distance or time is spoken together with the one before it. */
 const MAX_CHAINED_DISTANCE_M = 100;
+const MAX_CHAINED_DELAY_S = 6;
 /** The first location can lie this far along the route, and so past a turn that is still to be made. */
 const MAX_START_ERROR_M = 50;
 
@@ -34,24 +43,24 @@ function getStage(distanceM: number, speedMps: number): number {
 
 /** Returns what to say now, or null when the current stage of the next maneuver has been announced. */
 export function getAnnouncement(
-  guidance: Guidance,
-  announced: AnnouncedStage | null,
-  offsetM: number,
-  speedMps: number,
+  { instructions, instructionOffsetsM }: Guidance,
+  progress: Progress,
 ): Announcement | null {
-  const { instructions, instructionOffsetsM } = guidance;
+  const { announced, offsetM } = progress;
+  const speedMps = progress.speedMps ?? 0;
   const isDeparting = announced === null && offsetM <= MAX_START_ERROR_M;
-  const instructionIndex = isDeparting ? 1 : getNextInstructionIndex(guidance, offsetM);
+  const instructionIndex = isDeparting ? 1 : progress.instructionIndex;
   const distanceM = instructionOffsetsM[instructionIndex] - offsetM;
   const stage = getStage(distanceM, speedMps);
   if (announced) {
-    const isNew = instructionIndex > announced.instructionIndex;
+    const isNew = instructionIndex !== announced.instructionIndex;
     const isLaterStage = instructionIndex === announced.instructionIndex && stage > announced.stage;
     const wouldBeInterrupted = getStage(distanceM - speedMps * SENTENCE_DURATION_S, speedMps) > stage;
     if (!(isNew || isLaterStage) || wouldBeInterrupted) return null;
   }
 
-  const chainEndM = instructionOffsetsM[instructionIndex] + (stage === FINAL_STAGE ? MAX_CHAINED_DISTANCE_M : 0);
+  const chainLengthM = Math.max(MAX_CHAINED_DISTANCE_M, MAX_CHAINED_DELAY_S * speedMps);
+  const chainEndM = instructionOffsetsM[instructionIndex] + (stage === FINAL_STAGE ? chainLengthM : 0);
   let lastInstructionIndex = instructionIndex;
   while (instructionOffsetsM[lastInstructionIndex + 1] <= chainEndM) lastInstructionIndex++;
 

@@ -25,17 +25,19 @@ function indexSpans(spans: RouteSpan[]): Pick<Guidance, 'spans' | 'spanStartsM' 
 
 /** Stretches `spans` to run from `startM` to `endM`. */
 function fitSpans(spans: RouteSpan[], startM: number, endM: number): RouteSpan[] {
-  const scale = (endM - startM) / spans[spans.length - 1].endM;
+  const scale = (endM - startM) / Math.max(1, spans[spans.length - 1].endM);
   return spans.map((span) => ({ ...span, endM: startM + span.endM * scale }));
 }
 
 export function createGuidance(route: GuidedRoute, destination?: LatLng): Guidance {
   const points = decodePolyline(route.polyline);
-  const path = createPath(
-    points.filter(({ lat, lng }, index) => lat !== points[index - 1]?.lat || lng !== points[index - 1]?.lng),
+  const distinctPoints = points.filter(
+    ({ lat, lng }, index) => lat !== points[index - 1]?.lat || lng !== points[index - 1]?.lng,
   );
+  // A route whose ends snap to the same point has no length.
+  const path = createPath(distinctPoints.length > 1 ? distinctPoints : [points[0], points[0]]);
   // The polyline is rounded, so its length differs a little from the route's.
-  const scale = path.lengthM / route.lengthM;
+  const scale = path.lengthM / Math.max(1, route.lengthM);
   return {
     path,
     destination: destination ?? points[points.length - 1],

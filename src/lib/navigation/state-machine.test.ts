@@ -2,8 +2,10 @@ import type { RouteSpan } from '@darbak/core/api/route';
 import { movePoint, type LatLng } from '@darbak/core/geo';
 import { createPath } from '@darbak/core/path';
 import { range } from 'es-toolkit';
+import { Random } from '@dev/random';
 import { HOME } from '@dev/simulators/commute';
 import { simulateDrive } from '@dev/simulators/drive';
+import { simulateDriveWithWait } from '@dev/simulators/drive-with-wait';
 import { createPlainRoute } from '@scripts/replay/replay-drive';
 import type { LocationFix } from '../location-fix';
 import { createGuidance, getRemainingDurationS, type Guidance } from './guidance';
@@ -35,7 +37,8 @@ function runMachine(guidance: Guidance, inputs: (LocationFix | number)[]) {
     return state.offsetM;
   });
   const turnAnnouncements = events.filter((event) => event.type === 'announcement' && event.text.includes(TURN));
-  return { state, offsetsM, turnAnnouncements, events: events.filter(({ type }) => type !== 'announcement') };
+  const statusEvents = events.filter(({ type }) => type !== 'announcement' && type !== 'maneuverPassed');
+  return { state, offsetsM, turnAnnouncements, statusEvents };
 }
 
 const ROUTE = createRoute([[0, 3000], [90, 1000]]); // prettier-ignore
@@ -45,11 +48,20 @@ describe('leaving the route', () => {
     const fixes = simulateDrive(ROUTE.path, { endM: 2500 }).map((fix, index) =>
       index >= 20 && index <= 20 + durationS ? { ...fix, ...movePoint(fix, 90, distanceM), ...fields } : fix,
     );
-    return runMachine(ROUTE, fixes).events;
+    return runMachine(ROUTE, fixes).statusEvents;
   }
 
-  it('is reported once, 10 s after the car is 60 m off, and ends on rejoining', () => {
-    expect(driveWithDeviation(60, 40)).toMatchObject([{ type: 'offRoute', index: 30 }, { type: 'rejoined' }]);
+  it('is reported once, 10 s after the car is 60 m off', () => {
+    expect(driveWithDeviation(60, 200)).toMatchObject([{ type: 'offRoute', index: 30 }]);
+  });
+
+  it('ends on rejoining', () => {
+    expect(driveWithDeviation(60, 40)[1]).toMatchObject({ type: 'rejoined', index: 61 });
+  });
+
+  it('is reported for a car that drives back along the route', () => {
+    const fixes = simulateDrive(createPath([HOME, movePoint(HOME, 0, 900), movePoint(HOME, 0, 500)]));
+    expect(runMachine(ROUTE, fixes).statusEvents).toMatchObject([{ type: 'offRoute' }]);
   });
 
   it.each([
@@ -70,6 +82,72 @@ it.each<[string, [number, number][]]>([
   const fixes = simulateDrive(guidance.path, { noiseM: 10 });
   const errorsM = runMachine(guidance, fixes).offsetsM.map((offsetM, index) => offsetM - fixes[index].trueOffsetM);
   expect(Math.max(...errorsM.map(Math.abs))).toBeLessThan(50);
+});
+
+describe('from a car park', () => {
+  const CAR_PARK = movePoint(HOME, 90, 200);
+  const driveTo = (point: LatLng) =>
+    runMachine(ROUTE, simulateDrive(createPath([CAR_PARK, point]), { getSpeedMps: () => 4 }));
+
+  it('reaches the route without a recalculation', () => {
+    expect(driveTo(HOME)).toMatchObject({ statusEvents: [{ type: 'approaching' }], state: { status: 'onRoute' } });
+  });
+
+  it('requests a recalculation when the car takes another exit', () => {
+    expect(driveTo(movePoint(HOME, 90, 400)).statusEvents).toMatchObject([
+      { type: 'approaching' },
+      { type: 'offRoute' },
+    ]);
+  });
+});
+
+describe('a wait 15 m before a left turn', () => {
+  const JUNCTION = createRoute([[0, 300], [270, 150], [0, 300]]); // prettier-ignore
+
+  function simulateWait(driftM: number, seed = '') {
+    const fixes = simulateDriveWithWait(
+      JUNCTION.path,
+      { waitM: 285, durationS: 60, driftM, correlationS: 10 },
+      new Random(seed),
+    );
+    return { fixes, waitEndIndex: fixes.findLastIndex(({ speedMps }) => speedMps === 0) };
+  }
+
+  it.each([
+    [18, 0],
+    [18, null],
+    [45, 0],
+    [45, null],
+    [130, 0],
+  ])('keeps the turn after one location %i m off with speedMps %s', (errorM, speedMps) => {
+    const { fixes, waitEndIndex } = simulateWait(0);
+    const inputs = fixes.slice(0, waitEndIndex).map((fix) => (fix.speedMps === 0 ? { ...fix, speedMps } : fix));
+    Object.assign(inputs[waitEndIndex - 30], movePoint(inputs[waitEndIndex - 30], 290, errorM));
+    const { turnAnnouncements, statusEvents } = runMachine(JUNCTION, inputs);
+    expect([...turnAnnouncements, ...statusEvents]).toMatchObject([{ instructionIndex: 1 }, { instructionIndex: 1 }]);
+  });
+
+  it('keeps the turn under 8 m of drift', () => {
+    const announcements = range(50).flatMap((seed) => {
+      const { fixes, waitEndIndex } = simulateWait(8, String(seed));
+      return runMachine(JUNCTION, fixes.slice(0, waitEndIndex)).turnAnnouncements;
+    });
+    expect(announcements).not.toContainEqual(expect.objectContaining({ instructionIndex: 2 }));
+  });
+
+  it('returns to the turn after several locations beyond it', () => {
+    const { fixes, waitEndIndex } = simulateWait(0);
+    for (const fix of fixes.slice(waitEndIndex - 30, waitEndIndex - 25)) Object.assign(fix, movePoint(fix, 290, 48));
+    expect(runMachine(JUNCTION, fixes.slice(0, waitEndIndex)).turnAnnouncements.at(-1)).toMatchObject({
+      instructionIndex: 1,
+      text: TURN,
+    });
+  });
+
+  it('moves on within 25 m after the turn', () => {
+    const fixes = simulateWait(0).fixes.filter(({ trueOffsetM }) => trueOffsetM <= 325);
+    expect(runMachine(JUNCTION, fixes).turnAnnouncements.at(-1)).toMatchObject({ instructionIndex: 2 });
+  });
 });
 
 describe('announcements', () => {
@@ -102,6 +180,40 @@ describe('without locations', () => {
     expect(runMachine(tunnel, INPUTS).turnAnnouncements.at(-1)).toMatchObject({ text: TURN });
   });
 
+  it('reports the loss while the car is stopped', () => {
+    const fixes = simulateDrive(ROUTE.path, { endM: 0, getSpeedMps: () => 0 });
+    expect(runMachine(ROUTE, [...fixes, 5000]).state).toMatchObject({ isEstimated: true, offsetM: 0 });
+  });
+
+  it('estimates progress after one stray location', () => {
+    const fixes = simulateDrive(ROUTE.path, { endM: 300 });
+    Object.assign(fixes[20], movePoint(fixes[20], 90, 80));
+    expect(runMachine(ROUTE, [...fixes, 25_000]).state).toMatchObject({
+      isEstimated: true,
+      offsetM: expect.closeTo(375, 0),
+    });
+  });
+
+  it('reports the loss without moving a car that was leaving the route', () => {
+    const fixes = simulateDrive(ROUTE.path, { endM: 300 });
+    for (const fix of fixes.slice(15)) Object.assign(fix, movePoint(fix, 90, 80));
+    expect(runMachine(ROUTE, [...fixes, 25_000]).state).toMatchObject({
+      isEstimated: true,
+      position: { lng: fixes[20].lng },
+    });
+  });
+
+  it.each([8, 14])('repeats a turn that was spoken from an estimate, when GPS returns before it after %i s', (gapS) => {
+    const fixes = simulateDrive(ROUTE.path, { endM: 2850 });
+    const { timeMs } = fixes.at(-1)!;
+    const ticks = range(1, gapS).map((second) => timeMs + second * 1000);
+    const [laterFix] = simulateDrive(ROUTE.path, { startM: 2960, startMs: timeMs + gapS * 1000, getSpeedMps: () => 4 });
+    expect(runMachine(ROUTE, [...fixes, ...ticks, laterFix]).turnAnnouncements.slice(-2)).toMatchObject([
+      { text: TURN },
+      { text: TURN, index: fixes.length + ticks.length },
+    ]);
+  });
+
   it('stops estimating after 12 s outside a tunnel', () => {
     expect(runMachine(ROUTE, INPUTS).state).toMatchObject({ isEstimated: true, offsetM: expect.closeTo(480, 0) });
   });
@@ -129,6 +241,10 @@ describe('arrival', () => {
 
   it("happens at the route's end when the destination is off the road", () => {
     expect(getStatus(createRoute([[0, 500]], {}, movePoint(HOME, 0, 2000)))).toBe('arrived');
+  });
+
+  it('happens at once on a route of no length', () => {
+    expect(getStatus(createRoute([[0, 0]]))).toBe('arrived');
   });
 
   it('does not happen while passing the destination across a median', () => {

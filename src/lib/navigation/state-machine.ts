@@ -1,15 +1,24 @@
 import { getBearingDeg, getDistanceM, toLatLng, type LatLng } from '@darbak/core/geo';
 import { getBearingAt, getPointAt } from '@darbak/core/path';
-import { SECOND_MS } from '@darbak/core/time';
+import { HOUR_MS, SECOND_MS } from '@darbak/core/time';
+import { range } from 'es-toolkit';
 import { getTravelHeadingDeg, type LocationFix } from '../location-fix';
 import { getAnnouncement, type AnnouncedStage, type Announcement } from './announcements';
-import { getSpanAt, type Guidance } from './guidance';
-import { matchLocation, type RouteMatch } from './route-matching';
+import { estimateOffsetM } from './dead-reckoning';
+import { getNextInstructionIndex, getSpanAt, type Guidance } from './guidance';
+import { updateInstructionIndex } from './maneuver-progress';
+import { getMotion, MOTION_FIX_COUNT } from './motion';
+import { createMatch, matchLocation, SIGNAL_LOSS_DELAY_MS, type RouteMatch } from './route-matching';
 
+/** Every time is on one monotonic clock, including the `timeMs` of each location that is applied. */
 export interface NavigationState {
-  status: 'onRoute' | 'offRoute' | 'arrived';
+  /** `approaching`: the car has not reached the route yet, as in a car park. */
+  status: 'approaching' | 'onRoute' | 'offRoute' | 'arrived';
+  /** The next maneuver. It stays until the car has clearly passed it, so it can lie just behind `offsetM`. */
+  instructionIndex: number;
   /** Progress along the route. It runs ahead of `match` while `isEstimated`. */
   offsetM: number;
+  /** True while no usable location arrives. */
   isEstimated: boolean;
   match: RouteMatch;
   position: LatLng;
@@ -17,55 +26,42 @@ export interface NavigationState {
   speedMps: number | null;
   /** The distance driven on this trip, over all its routes. */
   travelledM: number;
-  lastFix: LocationFix | null;
+  recentFixes: LocationFix[];
+  /** The time of the last usable location, or of the start before the first. */
+  locatedAtMs: number;
+  /** The least distance to the route's start so far. Null once the car has been on the route. */
+  approachDistanceM: number | null;
+  /** When the delay before a recalculation began. Null while the last location is on the route. */
   deviatedAtMs: number | null;
-  announced: AnnouncedStage | null;
+  announced: (AnnouncedStage & { isEstimated: boolean }) | null;
 }
 
 export type NavigationEvent =
-  ({ type: 'announcement' } & Announcement) | { type: 'offRoute' } | { type: 'rejoined' } | { type: 'arrived' };
+  | ({ type: 'announcement' } & Announcement)
+  | { type: 'maneuverPassed'; instructionIndex: number }
+  | { type: 'approaching' | 'offRoute' | 'rejoined' | 'arrived' };
 
 export interface NavigationUpdate {
   state: NavigationState;
   events: NavigationEvent[];
 }
 
+type Progress = Pick<NavigationState, 'offsetM' | 'travelledM'>;
+
+export const TICK_INTERVAL_MS = SECOND_MS;
 const MAX_ACCURACY_M = 50;
 const OFF_ROUTE_DELAY_MS = 10 * SECOND_MS;
+/** A car that is approaching the route deviates when it is this much farther away than it has been. */
+const MAX_APPROACH_DETOUR_M = 100;
+/** A deviation that lasted no longer than this before the signal was lost counts as a location error. */
+const MAX_OUTLIER_DURATION_MS = 2 * SECOND_MS;
 const ARRIVAL_RADIUS_M = 30;
 /** With more than this left to drive, a driver near the destination is passing it, as across a median. */
 const MAX_REMAINING_AT_ARRIVAL_M = 200;
-const SIGNAL_LOSS_DELAY_MS = 3 * SECOND_MS;
-/** Outside a mapped tunnel, progress is estimated only for as long as an underpass takes. */
-const MAX_UNDERPASS_DURATION_S = 12;
-const TUNNEL_PROBE_STEP_M = 50;
-const MAX_INTERVAL_FOR_SPEED_S = 10;
 const MIN_MOVE_FOR_HEADING_M = 5;
-
-export function createNavigationState(
-  guidance: Guidance,
-  nowMs: number,
-  { offsetM, travelledM } = { offsetM: 0, travelledM: 0 },
-): NavigationState {
-  return {
-    status: 'onRoute',
-    ...getRoutePose(guidance, offsetM),
-    isEstimated: false,
-    match: { offsetM, timeMs: nowMs },
-    speedMps: null,
-    travelledM,
-    lastFix: null,
-    deviatedAtMs: null,
-    announced: null,
-  };
-}
-
-/** Continues the trip on a new route, at whose start the driver was at `plannedAtMs`. */
-export function switchRoute(state: NavigationState, plannedAtMs: number): NavigationState {
-  const match = { offsetM: 0, timeMs: plannedAtMs };
-  const announced = { instructionIndex: 0, stage: 0 };
-  return { ...state, status: 'onRoute', offsetM: 0, isEstimated: false, match, deviatedAtMs: null, announced };
-}
+/** A match of this age lets the next location match anywhere on the rest of a route. */
+const RESUMED_MATCH_AGE_MS = 2 * HOUR_MS;
+const DEPARTURE_ANNOUNCED = { instructionIndex: 0, stage: 0, isEstimated: false };
 
 function getRoutePose(
   { path }: Guidance,
@@ -74,95 +70,152 @@ function getRoutePose(
   return { offsetM, position: getPointAt(path, offsetM), headingDeg: getBearingAt(path, offsetM) };
 }
 
-function getSpeedMps(lastFix: LocationFix | null, fix: LocationFix): number | null {
-  if (fix.speedMps !== null || !lastFix) return fix.speedMps;
-  const elapsedS = (fix.timeMs - lastFix.timeMs) / SECOND_MS;
-  return elapsedS <= MAX_INTERVAL_FOR_SPEED_S ? getDistanceM(lastFix, fix) / elapsedS : null;
+/** `progress` is that of an earlier process, for a trip that is resumed. */
+export function createNavigationState(guidance: Guidance, nowMs: number, progress?: Progress): NavigationState {
+  const offsetM = progress?.offsetM ?? 0;
+  return {
+    status: 'onRoute',
+    instructionIndex: getNextInstructionIndex(guidance, offsetM),
+    ...getRoutePose(guidance, offsetM),
+    isEstimated: false,
+    match: createMatch(offsetM, progress ? nowMs - RESUMED_MATCH_AGE_MS : nowMs),
+    speedMps: null,
+    travelledM: progress?.travelledM ?? 0,
+    recentFixes: [],
+    locatedAtMs: nowMs,
+    approachDistanceM: offsetM === 0 ? Infinity : null,
+    deviatedAtMs: null,
+    announced: null,
+  };
 }
 
-function addAnnouncement(guidance: Guidance, { state, events }: NavigationUpdate): NavigationUpdate {
-  const announcement = getAnnouncement(guidance, state.announced, state.offsetM, state.speedMps ?? 0);
+/** Continues the trip on a new route, which was requested from the car's position at `plannedAtMs`. */
+export function switchRoute(state: NavigationState, plannedAtMs: number): NavigationState {
+  return {
+    ...state,
+    status: 'onRoute',
+    instructionIndex: 1,
+    offsetM: 0,
+    match: createMatch(0, plannedAtMs),
+    approachDistanceM: state.status === 'onRoute' ? null : Infinity,
+    deviatedAtMs: null,
+    announced: DEPARTURE_ANNOUNCED,
+  };
+}
+
+/** Adds the events of a car that has moved along the route from `previous` to `state`. */
+function addGuidanceEvents(guidance: Guidance, previous: NavigationState, state: NavigationState): NavigationUpdate {
+  const events = range(previous.instructionIndex, state.instructionIndex).map((instructionIndex): NavigationEvent => ({
+    type: 'maneuverPassed',
+    instructionIndex,
+  }));
+  if (previous.status === 'offRoute') events.push({ type: 'rejoined' });
+  const announcement = getAnnouncement(guidance, state);
   if (!announcement) return { state, events };
   return {
-    state: { ...state, announced: announcement },
+    state: { ...state, announced: { ...announcement, isEstimated: state.isEstimated } },
     events: [...events, { type: 'announcement', ...announcement }],
   };
 }
 
-function followRoute(guidance: Guidance, state: NavigationState, matchedM: number, timeMs: number): NavigationUpdate {
-  const offsetM = Math.max(matchedM, state.match.offsetM);
-  const advanceM = state.deviatedAtMs === null ? offsetM - state.match.offsetM : 0;
-  return addAnnouncement(guidance, {
-    state: {
-      ...state,
-      ...getRoutePose(guidance, offsetM),
-      status: 'onRoute',
-      match: { offsetM, timeMs },
-      travelledM: state.travelledM + advanceM,
-      deviatedAtMs: null,
-    },
-    events: state.status === 'offRoute' ? [{ type: 'rejoined' }] : [],
+function followRoute(
+  guidance: Guidance,
+  state: NavigationState,
+  match: RouteMatch,
+  fix: LocationFix,
+): NavigationUpdate {
+  const advanceM = state.deviatedAtMs === null ? match.offsetM - state.match.offsetM : 0;
+  // What an estimate passed or announced may have come too early, so the first location after it decides again.
+  const matchedIndex = state.isEstimated
+    ? Math.min(state.instructionIndex, getNextInstructionIndex(guidance, match.offsetM))
+    : state.instructionIndex;
+  return addGuidanceEvents(guidance, state, {
+    ...state,
+    ...getRoutePose(guidance, match.offsetM),
+    status: 'onRoute',
+    instructionIndex: updateInstructionIndex(guidance, matchedIndex, match, fix),
+    isEstimated: false,
+    match,
+    travelledM: state.travelledM + advanceM,
+    approachDistanceM: null,
+    deviatedAtMs: null,
+    announced: state.announced?.isEstimated ? DEPARTURE_ANNOUNCED : state.announced,
   });
 }
 
-function followDeviation(state: NavigationState, previousFix: LocationFix, fix: LocationFix): NavigationUpdate {
-  const movedM = getDistanceM(previousFix, fix);
-  const derivedHeadingDeg = movedM >= MIN_MOVE_FOR_HEADING_M ? getBearingDeg(previousFix, fix) : state.headingDeg;
+function getDeviation(
+  { path }: Guidance,
+  state: NavigationState,
+  fix: LocationFix,
+): Pick<NavigationState, 'status' | 'approachDistanceM' | 'deviatedAtMs'> {
+  const { approachDistanceM } = state;
+  const distanceM = getDistanceM(fix, path.points[0]);
+  if (approachDistanceM !== null && distanceM <= approachDistanceM + MAX_APPROACH_DETOUR_M) {
+    return {
+      status: 'approaching',
+      approachDistanceM: Math.min(approachDistanceM, distanceM),
+      deviatedAtMs: fix.timeMs,
+    };
+  }
   const deviatedAtMs = state.deviatedAtMs ?? fix.timeMs;
   const isOffRoute = fix.timeMs - deviatedAtMs >= OFF_ROUTE_DELAY_MS;
+  return { status: isOffRoute ? 'offRoute' : state.status, approachDistanceM, deviatedAtMs };
+}
+
+function followDeviation(guidance: Guidance, state: NavigationState, fix: LocationFix): NavigationUpdate {
+  const previousFix = state.recentFixes.at(-2) ?? fix;
+  const movedM = fix.speedMps === 0 ? 0 : getDistanceM(previousFix, fix);
+  const derivedHeadingDeg = movedM >= MIN_MOVE_FOR_HEADING_M ? getBearingDeg(previousFix, fix) : state.headingDeg;
+  const deviation = getDeviation(guidance, state, fix);
+  const { status } = deviation;
   return {
     state: {
       ...state,
-      status: isOffRoute ? 'offRoute' : 'onRoute',
+      ...deviation,
+      isEstimated: false,
       position: toLatLng(fix),
       headingDeg: getTravelHeadingDeg(fix) ?? derivedHeadingDeg,
-      travelledM: state.travelledM + (fix.speedMps === 0 ? 0 : movedM),
-      deviatedAtMs,
+      travelledM: state.travelledM + movedM,
     },
-    events: isOffRoute && state.status === 'onRoute' ? [{ type: 'offRoute' }] : [],
+    events: status === state.status || status === 'onRoute' ? [] : [{ type: status }],
   };
 }
 
-function hasArrived({ path, destination }: Guidance, fix: LocationFix, matchedM: number | null): boolean {
-  if (matchedM !== null && path.lengthM - matchedM > MAX_REMAINING_AT_ARRIVAL_M) return false;
+function hasArrived({ path, destination }: Guidance, fix: LocationFix, match: RouteMatch | null): boolean {
+  if (match && path.lengthM - match.offsetM > MAX_REMAINING_AT_ARRIVAL_M) return false;
   return [destination, getPointAt(path, path.lengthM)].some((point) => getDistanceM(fix, point) <= ARRIVAL_RADIUS_M);
 }
 
-/** Ignores a location that is inaccurate, repeated or out of order. */
+/** Ignores a location that is inaccurate or out of order. */
 export function applyLocation(guidance: Guidance, previous: NavigationState, fix: LocationFix): NavigationUpdate {
-  const isUsable = fix.accuracyM <= MAX_ACCURACY_M && fix.timeMs > (previous.lastFix?.timeMs ?? -Infinity);
+  const isUsable = fix.accuracyM <= MAX_ACCURACY_M && fix.timeMs >= previous.locatedAtMs;
   if (previous.status === 'arrived' || !isUsable) return { state: previous, events: [] };
 
-  const state = { ...previous, lastFix: fix, speedMps: getSpeedMps(previous.lastFix, fix), isEstimated: false };
-  const matchedM = matchLocation(guidance.path, state.match, fix, state.speedMps ?? 0);
-  const update =
-    matchedM === null
-      ? followDeviation(state, previous.lastFix ?? fix, fix)
-      : followRoute(guidance, state, matchedM, fix.timeMs);
-  if (!hasArrived(guidance, fix, matchedM)) return update;
-  return { state: { ...update.state, status: 'arrived' }, events: [{ type: 'arrived' }] };
+  const recentFixes = [...previous.recentFixes, fix].slice(-MOTION_FIX_COUNT);
+  const motion = getMotion(recentFixes);
+  const state = { ...previous, recentFixes, locatedAtMs: fix.timeMs, speedMps: motion.speedMps };
+  const match = matchLocation(guidance.path, state.match, fix, motion);
+  const update = match ? followRoute(guidance, state, match, fix) : followDeviation(guidance, state, fix);
+  if (!hasArrived(guidance, fix, match)) return update;
+  const passEvents = update.events.filter(({ type }) => type === 'maneuverPassed');
+  return { state: { ...update.state, status: 'arrived' }, events: [...passEvents, { type: 'arrived' }] };
 }
 
-/** Returns how far progress may be estimated: an underpass's length beyond the last match or the end of a tunnel. */
-function getEstimateLimitM(guidance: Guidance, startM: number, speedMps: number): number {
-  const allowanceM = speedMps * MAX_UNDERPASS_DURATION_S;
-  let limitM = startM + allowanceM;
-  for (let offsetM = startM; offsetM <= Math.min(limitM, guidance.path.lengthM); offsetM += TUNNEL_PROBE_STEP_M) {
-    if (getSpanAt(guidance, offsetM).isTunnel) limitM = offsetM + allowanceM;
-  }
-  return Math.min(limitM, guidance.path.lengthM);
-}
+/** Runs at `TICK_INTERVAL_MS`. Without locations, it moves a car that was on the route at its last speed. */
+export function applyTick(guidance: Guidance, previous: NavigationState, nowMs: number): NavigationUpdate {
+  const { status, match, locatedAtMs, deviatedAtMs } = previous;
+  if (status === 'arrived' || nowMs - locatedAtMs < SIGNAL_LOSS_DELAY_MS) return { state: previous, events: [] };
 
-/** Call this every second. While locations are missing, it carries the car on at its last speed. */
-export function applyTick(guidance: Guidance, state: NavigationState, nowMs: number): NavigationUpdate {
-  const { match, speedMps } = state;
-  const hasLostSignal = state.status === 'onRoute' && nowMs - match.timeMs >= SIGNAL_LOSS_DELAY_MS;
-  if (!hasLostSignal || state.deviatedAtMs !== null || !speedMps) return { state, events: [] };
+  const state = previous.isEstimated ? previous : { ...previous, isEstimated: true };
+  const wasOnRoute = status === 'onRoute' && locatedAtMs - (deviatedAtMs ?? locatedAtMs) <= MAX_OUTLIER_DURATION_MS;
+  if (!wasOnRoute || !match.isMoving) return { state, events: [] };
 
-  const estimatedM = match.offsetM + (speedMps * (nowMs - match.timeMs)) / SECOND_MS;
-  const offsetM = Math.min(estimatedM, getEstimateLimitM(guidance, match.offsetM, speedMps));
-  return addAnnouncement(guidance, {
-    state: { ...state, ...getRoutePose(guidance, offsetM), isEstimated: true },
-    events: [],
+  const offsetM = estimateOffsetM(guidance, match, nowMs);
+  return addGuidanceEvents(guidance, state, {
+    ...state,
+    ...getRoutePose(guidance, offsetM),
+    instructionIndex: Math.max(state.instructionIndex, getNextInstructionIndex(guidance, offsetM)),
+    // An outlier at each end of a tunnel must not add up to one long deviation.
+    deviatedAtMs: getSpanAt(guidance, offsetM).isTunnel ? null : deviatedAtMs,
   });
 }

@@ -22,6 +22,7 @@ export class ReportWatcher {
   private located: { path: Path; reports: Report[]; routeReports: RouteReport[] } | null = null;
   private readonly announcedIds = new Set<string>();
   private readonly seenClosureKeys = new Set<string>();
+  private crossingClosureIds = new Set<string>();
 
   constructor(private readonly services: Services) {}
 
@@ -40,6 +41,11 @@ export class ReportWatcher {
     return this.seenClosureKeys.size > seenCount;
   }
 
+  /** A closure on a crossing road can lie on the route's line. These are not announced. */
+  setCrossingClosures(closures: Report[]): void {
+    this.crossingClosureIds = new Set(closures.map(({ id }) => id));
+  }
+
   /** Announces the next report ahead once, and asks about it after the driver has passed it. */
   updateNotice(trip: ActiveTrip): void {
     const { offsetM, speedMps, status } = trip.state;
@@ -48,7 +54,9 @@ export class ReportWatcher {
       const wasAnnounced = this.announcedIds.has(routeReport.report.id);
       const isRelevant =
         stage === 'approaching' || (wasAnnounced && offsetM - routeReport.offsetM <= QUESTION_DISTANCE_M);
-      return isRelevant && !findAuthorIdentity(routeReport.report)
+      return isRelevant &&
+        !this.crossingClosureIds.has(routeReport.report.id) &&
+        !findAuthorIdentity(routeReport.report)
         ? { ...routeReport, isPassed: stage === 'passed' }
         : [];
     });

@@ -1,4 +1,10 @@
-import { routeEndpoint, type Route, type RouteRequest } from '@darbak/core/api/route';
+import {
+  routeEndpoint,
+  type Carriageway,
+  type Route,
+  type RouteRequest,
+  type RouteResponse,
+} from '@darbak/core/api/route';
 import { slicePath } from '@darbak/core/path';
 import { getRoutingPoint } from '@darbak/core/places';
 import { encodePolyline } from '@darbak/core/polyline';
@@ -13,87 +19,109 @@ import type { ReportWatcher } from './report-watcher';
 import { getActiveTrip, updateTrip, type ActiveTrip } from './use-navigation';
 import { speakText } from './voice';
 
+interface RouteReply {
+  /** The trip as it is when the reply arrives. */
+  trip: ActiveTrip;
+  /** Null when the request failed. */
+  response: RouteResponse | null;
+}
+
 const REROUTE_RETRY_MS = 10 * SECOND_MS;
+const REVIEW_INTERVAL_MS = MINUTE_MS;
 /** Nearer to the destination than this, no other route can save anything. */
 const MIN_REMAINING_M = 300;
 
-/** `plannedAtMs` is when the driver was at the start of `route`. */
+/** `plannedAtMs` is the monotonic time at which the driver was at the start of `route`. */
 export function adoptRoute({ destination, state }: ActiveTrip, route: Route, plannedAtMs: number): void {
   const guidance = createGuidance(route, destination);
   updateTrip({ route, guidance, state: switchRoute(state, plannedAtMs), detour: null, hasRerouteFailed: false });
 }
 
 function createRequest({ destination, state }: ActiveTrip): RouteRequest {
-  return { origin: state.position, headingDeg: state.headingDeg, destination: getRoutingPoint(destination) };
+  return {
+    origin: state.position,
+    headingDeg: state.headingDeg,
+    speedMps: state.speedMps ?? undefined,
+    destination: getRoutingPoint(destination),
+  };
 }
 
-/** Returns the trip as it is now, unless it has ended or changed its route or status since `earlier`. */
-function findUnchangedTrip(earlier: ActiveTrip): ActiveTrip | null {
-  const trip = getActiveTrip();
-  return trip?.route === earlier.route && trip.state.status === earlier.state.status ? trip : null;
-}
-
-/** Makes one trip's route requests, one at a time: a new route when off it, and a review of the rest each minute. */
+/** Makes one trip's route requests. Guidance continues on the loaded route when one fails. */
 export class RouteUpdater {
-  private isRequesting = false;
+  private pendingRequest: RouteRequest | null = null;
   private requestedAtMs: number;
+  private hasReportedClosure = false;
 
   constructor(
     private readonly services: Services,
     private readonly reportWatcher: ReportWatcher,
   ) {
-    this.requestedAtMs = services.clock.getNowMs();
+    this.requestedAtMs = services.clock.getMonotonicMs();
   }
 
+  /** Retries a failed recalculation, and reviews the rest of the route each minute and after each new closure. */
   async updateWhenDue(trip: ActiveTrip): Promise<void> {
-    if (this.isRequesting) return;
-    const elapsedMs = this.services.clock.getNowMs() - this.requestedAtMs;
-    if (trip.state.status === 'offRoute') {
-      if (!trip.hasRerouteFailed || elapsedMs >= REROUTE_RETRY_MS) await this.runRequest(() => this.replaceRoute(trip));
-    } else if (trip.state.deviatedAtMs === null && trip.guidance.path.lengthM - trip.state.offsetM > MIN_REMAINING_M) {
+    if (this.pendingRequest) return;
+    const { guidance, state } = trip;
+    const elapsedMs = this.services.clock.getMonotonicMs() - this.requestedAtMs;
+    if (state.status === 'offRoute') {
+      if (elapsedMs >= REROUTE_RETRY_MS) await this.recalculateRoute(trip);
+    } else if (
+      state.deviatedAtMs === null &&
+      !state.isEstimated &&
+      guidance.path.lengthM - state.offsetM > MIN_REMAINING_M
+    ) {
       const hasNewReports = this.reportWatcher.takeNewClosure(trip);
-      if (hasNewReports || elapsedMs >= MINUTE_MS) await this.runRequest(() => this.reviewRoute(trip, hasNewReports));
+      if (hasNewReports || elapsedMs >= REVIEW_INTERVAL_MS) await this.reviewRoute(trip, hasNewReports);
     }
   }
 
-  /** Guidance continues on the loaded route when a request fails. Off the route, the driver hears of it once. */
-  private async runRequest(request: () => Promise<void>): Promise<void> {
-    this.isRequesting = true;
-    this.requestedAtMs = this.services.clock.getNowMs();
-    try {
-      await request();
-    } catch {
-      const trip = getActiveTrip();
-      if (trip?.state.status !== 'offRoute' || trip.hasRerouteFailed) return;
+  /** Only the first of consecutive failures is spoken. */
+  async recalculateRoute(earlier: ActiveTrip): Promise<void> {
+    const reply = await this.requestRoutes(earlier);
+    if (reply?.response) {
+      adoptRoute(reply.trip, reply.response.routes[0], this.requestedAtMs);
+    } else if (reply && !reply.trip.hasRerouteFailed) {
       updateTrip({ hasRerouteFailed: true });
       void speakText(this.services, t('navigation.rerouteFailed'), 'turn');
-    } finally {
-      this.isRequesting = false;
     }
   }
 
-  private async replaceRoute(earlier: ActiveTrip): Promise<void> {
-    const { routes } = await this.services.api.call(routeEndpoint, createRequest(earlier));
-    const trip = findUnchangedTrip(earlier);
-    if (trip) adoptRoute(trip, routes[0], this.requestedAtMs);
+  async switchCarriageway(earlier: ActiveTrip, originRoad: Carriageway): Promise<void> {
+    const reply = await this.requestRoutes(earlier, { originRoad });
+    if (reply?.response) adoptRoute(reply.trip, reply.response.routes[0], this.requestedAtMs);
+    else if (reply) showToast(t('navigation.switchFailed'));
+  }
+
+  /** Returns null when the reply is obsolete: a later request was made, or the trip's route or status has changed. */
+  private async requestRoutes(earlier: ActiveTrip, fields?: Partial<RouteRequest>): Promise<RouteReply | null> {
+    const request = { ...createRequest(earlier), ...fields };
+    this.pendingRequest = request;
+    this.requestedAtMs = this.services.clock.getMonotonicMs();
+    const response = await this.services.api.call(routeEndpoint, request).catch(() => null);
+    if (this.pendingRequest !== request) return null;
+    this.pendingRequest = null;
+    const trip = getActiveTrip();
+    return trip?.route === earlier.route && trip.state.status === earlier.state.status ? { trip, response } : null;
   }
 
   private async reviewRoute(earlier: ActiveTrip, hasNewReports: boolean): Promise<void> {
     const { path } = earlier.guidance;
+    const closures = this.reportWatcher.listClosuresAhead(earlier);
     const preferredPolyline = encodePolyline(slicePath(path, earlier.state.offsetM, path.lengthM));
-    const request = { ...createRequest(earlier), preferredPolyline, hasNewReports };
-    const { routes, preferredIndex } = await this.services.api.call(routeEndpoint, request);
-    const trip = findUnchangedTrip(earlier);
-    if (!trip || preferredIndex === null) return;
+    const reply = await this.requestRoutes(earlier, { preferredPolyline, hasNewReports });
+    if (!reply?.response || reply.response.preferredIndex === null) return;
 
+    const { trip } = reply;
+    const { routes, preferredIndex } = reply.response;
     const current = routes[preferredIndex];
-    const isBlocked = current.status === 'grey' || this.reportWatcher.listClosuresAhead(trip).length > 0;
-    if (isBlocked && preferredIndex > 0) {
+    this.reportWatcher.setCrossingClosures(current.closureCount === 0 ? closures : []);
+    if (current.closureCount > 0 && routes[0].closureCount === 0) {
       adoptRoute(trip, routes[0], this.requestedAtMs);
-      showToast(t('navigation.closureAvoided'));
-      void speakText(this.services, t('navigation.closureAvoided'), 'turn');
-      return;
+      return this.announceNotice(t('navigation.closureAvoided'));
     }
+    if (current.closureCount > 0 && !this.hasReportedClosure) this.announceNotice(t('navigation.closureUnavoidable'));
+    this.hasReportedClosure = current.closureCount > 0;
 
     const faster = findFasterRoute(routes, current);
     if (faster && !trip.detour) void speakText(this.services, t('navigation.detourFound'), 'notice');
@@ -101,5 +129,10 @@ export class RouteUpdater {
       guidance: updateRemainingSpans(trip.guidance, earlier.state.offsetM, current.spans),
       detour: faster && { ...faster, plannedAtMs: this.requestedAtMs, isDeclined: trip.detour?.isDeclined ?? false },
     });
+  }
+
+  private announceNotice(text: string): void {
+    showToast(text);
+    void speakText(this.services, text, 'notice');
   }
 }

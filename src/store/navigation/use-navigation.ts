@@ -10,15 +10,18 @@ import { createPersistedStore } from '../storage/persistence';
 
 export interface ActiveTrip {
   destination: Place;
-  startedAtMs: number;
-  arrivedAtMs: number | null;
   route: Route;
   guidance: Guidance;
   state: NavigationState;
   /** True while the driver is off the route and no new one could be fetched. */
   hasRerouteFailed: boolean;
+  /** `plannedAtMs` is on the monotonic clock. */
   detour: { route: Route; savingS: number; plannedAtMs: number; isDeclined: boolean } | null;
   reportNotice: { report: Report; offsetM: number; isPassed: boolean } | null;
+  /** The reports whose "Still there?" the driver has closed. */
+  dismissedReportIds: string[];
+  /** Set on arrival, unless the app missed too much of the trip to measure it. */
+  summary: { durationS: number; distanceM: number } | null;
 }
 
 export const useNavigation = create<{ trip: ActiveTrip | null }>(() => ({ trip: null }));
@@ -36,9 +39,11 @@ export const useSavedTrip = createPersistedStore('saved-trip', {
       .object({
         destination: placeSchema,
         route: routeSchema,
-        startedAtMs: z.number(),
+        /** `savedAtMs` minus the trip's duration so far, or null when that is unknown. */
+        startedAtMs: z.number().nullable(),
         offsetM: z.number(),
         travelledM: z.number(),
+        /** Server time. */
         savedAtMs: z.number(),
       })
       .nullable(),
@@ -61,4 +66,12 @@ export function isTripNearTunnel(): boolean {
 
 export function updateTrip(changes: Partial<ActiveTrip>): void {
   useNavigation.setState(({ trip }) => ({ trip: trip && { ...trip, ...changes } }));
+}
+
+export function declineDetour({ detour }: ActiveTrip): void {
+  updateTrip({ detour: detour && { ...detour, isDeclined: true } });
+}
+
+export function dismissReportQuestion({ dismissedReportIds }: ActiveTrip, reportId: string): void {
+  updateTrip({ dismissedReportIds: [...dismissedReportIds, reportId] });
 }

@@ -1,10 +1,11 @@
+import type { Route } from '@darbak/core/api/route';
 import { t } from '@/i18n';
 import { serializeCalls } from '@/services/serialize-calls';
 import type { Services } from '@/services/services';
 import { updatePreferences, usePreferences } from '../settings/use-preferences';
 import { showToast } from '../ui/use-toast';
 
-/** A turn interrupts whatever is being said, because it cannot wait. A notice waits for its turn. */
+/** A `turn` interrupts the current utterance, and a `notice` is queued after it. */
 export const speakText = serializeCalls(
   async ({ speech }: Services, text: string, kind: 'turn' | 'notice'): Promise<void> => {
     if (!usePreferences.getState().isVoiceEnabled) return;
@@ -12,6 +13,10 @@ export const speakText = serializeCalls(
     await speech.speakText(text).catch(console.warn);
   },
 );
+
+export function getApproachText({ instructions: [{ roadName }] }: Route): string {
+  return roadName ? t('navigation.headToNamedRoad', { roadName }) : t('navigation.headToRoad');
+}
 
 export function setVoiceEnabled({ speech }: Services, isVoiceEnabled: boolean): void {
   updatePreferences({ isVoiceEnabled });

@@ -1,0 +1,63 @@
+import { toPosition, type LatLng } from '@darbak/core/geo';
+import type { Path } from '@darbak/core/path';
+import type { LineLayerStyle } from '@rnmapbox/maps';
+import type { FeatureCollection } from 'geojson';
+import { memo, type ReactNode } from 'react';
+import { useColors } from '@/hooks/ui/use-colors';
+import { useServices } from '@/hooks/use-services';
+import { getMetresPerPoint } from '@/lib/navigation/camera';
+import { createTurnArrow } from '@/lib/navigation/turn-arrow';
+
+interface TurnArrowProps {
+  path: Path;
+  /** Null hides the arrow. The layers stay mounted, so that they keep their order. */
+  offsetM: number | null;
+  zoomLevel: number;
+}
+
+const ROUND_LINE: LineLayerStyle = { lineCap: 'round', lineJoin: 'round' };
+
+function toLineFeatures(lines: LatLng[][]): FeatureCollection {
+  return {
+    type: 'FeatureCollection',
+    features: lines.map((points) => ({
+      type: 'Feature',
+      properties: {},
+      geometry: { type: 'LineString', coordinates: points.map(toPosition) },
+    })),
+  };
+}
+
+/** Memoized so that a location update does not pass the geometry to the map again. */
+export const TurnArrow = memo(function TurnArrow({ path, offsetM, zoomLevel }: TurnArrowProps): ReactNode {
+  const { LineLayer, ShapeSource } = useServices().map;
+  const colors = useColors();
+  const lines = offsetM === null ? [] : createTurnArrow(path, offsetM, getMetresPerPoint(zoomLevel));
+  return (
+    <>
+      <ShapeSource id="turn-arrow" shape={toLineFeatures(lines)} />
+      <LineLayer
+        id="turn-arrow-casing"
+        sourceID="turn-arrow"
+        style={{ ...ROUND_LINE, lineColor: colors.bannerMuted, lineWidth: 13 }}
+      />
+      <LineLayer
+        id="turn-arrow-fill"
+        sourceID="turn-arrow"
+        style={{ ...ROUND_LINE, lineColor: colors.onBanner, lineWidth: 8 }}
+      />
+    </>
+  );
+});
+
+/** A dotted straight line from the car to the road. */
+export function ApproachLine({ points }: { points: LatLng[] }): ReactNode {
+  const { LineLayer, ShapeSource, labelLayerId } = useServices().map;
+  const style = { ...ROUND_LINE, lineColor: useColors().accent, lineWidth: 6, lineDasharray: [0, 2] };
+  return (
+    <>
+      <ShapeSource id="approach" shape={toLineFeatures([points])} />
+      <LineLayer id="approach-line" sourceID="approach" belowLayerID={labelLayerId} style={style} />
+    </>
+  );
+}

@@ -1,0 +1,20 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { useTranslation } from 'react-i18next';
+import { formatDistance } from '@/i18n/format';
+import { useDevice } from '@/store/device/use-device';
+import type { ActiveTrip } from '@/store/navigation/use-navigation';
+import { REPORT_APPEARANCE } from '../reports/report-appearance';
+import { SatelliteDish, WifiOff } from '../ui/icons';
+
+/** Returns the notice with the highest priority. */
+export function useTripNotice({ reportNotice, state }: ActiveTrip): { icon: LucideIcon; message: string } | null {
+  const { t } = useTranslation();
+  const isOnline = useDevice((device) => device.isOnline);
+  if (state.isEstimated) return { icon: SatelliteDish, message: t('navigation.estimatedPosition') };
+  if (reportNotice && !reportNotice.isPassed) {
+    const { type } = reportNotice.report;
+    const distance = formatDistance(Math.max(0, reportNotice.offsetM - state.offsetM));
+    return { icon: REPORT_APPEARANCE[type].icon, message: t(`navigation.reportAhead.${type}`, { distance }) };
+  }
+  return !isOnline && state.status === 'onRoute' ? { icon: WifiOff, message: t('navigation.offline') } : null;
+}

@@ -1,0 +1,20 @@
+import { movePoint, type LatLng } from '@darbak/core/geo';
+import { getBearingAt, getPointAt, slicePath, type Path } from '@darbak/core/path';
+
+// Lengths are in points on the screen.
+const TAIL_LENGTH = 56;
+const LEAD_LENGTH = 44;
+const HEAD_LENGTH = 19;
+const HEAD_ANGLE_DEG = 135;
+
+/** Returns the shaft and the head of an arrow that follows `path` through the maneuver at `offsetM`. */
+export function createTurnArrow(path: Path, offsetM: number, metresPerPoint: number): LatLng[][] {
+  const endM = Math.min(path.lengthM, offsetM + LEAD_LENGTH * metresPerPoint);
+  const tip = getPointAt(path, endM);
+  const getHeadPoint = (angleDeg: number): LatLng =>
+    movePoint(tip, getBearingAt(path, endM) + angleDeg, HEAD_LENGTH * metresPerPoint);
+  return [
+    slicePath(path, Math.max(0, offsetM - TAIL_LENGTH * metresPerPoint), endM),
+    [getHeadPoint(-HEAD_ANGLE_DEG), tip, getHeadPoint(HEAD_ANGLE_DEG)],
+  ];
+}

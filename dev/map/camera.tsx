@@ -23,6 +23,8 @@ function applyCameraStop(map: MapLibreMap, { bounds, padding, centerCoordinate, 
     },
     isUndefined,
   );
+  // Mapbox replaces the camera's padding, and MapLibre's fitBounds adds to it.
+  if (bounds) map.setPadding({ top: 0, bottom: 0, left: 0, right: 0 });
   if (bounds) map.resize().fitBounds([bounds.sw[0], bounds.sw[1], bounds.ne[0], bounds.ne[1]], options);
   else map.easeTo(options);
 }

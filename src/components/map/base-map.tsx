@@ -17,14 +17,13 @@ interface BaseMapProps extends CameraProps {
   /** For a map that reaches the bottom of the screen: how far up Mapbox's logo and attribution sit. */
   ornamentBottom?: number;
   onLongPress?: (point: LatLng) => void;
-  onLoad?: () => void;
   children?: ReactNode;
 }
 
 const ARABIC_LABELS = { locale: 'ar' };
 
 export function BaseMap(props: BaseMapProps): ReactNode {
-  const { initialCamera, ornamentBottom, onLongPress, onLoad, children } = props;
+  const { initialCamera, ornamentBottom, onLongPress, children } = props;
   const { MapView, Camera, Images, styleUrls } = useServices().map;
   const mapRef = useRef<MapHandle>(null);
   const [tapTargets] = useState(() => new Set<TapTarget>());
@@ -56,10 +55,7 @@ export function BaseMap(props: BaseMapProps): ReactNode {
       onPress={handlePress}
       onLongPress={onLongPress && (({ geometry }) => onLongPress(fromPosition(geometry.coordinates)))}
       onCameraChanged={handleCameraChange}
-      onDidFinishLoadingStyle={() => {
-        setStyle({ url: styleUrl, isLoaded: true });
-        onLoad?.();
-      }}
+      onDidFinishLoadingStyle={() => setStyle({ url: styleUrl, isLoaded: true })}
     >
       <Camera ref={nativeCameraRef} defaultSettings={initialCamera} />
       <Images images={MAP_IMAGES} />

@@ -3,7 +3,7 @@ import { isolateBidi } from '@darbak/core/text';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useNowMs } from '@/hooks/device/use-now';
+import { useServerNowMs } from '@/hooks/device/use-now';
 import { useServices } from '@/hooks/use-services';
 import { canLocate, requestLocation, useDevice } from '@/store/device/use-device';
 import { MAX_RESUME_AGE_MS, resumeNavigation, endNavigation } from '@/store/navigation/navigation-session';
@@ -34,7 +34,7 @@ function ResumeTripBanner(): ReactNode {
   const services = useServices();
   const savedTrip = useSavedTrip((state) => state.savedTrip);
   const hasLocation = useDevice(canLocate);
-  const nowMs = useNowMs();
+  const nowMs = useServerNowMs();
   if (!savedTrip || !hasLocation || nowMs - savedTrip.savedAtMs > MAX_RESUME_AGE_MS) return null;
 
   function resumeTrip(trip: SavedTrip): void {

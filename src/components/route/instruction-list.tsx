@@ -13,6 +13,14 @@ export function InstructionList({ instructions }: { instructions: Instruction[] 
   return (
     <View>
       <SectionTitle title={t('route.directions')} />
+      <InstructionRows instructions={instructions} />
+    </View>
+  );
+}
+
+export function InstructionRows({ instructions }: { instructions: Instruction[] }): ReactNode {
+  return (
+    <View>
       {instructions.map((instruction, index) => (
         <Row
           key={index}

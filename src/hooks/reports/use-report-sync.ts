@@ -17,7 +17,9 @@ export function useReportSync(): void {
   const isOnline = useDevice((state) => state.isOnline);
   const isForeground = useDevice((state) => state.isForeground);
   const activeCity = useActiveCity();
-  const tripCity = useNavigation(({ trip }) => (trip?.arrivedAtMs === null ? findNearestCity(trip.destination) : null));
+  const tripCity = useNavigation(({ trip }) =>
+    trip && trip.state.status !== 'arrived' ? findNearestCity(trip.destination) : null,
+  );
   const { region } = CITIES[tripCity ?? activeCity];
 
   useEffect(() => {

@@ -23,7 +23,7 @@ export class SpeedSharing {
     if (!isAllowed) this.samples = [];
     if (!isMeasurable) return;
 
-    const timeMs = this.services.api.getServerNowMs() - (this.services.clock.getNowMs() - state.match.timeMs);
+    const timeMs = this.services.api.getServerNowMs() - (this.services.clock.getMonotonicMs() - state.match.timeMs);
     const { measurement, sample } = measureSpeed(guidance, this.measurement, { ...state, timeMs });
     this.measurement = measurement;
     this.measuredRoute = route;

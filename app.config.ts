@@ -9,6 +9,11 @@ const BACKGROUND_LOCATION_TEXT =
   'يستخدم دربك موقعك في الخلفية ليتعلّم أوقات خروجك على جهازك، وينبّهك إلى حال طريقك قبل أن تخرج.';
 // Never shown. expo-location always links Core Motion, and App Store Connect rejects that without a text (ITMS-90683).
 const MOTION_TEXT = 'تتضمن خدمة الموقع في دربك دعم بيانات الحركة، ولا يقرأ دربك هذه البيانات ولا يحفظها.';
+/** Matches a share with any text or URL attachment. A dictionary rule would reject one that also has other types. */
+const SHARE_ACTIVATION_RULE =
+  'SUBQUERY(extensionItems, $item, SUBQUERY($item.attachments, $attachment, ' +
+  'ANY $attachment.registeredTypeIdentifiers UTI-CONFORMS-TO "public.plain-text" OR ' +
+  'ANY $attachment.registeredTypeIdentifiers UTI-EQUALS "public.url").@count > 0).@count > 0';
 
 const config: ExpoConfig = {
   // The native projects take their file names from this. `locales` gives the name on the home screen.
@@ -38,6 +43,13 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: ACCENT,
     },
+    intentFilters: [
+      {
+        action: 'VIEW',
+        category: ['DEFAULT', 'BROWSABLE'],
+        data: [{ scheme: 'geo' }, { scheme: 'google.navigation' }],
+      },
+    ],
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: [
       'SYSTEM_ALERT_WINDOW',
@@ -69,6 +81,13 @@ const config: ExpoConfig = {
     // Speech needs only iOS's audio session, not the microphone or Android's media service.
     ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
     ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-sharing',
+      {
+        ios: { enabled: true, appGroupId: `group.${APP_ID}`, activationRule: SHARE_ACTIVATION_RULE },
+        android: { enabled: true, singleShareMimeTypes: ['text/plain'] },
+      },
+    ],
     ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: ACCENT }],
   ],
   experiments: { typedRoutes: true, reactCompiler: true },

@@ -6,6 +6,7 @@ import { FakeBackground } from './background.fake';
 import { FakeDevice, type PhonePlatform } from './device.fake';
 import { FakeLocation } from './location.fake';
 import { FakeNotifications } from './notifications.fake';
+import { FakeSharing } from './sharing.fake';
 import { FakeSpeech } from './speech.fake';
 import { FakeStorage } from './storage.fake';
 
@@ -16,6 +17,7 @@ interface FakeSystem {
   device: FakeDevice;
   location: FakeLocation;
   notifications: FakeNotifications;
+  sharing: FakeSharing;
   speech: FakeSpeech;
   storage: FakeStorage;
 }
@@ -70,6 +72,7 @@ export function createFakePhone(
     device,
     location: new FakeLocation(clock, device, background),
     notifications: new FakeNotifications(clock, device),
+    sharing: new FakeSharing(device),
     speech: new FakeSpeech(device),
     storage: new FakeStorage(records),
   });

@@ -30,6 +30,18 @@ describe('Android', () => {
     );
   });
 
+  it.each([
+    ['SEND', { 'android:mimeType': 'text/plain' }],
+    ['VIEW', { 'android:scheme': 'geo' }],
+  ])('receives %s intents with %j', (action, data) => {
+    expect(android.manifest.manifest.application[0].activity[0]['intent-filter']).toContainEqual(
+      expect.objectContaining({
+        action: [{ $: { 'android:name': `android.intent.action.${action}` } }],
+        data: expect.arrayContaining([{ $: data }]),
+      }),
+    );
+  });
+
   it('forces right to left', () => {
     expect(android.strings.resources.string).toContainEqual({
       $: expect.objectContaining({ name: 'ExpoLocalization_forcesRTL' }),
@@ -52,8 +64,8 @@ describe('iOS', () => {
     expect(ios.infoPlist.UIBackgroundModes.sort()).toEqual(['audio', 'fetch', 'location', 'processing']);
   });
 
-  it('has no entitlements', () => {
-    expect(ios.entitlements).toEqual({});
+  it("has only the entitlement of the share extension's app group", () => {
+    expect(ios.entitlements).toEqual({ 'com.apple.security.application-groups': ['group.app.darbak'] });
   });
 
   it('forces right to left', () => {

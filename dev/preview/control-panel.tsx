@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { PHONE_PLATFORMS, type PhonePlatform } from '../device.fake';
 import { TEST_LOGIN } from '../test-login';
 import type { PreviewControls } from './preview-controls';
+import { SharingSection } from './sharing-section';
 
 export interface PanelState {
   controls: PreviewControls;
@@ -118,6 +119,7 @@ export function ControlPanel({
         title={`Platform: ${device.OS}`}
         actions={Object.fromEntries(PHONE_PLATFORMS.map((platform) => [platform, () => restartApp(platform)]))}
       />
+      <SharingSection sharing={controls.services.sharing} />
       <h2>Notifications</h2>
       {deliveredNotifications.map(({ title, body, target }, index) => (
         <button key={index} className="message" dir="rtl" onClick={() => notifications.taps.notifyListeners(target)}>

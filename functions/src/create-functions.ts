@@ -4,6 +4,7 @@ import { createAccountFunctions } from './accounts/account-functions';
 import { createAlertFunctions } from './alerts/alert-functions';
 import { createContext, type Environment } from './context';
 import { createLiveSpeedFunctions } from './live-speeds/live-speed-functions';
+import { createAddressFunction } from './locations/address-function';
 import { createReportFunctions } from './reports/report-functions';
 import { createRoutingFunctions } from './routing/routing-functions';
 import { createSearchFunctions } from './search/search-functions';
@@ -21,6 +22,7 @@ export function createFunctions(environment: Environment): Record<string, HttpsF
     ...createRoutingFunctions(context),
     ...createSearchFunctions(context),
     ...createTrafficFunctions(context),
+    getAddress: createAddressFunction(context),
     weather: createWeatherFunction(context),
   };
 }

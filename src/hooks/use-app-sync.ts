@@ -3,6 +3,7 @@ import { useNotificationTaps } from './device/use-notification-taps';
 import { usePositionTracking } from './device/use-position-tracking';
 import { useFavouriteMonitoring } from './favourites/use-favourite-monitoring';
 import { useReportSync } from './reports/use-report-sync';
+import { useIncomingShares } from './search/use-incoming-shares';
 import { useSmartAlertSync } from './smart-alerts/use-smart-alert-sync';
 import { useServices } from './use-services';
 
@@ -14,6 +15,7 @@ export function useAppSync(): void {
   useFavouriteMonitoring();
   useSmartAlertSync();
   useNotificationTaps();
+  useIncomingShares();
 
   useEffect(() => {
     background.registerPeriodicWake().catch(console.warn);

@@ -9,6 +9,7 @@ import type { NotificationService } from './notifications';
 import type { PushService } from './push';
 import type { ReportFeed } from './report-feed';
 import type { RouteUploads } from './route-uploads';
+import type { SharingService } from './sharing';
 import type { SpeechService } from './speech';
 import type { StorageService } from './storage';
 
@@ -25,6 +26,7 @@ export interface Services {
   push: PushService;
   reportFeed: ReportFeed;
   routeUploads: RouteUploads;
+  sharing: SharingService;
   speech: SpeechService;
   storage: StorageService;
 }

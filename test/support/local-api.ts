@@ -4,6 +4,7 @@ import { ServerClock } from '@/services/server-clock';
 import type { FakePhone } from '@dev/phone.fake';
 import { Refusal } from '@functions/refusal';
 import { NO_OBSERVATIONS } from '@functions/speed-model/observations';
+import { createLocationHandlers } from './local-handlers/locations';
 import { createRoutingHandlers } from './local-handlers/routing';
 import { createSearchHandlers } from './local-handlers/search';
 import { createTrafficHandlers } from './local-handlers/traffic';
@@ -20,6 +21,7 @@ export class LocalApi implements ApiClient {
   private serverClock: ServerClock;
 
   readonly handlers: LocalHandlers = {
+    ...createLocationHandlers(),
     ...createRoutingHandlers(this),
     ...createSearchHandlers(),
     ...createTrafficHandlers(this),

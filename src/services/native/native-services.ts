@@ -14,6 +14,7 @@ import type { Services } from '../services';
 import { deviceService } from './device';
 import { createMapService } from './map';
 import { createPhoneServices } from './phone-services';
+import { sharingService } from './sharing';
 import { createSessionStorage, createStorageService } from './storage';
 
 export function createNativeServices(): Services {
@@ -29,6 +30,7 @@ export function createNativeServices(): Services {
     clock: systemClock,
     device: deviceService,
     map: createMapService(mapboxToken),
+    sharing: sharingService,
     storage: createStorageService(),
   };
 }

@@ -35,6 +35,7 @@ export const ERROR_STATUSES = {
   shortened_link: 422,
   link_without_location: 422,
   short_address: 422,
+  ambiguous_location: 422,
   rate_limited: 429,
   internal: 500,
 } as const;

@@ -27,7 +27,8 @@ export function getLastItem(list: string, separator: string | RegExp): string | 
 /** Returns the roles of a link that gives a trip's ends as parameters, or null for any other link. */
 export function getDirectionsRoles(link: Link): LinkRoles | null {
   const destination =
-    getParameter(link, ...DESTINATION_PARAMETERS) ?? joinParameters(link, ['dropoff[latitude]'], ['dropoff[longitude]']);
+    getParameter(link, ...DESTINATION_PARAMETERS) ??
+    joinParameters(link, ['dropoff[latitude]'], ['dropoff[longitude]']);
   if (destination) return { targets: [getLastItem(destination, / to: ?/)] };
   return getParameter(link, ...ORIGIN_PARAMETERS) ? { targets: [] } : null;
 }

@@ -31,7 +31,10 @@ function trimSentence(text: string): string {
 }
 
 export function findLinkSpans(line: string): Span[] {
-  return [...line.matchAll(LINK)].map(({ 0: text, index }) => ({ start: index, end: index + trimSentence(text).length }));
+  return [...line.matchAll(LINK)].map(({ 0: text, index }) => ({
+    start: index,
+    end: index + trimSentence(text).length,
+  }));
 }
 
 /** Returns `linkText` with a lower-case scheme, which is https when it has none. */

@@ -97,7 +97,9 @@ it.each([
 it.each(['maps.app.goo.gl/x7Kq2?g_st=iw', 'goo.gl/maps/x7Kq2', 'maps.apple/p/x7Kq2', 'waze.com/ul/hsv8wrvb3k'])(
   'returns the URL of the shortened link %s',
   (text) => {
-    expect(parseText(`الموقع: ${text}.`).unreadLines).toMatchObject([{ reason: 'shortened_link', url: `https://${text}` }]);
+    expect(parseText(`الموقع: ${text}.`).unreadLines).toMatchObject([
+      { reason: 'shortened_link', url: `https://${text}` },
+    ]);
   },
 );
 

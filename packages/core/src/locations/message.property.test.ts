@@ -12,7 +12,9 @@ const { centre } = CITIES.riyadh;
 
 /** The offset avoids the edges of plus code cells, where `encode` rounds into the neighbouring cell. */
 const createDegrees = (min: number, max: number) =>
-  fc.integer({ min: Math.round(min * 1e6) + 500, max: Math.round(max * 1e6) - 500 }).map((value) => (value + 0.25) / 1e6);
+  fc
+    .integer({ min: Math.round(min * 1e6) + 500, max: Math.round(max * 1e6) - 500 })
+    .map((value) => (value + 0.25) / 1e6);
 const cityPoint = fc.constantFrom(...CITY_IDS).chain((city) => {
   const { name, bounds } = CITIES[city];
   const [lat, lng] = [createDegrees(bounds.south, bounds.north), createDegrees(bounds.west, bounds.east)];
@@ -41,7 +43,16 @@ const format = fc.constantFrom<(point: LatLng & { cityName: string }, other: Lat
   (point, other) => `https://maps.apple.com/?saddr=${formatPair(other)}&daddr=${encodeURIComponent(formatPair(point))}`,
 );
 
-const prose = fc.constantFrom('', 'الموقع:', 'الساعة 8.30', 'الساعة 21.45', 'شقة 12', '0551234567', 'غرب المسجد', '39.50 ريال');
+const prose = fc.constantFrom(
+  '',
+  'الموقع:',
+  'الساعة 8.30',
+  'الساعة 21.45',
+  'شقة 12',
+  '0551234567',
+  'غرب المسجد',
+  '39.50 ريال',
+);
 const line = fc.tuple(format, cityPoint, cityPoint, prose, prose).map(([formatPoint, point, other, before, after]) => ({
   point,
   text: `${before} ${formatPoint(point, other)} ${after}`,
@@ -75,9 +86,12 @@ it('returns no exact point but the destination from a truncated directions link'
 });
 
 describe('a line of random syntax', () => {
-  const fragments = 'https:// google.com/maps /dir /@ data= !4m9 !3d ?q= geo: % %D9 24. 7136 999 - , ° \' + PM7G ( N'.split(' ');
+  const fragments =
+    "https:// google.com/maps /dir /@ data= !4m9 !3d ?q= geo: % %D9 24. 7136 999 - , ° ' + PM7G ( N".split(' ');
   const noise = fc
-    .array(fc.oneof(fc.constantFrom(...fragments, ' '), fc.string({ unit: 'binary', maxLength: 2 })), { size: 'medium' })
+    .array(fc.oneof(fc.constantFrom(...fragments, ' '), fc.string({ unit: 'binary', maxLength: 2 })), {
+      size: 'medium',
+    })
     .map((parts) => toPlainLine(parts.join('')))
     .filter((text) => text !== '');
 

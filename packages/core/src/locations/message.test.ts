@@ -50,9 +50,12 @@ it('keeps two notes at one point as two locations', () => {
 });
 
 describe('findRefusedLine', () => {
-  it.each(['rrrd2929', 'JEDA ٧٤٢٠', 'العنوان الوطني المختصر: RRRD2929، الرياض'])('refuses the short address %s', (text) => {
-    expect(findRefusedLine(parseLines(text))?.reason).toBe('short_address');
-  });
+  it.each(['rrrd2929', 'JEDA ٧٤٢٠', 'العنوان الوطني المختصر: RRRD2929، الرياض'])(
+    'refuses the short address %s',
+    (text) => {
+      expect(findRefusedLine(parseLines(text))?.reason).toBe('short_address');
+    },
+  );
 
   it.each([
     'EXPO 2030',

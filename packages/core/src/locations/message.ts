@@ -105,7 +105,8 @@ export function parseMessage(message: string, origin: LatLng): ParsedMessage {
   const unreadLines: UnreadLine[] = [];
   for (const line of parseLines(message, origin)) {
     const { text, findings } = line;
-    if (findings.length === 0) unreadLines.push({ text, reason: isShortAddress(text) ? 'short_address' : 'no_location' });
+    if (findings.length === 0)
+      unreadLines.push({ text, reason: isShortAddress(text) ? 'short_address' : 'no_location' });
     const notes = listNotes(line);
     findings.forEach((finding, index) => {
       const { label, url } = finding;

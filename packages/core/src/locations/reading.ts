@@ -38,7 +38,10 @@ const SYMBOL_VARIANTS: [RegExp, string][] = [
 
 /** Converts digits and punctuation to their ASCII forms. Every character keeps its index. */
 export function normalizeSymbols(text: string): string {
-  return SYMBOL_VARIANTS.reduce((result, [variants, symbol]) => result.replace(variants, symbol), toWesternDigits(text));
+  return SYMBOL_VARIANTS.reduce(
+    (result, [variants, symbol]) => result.replace(variants, symbol),
+    toWesternDigits(text),
+  );
 }
 
 /** Overwrites `spans` with a character that no pattern accepts. Every other character keeps its index. */

@@ -1,4 +1,3 @@
-import { findCity } from '@darbak/core/cities';
 import { isolateBidi } from '@darbak/core/text';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -6,27 +5,33 @@ import { useTranslation } from 'react-i18next';
 import { useServerNowMs } from '@/hooks/device/use-now';
 import { useServices } from '@/hooks/use-services';
 import { canLocate, requestLocation, useDevice } from '@/store/device/use-device';
+import { dismissLocationProblem, getLocationProblem } from '@/store/map/location-problem';
+import { useMapPreferences } from '@/store/map/use-map-preferences';
 import { MAX_RESUME_AGE_MS, resumeNavigation, endNavigation } from '@/store/navigation/navigation-session';
 import { useSavedTrip, type SavedTrip } from '@/store/navigation/use-navigation';
-import { dismissFailure, useReportQueue } from '@/store/reports/use-report-queue';
+import { SessionNoticeBanner } from '../account/session-notice-banner';
+import { ReportFailureBanner } from '../reports/report-failure-banner';
 import { Banner } from '../ui/banner';
-import { MapPinOff, Navigation, TriangleAlert } from '../ui/icons';
+import { MapPinOff, Navigation } from '../ui/icons';
 
 function LocationBanner(): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
-  const problem = useDevice(({ locationAccess, position }) => {
-    if (!locationAccess) return null;
-    if (locationAccess.foreground !== 'granted') return 'locationOff';
-    if (!locationAccess.areServicesEnabled) return 'servicesOff';
-    if (!locationAccess.isPrecise) return 'approximateLocation';
-    return position && findCity(position) === null ? 'outsideCities' : null;
-  });
-  if (!problem) return null;
+  const problem = useDevice(getLocationProblem);
+  const dismissedProblem = useMapPreferences((state) => state.dismissedProblem);
+  if (!problem || problem === dismissedProblem) return null;
 
   const action =
     problem === 'outsideCities' ? undefined : { label: t('common.turnOn'), onPress: () => requestLocation(services) };
-  return <Banner tone="surface" icon={MapPinOff} message={t(`map.${problem}`)} action={action} />;
+  return (
+    <Banner
+      tone="surface"
+      icon={MapPinOff}
+      message={t(`map.${problem}`)}
+      action={action}
+      onDismiss={() => dismissLocationProblem(problem)}
+    />
+  );
 }
 
 function ResumeTripBanner(): ReactNode {
@@ -54,20 +59,12 @@ function ResumeTripBanner(): ReactNode {
 }
 
 export function MapBanners(): ReactNode {
-  const { t } = useTranslation();
-  const failure = useReportQueue((state) => state.failures.at(0));
   return (
     <>
       <LocationBanner />
       <ResumeTripBanner />
-      {failure && (
-        <Banner
-          tone="surface"
-          icon={TriangleAlert}
-          message={t('reports.queuedFailure', { reason: t(`reports.failures.${failure.reason}`) })}
-          onDismiss={() => dismissFailure(failure.reportId)}
-        />
-      )}
+      <SessionNoticeBanner tone="surface" />
+      <ReportFailureBanner />
     </>
   );
 }

@@ -10,8 +10,7 @@ import { Search, Star } from '../ui/icons';
 import { TopOverlay } from '../ui/layout';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
-import { WeatherChip } from '../weather/weather-chip';
-import { CityPicker } from './city-picker';
+import { CityChip } from './city-chip';
 import { MapBanners } from './map-banners';
 
 export function MapHeader(): ReactNode {
@@ -35,8 +34,7 @@ export function MapHeader(): ReactNode {
         </Text>
       </Touchable>
       <ChipRow inset={12}>
-        <CityPicker isFloating />
-        <WeatherChip />
+        <CityChip />
         {places.map((place) => (
           <Chip key={place.id} label={place.name} icon={Star} isFloating onPress={() => openDestination(place)} />
         ))}

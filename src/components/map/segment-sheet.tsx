@@ -31,7 +31,7 @@ export function SegmentSheet({ segment, isUnknown, onClose }: SegmentSheetProps)
           <Row flexWrap="wrap">
             <StatusBadge status={isUnknown ? 'unknown' : segment.level} />
             <DirectionBadge bearingDeg={segment.bearingDeg} />
-            <Badge label={t(isUnknown ? 'common.outdated' : `common.source.${segment.source}`)} />
+            <Badge label={t(isUnknown ? 'common.outdated' : `map.sources.${segment.source}`)} />
           </Row>
           <SegmentReports segment={segment} />
           <Row>

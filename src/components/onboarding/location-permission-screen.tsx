@@ -1,12 +1,16 @@
-import type { ReactNode } from 'react';
+import type { CityId } from '@darbak/core/cities';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '@/hooks/use-services';
+import { dismissLocationProblem } from '@/store/map/location-problem';
+import { setDefaultCity } from '@/store/map/use-city';
 import { updatePreferences } from '@/store/settings/use-preferences';
 import { Button, TextButton } from '../ui/button';
 import { IconBadge } from '../ui/icon';
 import { CarFront, Navigation, Search } from '../ui/icons';
 import { Row } from '../ui/layout';
 import { Text } from '../ui/text';
+import { CityList } from './city-list';
 import { OnboardingPage } from './onboarding-page';
 
 const LOCATION_USES = [
@@ -19,9 +23,24 @@ function finishOnboarding(): void {
   updatePreferences({ hasOnboarded: true });
 }
 
+function finishWithCity(city: CityId): void {
+  setDefaultCity(city);
+  dismissLocationProblem('locationOff');
+  finishOnboarding();
+}
+
 export function LocationPermissionScreen(): ReactNode {
   const { t } = useTranslation();
   const { location } = useServices();
+  const [isChoosingCity, setIsChoosingCity] = useState(false);
+  if (isChoosingCity) {
+    return (
+      <OnboardingPage subject="position">
+        <CityList onSelect={finishWithCity} onBack={() => setIsChoosingCity(false)} />
+      </OnboardingPage>
+    );
+  }
+
   return (
     <OnboardingPage subject="position">
       <Text role="heading" variant="heading">
@@ -38,7 +57,7 @@ export function LocationPermissionScreen(): ReactNode {
         label={t('onboarding.allowLocation')}
         onPress={() => location.requestForegroundPermission().finally(finishOnboarding)}
       />
-      <TextButton label={t('onboarding.chooseCity')} onPress={finishOnboarding} />
+      <TextButton label={t('onboarding.chooseCity')} onPress={() => setIsChoosingCity(true)} />
     </OnboardingPage>
   );
 }

@@ -1,16 +1,15 @@
-import { findCity, type CityId } from '@darbak/core/cities';
+import type { CityId } from '@darbak/core/cities';
 import { useDevice } from '@/store/device/use-device';
+import { getPositionCity } from '@/store/map/location-problem';
 import { useCity } from '@/store/map/use-city';
+import { useMapPreferences } from '@/store/map/use-map-preferences';
 import { usePreferences } from '@/store/settings/use-preferences';
 
-export function usePositionCity(): CityId | null {
-  return useDevice(({ position }) => position && findCity(position));
-}
-
-/** The city that the user picked, or else the one that they are in, or else their default. */
+/** Returns the city whose traffic, reports and weather the app shows. */
 export function useActiveCity(): CityId {
   const pickedCity = useCity((state) => state.pickedCity);
-  const positionCity = usePositionCity();
+  const positionCity = useDevice(getPositionCity);
+  const recentCity = useMapPreferences((state) => state.recentCity);
   const defaultCity = usePreferences((state) => state.defaultCity);
-  return pickedCity ?? positionCity ?? defaultCity;
+  return pickedCity ?? positionCity ?? recentCity ?? defaultCity;
 }

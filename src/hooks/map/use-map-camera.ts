@@ -1,48 +1,38 @@
 import { CITIES, findCity } from '@darbak/core/cities';
-import { toPosition } from '@darbak/core/geo';
+import { toPosition, type LatLng } from '@darbak/core/geo';
 import type { CameraStop } from '@rnmapbox/maps';
-import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { CameraHandle } from '@/services/map';
-import { requestLocation, useDevice } from '@/store/device/use-device';
-import { followPosition, useCity } from '@/store/map/use-city';
-import { useServices } from '../use-services';
-import { useActiveCity, usePositionCity } from './use-active-city';
+import { activateCity } from '@/store/map/use-city';
+import { recordViewport, useMapViewport, ZOOMS, type Viewport } from '@/store/map/use-map-viewport';
+import { useActiveCity } from './use-active-city';
+import type { CameraProps } from './use-camera-bridge';
 
-const CITY_ZOOM = 10.8;
-const NEIGHBOURHOOD_ZOOM = 11.8;
-const STREET_ZOOM = 14;
-const ANIMATION: CameraStop = { heading: 0, pitch: 0, animationMode: 'easeTo', animationDuration: 600 };
+const EASE: CameraStop = { animationMode: 'easeTo', animationDuration: 600 };
+const JUMP: CameraStop = { animationMode: 'none', animationDuration: 0 };
 
-/** Moves the camera when the city changes, when the position first arrives, and on the locate button. Nothing else does. */
-export function useMapCamera(): {
-  cameraRef: RefObject<CameraHandle | null>;
-  initialCamera: CameraStop;
-  locateUser: () => void;
-} {
-  const services = useServices();
+function toCameraStop({ centre, zoom }: Viewport): CameraStop {
+  return { centerCoordinate: toPosition(centre), zoomLevel: zoom, heading: 0, pitch: 0 };
+}
+
+/** Moves the Map tab's camera to each requested viewport, and activates the city that the user pans to. */
+export function useMapCamera(): CameraProps & { initialCamera: CameraStop } {
   const cameraRef = useRef<CameraHandle>(null);
-  const city = useActiveCity();
-  const pickedCity = useCity((state) => state.pickedCity);
-  const isFollowingPosition = usePositionCity() !== null && pickedCity === null;
+  const activeCity = useActiveCity();
+  const request = useMapViewport((state) => state.requestedViewport);
+  const [initialCamera] = useState(() =>
+    toCameraStop(request ?? { centre: CITIES[activeCity].centre, zoom: ZOOMS.city }),
+  );
 
-  function getHomeCamera(): CameraStop {
-    const { position } = useDevice.getState();
-    if (position && isFollowingPosition) {
-      return { centerCoordinate: toPosition(position), zoomLevel: NEIGHBOURHOOD_ZOOM };
-    }
-    return { centerCoordinate: toPosition(CITIES[city].centre), zoomLevel: CITY_ZOOM };
+  useEffect(() => {
+    if (request) cameraRef.current?.setCamera({ ...toCameraStop(request), ...(request.isAnimated ? EASE : JUMP) });
+  }, [request]);
+
+  function handleCameraRest(centre: LatLng, isByUser: boolean, zoom: number): void {
+    recordViewport({ centre, zoom });
+    const city = findCity(centre);
+    if (isByUser && city && city !== activeCity) activateCity(city);
   }
 
-  const [initialCamera] = useState(getHomeCamera);
-  const moveHome = useEffectEvent(() => cameraRef.current?.setCamera({ ...ANIMATION, ...getHomeCamera() }));
-  useEffect(() => moveHome(), [city, isFollowingPosition]);
-
-  function locateUser(): void {
-    const { position } = useDevice.getState();
-    if (!position) return void requestLocation(services);
-    if (findCity(position)) followPosition();
-    cameraRef.current?.setCamera({ ...ANIMATION, centerCoordinate: toPosition(position), zoomLevel: STREET_ZOOM });
-  }
-
-  return { cameraRef, initialCamera, locateUser };
+  return { cameraRef, initialCamera, onCameraRest: handleCameraRest };
 }

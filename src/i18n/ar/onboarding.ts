@@ -12,4 +12,6 @@ export const onboarding = {
   },
   allowLocation: 'السماح بالوصول إلى الموقع',
   chooseCity: 'سأختار مدينتي بنفسي',
+  cityTitle: 'اختر مدينتك',
+  cityBody: 'يفتح دربك عليها، ويمكنك تغييرها من الإعدادات.',
 } as const;

@@ -7,9 +7,7 @@ const MAX_FRESH_AGE_MS = 2 * MINUTE_MS;
 const MAX_COLOURED_AGE_MS = 5 * MINUTE_MS;
 
 /** `isFailing` is true while the phone is offline or the latest request has failed. */
-export function getFreshness(receivedAtMs: number, nowMs: number, isFailing: boolean): Freshness {
-  // The absolute value also distrusts data from "the future", after the device's clock was set back.
-  const ageMs = Math.abs(nowMs - receivedAtMs);
+export function getFreshness(ageMs: number, isFailing: boolean): Freshness {
   if (ageMs >= MAX_COLOURED_AGE_MS) return 'unknown';
   return isFailing || ageMs > MAX_FRESH_AGE_MS ? 'outdated' : 'fresh';
 }

@@ -1,9 +1,19 @@
-import { CLOSED_SPEED, SOURCE_CODES, type Traffic, type TrafficGeometry } from '@darbak/core/api/traffic';
+import {
+  CLOSED_SPEED,
+  FORECAST_CODE,
+  SOURCE_CODES,
+  type Traffic,
+  type TrafficGeometry,
+} from '@darbak/core/api/traffic';
 import { getBearingDeg, toPosition } from '@darbak/core/geo';
 import { decodePolyline } from '@darbak/core/polyline';
-import { getTrafficLevel, type SegmentSpeed, type SpeedSource, type TrafficLevel } from '@darbak/core/traffic-level';
-import { findKey } from 'es-toolkit';
+import { getTrafficLevel, type SegmentSpeed, type TrafficLevel } from '@darbak/core/traffic-level';
 import type { FeatureCollection } from 'geojson';
+
+/** From the most direct evidence to the least. */
+const TRAFFIC_SOURCES = ['live', 'forecast', 'reported', 'typical'] as const;
+const CODES_BY_SOURCE = { ...SOURCE_CODES, forecast: FORECAST_CODE };
+type TrafficSource = (typeof TRAFFIC_SOURCES)[number];
 
 export interface SegmentDetails extends SegmentSpeed {
   name: string;
@@ -11,7 +21,7 @@ export interface SegmentDetails extends SegmentSpeed {
   /** The direction of travel, from the segment's start to its end. */
   bearingDeg: number;
   level: TrafficLevel;
-  source: SpeedSource;
+  source: TrafficSource;
 }
 
 export function createTrafficFeatures({ polylines, ranks }: TrafficGeometry): FeatureCollection {
@@ -38,14 +48,14 @@ export function listSegmentLevels(traffic: Traffic, geometry: TrafficGeometry): 
 
 export function getSegmentDetails(traffic: Traffic, geometry: TrafficGeometry, index: number): SegmentDetails {
   const speed = getSegmentSpeed(traffic, geometry, index);
-  const source = findKey(SOURCE_CODES, (code) => code === traffic.sources[index]) ?? 'typical';
+  const [source] = listTrafficSources(traffic.sources.charAt(index));
   const polyline = geometry.polylines[index];
   const points = decodePolyline(polyline);
   const bearingDeg = getBearingDeg(points[0], points[points.length - 1]);
   return { ...speed, name: geometry.names[index], polyline, bearingDeg, level: getTrafficLevel(speed), source };
 }
 
-/** Returns the sources that any segment uses. */
-export function listTrafficSources({ sources }: Traffic): SpeedSource[] {
-  return (Object.keys(SOURCE_CODES) as SpeedSource[]).filter((source) => sources.includes(SOURCE_CODES[source]));
+/** Returns the sources whose code occurs in `codes`. The last is always `typical`, which underlies the others. */
+export function listTrafficSources(codes: string): TrafficSource[] {
+  return TRAFFIC_SOURCES.filter((source) => source === 'typical' || codes.includes(CODES_BY_SOURCE[source]));
 }

@@ -1,17 +1,65 @@
-import type { CityId } from '@darbak/core/cities';
+import { CITIES, findCity, type CityId } from '@darbak/core/cities';
+import { toLatLng, type LatLng } from '@darbak/core/geo';
 import { create } from 'zustand';
-import { useDevice } from '../device/use-device';
-import { updatePreferences } from '../settings/use-preferences';
+import type { Services } from '@/services/services';
+import { canLocate, requestLocation, useDevice } from '../device/use-device';
+import { updatePreferences, usePreferences } from '../settings/use-preferences';
+import { dismissLocationProblem, getLocationProblem, getPositionCity, type DeviceState } from './location-problem';
+import { useMapPreferences } from './use-map-preferences';
+import { requestViewport, ZOOMS } from './use-map-viewport';
 
 /** `pickedCity` is null while the app follows the user's position. */
 export const useCity = create<{ pickedCity: CityId | null }>(() => ({ pickedCity: null }));
 
-/** Without a position, the choice also becomes the city that the app opens in. */
-export function pickCity(city: CityId): void {
-  useCity.setState({ pickedCity: city });
-  if (!useDevice.getState().position) updatePreferences({ defaultCity: city });
+function showCityCentre(city: CityId): void {
+  requestViewport({ centre: CITIES[city].centre, zoom: ZOOMS.city });
 }
 
-export function followPosition(): void {
+function showPosition(position: LatLng, zoom: number): void {
+  if (findCity(position)) useCity.setState({ pickedCity: null });
+  requestViewport({ centre: toLatLng(position), zoom });
+}
+
+/** Makes `city` the active one and leaves the camera alone. */
+export function activateCity(city: CityId): void {
+  const device = useDevice.getState();
+  const positionCity = getPositionCity(device);
+  useCity.setState({ pickedCity: city === positionCity ? null : city });
+  if (canLocate(device) && !positionCity) useMapPreferences.setState({ recentCity: city });
+}
+
+export function pickCity(city: CityId): void {
+  activateCity(city);
+  showCityCentre(city);
+  const problem = getLocationProblem(useDevice.getState());
+  if (problem && problem !== 'approximateLocation') dismissLocationProblem(problem);
+}
+
+/** The default replaces every earlier pick. A position in a city still comes first. */
+export function setDefaultCity(defaultCity: CityId): void {
+  updatePreferences({ defaultCity });
+  if (getPositionCity(useDevice.getState())) return;
   useCity.setState({ pickedCity: null });
+  useMapPreferences.setState({ recentCity: null });
+  showCityCentre(defaultCity);
+}
+
+export function locateUser(services: Services): void {
+  const { position } = useDevice.getState();
+  if (position) showPosition(position, ZOOMS.street);
+  else void requestLocation(services);
+}
+
+/** Switches to each city that the user enters, and to the default city when location is turned off. */
+export function trackPositionCity(device: DeviceState, previous: DeviceState): void {
+  const city = getPositionCity(device);
+  const { pickedCity } = useCity.getState();
+  if (device.position && city && city !== getPositionCity(previous)) {
+    useMapPreferences.setState({ recentCity: city });
+    // The first location can take many seconds, and must not undo a pick that was made in the meantime.
+    if (previous.position || !pickedCity || pickedCity === city) showPosition(device.position, ZOOMS.neighbourhood);
+  } else if (device.locationAccess && !canLocate(device) && useMapPreferences.getState().recentCity) {
+    useMapPreferences.setState({ recentCity: null });
+    if (!pickedCity) showCityCentre(usePreferences.getState().defaultCity);
+  }
 }

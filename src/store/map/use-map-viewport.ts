@@ -1,4 +1,4 @@
-import type { LatLng } from '@darbak/core/geo';
+import { getDistanceM, type LatLng } from '@darbak/core/geo';
 import { create } from 'zustand';
 
 export interface Viewport {
@@ -10,15 +10,19 @@ interface MapViewportState {
   /** Where the Map tab's camera last came to rest, or is on its way to. */
   viewport: Viewport | null;
   /** The camera moves whenever this is a new object, even one with the same values. */
-  requestedViewport: Viewport | null;
+  requestedViewport: (Viewport & { isAnimated: boolean }) | null;
 }
 
 export const ZOOMS = { city: 10.8, neighbourhood: 11.8, street: 14 };
+/** A longer animation would only load tiles that nobody can read. */
+const MAX_ANIMATED_DISTANCE_M = 40_000;
 
 export const useMapViewport = create<MapViewportState>(() => ({ viewport: null, requestedViewport: null }));
 
 export function requestViewport(viewport: Viewport): void {
-  useMapViewport.setState({ viewport, requestedViewport: viewport });
+  const previous = useMapViewport.getState().viewport;
+  const isAnimated = previous !== null && getDistanceM(previous.centre, viewport.centre) <= MAX_ANIMATED_DISTANCE_M;
+  useMapViewport.setState({ viewport, requestedViewport: { ...viewport, isAnimated } });
 }
 
 export function recordViewport(viewport: Viewport): void {

@@ -2,23 +2,37 @@ import { weatherEndpoint, weatherSnapshotSchema, type WeatherSnapshot } from '@d
 import type { CityId } from '@darbak/core/cities';
 import { MINUTE_MS } from '@darbak/core/time';
 import type { UseQueryOptions } from '@tanstack/react-query';
+import { z } from 'zod';
 import type { Services } from '@/services/services';
+import { getPollingOptions, type Polled } from '../map/polling';
+import { getUptimeMs, toUptimeMs } from '../map/uptime';
 import { readJson, writeJson } from '../storage/records';
 
-const REFRESH_INTERVAL_MS = 10 * MINUTE_MS;
+type CityWeather = WeatherSnapshot & Polled;
+
+export const WEATHER_REFRESH_INTERVAL_MS = 10 * MINUTE_MS;
+
+/** Version 1 stored no `receivedAtMs`. */
+const cachedWeatherSchema = weatherSnapshotSchema.extend({ receivedAtMs: z.number().optional() });
+
+function readCachedWeather({ clock, storage }: Services, city: CityId): CityWeather | undefined {
+  const cached = cachedWeatherSchema.safeParse(readJson(storage.cache, `weather/${city}`)).data;
+  if (!cached) return undefined;
+  return { ...cached, receivedAtUptimeMs: toUptimeMs(clock, cached.receivedAtMs ?? Date.parse(cached.fetchedAt)) };
+}
 
 /** The climate tables are per city, so the app sends the city and keeps the user's coordinates to itself. */
-export function getWeatherQuery({ api, storage }: Services, city: CityId): UseQueryOptions<WeatherSnapshot> {
+async function fetchWeather({ api, clock, storage }: Services, city: CityId): Promise<CityWeather> {
+  const weather = await api.call(weatherEndpoint, { city });
+  writeJson(storage.cache, `weather/${city}`, { ...weather, receivedAtMs: clock.getNowMs() });
+  return { ...weather, receivedAtUptimeMs: getUptimeMs(clock) };
+}
+
+export function getWeatherQuery(services: Services, city: CityId): UseQueryOptions<CityWeather> {
   return {
+    ...getPollingOptions<CityWeather>(services.clock, WEATHER_REFRESH_INTERVAL_MS),
     queryKey: ['weather', city],
-    queryFn: async () => {
-      const weather = await api.call(weatherEndpoint, { city });
-      writeJson(storage.cache, `weather/${city}`, weather);
-      return weather;
-    },
-    initialData: () => weatherSnapshotSchema.safeParse(readJson(storage.cache, `weather/${city}`)).data,
-    initialDataUpdatedAt: 0,
-    staleTime: REFRESH_INTERVAL_MS,
-    refetchInterval: REFRESH_INTERVAL_MS,
+    queryFn: () => fetchWeather(services, city),
+    initialData: () => readCachedWeather(services, city),
   };
 }

@@ -4,6 +4,8 @@ import { applySessionUser } from './account/account';
 import { useSession } from './account/use-session';
 import { useDevice } from './device/use-device';
 import { useFavourites } from './favourites/use-favourites';
+import { connectMapStores } from './map/connect-map-stores';
+import { useMapPreferences } from './map/use-map-preferences';
 import { useSavedTrip } from './navigation/use-navigation';
 import { useReportQueue } from './reports/use-report-queue';
 import { useReports } from './reports/use-reports';
@@ -19,17 +21,20 @@ const USER_DATA_STORES: Persistence[] = [
   useReportQueue,
   useSession,
   useSavedTrip,
+  useMapPreferences,
 ];
 const CACHE_STORES: Persistence[] = [useReports];
 const ENCRYPTED_STORES: Persistence[] = [useSmartAlerts, useVisitTracker, useScheduledAlerts];
 
 /** Loads the stored state, and keeps the stores in step with the device and the session for the life of the process. */
-export function connectStores({ auth, device, storage }: Services): void {
+export function connectStores(services: Services): void {
+  const { auth, device, storage } = services;
   for (const store of USER_DATA_STORES) store.attachStorage(() => storage.userData);
   for (const store of CACHE_STORES) store.attachStorage(() => storage.cache);
   for (const store of ENCRYPTED_STORES) store.attachStorage(storage.openEncrypted);
   if (!usePreferences.getState().guestId) updatePreferences({ guestId: device.createId() });
 
+  connectMapStores(services);
   device.watchNetwork((isOnline) => {
     useDevice.setState({ isOnline });
     onlineManager.setOnline(isOnline);

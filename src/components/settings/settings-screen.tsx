@@ -1,11 +1,11 @@
-import { CITIES, type CityId } from '@darbak/core/cities';
+import { CITIES } from '@darbak/core/cities';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '@/hooks/use-services';
 import { THEME_PREFERENCES } from '@/services/device';
 import { requestNotifications } from '@/store/device/use-device';
-import { followPosition } from '@/store/map/use-city';
+import { setDefaultCity } from '@/store/map/use-city';
 import { updatePreferences, usePreferences } from '@/store/settings/use-preferences';
 import { clearLearnedData } from '@/store/smart-alerts/smart-alert-sync';
 import { showToast } from '@/store/ui/use-toast';
@@ -24,11 +24,6 @@ export function SettingsScreen(): ReactNode {
   const preferences = usePreferences();
   const [openSheet, setOpenSheet] = useState<'city' | 'theme' | 'clear' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
-
-  function setDefaultCity(defaultCity: CityId): void {
-    updatePreferences({ defaultCity });
-    followPosition();
-  }
 
   function setAlerts(preference: 'notifyFavourites' | 'notifySmartAlerts', isOn: boolean): void {
     updatePreferences({ [preference]: isOn });

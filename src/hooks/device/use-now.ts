@@ -4,7 +4,7 @@ import { useInterval } from './use-interval';
 
 const TICK_INTERVAL_MS = 5000;
 
-function useTickingValue(getValue: () => number): number {
+export function useTickingValue(getValue: () => number): number {
   const [value, setValue] = useState(getValue);
   useInterval(() => setValue(getValue()), TICK_INTERVAL_MS);
   return value;

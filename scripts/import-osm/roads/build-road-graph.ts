@@ -11,6 +11,7 @@ import { parseRestrictions } from './restrictions';
 import { getRoundaboutExitBearings } from './roundabout-exits';
 import { applyTurnRules, type TurnRule } from './turn-rules';
 import { connectEdges, listMedianUTurns } from './turns';
+import { markUntaggedRoundabouts } from './untagged-roundabouts';
 
 function getExitNumbers(nodes: TaggedNode[]): Map<number, string> {
   const exitNumbers = new Map<number, string>();
@@ -26,13 +27,15 @@ export function buildRoadGraph({ nodes, ways, restrictions }: RegionElements): R
   const airsideWays = findAirsideWays(ways, controls);
   const landsideWays = ways.filter((way) => !airsideWays.has(way));
 
-  const edges = buildLinks(landsideWays, controls.keys()).flatMap(createEdges);
+  const links = buildLinks(landsideWays, controls.keys());
+  const edges = links.flatMap(createEdges);
+  markUntaggedRoundabouts(edges);
   connectEdges(edges, controls);
 
   const uTurnRules = edges.flatMap(listMedianUTurns).map((sequence): TurnRule => ({ kind: 'medianUTurn', sequence }));
   const ruledEdges = applyTurnRules(edges, [...parseRestrictions(restrictions, edges), ...uTurnRules]);
   return packGraph(applyAccessZones(ruledEdges), {
     exitNumbers: getExitNumbers(nodes),
-    roundaboutExitBearingsDeg: getRoundaboutExitBearings(ways),
+    roundaboutExitBearingsDeg: getRoundaboutExitBearings(links, ways),
   });
 }

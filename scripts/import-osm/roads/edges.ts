@@ -1,4 +1,4 @@
-import { getBearingDeg } from '@darbak/core/geo';
+import { getBearingDeg, getTurnAngleDeg } from '@darbak/core/geo';
 import { createPath, getPointAt } from '@darbak/core/path';
 import type { Link } from './links';
 import { NO_CONTROL, type NodeControl } from './node-controls';
@@ -60,6 +60,10 @@ export function getStartNodeId({ link, isReversed }: Edge): number {
 
 export function getEndNodeId({ link, isReversed }: Edge): number {
   return isReversed ? link.startNodeId : link.endNodeId;
+}
+
+export function getAngleDeg(from: Edge, to: Edge): number {
+  return getTurnAngleDeg(from.endBearingDeg, to.startBearingDeg);
 }
 
 /** True when `to` leads back along the link of `from`. */

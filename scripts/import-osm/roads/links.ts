@@ -5,7 +5,7 @@ import { isLocalStreet, isMainRoad, PUBLIC_ZONE, type Road } from '@functions/da
 import { groupIntoMap } from '@functions/group-into-map';
 import type { OsmNode, OsmWay } from '../osm/elements';
 import { parseWayAccess, type Access } from './access-tags';
-import { parseRoad } from './road-tags';
+import { isRoadway, parseRoad } from './road-tags';
 
 /** The piece of a way between two junctions. A one-way link has its points in the direction of travel. */
 export interface Link {
@@ -57,6 +57,13 @@ function parseRoadWays(ways: OsmWay[]): RoadWay[] {
   });
 }
 
+/** Roadways that are closed to cars count too, because the directions count them at a roundabout. */
+function findSharedNodeIds(ways: OsmWay[]): Float64Array {
+  const ids: number[] = [];
+  for (const { nodes } of ways.filter(({ tags }) => isRoadway(tags))) for (const { id } of nodes) ids.push(id);
+  return new Float64Array(ids).sort().filter((id, index, sortedIds) => id === sortedIds[index - 1]);
+}
+
 function divideLongLinks(links: Link[]): Link[] {
   let nextNodeId = FIRST_GENERATED_NODE_ID;
   return links.flatMap((link) => {
@@ -80,18 +87,9 @@ function divideLongLinks(links: Link[]): Link[] {
  * area, which keeps a route search within the processor's cache.
  */
 export function buildLinks(ways: OsmWay[], extraJunctionIds: Iterable<number>): Link[] {
-  const roadWays = parseRoadWays(ways);
-  const seenIds = new Set<number>();
-  const junctionIds = new Set(extraJunctionIds);
-  for (const { nodes } of roadWays) {
-    for (const { id } of nodes) {
-      if (seenIds.has(id)) junctionIds.add(id);
-      seenIds.add(id);
-    }
-  }
-
+  const junctionIds = new Set([...findSharedNodeIds(ways), ...extraJunctionIds]);
   const links: Link[] = [];
-  for (const { wayId, road, access, nodes } of roadWays) {
+  for (const { wayId, road, access, nodes } of parseRoadWays(ways)) {
     let startIndex = 0;
     for (let index = 1; index < nodes.length; index++) {
       if (index < nodes.length - 1 && !junctionIds.has(nodes[index].id)) continue;

@@ -1,10 +1,9 @@
-import { getTurnAngleDeg } from '@darbak/core/geo';
 import { inRange } from 'es-toolkit';
 import { MAX_MEDIAN_CROSSING_M, MEDIAN_U_TURN_MIN_ANGLE_DEG } from '@functions/dataset/median-u-turn';
 import { getRoadRank, isHighway, isMainRoad } from '@functions/dataset/road-graph';
 import { groupIntoMap } from '@functions/group-into-map';
 import { ACCESS } from './access-tags';
-import { getEndNodeId, getStartNodeId, isReversal, isSameEdge, type Edge } from './edges';
+import { getAngleDeg, getEndNodeId, getStartNodeId, isReversal, isSameEdge, type Edge } from './edges';
 import { NO_CONTROL, type NodeControls } from './node-controls';
 
 const ROAD_CHANGE_S = 3;
@@ -22,10 +21,6 @@ const STREET_CROSSING_S = 4;
 const STRAIGHT_MAX_ANGLE_DEG = 35;
 const CROSSING_MIN_ANGLE_DEG = 55;
 const SHARP_MIN_ANGLE_DEG = 135;
-
-function getAngleDeg(from: Edge, to: Edge): number {
-  return getTurnAngleDeg(from.endBearingDeg, to.startBearingDeg);
-}
 
 function getManeuverDurationS(from: Edge, to: Edge): number {
   const { crossingS } = from;

@@ -1,12 +1,5 @@
 import { createAsciiMap } from '@test/support/ascii-map';
-
-const ONE_WAY = { highway: 'primary', oneway: 'yes' };
-const MOTORWAY = { highway: 'motorway', oneway: 'yes' };
-const RAMP = { highway: 'motorway_link', oneway: 'yes' };
-
-function listSteps(map: ReturnType<typeof createAsciiMap>, from: string, to: string) {
-  return map.planTrip(from, to).instructions.slice(1, -1);
-}
+import { listSteps, MOTORWAY, ONE_WAY, RAMP } from '@test/support/directions';
 
 describe('at a junction of many streets', () => {
   const map = createAsciiMap(
@@ -26,14 +19,18 @@ describe('at a junction of many streets', () => {
   );
 
   it.each([
-    ['B', 'slight-left', 'اتجه قليلًا نحو اليسار'],
-    ['D', 'slight-right', 'اتجه قليلًا نحو اليمين'],
+    ['B', 'slight-left', 'انعطف قليلًا يسارًا'],
+    ['D', 'slight-right', 'انعطف قليلًا يمينًا'],
     ['E', 'turn-left', 'انعطف يسارًا'],
     ['F', 'turn-right', 'انعطف يمينًا'],
     ['G', 'sharp-left', 'انعطف بحدّة يسارًا'],
     ['H', 'sharp-right', 'انعطف بحدّة يمينًا'],
   ])('the way to %s is %s', (to, maneuver, text) => {
     expect(listSteps(map, 'A', to)).toMatchObject([{ maneuver, text }]);
+  });
+
+  it('a turn has a type and a modifier', () => {
+    expect(listSteps(map, 'A', 'G')).toMatchObject([{ type: 'sharp-turn', modifier: 'left' }]);
   });
 
   it('going straight on is no instruction', () => {
@@ -67,17 +64,27 @@ describe('where a road divides', () => {
     expect(listSteps(map, 'A', to)).toMatchObject([{ maneuver }]);
   });
 
-  it('an exit shows its number in digits and speaks it in words', () => {
+  it.each([
+    ['text', 'خذ المخرج 8 على اليمين باتجاه المطار'],
+    ['spokenText', 'خذ المخرج ثمانية على اليمين باتجاه المطار'],
+  ])('a numbered exit has the %s %s', (field, expected) => {
     const ways = { ABC: MOTORWAY, BD: { ...RAMP, destination: 'المطار' } };
     const map = createAsciiMap(DRAWING, ways, { nodes: { B: { highway: 'motorway_junction', ref: '8' } } });
-    expect(listSteps(map, 'A', 'D')).toMatchObject([
-      { text: 'اسلك المخرج 8 على اليمين باتجاه المطار', spokenText: 'اسلك المخرج ثمانية على اليمين باتجاه المطار' },
-    ]);
+    expect(listSteps(map, 'A', 'D')).toMatchObject([{ [field]: expected }]);
+  });
+
+  it.each([
+    ['an unnamed road', ONE_WAY],
+    ['an unnamed road of a higher class', { ...ONE_WAY, highway: 'trunk' }],
+    ['a road of the same name', { ...ONE_WAY, name: 'طريق الملك عبدالله' }],
+  ])('staying on the road beside %s is no instruction', (_, tags) => {
+    const ways = { AB: { ...ONE_WAY, name: 'طريق الملك عبدالله' }, BC: { ...ONE_WAY, name: 'نفق الملك عبد الله' } };
+    expect(listSteps(createAsciiMap(DRAWING, { ...ways, BD: tags }), 'A', 'C')).toEqual([]);
   });
 
   it('a service road has its own instruction', () => {
     const map = createAsciiMap(DRAWING, { ABC: ONE_WAY, BD: { ...ONE_WAY, name: 'طريق الخدمة' } });
-    expect(listSteps(map, 'A', 'D')).toMatchObject([{ text: 'اسلك طريق الخدمة على اليمين' }]);
+    expect(listSteps(map, 'A', 'D')).toMatchObject([{ text: 'ادخل طريق الخدمة على اليمين' }]);
   });
 });
 
@@ -90,30 +97,9 @@ it('announces a long ramp and then the merge', () => {
     { ABC: ONE_WAY, BE: RAMP, DEF: { ...MOTORWAY, name: 'طريق الملك فهد' } },
   );
   expect(listSteps(map, 'A', 'F').map(({ text }) => text)).toEqual([
-    'اسلك الوصلة على اليمين إلى طريق الملك فهد',
-    'اندمج مع السير في طريق الملك فهد',
+    'خذ اليمين إلى طريق الملك فهد',
+    'ادخل طريق الملك فهد',
   ]);
-});
-
-it.each([
-  ['E', 'الأول'],
-  ['N', 'الثاني'],
-  ['W', 'الثالث'],
-])('counts the roundabout exit to %s as %s', (to, ordinal) => {
-  const map = createAsciiMap(
-    `
-                N
-
-                n
-
-      W-----w       e-----E
-
-                s
-
-                S`,
-    { senws: { junction: 'roundabout' }, Ss: {}, Ee: {}, Nn: {}, Ww: {} },
-  );
-  expect(listSteps(map, 'S', to)).toMatchObject([{ text: `عند الدوّار، اسلك المخرج ${ordinal}` }]);
 });
 
 it('makes two left turns across a median one U-turn', () => {
@@ -140,19 +126,89 @@ it('reads an unnamed curve as the turn into the road behind it', () => {
   expect(listSteps(map, 'A', 'E')).toMatchObject([{ text: 'انعطف يسارًا إلى شارع العليا' }]);
 });
 
+it('reads a slight corner after a curved approach as a full turn', () => {
+  const map = createAsciiMap(
+    `
+                                F
+
+
+
+                X
+                B
+        E
+                   C
+
+                      A`,
+    { ACBX: {}, EXF: { highway: 'tertiary' } },
+  );
+  expect(listSteps(map, 'A', 'F')).toMatchObject([{ maneuver: 'turn-right' }]);
+});
+
+it('announces a corner where a driveway leads straight on', () => {
+  const map = createAsciiMap('A------B------C\n\n\n       D', { ABD: {}, BC: { highway: 'service' } });
+  expect(listSteps(map, 'A', 'D')).toMatchObject([{ maneuver: 'turn-right' }]);
+});
+
+it('gives no instruction for passing a U-turn lane', () => {
+  const map = createAsciiMap(
+    `
+      F---------E---------------------------D
+                          h
+                          g
+      A---------B---------------------------C`,
+    { ABC: ONE_WAY, DEF: ONE_WAY, BghE: ONE_WAY },
+  );
+  expect(listSteps(map, 'A', 'C')).toEqual([]);
+});
+
 describe('road names', () => {
   const getTurnInto = (name: string) =>
     listSteps(createAsciiMap('A------B------C\n\n\n       D', { ABC: {}, BD: { name } }), 'A', 'D')[0];
 
-  it('adds the word for a street to a bare name', () => {
-    expect(getTurnInto('التحلية').text).toBe('انعطف يمينًا إلى شارع التحلية');
+  it.each([
+    ['التحلية', 'شارع التحلية'],
+    ['خطاب بن عمر', 'شارع خطاب بن عمر'],
+    ['شَارِع إبراهيم الخليل', 'شَارِع إبراهيم الخليل'],
+    ['شـارع قباء', 'شـارع قباء'],
+    ['(شارع السلام) أبو بكر', '(شارع السلام) أبو بكر'],
+    ['طريق 15 - طريق الملك خالد', 'طريق الملك خالد'],
+    ['10th Street', '\u206810th Street\u2069'],
+  ])('shows %s as %s', (name, expected) => {
+    expect(getTurnInto(name).text).toBe(`انعطف يمينًا إلى ${expected}`);
   });
 
-  it('shows a Latin name bidi-isolated and leaves it out of speech', () => {
-    expect(getTurnInto('10th Street')).toMatchObject({
-      text: 'انعطف يمينًا إلى \u206810th Street\u2069',
-      spokenText: 'انعطف يمينًا',
-    });
+  it('leaves a Latin name out of speech', () => {
+    expect(getTurnInto('10th Street').spokenText).toBe('انعطف يمينًا');
+  });
+});
+
+describe('the current road', () => {
+  const map = createAsciiMap(
+    `
+      A---------B-C---------D---------E---------F
+
+
+                                      G`,
+    {
+      AB: { name: 'العليا' },
+      BC: { name: 'شارع عابر' },
+      CD: { name: 'شارع العليا' },
+      DEF: { name: 'شارع الخزان' },
+      EG: {},
+    },
+  );
+  const [departure, turn] = map.planTrip('A', 'G').instructions;
+
+  it('is the road after the maneuver', () => {
+    expect(departure.roadName).toBe('شارع العليا');
+  });
+
+  it('is null on an unnamed road', () => {
+    expect(turn.roadName).toBeNull();
+  });
+
+  it('changes only where another road begins', () => {
+    expect(departure.roadNameChanges).toEqual([{ offsetM: 220, roadName: 'شارع الخزان' }]);
   });
 });
 

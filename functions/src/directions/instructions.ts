@@ -1,66 +1,108 @@
-import { migrateInstructionV1, type Instruction } from '@darbak/core/api/instructions';
+import type { Instruction } from '@darbak/core/api/instructions';
 import { spellDigits } from '@darbak/core/arabic-numbers';
 import { getBearingDeg, getDistanceM, getTurnAngleDeg, type LatLng } from '@darbak/core/geo';
+import { encodeManeuver, type Maneuver } from '@darbak/core/maneuver';
 import { createPath, getPointAt, type Path } from '@darbak/core/path';
 import { removeBidiControls } from '@darbak/core/text';
 import type { EdgePath } from '../dataset/edge-path';
-import { getEdgeRoad, type RoadGraph } from '../dataset/road-graph';
-import { getSide, type Maneuver } from './classify-junction';
+import { getEdgeRoad, type Road, type RoadGraph } from '../dataset/road-graph';
+import { getSide } from './classify-junction';
+import { joinCloseSteps } from './join-steps';
 import { listJunctions } from './junctions';
-import { phraseArrival, phraseDeparture, phraseStep, type Medium } from './phrases';
-import { refineSteps } from './refine-steps';
-import { listSteps } from './steps';
+import { listSteps } from './list-steps';
+import { phraseArrival, phraseDeparture, phraseStep, phraseStopDeparture, type Medium } from './phrases';
+import { getRoadNames, listStretches } from './road-stretches';
+import type { Step } from './step';
+import { addTargets } from './step-targets';
+import { applyTurnAngles } from './turn-angles';
 
-interface PendingInstruction {
-  maneuver: Maneuver;
-  offsetM: number;
+/** The position of a path in a trip with stops. */
+interface Leg {
+  index: number;
+  isLast: boolean;
+  /** The length of the earlier legs. */
+  startOffsetM: number;
+  /** The edge on which the previous leg ended. */
+  previousEdge?: number;
+}
+
+/** Its offsets are from the start of the leg. */
+interface PendingInstruction extends Maneuver {
+  startM: number;
+  endM: number;
+  exitAngleDeg?: number;
   getText(medium: Medium): string;
 }
 
-/** A junction this close to either end of the trip needs no instruction. */
-const END_MARGIN_M = 5;
+const ONLY_LEG: Leg = { index: 0, isLast: true, startOffsetM: 0 };
 const BEARING_BASELINE_M = 10;
 const MIN_SIDE_OFFSET_M = 5;
 const FAR_FROM_ROAD_M = 250;
 
-function createArrival(line: Path, destination: LatLng): PendingInstruction {
+function isReversal({ edgeLink, edgeIsReversed }: RoadGraph, fromEdge: number, toEdge: number): boolean {
+  return edgeLink[fromEdge] === edgeLink[toEdge] && edgeIsReversed[fromEdge] !== edgeIsReversed[toEdge];
+}
+
+function createDeparture(line: Path, road: Road, leg: Leg, isTurningBack: boolean): PendingInstruction {
+  const bearingDeg = getBearingDeg(line.points[0], getPointAt(line, BEARING_BASELINE_M));
+  const getText = (medium: Medium): string =>
+    leg.index === 0 ? phraseDeparture(road, bearingDeg, medium) : phraseStopDeparture(road, isTurningBack, medium);
+  return { type: 'depart', modifier: null, startM: 0, endM: 0, getText };
+}
+
+function describeStep(step: Step): PendingInstruction {
+  const { type, modifier, first, last, exitAngleDeg } = step;
+  const getText = (medium: Medium): string => phraseStep(step, medium);
+  return { type, modifier, startM: first.offsetM, endM: last.offsetM, exitAngleDeg, getText };
+}
+
+function createArrival(line: Path, destination: LatLng, leg: Leg): PendingInstruction {
   const end = line.points[line.points.length - 1];
   const gapM = getDistanceM(end, destination);
   const bearingDeg = getBearingDeg(getPointAt(line, line.lengthM - BEARING_BASELINE_M), end);
   const angleDeg = getTurnAngleDeg(bearingDeg, getBearingDeg(end, destination));
   const sideOffsetM = gapM * Math.abs(Math.sin((angleDeg * Math.PI) / 180));
-  const hasSide = sideOffsetM >= Math.max(MIN_SIDE_OFFSET_M, gapM / 2) && gapM <= FAR_FROM_ROAD_M;
-  const maneuver: Maneuver = hasSide ? `arrive-${getSide(angleDeg)}` : 'arrive';
-  return { maneuver, offsetM: line.lengthM, getText: () => phraseArrival(maneuver, gapM > FAR_FROM_ROAD_M) };
+  // A leg without length has no heading.
+  const hasSide = line.lengthM > 0 && sideOffsetM >= Math.max(MIN_SIDE_OFFSET_M, gapM / 2) && gapM <= FAR_FROM_ROAD_M;
+  const modifier = hasSide ? getSide(angleDeg) : null;
+  const text = phraseArrival(leg.isLast ? null : leg.index + 1, modifier, gapM > FAR_FROM_ROAD_M);
+  const type = leg.isLast ? 'arrive' : 'stop';
+  return { type, modifier, startM: line.lengthM, endM: line.lengthM, getText: () => text };
 }
 
-/** `points` is the geometry of `path`. */
+/** `points` is the geometry of `path`. The instructions of a trip with stops are those of its legs, concatenated. */
 export function buildInstructions(
   graph: RoadGraph,
   path: EdgePath,
   points: LatLng[],
   destination: LatLng,
+  leg = ONLY_LEG,
 ): Instruction[] {
   const line = createPath(points);
-  const junctions = listJunctions(graph, path).filter(
-    ({ offsetM }) => offsetM > END_MARGIN_M && offsetM < line.lengthM - END_MARGIN_M,
-  );
+  const junctions = listJunctions(graph, path);
   const firstRoad = junctions[0]?.from ?? getEdgeRoad(graph, path.edges[Math.floor(path.edges.length / 2)]);
-  const firstBearingDeg = getBearingDeg(points[0], getPointAt(line, BEARING_BASELINE_M));
+  const stretches = listStretches(firstRoad, junctions, line.lengthM);
+  const steps = addTargets(joinCloseSteps(applyTurnAngles(listSteps(junctions), line)), stretches);
+  const isTurningBack = leg.previousEdge !== undefined && isReversal(graph, leg.previousEdge, path.edges[0]);
 
-  const steps = refineSteps(listSteps(junctions), junctions, line);
-  const instructions: PendingInstruction[] = [
-    { maneuver: 'depart', offsetM: 0, getText: (medium) => phraseDeparture(firstRoad, firstBearingDeg, medium) },
-    ...steps.map((step) => ({ ...step, getText: (medium: Medium) => phraseStep(step, medium) })),
-    createArrival(line, destination),
+  const instructions = [
+    createDeparture(line, firstRoad, leg, isTurningBack),
+    ...steps.map(describeStep),
+    createArrival(line, destination, leg),
   ];
-  return instructions.map(({ maneuver, offsetM, getText }, index) =>
-    migrateInstructionV1({
-      maneuver,
+  return instructions.map(({ type, modifier, startM, endM, exitAngleDeg = null, getText }, index) => {
+    const nextStartM = instructions[index + 1]?.startM ?? startM;
+    const offsetM = Math.round(leg.startOffsetM + startM);
+    return {
+      type,
+      modifier,
+      maneuver: encodeManeuver({ type, modifier }),
+      exitAngleDeg,
       text: getText('screen'),
       spokenText: spellDigits(removeBidiControls(getText('speech'))),
-      offsetM: Math.round(offsetM),
-      distanceM: Math.round(instructions[index + 1]?.offsetM ?? offsetM) - Math.round(offsetM),
-    }),
-  );
+      offsetM,
+      distanceM: Math.round(leg.startOffsetM + nextStartM) - offsetM,
+      ...getRoadNames(stretches, endM, nextStartM, leg.startOffsetM),
+    };
+  });
 }

@@ -1,4 +1,5 @@
 import { getBearingDeg, getDistanceM, getTurnAngleDeg, type LatLng } from '@darbak/core/geo';
+import { sum } from 'es-toolkit';
 import { getCoveredLengthsM, type EdgePath } from '../dataset/edge-path';
 import { getEdgeRoad, listNextEdges, type Road, type RoadGraph } from '../dataset/road-graph';
 
@@ -6,10 +7,14 @@ import { getEdgeRoad, listNextEdges, type Road, type RoadGraph } from '../datase
 export interface Branch {
   road: Road;
   angleDeg: number;
+  /** True for a short one-way road that curves into a turn or a U-turn. Few of these are tagged as ramps. */
+  isTurnLane: boolean;
 }
 
 /** A point where a path moves from one edge to the next, as the driver sees it. */
 export interface Junction {
+  /** The junction's index among those of its path. */
+  index: number;
   offsetM: number;
   from: Road;
   arrivalBearingDeg: number;
@@ -17,10 +22,16 @@ export interface Junction {
   /** The other legal ways on, except turning back. */
   others: Branch[];
   exitNumber: string | null;
+  /** The angle of every road that leaves a roundabout here, whether or not a car may use it. */
+  roundaboutExitAnglesDeg: number[];
 }
 
 /** Bearings are taken to the first point at least this far from the junction, to ignore kinks in the drawing. */
 const BEARING_BASELINE_M = 12;
+/** A junction this close to either end of the path needs no instruction. */
+const END_MARGIN_M = 5;
+export const MAX_TURN_LANE_M = 300;
+const TURN_LANE_MIN_ANGLE_DEG = 70;
 
 /** Returns the bearing from one end of `link` into the link. */
 function getInwardBearingDeg(graph: RoadGraph, link: number, isFromLastPoint: boolean): number {
@@ -37,26 +48,63 @@ function getInwardBearingDeg(graph: RoadGraph, link: number, isFromLastPoint: bo
   return getBearingDeg(endPoint, getPoint(index));
 }
 
-export function listJunctions(graph: RoadGraph, path: EdgePath): Junction[] {
+function getEndBearingDeg(graph: RoadGraph, edge: number): number {
+  return (getInwardBearingDeg(graph, graph.edgeLink[edge], !graph.edgeIsReversed[edge]) + 180) % 360;
+}
+
+function describeJunction(graph: RoadGraph, edge: number, takenEdge: number, index: number, offsetM: number): Junction {
   const { edgeLink, edgeIsReversed } = graph;
+  const arrivalBearingDeg = getEndBearingDeg(graph, edge);
+
+  function createBranch(next: number): Branch {
+    const road = getEdgeRoad(graph, next);
+    const bearingDeg = getInwardBearingDeg(graph, edgeLink[next], edgeIsReversed[next] === 1);
+    const isTurnLane =
+      road.isOneWay &&
+      graph.edgeLengthM[next] <= MAX_TURN_LANE_M &&
+      Math.abs(getTurnAngleDeg(arrivalBearingDeg, getEndBearingDeg(graph, next))) >= TURN_LANE_MIN_ANGLE_DEG;
+    return { road, angleDeg: getTurnAngleDeg(arrivalBearingDeg, bearingDeg), isTurnLane };
+  }
+
+  const others: Branch[] = [];
+  for (const next of listNextEdges(graph, edge)) {
+    if (next !== takenEdge && edgeLink[next] !== edgeLink[edge]) others.push(createBranch(next));
+  }
+  const junctionId = graph.edgeEndJunction[edge];
+  const exitBearingsDeg = graph.roundaboutExitBearingsDeg[junctionId] ?? [];
+  return {
+    index,
+    offsetM,
+    from: getEdgeRoad(graph, edge),
+    arrivalBearingDeg,
+    taken: createBranch(takenEdge),
+    others,
+    exitNumber: graph.exitNumbers[junctionId] ?? null,
+    roundaboutExitAnglesDeg: exitBearingsDeg.map((bearingDeg) => getTurnAngleDeg(arrivalBearingDeg, bearingDeg)),
+  };
+}
+
+export function listJunctions(graph: RoadGraph, path: EdgePath): Junction[] {
   const lengthsM = getCoveredLengthsM(graph, path);
+  const pathLengthM = sum(lengthsM);
+  const junctions: Junction[] = [];
   let offsetM = 0;
-  return path.edges.slice(1).map((takenEdge, index) => {
-    const edge = path.edges[index];
-    const arrivalBearingDeg = (getInwardBearingDeg(graph, edgeLink[edge], !edgeIsReversed[edge]) + 180) % 360;
+  for (let index = 1; index < path.edges.length; index++) {
+    offsetM += lengthsM[index - 1];
+    if (offsetM <= END_MARGIN_M || offsetM >= pathLengthM - END_MARGIN_M) continue;
+    junctions.push(describeJunction(graph, path.edges[index - 1], path.edges[index], junctions.length, offsetM));
+  }
+  return junctions;
+}
 
-    function createBranch(next: number): Branch {
-      const bearingDeg = getInwardBearingDeg(graph, edgeLink[next], edgeIsReversed[next] === 1);
-      return { road: getEdgeRoad(graph, next), angleDeg: getTurnAngleDeg(arrivalBearingDeg, bearingDeg) };
-    }
+/** Returns the change of heading from the arrival at `first` to the departure from `last`. */
+export function getTotalAngleDeg(first: Junction, last: Junction): number {
+  return getTurnAngleDeg(first.arrivalBearingDeg, (last.arrivalBearingDeg + last.taken.angleDeg + 360) % 360);
+}
 
-    const others: Branch[] = [];
-    for (const next of listNextEdges(graph, edge)) {
-      if (next !== takenEdge && edgeLink[next] !== edgeLink[edge]) others.push(createBranch(next));
-    }
-    offsetM += lengthsM[index];
-    const exitNumber = graph.exitNumbers[graph.edgeEndJunction[edge]] ?? null;
-    const from = getEdgeRoad(graph, edge);
-    return { offsetM, from, arrivalBearingDeg, taken: createBranch(takenEdge), others, exitNumber };
-  });
+/** Returns the first junction from `start` whose taken road fails `isSkipped`, or else the last junction. */
+export function skipRoads(junctions: Junction[], start: Junction, isSkipped: (road: Road) => boolean): Junction {
+  let { index } = start;
+  while (index < junctions.length - 1 && isSkipped(junctions[index].taken.road)) index++;
+  return junctions[index];
 }

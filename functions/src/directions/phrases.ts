@@ -1,34 +1,17 @@
 import { spellOrdinal } from '@darbak/core/arabic-numbers';
+import type { Side } from '@darbak/core/maneuver';
 import { hasArabicLetter, isolateBidi } from '@darbak/core/text';
+import { compact } from 'es-toolkit';
 import { isHighway, type Road } from '../dataset/road-graph';
-import type { Maneuver } from './classify-junction';
-import type { Step } from './steps';
+import { getRoadName, getRouteNumberLabel } from './road-names';
+import type { Step } from './step';
 
 /** An Arabic voice cannot read Latin letters, so speech leaves out a name that the screen shows. */
 export type Medium = 'screen' | 'speech';
 
-const ACTIONS: Record<Maneuver, string> = {
-  depart: 'انطلق',
-  'turn-left': 'انعطف يسارًا',
-  'turn-right': 'انعطف يمينًا',
-  'slight-left': 'اتجه قليلًا نحو اليسار',
-  'slight-right': 'اتجه قليلًا نحو اليمين',
-  'sharp-left': 'انعطف بحدّة يسارًا',
-  'sharp-right': 'انعطف بحدّة يمينًا',
-  'fork-left': 'الزم اليسار عند التفرّع',
-  'fork-right': 'الزم اليمين عند التفرّع',
-  'ramp-left': 'اسلك الوصلة على اليسار',
-  'ramp-right': 'اسلك الوصلة على اليمين',
-  'exit-left': 'اسلك المخرج على اليسار',
-  'exit-right': 'اسلك المخرج على اليمين',
-  'service-road': 'اسلك طريق الخدمة على اليمين',
-  merge: 'اندمج مع السير',
-  roundabout: 'ادخل الدوّار',
-  'u-turn': 'استدر للخلف',
-  arrive: 'تصل إلى وجهتك',
-  'arrive-left': 'تجد وجهتك على اليسار',
-  'arrive-right': 'تجد وجهتك على اليمين',
-};
+const SIDE_NOUNS: Record<Side, string> = { left: 'اليسار', right: 'اليمين' };
+const SIDE_ADVERBS: Record<Side, string> = { left: 'يسارًا', right: 'يمينًا' };
+const UNNAMED_HIGHWAY = 'الطريق السريع';
 
 const COMPASS_DIRECTIONS = [
   'شمالًا',
@@ -41,39 +24,71 @@ const COMPASS_DIRECTIONS = [
   'نحو الشمال الغربي',
 ];
 
-const ROAD_WORD = /^(ال)?(شارع|طريق|جسر|كوبري|كبري|نفق|دائري|دوار|ميدان|جادة|ممر|مخرج|كورنيش|زقاق|خط)/;
+function joinWords(...words: (string | null | undefined)[]): string {
+  return compact(words).join(' ');
+}
 
 function getRoadLabel(road: Road, medium: Medium): string | null {
-  const { name, ref } = road;
-  const roadWord = isHighway(road) ? 'طريق' : 'شارع';
-  if (name && hasArabicLetter(name)) return isolateBidi(ROAD_WORD.test(name) ? name : `${roadWord} ${name}`);
-  if (name && /^\d+$/.test(name)) return `${roadWord} ${name}`;
-  if (name && medium === 'screen') return isolateBidi(name);
-  if (ref && /^\d+$/.test(ref)) return `الطريق ${ref}`;
-  return isHighway(road) ? 'الطريق السريع' : null;
+  const label = getRoadName(road)?.label;
+  if (label && (medium === 'screen' || hasArabicLetter(label))) return isolateBidi(label);
+  return getRouteNumberLabel(road) ?? (isHighway(road) ? UNNAMED_HIGHWAY : null);
 }
 
-function getAction({ maneuver, exitNumber, roundaboutExit }: Step): string {
-  if (roundaboutExit) return `عند الدوّار، اسلك المخرج ${spellOrdinal(roundaboutExit)}`;
-  if (exitNumber) return ACTIONS[maneuver].replace('المخرج', () => `المخرج ${isolateBidi(exitNumber)}`);
-  return ACTIONS[maneuver];
-}
-
-export function phraseDeparture(road: Road, bearingDeg: number, medium: Medium): string {
-  const action = `${ACTIONS.depart} ${COMPASS_DIRECTIONS[Math.round(bearingDeg / 45) % COMPASS_DIRECTIONS.length]}`;
-  const label = getRoadLabel(road, medium);
-  return label ? `${action} في ${label}` : action;
-}
-
-export function phraseArrival(maneuver: Maneuver, isFarFromRoad: boolean): string {
-  return isFarFromRoad ? 'تصل إلى أقرب نقطة من وجهتك' : ACTIONS[maneuver];
+function phraseAction({ type, modifier, exitNumber, roundaboutExit, target }: Step): string {
+  const side = modifier && SIDE_NOUNS[modifier];
+  const towardsSide = modifier && SIDE_ADVERBS[modifier];
+  switch (type) {
+    case 'slight-turn':
+      return `انعطف قليلًا ${towardsSide}`;
+    case 'turn':
+      return `انعطف ${towardsSide}`;
+    case 'sharp-turn':
+      return `انعطف بحدّة ${towardsSide}`;
+    case 'u-turn':
+      return 'خذ يوتيرن';
+    case 'fork':
+      return `الزم ${side}`;
+    case 'ramp':
+      return `خذ ${side}`;
+    case 'exit':
+      return joinWords('خذ المخرج', exitNumber && isolateBidi(exitNumber), `على ${side}`);
+    case 'service-road':
+      return `ادخل طريق الخدمة على ${side}`;
+    case 'main-road':
+      return target?.isDirect ? `خذ ${side}` : `خذ ${side} إلى الطريق الرئيسي`;
+    case 'merge':
+      return 'ادخل';
+    case 'roundabout':
+      return roundaboutExit ? `عند الدوّار، خذ المخرج ${spellOrdinal(roundaboutExit)}` : 'ادخل الدوّار';
+  }
 }
 
 export function phraseStep(step: Step, medium: Medium): string {
-  const action = getAction(step);
-  if (step.maneuver === 'service-road') return action;
-  if (step.destination && hasArabicLetter(step.destination)) return `${action} باتجاه ${isolateBidi(step.destination)}`;
-  const label = step.road.isRoundabout ? null : getRoadLabel(step.road, medium);
-  if (!label) return action;
-  return `${action} ${step.maneuver === 'merge' ? 'في' : 'إلى'} ${label}`;
+  const { type, target, signedDestination, laterSides = [] } = step;
+  const action = [phraseAction(step), ...laterSides.map((side) => `الزم ${SIDE_NOUNS[side]}`)].join(' ثم ');
+  if (signedDestination && hasArabicLetter(signedDestination)) {
+    return `${action} باتجاه ${isolateBidi(signedDestination)}`;
+  }
+  const label = target && getRoadLabel(target.road, medium);
+  if (type === 'u-turn') return joinWords(action, label && `في ${label}`);
+  if (type === 'merge') return `${action} ${label ?? UNNAMED_HIGHWAY}`;
+  return label ? `${action} ${target.isDirect ? 'إلى' : 'باتجاه'} ${label}` : action;
+}
+
+export function phraseDeparture(road: Road, bearingDeg: number, medium: Medium): string {
+  const label = getRoadLabel(road, medium);
+  const direction = COMPASS_DIRECTIONS[Math.round(bearingDeg / 45) % COMPASS_DIRECTIONS.length];
+  return joinWords('انطلق', direction, label && `في ${label}`);
+}
+
+export function phraseStopDeparture(road: Road, isTurningBack: boolean, medium: Medium): string {
+  const label = getRoadLabel(road, medium);
+  return joinWords(isTurningBack ? 'ارجع بالاتجاه المعاكس' : 'واصل السير', label && `في ${label}`);
+}
+
+/** `stopNumber` counts from 1, and is null for the trip's destination. */
+export function phraseArrival(stopNumber: number | null, side: Side | null, isFarFromRoad: boolean): string {
+  const goal = stopNumber === null ? 'وجهتك' : `التوقف ${spellOrdinal(stopNumber)}`;
+  if (isFarFromRoad) return `تصل إلى أقرب نقطة من ${goal}`;
+  return side ? `تجد ${goal} على ${SIDE_NOUNS[side]}` : `تصل إلى ${goal}`;
 }

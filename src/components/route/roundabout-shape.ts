@@ -8,9 +8,12 @@ export interface ManeuverShape {
 
 type Point = [x: number, y: number];
 
-const CENTRE: Point = [12, 12];
+const ICON_CENTRE: Point = [12, 12];
+/** The ring moves away from the exit, to leave room for the arrowhead. */
+const RING_OFFSET = 1.6;
+const ENTRY_Y = 22;
 const RING_RADIUS = 4;
-const ARM_RADIUS = 10.7;
+const ARM_RADIUS = 12.2;
 const ARROWHEAD_LENGTH = 3.9;
 const ENTRY_BEARING_DEG = 180;
 /** A sharper exit would be drawn over the entry. */
@@ -25,10 +28,11 @@ function movePoint([x, y]: Point, bearingDeg: number, distance: number): Point {
 /** Draws the counterclockwise way from an entry at the bottom to an exit `exitAngleDeg` to the right of straight on. */
 export function createRoundaboutShape(exitAngleDeg: number): ManeuverShape {
   const bearingDeg = clamp(exitAngleDeg, -MAX_EXIT_ANGLE_DEG, MAX_EXIT_ANGLE_DEG);
-  const start = movePoint(CENTRE, ENTRY_BEARING_DEG, ARM_RADIUS);
-  const entry = movePoint(CENTRE, ENTRY_BEARING_DEG, RING_RADIUS);
-  const exit = movePoint(CENTRE, bearingDeg, RING_RADIUS);
-  const tip = movePoint(CENTRE, bearingDeg, ARM_RADIUS);
+  const centre = movePoint(ICON_CENTRE, bearingDeg, -RING_OFFSET);
+  const start: Point = [centre[0], ENTRY_Y];
+  const entry = movePoint(centre, ENTRY_BEARING_DEG, RING_RADIUS);
+  const exit = movePoint(centre, bearingDeg, RING_RADIUS);
+  const tip = movePoint(centre, bearingDeg, ARM_RADIUS);
   const [leftBarb, rightBarb] = [-135, 135].map((angleDeg) => movePoint(tip, bearingDeg + angleDeg, ARROWHEAD_LENGTH));
   const arc = `A${RING_RADIUS} ${RING_RADIUS} 0`;
   const isLargeArc = bearingDeg < 0;

@@ -1,0 +1,102 @@
+import { MAX_MEDIAN_CROSSING_M, MEDIAN_U_TURN_MIN_ANGLE_DEG } from '../dataset/median-u-turn';
+import { getRoadRank, isHighway, type Road } from '../dataset/road-graph';
+import { classifyAngle, classifyJunction, getSide, SLIGHT_MAX_ANGLE_DEG } from './classify-junction';
+import { getTotalAngleDeg, MAX_TURN_LANE_M, skipRoads, type Junction } from './junctions';
+import { hasServiceRoadName, haveSameName } from './road-names';
+import { isAtRoundabout, matchRoundabout } from './roundabouts';
+import type { Step, StepManeuver } from './step';
+
+/** A longer ramp is announced as a ramp, and a shorter one as the turn that it makes. */
+const MAX_SLIP_LANE_M = 150;
+/** After a shorter ramp, the merge needs no instruction of its own. */
+const MIN_MERGE_RAMP_M = 400;
+/** Opposite turns that are this close are one staggered crossing, which drivers see as straight on. */
+const MAX_STAGGER_M = 15;
+
+/** Matches two left turns across a median, or a dedicated lane that leads onto the opposite carriageway. */
+function matchUTurn(junctions: Junction[], first: Junction, { modifier }: StepManeuver): Step | null {
+  if (!first.from.isOneWay || modifier !== 'left') return null;
+  let isDedicatedLane = true;
+  for (let index = first.index + 1; index < junctions.length; index++) {
+    const last = junctions[index];
+    const { road } = last.taken;
+    isDedicatedLane &&= last.from.isRamp || (last.from.isOneWay && last.from.name === null);
+    const maxLengthM = isDedicatedLane ? MAX_TURN_LANE_M : MAX_MEDIAN_CROSSING_M;
+    if (last.offsetM - first.offsetM > maxLengthM || road.isRoundabout) return null;
+    if (road.isOneWay && !road.isRamp && Math.abs(getTotalAngleDeg(first, last)) >= MEDIAN_U_TURN_MIN_ANGLE_DEG) {
+      return { type: 'u-turn', modifier: null, first, last };
+    }
+  }
+  return null;
+}
+
+/** A service road has that name, or is a lesser one-way road with the name of the road beside it. */
+function isServiceRoadOf(road: Road, mainRoad: Road): boolean {
+  if (hasServiceRoadName(mainRoad) || getRoadRank(road) < getRoadRank(mainRoad)) return false;
+  const isLesser = road.isOneWay && getRoadRank(road) > getRoadRank(mainRoad);
+  return hasServiceRoadName(road) || (isLesser && haveSameName(road, mainRoad));
+}
+
+/** Reads a ramp by where it ends: on a parallel road, or after a turn when it is a short slip lane. */
+function matchRamp(junctions: Junction[], first: Junction, maneuver: StepManeuver): Step | null {
+  const last = skipRoads(junctions, first, (road) => road.isRamp);
+  const hasLaterChoice = junctions.slice(first.index + 1, last.index).some((junction) => classifyJunction(junction));
+  if (hasLaterChoice || isAtRoundabout(last)) return null;
+
+  const { type, modifier } = maneuver;
+  const angleDeg = getTotalAngleDeg(first, last);
+  if (Math.abs(angleDeg) > SLIGHT_MAX_ANGLE_DEG) {
+    const isSlipLane =
+      last.offsetM - first.offsetM <= MAX_SLIP_LANE_M && type !== 'exit' && modifier === getSide(angleDeg);
+    return isSlipLane ? { ...classifyAngle(angleDeg), first, last } : null;
+  }
+  if (modifier === 'right' && !first.exitNumber && isServiceRoadOf(last.taken.road, first.from)) {
+    return { type: 'service-road', modifier, first, last };
+  }
+  if (modifier === 'left' && isServiceRoadOf(first.from, last.taken.road)) {
+    return { type: 'main-road', modifier, first, last };
+  }
+  return null;
+}
+
+function isStaggeredCrossing(first: Junction, second: Junction | undefined): boolean {
+  return (
+    second !== undefined &&
+    second.offsetM - first.offsetM <= MAX_STAGGER_M &&
+    !isAtRoundabout(first) &&
+    !isAtRoundabout(second) &&
+    Math.abs(first.taken.angleDeg) > SLIGHT_MAX_ANGLE_DEG &&
+    Math.abs(getTotalAngleDeg(first, second)) < SLIGHT_MAX_ANGLE_DEG / 2 &&
+    first.others.every(({ angleDeg }) => Math.abs(angleDeg) > SLIGHT_MAX_ANGLE_DEG)
+  );
+}
+
+/** Returns the step that begins at `first`, or null where the driver only follows the road. */
+function matchStep(junctions: Junction[], first: Junction, previousOffsetM: number): Step | null {
+  const { from, taken, offsetM, exitNumber } = first;
+  if (isAtRoundabout(first)) return matchRoundabout(junctions, first);
+  const maneuver = classifyJunction(first);
+  if (maneuver) {
+    const longerStep = matchUTurn(junctions, first, maneuver) ?? matchRamp(junctions, first, maneuver);
+    return longerStep ?? { ...maneuver, first, last: first, exitNumber, signedDestination: taken.road.destination };
+  }
+  const isMerge = from.isRamp && isHighway(taken.road) && offsetM - previousOffsetM >= MIN_MERGE_RAMP_M;
+  return isMerge ? { type: 'merge', modifier: null, first, last: first } : null;
+}
+
+/** Returns the steps between departure and arrival. */
+export function listSteps(junctions: Junction[]): Step[] {
+  const steps: Step[] = [];
+  for (let index = 0; index < junctions.length; index++) {
+    if (isStaggeredCrossing(junctions[index], junctions[index + 1])) {
+      index++;
+      continue;
+    }
+    const step = matchStep(junctions, junctions[index], steps.at(-1)?.first.offsetM ?? 0);
+    if (step) {
+      steps.push(step);
+      index = step.last.index;
+    }
+  }
+  return steps;
+}

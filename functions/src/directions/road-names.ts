@@ -1,0 +1,47 @@
+import { foldText, hasArabicLetter } from '@darbak/core/text';
+import { memoize } from 'es-toolkit';
+import { isHighway, type Road } from '../dataset/road-graph';
+
+interface RoadName {
+  /** The name as the driver reads it, with a word for the kind of road. */
+  label: string;
+  /** Equal for every spelling of one road's name, and for its bridges and tunnels. */
+  key: string;
+}
+
+const ROAD_WORDS = new Set(
+  'شارع طريق طرق جسر كوبري كبري نفق دائري دوار ميدان جادة ممر مخرج كورنيش زقاق خط بولفار بوليفارد street st road rd tunnel'
+    .split(' ')
+    .flatMap((word) => [word, `ال${word}`].map(foldText)),
+);
+/** As in «طريق 15 - طريق الملك خالد». */
+const ROUTE_NUMBER_PREFIX = /^(نفق )?طريق \d+ ?- ?(?=\S)/;
+/** A description that a mapper entered as a name. */
+const GENERIC_NAME = /^(exit|ramp|u.?turn|مخرج|دوران|يوتيرن)$/i;
+const SERVICE_ROAD_NAME = /الخدم[ةه]|الفرعي$|service r|branch r/i;
+const DIGITS = /^\d+$/;
+
+export function getRouteNumberLabel({ ref }: Road): string | null {
+  return ref && DIGITS.test(ref) ? `الطريق ${ref}` : null;
+}
+
+/** Returns null for a road with neither a name nor a route number. */
+export const getRoadName = memoize((road: Road): RoadName | null => {
+  const name = road.name?.replace(ROUTE_NUMBER_PREFIX, '').replace(GENERIC_NAME, '') || getRouteNumberLabel(road);
+  if (!name) return null;
+  const words = foldText(name).split(/[^\p{L}\d]+/u);
+  const ownWords = words.filter((word) => !ROAD_WORDS.has(word));
+  const needsRoadWord = ownWords.length === words.length && (hasArabicLetter(name) || DIGITS.test(name));
+  const roadWord = isHighway(road) || road.roadClass === 'primary' ? 'طريق' : 'شارع';
+  return { label: needsRoadWord ? `${roadWord} ${name}` : name, key: ownWords.join('') || name };
+});
+
+/** False when either road is unnamed. */
+export function haveSameName(first: Road, second: Road): boolean {
+  const key = getRoadName(first)?.key;
+  return key !== undefined && key === getRoadName(second)?.key;
+}
+
+export function hasServiceRoadName({ name }: Road): boolean {
+  return name !== null && SERVICE_ROAD_NAME.test(name);
+}

@@ -9,6 +9,7 @@ export class Refusal extends Error {
     readonly code: ErrorCode,
     message: string,
     readonly scope?: 'address',
+    readonly stopIndex?: number,
   ) {
     super(message);
   }

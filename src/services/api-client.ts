@@ -23,6 +23,7 @@ export class ApiError extends Error {
     readonly code: ApiErrorCode,
     message: string = code,
     readonly scope?: 'address',
+    readonly stopIndex?: number,
   ) {
     super(message);
   }
@@ -110,7 +111,12 @@ export function createApiClient(baseUrl: string, clock: Clock): ApiClient {
         const response = isAxiosError(error) ? error.response : undefined;
         readServerTime(response);
         const refusal = refusalSchema.safeParse(response?.data).data;
-        throw new ApiError(refusal?.code ?? 'unreachable', `${name}: ${refusal?.error ?? error}`, refusal?.scope);
+        throw new ApiError(
+          refusal?.code ?? 'unreachable',
+          `${name}: ${refusal?.error ?? error}`,
+          refusal?.scope,
+          refusal?.stopIndex,
+        );
       }
     },
   };

@@ -46,7 +46,7 @@ export class LocalApi implements ApiClient {
     try {
       return await this.handlers[name](requestSchema.parse(request), options?.credentials);
     } catch (error) {
-      throw error instanceof Refusal ? new ApiError(error.code, error.message, error.scope) : error;
+      throw error instanceof Refusal ? new ApiError(error.code, error.message, error.scope, error.stopIndex) : error;
     } finally {
       this.serverClock.synchronize(this.getBackendNowMs());
     }

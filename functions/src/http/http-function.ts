@@ -60,8 +60,11 @@ export function createHttpFunction<Input extends z.ZodType, Output extends z.Zod
       const reply = await handler(parseRequest(endpoint, request), request);
       (reply instanceof JsonReply ? reply : new JsonReply(reply)).sendTo(request, response);
     } catch (error) {
-      const { code, message, scope } = toRefusal(error);
-      response.status(ERROR_STATUSES[code]).set('Cache-Control', 'no-store').json({ error: message, code, scope });
+      const { code, message, scope, stopIndex } = toRefusal(error);
+      response
+        .status(ERROR_STATUSES[code])
+        .set('Cache-Control', 'no-store')
+        .json({ error: message, code, scope, stopIndex });
     }
   });
 }

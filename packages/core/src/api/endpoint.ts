@@ -32,6 +32,8 @@ export const ERROR_STATUSES = {
   unconnected_cities: 422,
   no_road_nearby: 422,
   already_there: 422,
+  trip_too_long: 422,
+  unmatched_polyline: 422,
   shortened_link: 422,
   link_without_location: 422,
   short_address: 422,
@@ -47,6 +49,8 @@ export const refusalSchema = z.object({
   code: z.enum(Object.keys(ERROR_STATUSES) as ErrorCode[]),
   /** Present when the limit is that of the network address, which the caller may share with others. */
   scope: z.literal('address').optional(),
+  /** The index in the request's `stops` of the stop that was refused. */
+  stopIndex: z.int().optional(),
 });
 
 const EARLIEST_TIME_MS = Date.UTC(2000, 0);

@@ -10,12 +10,18 @@ export interface EdgePath {
   endFraction: number;
 }
 
+/** Returns the share of the edge at `index` that the path covers. */
+export function getCoveredFraction({ edges, startFraction, endFraction }: EdgePath, index: number): number {
+  return (index === edges.length - 1 ? endFraction : 1) - (index === 0 ? startFraction : 0);
+}
+
 /** Returns the distance that the path covers on each of its edges. */
-export function getCoveredLengthsM(graph: RoadGraph, { edges, startFraction, endFraction }: EdgePath): number[] {
-  return edges.map((edge, index) => {
-    const coveredFraction = (index === edges.length - 1 ? endFraction : 1) - (index === 0 ? startFraction : 0);
-    return graph.edgeLengthM[edge] * coveredFraction;
-  });
+export function getCoveredLengthsM(graph: RoadGraph, path: EdgePath): number[] {
+  return path.edges.map((edge, index) => graph.edgeLengthM[edge] * getCoveredFraction(path, index));
+}
+
+export function getPathEnd({ edges, endFraction }: EdgePath): { edge: number; fraction: number } {
+  return { edge: edges[edges.length - 1], fraction: endFraction };
 }
 
 export function getPathPoints(graph: RoadGraph, path: EdgePath): LatLng[] {
@@ -24,10 +30,16 @@ export function getPathPoints(graph: RoadGraph, path: EdgePath): LatLng[] {
   return slicePath(line, startM, startM + sum(getCoveredLengthsM(graph, path)));
 }
 
-/** Returns the fraction of the length of `path` that lies on `links`. */
+/** Returns the fraction of the length of `path` that lies on `links`, or 1 when it has no length. */
 export function getSharedFraction(graph: RoadGraph, path: EdgePath, links: Set<number>): number {
-  const lengthsM = getCoveredLengthsM(graph, path);
-  return sum(lengthsM.filter((_, index) => links.has(graph.edgeLink[path.edges[index]]))) / sum(lengthsM);
+  let lengthM = 0;
+  let sharedLengthM = 0;
+  path.edges.forEach((edge, index) => {
+    const coveredM = graph.edgeLengthM[edge] * getCoveredFraction(path, index);
+    lengthM += coveredM;
+    if (links.has(graph.edgeLink[edge])) sharedLengthM += coveredM;
+  });
+  return lengthM === 0 ? 1 : sharedLengthM / lengthM;
 }
 
 export function getPathLinks(graph: RoadGraph, { edges }: EdgePath): Set<number> {

@@ -1,28 +1,56 @@
 import type { RouteEvaluation } from '@darbak/core/api/route';
 import { CITIES, findCity, type RegionId } from '@darbak/core/cities';
+import type { LatLng } from '@darbak/core/geo';
 import { decodePolyline } from '@darbak/core/polyline';
-import { createSpeedModel } from '../speed-model/speed-model';
-import { matchPolyline } from './match-polyline';
+import { sortBy } from 'es-toolkit';
+import { matchPolyline, MAX_MATCH_UNIT_COUNT } from './match-polyline';
 import { mergeLevelSpans, PathEvaluator } from './path-conditions';
-import type { RegionState } from './region-state';
+import type { RegionStateReader } from './region-state';
+import { WorkBudget } from './work-budget';
+
+/** A line may start on a road just outside its city. */
+export function findLineRegion(points: LatLng[]): RegionId | null {
+  const coveredPoint = points.find((point) => findCity(point) !== null);
+  const city = coveredPoint && findCity(coveredPoint);
+  return city ? CITIES[city].region : null;
+}
 
 /** Evaluates a saved route on the roads that it follows today, which may come from a later dataset. */
 export async function evaluatePolyline(
   polyline: string,
-  getRegionState: (region: RegionId) => Promise<RegionState>,
+  getRegionState: RegionStateReader,
+  budget?: WorkBudget,
 ): Promise<RouteEvaluation> {
   const points = decodePolyline(polyline);
-  const coveredPoint = points.find((point) => findCity(point) !== null);
-  const city = coveredPoint && findCity(coveredPoint);
-  if (!city) return { status: 'unknown' };
+  const region = findLineRegion(points);
+  if (!region) return { status: 'unknown' };
 
-  const { dataset, region, graph, timeMs, speedModel, usualSpeedModel } = await getRegionState(CITIES[city].region);
-  const path = matchPolyline(graph, points);
-  if (!path) return { status: 'unknown' };
+  const { graph, speedModel } = await getRegionState(region);
+  const paths = matchPolyline(graph, points, budget);
+  if (!paths) return { status: 'unknown' };
 
-  const evaluator = new PathEvaluator(graph, path, usualSpeedModel);
+  const evaluator = new PathEvaluator(graph, paths);
   const conditions = evaluator.getConditions(speedModel);
-  const typicalStatus = evaluator.getConditions(createSpeedModel(dataset, region, timeMs)).status;
+  const typicalStatus = evaluator.getConditions(speedModel.getTypicalModel()).status;
   const spans = mergeLevelSpans(evaluator.listSpans(speedModel));
   return { ...conditions, spans, isExpected: conditions.status === typicalStatus };
+}
+
+/**
+ * Evaluates the routes of one request or one user within `MAX_MATCH_UNIT_COUNT`. Each gets an equal share of what the
+ * shorter ones left, and is `unknown` if it needs more.
+ */
+export async function evaluatePolylines(
+  polylines: string[],
+  getRegionState: RegionStateReader,
+): Promise<RouteEvaluation[]> {
+  const evaluations = new Array<RouteEvaluation>(polylines.length);
+  let remainingUnitCount = MAX_MATCH_UNIT_COUNT;
+  let remainingLineCount = polylines.length;
+  for (const [index, polyline] of sortBy([...polylines.entries()], [([, { length }]) => length])) {
+    const budget = new WorkBudget(remainingUnitCount / remainingLineCount--);
+    evaluations[index] = await evaluatePolyline(polyline, getRegionState, budget);
+    remainingUnitCount -= budget.spentCount;
+  }
+  return evaluations;
 }

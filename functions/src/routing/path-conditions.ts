@@ -1,110 +1,144 @@
-import type { LevelSpan, RouteConditions, RouteSpan } from '@darbak/core/api/route';
-import { getTravelTimeS } from '@darbak/core/speed';
+import type { LevelSpan, RouteConditions, RouteLeg, RouteSpan } from '@darbak/core/api/route';
+import { SECOND_MS } from '@darbak/core/time';
 import { getRouteStatus, getTrafficLevel, type SpeedSource } from '@darbak/core/traffic-level';
-import { round, sumBy } from 'es-toolkit';
-import { getCoveredLengthsM, type EdgePath } from '../dataset/edge-path';
-import { getEdgeRoad, getTurnDurationS, NO_SEGMENT, type RoadGraph } from '../dataset/road-graph';
-import type { RoadSpeed, SpeedModel } from '../speed-model/speed-model';
+import { round, sum, sumBy } from 'es-toolkit';
+import type { EdgePath } from '../dataset/edge-path';
+import { getEdgeRoad, NO_SEGMENT, type RoadGraph } from '../dataset/road-graph';
+import { getRoadDelayS, getRoadDurationS, type RoadSpeed, type SpeedModel } from '../speed-model/speed-model';
+import { listStretches, type Stretch } from './stretches';
 
-/** Consecutive edges of a path that share one speed in any traffic. */
-interface Stretch {
-  edge: number;
-  lengthM: number;
-  turnDurationS: number;
+/** One stretch at the time when the car reaches it. */
+interface Traversal {
+  stretch: Stretch;
+  speed: RoadSpeed;
+  durationS: number;
 }
 
 /** A path is labelled live when at least this share of its length has measured speeds, or when it has a measured jam. */
 const MIN_LIVE_LENGTH_SHARE = 0.3;
+/** Speeds are read at the multiple of this interval after the departure that is nearest to the car's time. */
+const FORECAST_STEP_S = 120;
+const PARALLEL_ROADS = { main: 'service', service: 'main' } as const;
 
-function listStretches(graph: RoadGraph, path: EdgePath): Stretch[] {
-  const stretches: Stretch[] = [];
-  getCoveredLengthsM(graph, path).forEach((lengthM, index) => {
-    const edge = path.edges[index];
-    const turnDurationS = index === 0 ? 0 : getTurnDurationS(graph, path.edges[index - 1], edge);
-    const last = stretches.at(-1);
-    const isSameSegment =
-      last &&
-      graph.edgeSegment[edge] !== NO_SEGMENT &&
-      graph.edgeSegment[edge] === graph.edgeSegment[last.edge] &&
-      getEdgeRoad(graph, edge) === getEdgeRoad(graph, last.edge);
-    if (isSameSegment) {
-      last.lengthM += lengthM;
-      last.turnDurationS += turnDurationS;
-    } else {
-      stretches.push({ edge, lengthM, turnDurationS });
-    }
-  });
-  return stretches;
+function sumDurationsS(traversals: Traversal[]): number {
+  return Math.round(traversals.reduce((totalS, { durationS }) => totalS + durationS, 0));
 }
 
-/** Evaluates one path under any number of speed models. */
+function getSource(traversals: Traversal[], lengthM: number): SpeedSource {
+  if (traversals.some(({ speed }) => speed.source === 'reported')) return 'reported';
+  const live = traversals.filter(({ speed }) => speed.source === 'live');
+  const hasLiveJam = live.some(({ speed }) => getTrafficLevel(speed) === 'red');
+  const liveLengthM = sumBy(live, ({ stretch }) => stretch.lengthM);
+  return hasLiveJam || liveLengthM > lengthM * MIN_LIVE_LENGTH_SHARE ? 'live' : 'typical';
+}
+
+/** Evaluates the legs of one route for any departure. Each method takes the speed model of the time of departure. */
 export class PathEvaluator {
   private readonly stretches: Stretch[];
-  private readonly usualDurationS: number;
 
+  /** `staysS` holds the time spent at the end of each leg. */
   constructor(
     private readonly graph: RoadGraph,
-    path: EdgePath,
-    usualSpeedModel: SpeedModel,
+    legs: EdgePath[],
+    private readonly staysS: number[] = [],
   ) {
-    this.stretches = listStretches(graph, path);
-    this.usualDurationS = this.getDurationS(this.getSpeeds(usualSpeedModel), 'currentSpeed');
+    this.stretches = listStretches(graph, legs);
+  }
+
+  /** Returns the driving time. */
+  getDurationS(speedModel: SpeedModel): number {
+    return sumDurationsS(this.listTraversals(speedModel));
+  }
+
+  getArrivalMs(speedModel: SpeedModel): number {
+    return speedModel.timeMs + (this.getDurationS(speedModel) + sum(this.staysS)) * SECOND_MS;
   }
 
   getConditions(speedModel: SpeedModel): RouteConditions {
-    const { usualDurationS } = this;
-    const speeds = this.getSpeeds(speedModel);
-    const getLengthM = (isIncluded: (speed: RoadSpeed) => boolean): number =>
-      sumBy(this.stretches, ({ lengthM }, index) => (isIncluded(speeds[index]) ? lengthM : 0));
+    const traversals = this.listTraversals(speedModel);
+    const totals = { lengthM: 0, redLengthM: 0, delayS: 0, hasClosure: false };
+    for (const { stretch, speed } of traversals) {
+      totals.lengthM += stretch.lengthM;
+      totals.delayS += getRoadDelayS(speed, stretch.lengthM);
+      totals.hasClosure ||= speed.closed;
+      if (getTrafficLevel(speed) === 'red') totals.redLengthM += stretch.lengthM;
+    }
 
-    const lengthM = Math.round(getLengthM(() => true));
-    const durationS = this.getDurationS(speeds, 'currentSpeed');
-    const delayS = durationS - this.getDurationS(speeds, 'freeFlowSpeed');
-    const redLengthM = getLengthM((speed) => getTrafficLevel(speed) === 'red');
-    const hasClosure = speeds.some(({ closed }) => closed);
-    const status = getRouteStatus({ hasClosure, lengthM, redLengthM, delayS, usualDurationS });
-
-    let source: SpeedSource = 'typical';
-    if (getLengthM((speed) => speed.source === 'live') > lengthM * MIN_LIVE_LENGTH_SHARE) source = 'live';
-    if (speeds.some((speed) => speed.source === 'live' && getTrafficLevel(speed) === 'red')) source = 'live';
-    if (speeds.some((speed) => speed.source === 'reported')) source = 'reported';
-    return { status, source, lengthM, durationS, delayS, usualDurationS };
+    const lengthM = Math.round(totals.lengthM);
+    const delayS = Math.round(totals.delayS);
+    const durationS = sumDurationsS(traversals);
+    const usualDurationS = this.getDurationS(speedModel.getTypicalModel());
+    const status = getRouteStatus({ ...totals, delayS, usualDurationS });
+    return { status, source: getSource(traversals, lengthM), lengthM, durationS, delayS, usualDurationS };
   }
 
+  /** Counts the edges that have a closure report, confirmed or not. */
+  countClosures(speedModel: SpeedModel): number {
+    return sumBy(this.listTraversals(speedModel), ({ stretch, speed }) =>
+      speed.closed || speed.hasUnconfirmedClosure ? stretch.edgeCount : 0,
+    );
+  }
+
+  /** Rounds the running totals, so that the legs add up to the route's length and duration. */
+  listLegs(speedModel: SpeedModel): RouteLeg[] {
+    const ends = [{ lengthM: 0, durationS: 0 }];
+    for (const { stretch, durationS } of this.listTraversals(speedModel)) {
+      const end = (ends[stretch.legIndex + 1] ??= { ...ends[stretch.legIndex] });
+      end.lengthM += stretch.lengthM;
+      end.durationS += durationS;
+    }
+    return ends.slice(1).map(({ lengthM, durationS }, index) => ({
+      lengthM: Math.round(lengthM) - Math.round(ends[index].lengthM),
+      durationS: Math.round(durationS) - Math.round(ends[index].durationS),
+    }));
+  }
+
+  /** No span continues through a stop. */
   listSpans(speedModel: SpeedModel): RouteSpan[] {
-    const { graph } = this;
-    const speeds = this.getSpeeds(speedModel);
+    const { graph, stretches } = this;
     const spans: RouteSpan[] = [];
     let endM = 0;
-    this.stretches.forEach(({ edge, lengthM, turnDurationS }, index) => {
-      const { speedLimitKmh, isTunnel } = getEdgeRoad(graph, edge);
-      const segmentId = graph.edgeSegment[edge] === NO_SEGMENT ? null : graph.edgeSegment[edge];
-      const level = getTrafficLevel(speeds[index]);
+    this.listTraversals(speedModel).forEach(({ stretch, speed, durationS }, index) => {
+      const { speedLimitKmh, isTunnel } = getEdgeRoad(graph, stretch.edge);
+      const segmentId = graph.edgeSegment[stretch.edge] === NO_SEGMENT ? null : graph.edgeSegment[stretch.edge];
+      const level = getTrafficLevel(speed);
+      const parallelRoad = stretch.carriageway && PARALLEL_ROADS[stretch.carriageway];
       const last = spans.at(-1);
       const continuesLast =
         last?.segmentId === segmentId &&
         last.level === level &&
         last.speedLimitKmh === speedLimitKmh &&
-        last.isTunnel === isTunnel;
-      let durationS = getTravelTimeS(lengthM, speeds[index].currentSpeed) + turnDurationS;
+        last.isTunnel === isTunnel &&
+        last.parallelRoad === parallelRoad &&
+        stretches[index - 1].legIndex === stretch.legIndex;
+      endM += stretch.lengthM;
       if (continuesLast) {
-        durationS += last.durationS;
-        spans.pop();
+        last.endM = Math.round(endM);
+        last.durationS += durationS;
+      } else {
+        spans.push({ endM: Math.round(endM), level, durationS, segmentId, speedLimitKmh, isTunnel, parallelRoad });
       }
-      endM += lengthM;
-      spans.push({ endM: Math.round(endM), level, durationS: round(durationS, 1), segmentId, speedLimitKmh, isTunnel });
     });
+    for (const span of spans) span.durationS = round(span.durationS, 1);
     return spans;
   }
 
-  private getSpeeds(speedModel: SpeedModel): RoadSpeed[] {
-    return this.stretches.map(({ edge }) => speedModel.getEdgeSpeed(this.graph, edge));
-  }
-
-  private getDurationS(speeds: RoadSpeed[], speedKey: 'currentSpeed' | 'freeFlowSpeed'): number {
-    const getStretchDurationS = ({ lengthM, turnDurationS }: Stretch, index: number): number =>
-      getTravelTimeS(lengthM, speeds[index][speedKey]) + turnDurationS;
-    return Math.round(sumBy(this.stretches, getStretchDurationS));
+  private listTraversals(departureModel: SpeedModel): Traversal[] {
+    let speedModel = departureModel;
+    let modelOffsetS = 0;
+    let elapsedS = 0;
+    let legIndex = 0;
+    return this.stretches.map((stretch) => {
+      if (stretch.legIndex > legIndex) elapsedS += this.staysS[legIndex++] ?? 0;
+      if (elapsedS > modelOffsetS + FORECAST_STEP_S / 2) {
+        modelOffsetS = Math.round(elapsedS / FORECAST_STEP_S) * FORECAST_STEP_S;
+        speedModel = departureModel.getModelAt(departureModel.timeMs + modelOffsetS * SECOND_MS);
+      }
+      const speed = speedModel.getEdgeSpeed(this.graph, stretch.edge);
+      const durationS = getRoadDurationS(speed, stretch.lengthM, stretch.turnDurationS);
+      elapsedS += durationS;
+      return { stretch, speed, durationS };
+    });
   }
 }
 

@@ -1,128 +1,118 @@
-import type { ForecastEntry, Route, RouteRequest, RouteResponse } from '@darbak/core/api/route';
-import { CITIES, type RegionId } from '@darbak/core/cities';
-import { getDistanceM, type LatLng } from '@darbak/core/geo';
-import { decodePolyline, encodePolyline } from '@darbak/core/polyline';
-import { MINUTE_MS, toIsoString } from '@darbak/core/time';
-import { getPathLinks, getPathPoints, getSharedFraction, type EdgePath } from '../dataset/edge-path';
+import type { RouteRequest, RouteResponse } from '@darbak/core/api/route';
+import { getDistanceM } from '@darbak/core/geo';
+import { createPath } from '@darbak/core/path';
+import { decodePolyline } from '@darbak/core/polyline';
+import { getTravelTimeS } from '@darbak/core/speed';
+import { MINUTE_MS, SECOND_MS } from '@darbak/core/time';
+import { sortBy, sumBy } from 'es-toolkit';
+import { getPathLinks, getSharedFraction, type EdgePath } from '../dataset/edge-path';
 import type { RoadGraph } from '../dataset/road-graph';
-import { snapToRoad, type EdgePosition } from '../dataset/snapping';
-import { buildInstructions } from '../directions/instructions';
-import { Refusal, requireCity } from '../refusal';
-import { createSpeedModel } from '../speed-model/speed-model';
-import { findAlternatives, MAX_ALTERNATIVE_COUNT, MAX_EXTRA_TIME_FRACTION } from './alternatives';
-import { searchFastestPath } from './fastest-path';
-import { PathEvaluator } from './path-conditions';
-import { findPreferredPath } from './preferred-path';
+import { Refusal } from '../refusal';
+import { describeRoute } from './describe-route';
+import { createItinerary, type Itinerary } from './itinerary';
+import { findPaths, MAX_ALTERNATIVE_COUNT, MAX_EXTRA_TIME_FRACTION } from './path-search/alternatives';
+import { getPathCostS, getPathDurationS } from './path-search/path-costs';
+import { borrowSearchBuffers, type SearchBuffers } from './path-search/search-buffers';
+import { createFirstTrip, planLegs } from './plan-legs';
+import { findPreferredLegs } from './preferred-path';
 import type { RegionState } from './region-state';
-import type { Trip } from './trip';
+import { createTimedPath, type TimedPath } from './timed-path';
 import { getViaNames } from './via-names';
 
-const MAX_SNAP_DISTANCE_M = 8000;
+interface RouteQuery {
+  state: RegionState;
+  itinerary: Itinerary;
+  arriveByMs: number | undefined;
+  buffers: SearchBuffers;
+}
+
 const MIN_TRIP_DISTANCE_M = 10;
+/** Bounds the work of a trip with stops, as the sum of the straight lines between its points. */
+const MAX_TRIP_DISTANCE_M = 750_000;
 /** Ends that are farther apart than this, but nearest to one point of a road, have no road between them. */
 const SAME_PLACE_DISTANCE_M = 150;
 const SAME_PATH_FRACTION = 0.995;
-const FORECAST_OFFSETS_MS = [0, 30, 60, 90, 120, 150, 180].map((minutes) => minutes * MINUTE_MS);
+/** Gives a first guess of the departure for `arriveBy`. */
+const STRAIGHT_LINE_SPEED_KMH = 35;
+const MAX_GUESS_ERROR_MS = 5 * MINUTE_MS;
 
-export function getTripRegion({ origin, destination }: RouteRequest): RegionId {
-  const originCity = requireCity(origin, 'origin');
-  const destinationCity = requireCity(destination, 'destination');
-  if (CITIES[originCity].region !== CITIES[destinationCity].region) {
-    throw new Refusal('unconnected_cities', `The dataset has no roads between ${originCity} and ${destinationCity}`);
+function getStraightDistanceM({ origins, waypoints }: Itinerary): number {
+  return createPath([origins[0].point, ...waypoints.map(({ arrivals }) => arrivals[0].point)]).lengthM;
+}
+
+function requireTripDistance(itinerary: Itinerary, { origin, destination }: RouteRequest): void {
+  const distanceM = Math.round(getStraightDistanceM(itinerary));
+  if (distanceM > MAX_TRIP_DISTANCE_M) {
+    const message = `The straight lines through stops add up to ${distanceM} m; the limit is ${MAX_TRIP_DISTANCE_M}`;
+    throw new Refusal('trip_too_long', message);
   }
-  return CITIES[originCity].region;
-}
-
-function requireRoad(positions: EdgePosition[], parameterName: string): EdgePosition[] {
-  if (positions.length > 0) return positions;
-  throw new Refusal('no_road_nearby', `No road lies within ${MAX_SNAP_DISTANCE_M} m of ${parameterName}`);
-}
-
-export function createTrip(state: RegionState, request: RouteRequest): Trip {
-  const { dataset, region, graph } = state;
-  const origins = requireRoad(snapToRoad(graph, request.origin, MAX_SNAP_DISTANCE_M, request.headingDeg), 'origin');
-  const destinations = requireRoad(snapToRoad(graph, request.destination, MAX_SNAP_DISTANCE_M), 'destination');
-  if (getDistanceM(origins[0].point, destinations[0].point) < MIN_TRIP_DISTANCE_M) {
-    const code =
-      getDistanceM(request.origin, request.destination) <= SAME_PLACE_DISTANCE_M ? 'already_there' : 'no_road_nearby';
+  if (distanceM < MIN_TRIP_DISTANCE_M) {
+    const code = getDistanceM(origin, destination) <= SAME_PLACE_DISTANCE_M ? 'already_there' : 'no_road_nearby';
     throw new Refusal(code, `origin and destination are less than ${MIN_TRIP_DISTANCE_M} m apart by road`);
   }
-  return {
-    graph,
-    landmarks: dataset.getLandmarks(region),
-    edgeCostsS: state.getEdgeCostsS(),
-    edgeReachS: state.getEdgeReachS(),
-    origins,
-    destinations,
-  };
 }
 
-/** Returns the fastest path, then its alternatives. */
-export function findPaths({ graph, speedModel, usualSpeedModel }: RegionState, trip: Trip): EdgePath[] {
-  const getDurationS = (path: EdgePath): number =>
-    new PathEvaluator(graph, path, usualSpeedModel).getConditions(speedModel).durationS;
-
-  const { search, fastest } = searchFastestPath(trip);
-  const durationS = getDurationS(fastest);
-  // The search limits costs, which include penalties, so the limit on durations is checked here.
-  const alternatives = findAlternatives(search, fastest, durationS).filter(
-    (path) => getDurationS(path) <= durationS * (1 + MAX_EXTRA_TIME_FRACTION),
-  );
-  return [fastest, ...alternatives];
-}
-
-function getForecast({ dataset, region, timeMs, speedModel }: RegionState, evaluator: PathEvaluator): ForecastEntry[] {
-  return FORECAST_OFFSETS_MS.map((offsetMs) => {
-    const laterSpeedModel = createSpeedModel(dataset, region, timeMs + offsetMs, speedModel.observations);
-    const { durationS, status } = evaluator.getConditions(laterSpeedModel);
-    return { departAt: toIsoString(timeMs + offsetMs), durationS, status };
+/** Searches in the traffic of `timeMs`, then ranks the paths by the traffic that the car will meet on each. */
+function findRankedPaths({ state, itinerary, arriveByMs, buffers }: RouteQuery, timeMs: number): TimedPath[] {
+  const network = state.getNetwork(timeMs);
+  const candidates = findPaths(createFirstTrip(network, itinerary), buffers).map((leg) => {
+    const path = createTimedPath(state, itinerary, [leg], arriveByMs);
+    const penaltyS = getPathCostS(network, leg) - getPathDurationS(network, leg);
+    return { path, costS: path.durationS + penaltyS };
   });
+  const paths = sortBy(candidates, ['costS']).map(({ path }) => path);
+  // The search limits costs, which include penalties, so the limit on durations is checked here.
+  return paths.filter(({ durationS }) => durationS <= paths[0].durationS * (1 + MAX_EXTRA_TIME_FRACTION));
 }
 
-function describePath(state: RegionState, path: EdgePath, via: string | null, destination: LatLng): Route {
-  const { dataset, graph, speedModel, usualSpeedModel } = state;
-  const evaluator = new PathEvaluator(graph, path, usualSpeedModel);
-  const points = getPathPoints(graph, path);
-  const conditions = evaluator.getConditions(speedModel);
-  return {
-    ...conditions,
-    closureCount: path.edges
-      .map((edge) => speedModel.getEdgeSpeed(graph, edge))
-      .filter((speed) => speed.closed || speed.hasUnconfirmedClosure).length,
-    departAt: toIsoString(state.timeMs),
-    legs: [{ lengthM: conditions.lengthM, durationS: conditions.durationS }],
-    polyline: encodePolyline(points),
-    via,
-    instructions: buildInstructions(graph, path, points, destination),
-    spans: evaluator.listSpans(speedModel),
-    forecast: getForecast(state, evaluator),
-    destinationGapM: Math.round(getDistanceM(points[points.length - 1], destination)),
-    datasetVersion: dataset.manifest.datasetVersion,
-  };
+function guessDepartureMs(itinerary: Itinerary, arriveByMs: number): number {
+  const drivingS = getTravelTimeS(getStraightDistanceM(itinerary), STRAIGHT_LINE_SPEED_KMH);
+  return arriveByMs - (drivingS + sumBy(itinerary.waypoints, ({ stayS }) => stayS)) * SECOND_MS;
 }
 
-/** Returns the index at which `preferred` replaces its equal among `paths`, or else joins them as the last. */
-function getPreferredIndex(graph: RoadGraph, paths: EdgePath[], preferred: EdgePath): number {
-  const preferredLinks = getPathLinks(graph, preferred);
-  const index = paths.findIndex((path) => getSharedFraction(graph, path, preferredLinks) >= SAME_PATH_FRACTION);
+/** Returns the recommended path, then its alternatives. A trip with stops has no alternatives. */
+function findRecommendedPaths(query: RouteQuery): TimedPath[] {
+  const { state, itinerary, arriveByMs, buffers } = query;
+  const timeMs = arriveByMs === undefined ? state.timeMs : guessDepartureMs(itinerary, arriveByMs);
+  if (itinerary.waypoints.length > 1) {
+    return [createTimedPath(state, itinerary, planLegs(itinerary, timeMs, state.getNetwork, buffers), arriveByMs)];
+  }
+  const paths = findRankedPaths(query, timeMs);
+  const departAtMs = paths[0].speedModel.timeMs;
+  return Math.abs(departAtMs - timeMs) <= MAX_GUESS_ERROR_MS ? paths : findRankedPaths(query, departAtMs);
+}
+
+/** Returns the index at which `preferredLegs` replace their equal among `paths`, or else join them as the last. */
+function getPreferredIndex(graph: RoadGraph, paths: TimedPath[], preferredLegs: EdgePath[]): number {
+  const linkSets = preferredLegs.map((leg) => getPathLinks(graph, leg));
+  const index = paths.findIndex(({ legs }) =>
+    legs.every((leg, legIndex) => getSharedFraction(graph, leg, linkSets[legIndex]) >= SAME_PATH_FRACTION),
+  );
   return index === -1 ? Math.min(paths.length, MAX_ALTERNATIVE_COUNT) : index;
 }
 
 export function planRoutes(state: RegionState, request: RouteRequest): RouteResponse {
   const { graph } = state;
-  const trip = createTrip(state, request);
-  const paths = findPaths(state, trip);
+  const { arriveBy, preferredPolyline } = request;
+  const itinerary = createItinerary(graph, request);
+  requireTripDistance(itinerary, request);
+  const arriveByMs = arriveBy ? Date.parse(arriveBy) : undefined;
 
-  const preferred = request.preferredPolyline
-    ? findPreferredPath(trip, decodePolyline(request.preferredPolyline))
-    : null;
-  let preferredIndex: number | null = null;
-  if (preferred) {
-    preferredIndex = getPreferredIndex(graph, paths, preferred);
-    paths[preferredIndex] = preferred;
-  }
+  return borrowSearchBuffers(graph, (buffers) => {
+    const paths = findRecommendedPaths({ state, itinerary, arriveByMs, buffers });
+    const preferredLegs =
+      preferredPolyline && findPreferredLegs(state, itinerary, decodePolyline(preferredPolyline), buffers);
+    let preferredIndex: number | null = null;
+    if (preferredLegs) {
+      preferredIndex = getPreferredIndex(graph, paths, preferredLegs);
+      paths[preferredIndex] = createTimedPath(state, itinerary, preferredLegs, arriveByMs);
+    }
 
-  const viaNames = getViaNames(graph, paths);
-  const routes = paths.map((path, index) => describePath(state, path, viaNames[index], request.destination));
-  return { routes, preferredIndex };
+    const legsByRoute = paths.map(({ legs }) => legs);
+    const viaNames = getViaNames(graph, legsByRoute);
+    return {
+      routes: paths.map((path, index) => describeRoute(state, itinerary, path, viaNames[index])),
+      preferredIndex,
+    };
+  });
 }

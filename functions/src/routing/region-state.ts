@@ -4,9 +4,10 @@ import { once } from 'es-toolkit';
 import type { Dataset } from '../dataset/dataset';
 import type { RoadGraph } from '../dataset/road-graph';
 import type { Observations } from '../speed-model/observations';
-import { createSpeedModel, createUsualSpeedModel, type SpeedModel } from '../speed-model/speed-model';
-import { buildEdgeCosts } from './edge-costs';
-import { buildEdgeReach } from './edge-reach';
+import { createSpeedModel, type SpeedModel } from '../speed-model/speed-model';
+import { EdgeCosts } from './path-search/edge-costs';
+import { buildEdgeReach } from './path-search/edge-reach';
+import type { Network } from './path-search/trip';
 
 /** One region's roads and traffic for one minute of departure. */
 export interface RegionState {
@@ -15,10 +16,11 @@ export interface RegionState {
   graph: RoadGraph;
   timeMs: number;
   speedModel: SpeedModel;
-  usualSpeedModel: SpeedModel;
-  getEdgeCostsS(): Float32Array;
-  getEdgeReachS(): Uint16Array;
+  /** Returns the roads with the speeds that are forecast for `timeMs`. */
+  getNetwork(timeMs: number): Network;
 }
+
+export type RegionStateReader = (region: RegionId) => Promise<RegionState>;
 
 export function createRegionState(
   dataset: Dataset,
@@ -29,8 +31,16 @@ export function createRegionState(
   const graph = dataset.getGraph(region);
   const timeMs = floorToMinute(departAtMs);
   const speedModel = createSpeedModel(dataset, region, timeMs, observations);
-  const usualSpeedModel = createUsualSpeedModel(dataset, region);
-  const getEdgeCostsS = once(() => buildEdgeCosts(graph, speedModel));
   const getEdgeReachS = once(() => buildEdgeReach(graph, speedModel));
-  return { dataset, region, graph, timeMs, speedModel, usualSpeedModel, getEdgeCostsS, getEdgeReachS };
+
+  const createNetwork = (networkTimeMs: number): Network => ({
+    graph,
+    landmarks: dataset.getLandmarks(region),
+    edgeCosts: new EdgeCosts(graph, speedModel.getModelAt(networkTimeMs)),
+    edgeReachS: getEdgeReachS(),
+  });
+  const getDepartureNetwork = once(() => createNetwork(timeMs));
+  const getNetwork = (networkTimeMs: number): Network =>
+    networkTimeMs === timeMs ? getDepartureNetwork() : createNetwork(networkTimeMs);
+  return { dataset, region, graph, timeMs, speedModel, getNetwork };
 }

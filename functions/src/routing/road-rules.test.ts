@@ -1,7 +1,6 @@
 import { movePoint } from '@darbak/core/geo';
 import { createAsciiMap } from '@test/support/ascii-map';
-import { listAffectedEdges } from '../reports/report-road';
-import { NO_OBSERVATIONS } from '../speed-model/observations';
+import { createClosure } from '@test/support/routing';
 
 const BLOCK = `
     A---------B----x----C---------D
@@ -68,21 +67,78 @@ it('gives the distance from the end of the road to the destination', () => {
 
 describe('with a closure at x', () => {
   const map = createAsciiMap(BLOCK, BLOCK_WAYS);
-  function createClosure(isConfirmed: boolean) {
-    const edges = listAffectedEdges(map.graph, { ...map.points.x, type: 'closure', headingDeg: null });
-    const incident = { type: 'closure' as const, createdAtMs: 0, expiresAtMs: Infinity, isConfirmed };
-    return { observations: { ...NO_OBSERVATIONS, incidentsByEdge: new Map(edges.map((edge) => [edge, [incident]])) } };
-  }
+  const closeRoad = (isConfirmed: boolean) => ({
+    observations: createClosure(map.graph, map.points.x, { isConfirmed }),
+  });
 
   it.each([true, false])('goes around it when isConfirmed is %s', (isConfirmed) => {
-    expect(map.planTrip('A', 'D', createClosure(isConfirmed)).lengthM).toBe(DETOUR_M);
+    expect(map.planTrip('A', 'D', closeRoad(isConfirmed)).lengthM).toBe(DETOUR_M);
   });
 
   it('finds a way out from an origin on the closed road', () => {
-    expect(map.planTrip('x', 'D', createClosure(true))).toMatchObject({ lengthM: 150, status: 'grey' });
+    expect(map.planTrip('x', 'D', closeRoad(true))).toMatchObject({ lengthM: 150, status: 'grey' });
+  });
+
+  it.each([
+    ['x', 1],
+    ['A', 0],
+  ])('gives the route from %s a closureCount of %d', (origin, expected) => {
+    expect(map.planTrip(origin, 'D', closeRoad(false)).closureCount).toBe(expected);
   });
 
   it('keeps the penalty out of the duration', () => {
-    expect(map.planTrip('x', 'D', createClosure(false)).durationS).toBe(map.planTrip('x', 'D').durationS);
+    expect(map.planTrip('x', 'D', closeRoad(false)).durationS).toBe(map.planTrip('x', 'D').durationS);
+  });
+});
+
+it('drives on a private road to a destination on it', () => {
+  const map = createAsciiMap(BLOCK, { ...BLOCK_WAYS, BC: { access: 'private' } });
+  expect(map.planTrip('A', 'x')).toMatchObject({ lengthM: 150, destinationGapM: 0 });
+});
+
+describe('with a banned left turn at C', () => {
+  const drawing = `
+              F-----------------------------------------------------------G
+
+              E
+      A-----B-C-----------------------------------------------------------D
+              S`;
+  const createMap = (serviceWay: string) =>
+    createAsciiMap(
+      drawing,
+      { ABC: {}, CDGF: { oneway: 'yes' }, CEF: {}, [serviceWay]: { highway: 'service' } },
+      { restrictions: [['no_left_turn', 'ABC', 'C', 'CEF']] },
+    );
+
+  it.each([
+    ['cut the corner by', 'BE'],
+    ['turn around in', 'CS'],
+  ])('does not %s a service road', (_, serviceWay) => {
+    expect(createMap(serviceWay).planTrip('A', 'F').lengthM).toBe(1340);
+  });
+
+  it('still reaches a destination on the service road', () => {
+    expect(createMap('CS').planTrip('A', 'S').lengthM).toBe(100);
+  });
+});
+
+describe('with ramps around a slow part of a motorway', () => {
+  function getLengthM(maxspeed: string) {
+    const motorway = { highway: 'motorway', oneway: 'yes' };
+    const map = createAsciiMap(
+      `
+      A---------B-----------------------------------------------------------C---------D
+                    E---------------------------------------------------F`,
+      { AB: motorway, BC: { ...motorway, maxspeed }, CD: motorway, BEFC: { highway: 'motorway_link', oneway: 'yes' } },
+    );
+    return map.planTrip('A', 'D').lengthM;
+  }
+
+  it('stays on the motorway when the ramps save half a minute', () => {
+    expect(getLengthM('30')).toBe(800);
+  });
+
+  it('takes the ramps when they save three minutes', () => {
+    expect(getLengthM('10')).toBe(809);
   });
 });

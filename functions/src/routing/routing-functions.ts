@@ -1,14 +1,20 @@
+import type { Endpoint } from '@darbak/core/api/endpoint';
 import { routeEndpoint, routeStatusesEndpoint, type RouteRequest } from '@darbak/core/api/route';
+import { searchAlongRouteEndpoint, stopOrderEndpoint } from '@darbak/core/api/route-stops';
 import type { RegionId } from '@darbak/core/cities';
 import { floorToMinute, SECOND_MS } from '@darbak/core/time';
 import type { HttpsFunction, HttpsOptions } from 'firebase-functions/v2/https';
 import { LRUCache } from 'lru-cache';
+import type { z } from 'zod';
 import type { Context } from '../context';
 import { createHttpFunction } from '../http/http-function';
 import { ObservationCache } from '../traffic/observation-cache';
-import { evaluatePolyline } from './evaluate-polyline';
-import { getTripRegion, planRoutes } from './plan-routes';
-import { createRegionState, type RegionState } from './region-state';
+import { evaluatePolylines } from './evaluate-polyline';
+import { getTripRegion } from './itinerary';
+import { planRoutes } from './plan-routes';
+import { createRegionState, type RegionState, type RegionStateReader } from './region-state';
+import { searchAlongRoute } from './stops/search-along-route';
+import { getStopOrder } from './stops/stop-order';
 
 type StateRequest = Pick<RouteRequest, 'departAt' | 'hasNewReports'>;
 
@@ -18,7 +24,7 @@ const CACHED_STATE_COUNT = 12;
 /** Bounds the Firestore reads that `hasNewReports` can cause. */
 const MIN_REREAD_INTERVAL_MS = SECOND_MS;
 
-function createStateReader(context: Context): (region: RegionId, request: StateRequest) => Promise<RegionState> {
+function createStateCache(context: Context): (region: RegionId, request: StateRequest) => Promise<RegionState> {
   const observationCache = new ObservationCache(context);
   const states = new LRUCache<string, RegionState>({ max: CACHED_STATE_COUNT });
 
@@ -35,21 +41,28 @@ function createStateReader(context: Context): (region: RegionId, request: StateR
   };
 }
 
-function createRouteFunction(context: Context): HttpsFunction {
-  const getState = createStateReader(context);
-  return createHttpFunction(context, routeEndpoint, OPTIONS, async (request) =>
-    planRoutes(await getState(getTripRegion(request), request), request),
+function createRoutingFunction<Input extends z.ZodType<StateRequest>, Output extends z.ZodType>(
+  context: Context,
+  endpoint: Endpoint<Input, Output>,
+  handleRequest: (request: z.output<Input>, getRegionState: RegionStateReader) => Promise<z.input<Output>>,
+): HttpsFunction {
+  const getState = createStateCache(context);
+  return createHttpFunction(context, endpoint, OPTIONS, (request) =>
+    handleRequest(request, (region) => getState(region, request)),
   );
 }
 
-function createRouteStatusesFunction(context: Context): HttpsFunction {
-  const getState = createStateReader(context);
-  return createHttpFunction(context, routeStatusesEndpoint, OPTIONS, async (request) => {
-    const getRegionState = (region: RegionId): Promise<RegionState> => getState(region, request);
-    return { statuses: await Promise.all(request.polylines.map((line) => evaluatePolyline(line, getRegionState))) };
-  });
-}
-
 export function createRoutingFunctions(context: Context): Record<string, HttpsFunction> {
-  return { route: createRouteFunction(context), getRouteStatuses: createRouteStatusesFunction(context) };
+  return {
+    route: createRoutingFunction(context, routeEndpoint, async (request, getRegionState) =>
+      planRoutes(await getRegionState(getTripRegion(request)), request),
+    ),
+    getRouteStatuses: createRoutingFunction(context, routeStatusesEndpoint, async ({ polylines }, getRegionState) => ({
+      statuses: await evaluatePolylines(polylines, getRegionState),
+    })),
+    getStopOrder: createRoutingFunction(context, stopOrderEndpoint, async (request, getRegionState) =>
+      getStopOrder(await getRegionState(getTripRegion(request)), request),
+    ),
+    searchAlongRoute: createRoutingFunction(context, searchAlongRouteEndpoint, searchAlongRoute),
+  };
 }

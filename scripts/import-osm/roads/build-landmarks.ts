@@ -1,8 +1,7 @@
 import { maxBy, range } from 'es-toolkit';
-import type { LandmarkTable } from '@functions/dataset/landmark-table';
+import { LANDMARK_UNIT_S, type LandmarkTable } from '@functions/dataset/landmark-table';
 import { getEdgeRoad, isMainRoad, type RoadGraph } from '@functions/dataset/road-graph';
-import { addAccessPenalties } from '@functions/routing/edge-costs';
-import { LANDMARK_UNIT_S } from '@functions/routing/landmarks';
+import { buildBaseCosts } from '@functions/routing/path-search/base-costs';
 import { buildShortestPathTree } from './shortest-path-tree';
 
 const LANDMARK_COUNT = 12;
@@ -27,12 +26,12 @@ function toTableValue(timeS: number): number {
 
 /** Times are measured between the starts of edges, as in the route search. */
 export function buildLandmarks(graph: RoadGraph): LandmarkTable {
-  const costsS = addAccessPenalties(graph, graph.edgeFreeFlowS);
+  const { edgeCostsS: costsS, turns, reverseTurns } = buildBaseCosts(graph);
   const columnCount = 2 * LANDMARK_COUNT;
   const values = new Uint16Array(costsS.length * columnCount);
   selectLandmarks(graph).forEach((landmark, landmarkIndex) => {
-    const timesToS = buildShortestPathTree(graph.reverseTurns, costsS, landmark).timesS;
-    const timesFromS = buildShortestPathTree(graph.turns, costsS, landmark).timesS;
+    const timesToS = buildShortestPathTree(reverseTurns, costsS, landmark).timesS;
+    const timesFromS = buildShortestPathTree(turns, costsS, landmark).timesS;
     for (let edge = 0; edge < costsS.length; edge++) {
       const index = edge * columnCount + 2 * landmarkIndex;
       values[index] = toTableValue(timesToS[edge]);

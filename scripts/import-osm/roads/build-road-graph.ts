@@ -1,6 +1,7 @@
 import type { RoadGraph } from '@functions/dataset/road-graph';
 import type { RegionElements, TaggedNode } from '../osm/elements';
 import { getDisplayName } from '../osm/names';
+import { markCarriageways } from '../routing/carriageways';
 import { applyAccessZones } from './access-zones';
 import { findAirsideWays } from './airside';
 import { createEdges } from './edges';
@@ -34,8 +35,9 @@ export function buildRoadGraph({ nodes, ways, restrictions }: RegionElements): R
 
   const uTurnRules = edges.flatMap(listMedianUTurns).map((sequence): TurnRule => ({ kind: 'medianUTurn', sequence }));
   const ruledEdges = applyTurnRules(edges, [...parseRestrictions(restrictions, edges), ...uTurnRules]);
-  return packGraph(applyAccessZones(ruledEdges), {
+  const graph = packGraph(applyAccessZones(ruledEdges), {
     exitNumbers: getExitNumbers(nodes),
     roundaboutExitBearingsDeg: getRoundaboutExitBearings(links, ways),
   });
+  return { ...graph, linkCarriageway: markCarriageways(graph) };
 }

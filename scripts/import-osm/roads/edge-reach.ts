@@ -1,30 +1,49 @@
 import { getEdgeRoad, isMainRoad, UNLIMITED_REACH_S, type RoadGraph } from '@functions/dataset/road-graph';
-import { addAccessPenalties } from '@functions/routing/edge-costs';
+import { addAccessPenalties, buildBaseCosts } from '@functions/routing/path-search/base-costs';
 import { sampleEdges } from '../traffic/trip-sampling';
-import { buildShortestPathTree } from './shortest-path-tree';
+import { buildShortestPathTree, type ShortestPathTree } from './shortest-path-tree';
 
 const TREE_COUNT = 128;
 
+/** Raises each edge's reach to the shorter of the free-flow times from the root to it and from it to a leaf. */
+function raiseReach(
+  reachS: Uint16Array,
+  edgeFreeFlowS: Float32Array,
+  { parents, settledEdges }: ShortestPathTree,
+): void {
+  const depthsS = new Float32Array(parents.length);
+  for (let index = 1; index < settledEdges.length; index++) {
+    const edge = settledEdges[index];
+    depthsS[edge] = depthsS[parents[edge]] + edgeFreeFlowS[edge];
+  }
+  const heightsS = new Float32Array(parents.length);
+  for (let index = settledEdges.length - 1; index > 0; index--) {
+    const edge = settledEdges[index];
+    const heightS = heightsS[edge] + edgeFreeFlowS[edge];
+    if (heightS > heightsS[parents[edge]]) heightsS[parents[edge]] = heightS;
+    if (heightS > reachS[edge] && depthsS[edge] > reachS[edge]) reachS[edge] = Math.min(depthsS[edge], heightS);
+  }
+}
+
 /** Estimates `RoadGraph.edgeReachS` from trees to and from sampled edges, under each of `durationScenarios` in turn. */
 export function estimateEdgeReach(graph: RoadGraph, durationScenarios: Float32Array[]): Uint16Array {
-  const reachS = Uint16Array.from(graph.edgeLink, (_, edge) =>
-    isMainRoad(getEdgeRoad(graph, edge)) ? UNLIMITED_REACH_S : 0,
-  );
+  const { linkFirstEdge } = graph;
+  const { turns, reverseTurns } = buildBaseCosts(graph);
   const costScenarios = durationScenarios.map((durationsS) => addAccessPenalties(graph, durationsS));
+  const reachS = new Uint16Array(graph.edgeLink.length);
   sampleEdges(graph.edgeLengthM, TREE_COUNT).forEach((root, index) => {
-    const turns = index % 2 === 0 ? graph.turns : graph.reverseTurns;
     const costsS = costScenarios[Math.floor(index / 2) % costScenarios.length];
-    const { timesS, parents, settledEdges } = buildShortestPathTree(turns, costsS, root);
-    const farthestTimesS = timesS.slice();
-    for (const edge of settledEdges.slice(1).reverse()) {
-      farthestTimesS[parents[edge]] = Math.max(farthestTimesS[parents[edge]], farthestTimesS[edge]);
-      const onwardTimeS = farthestTimesS[edge] - timesS[parents[edge]];
-      reachS[edge] = Math.max(reachS[edge], Math.min(timesS[edge], onwardTimeS));
-    }
+    raiseReach(
+      reachS,
+      graph.edgeFreeFlowS,
+      buildShortestPathTree(index % 2 === 0 ? turns : reverseTurns, costsS, root),
+    );
   });
+
   // A short cut that the sample used in one direction is one in the other too.
-  const { edgeLink, linkFirstEdge } = graph;
-  return Uint16Array.from(edgeLink, (link) =>
-    Math.max(...reachS.subarray(linkFirstEdge[link], linkFirstEdge[link + 1])),
-  );
+  for (let link = 0; link < graph.linkRoad.length; link++) {
+    const linkReachS = reachS.subarray(linkFirstEdge[link], linkFirstEdge[link + 1]);
+    linkReachS.fill(isMainRoad(getEdgeRoad(graph, linkFirstEdge[link])) ? UNLIMITED_REACH_S : Math.max(...linkReachS));
+  }
+  return reachS;
 }

@@ -1,4 +1,4 @@
-import type { TurnTable } from '@functions/dataset/road-graph';
+import type { CostedTurns } from '@functions/routing/path-search/base-costs';
 import { BucketQueue } from '@functions/routing/path-search/bucket-queue';
 
 export interface ShortestPathTree {
@@ -10,8 +10,6 @@ export interface ShortestPathTree {
   settledEdges: Uint32Array;
 }
 
-type Turns = Omit<TurnTable, 'turnDurationS'> & { turnDurationS: Uint8Array | Uint16Array };
-
 /** Empty between calls. It is kept because an import builds hundreds of trees, and each would grow it again. */
 const queue = new BucketQueue();
 
@@ -19,7 +17,11 @@ const queue = new BucketQueue();
  * Runs Dijkstra's algorithm over the whole graph. With reverse turns, times are from each edge to the root. Of two
  * paths that reach an edge within the same second, either may be kept.
  */
-export function buildShortestPathTree(turns: Turns, edgeDurationsS: Float32Array, root: number): ShortestPathTree {
+export function buildShortestPathTree(
+  turns: CostedTurns,
+  edgeDurationsS: Float32Array,
+  root: number,
+): ShortestPathTree {
   const { edgeFirstTurn, turnEdge, turnDurationS } = turns;
   const edgeCount = edgeDurationsS.length;
   const timesS = new Float64Array(edgeCount).fill(Infinity);

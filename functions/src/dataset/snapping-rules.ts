@@ -1,0 +1,86 @@
+import type { Carriageway } from '@darbak/core/api/route';
+import type { LatLng } from '@darbak/core/geo';
+import { getEdgeRoad, type Road, type RoadGraph, type TurnTable } from './road-graph';
+import {
+  findBestPositions,
+  findEdgePositions,
+  getHeadingPenaltyM,
+  TIE_TOLERANCE_M,
+  type EdgePosition,
+} from './snapping';
+
+interface CarState {
+  headingDeg: number | undefined;
+  isStationary: boolean;
+  /** The carriageway that the driver says the car is on. */
+  carriageway: Carriageway | undefined;
+}
+
+/** The meanings of the values in `RoadGraph.linkCarriageway`. */
+export const CARRIAGEWAYS = [undefined, 'main', 'service'] as const;
+
+/** A road loses to an ordinary street that is up to its penalty farther away. */
+const TUNNEL_PENALTY_M = 2000;
+const MOTORWAY_PENALTY_M = 500;
+const RAMP_OR_BRIDGE_PENALTY_M = 150;
+/** For the end of a street at a tunnel's portal or on a motorway. */
+const STREET_END_PENALTY_M = 150;
+const PRIVATE_ROAD_PENALTY_M = 10;
+const OTHER_CARRIAGEWAY_PENALTY_M = 60;
+
+export function getCarriageway(graph: RoadGraph, edge: number): Carriageway | undefined {
+  return CARRIAGEWAYS[graph.linkCarriageway[graph.edgeLink[edge]]];
+}
+
+function getNoStoppingPenaltyM(road: Road): number {
+  if (road.isTunnel) return TUNNEL_PENALTY_M;
+  if (road.roadClass === 'motorway') return MOTORWAY_PENALTY_M;
+  return road.isRamp || road.isBridge ? RAMP_OR_BRIDGE_PENALTY_M : 0;
+}
+
+function listTurnEdges({ edgeFirstTurn, turnEdge }: TurnTable, edge: number): number[] {
+  return [...turnEdge.subarray(edgeFirstTurn[edge], edgeFirstTurn[edge + 1])];
+}
+
+/** Returns the roads that enter or leave the junction at `position`, or none when it is not at an end of its edge. */
+function listJunctionRoads(graph: RoadGraph, { edge, fraction }: EdgePosition): Road[] {
+  if (fraction > 0 && fraction < 1) return [];
+  const [across, back] = fraction === 0 ? [graph.reverseTurns, graph.turns] : [graph.turns, graph.reverseTurns];
+  return listTurnEdges(across, edge)
+    .flatMap((other) => [other, ...listTurnEdges(back, other)])
+    .map((other) => getEdgeRoad(graph, other));
+}
+
+function getStoppingPenaltyM(graph: RoadGraph, position: EdgePosition): number {
+  const road = getEdgeRoad(graph, position.edge);
+  const isAtNoStoppingRoad =
+    position.distanceM > TIE_TOLERANCE_M &&
+    listJunctionRoads(graph, position).some((other) => getNoStoppingPenaltyM(other) > RAMP_OR_BRIDGE_PENALTY_M);
+  return Math.max(
+    getNoStoppingPenaltyM(road),
+    isAtNoStoppingRoad ? STREET_END_PENALTY_M : 0,
+    road.isPrivate ? PRIVATE_ROAD_PENALTY_M : 0,
+  );
+}
+
+/** Returns the positions nearest to `point` at which a car can stop, or failing those, the least unsuitable. */
+export function snapToStoppingPlace(graph: RoadGraph, point: LatLng, maxDistanceM: number): EdgePosition[] {
+  const positions = findBestPositions(graph, point, maxDistanceM, (position) => getStoppingPenaltyM(graph, position));
+  // A point that is itself a junction can be left or reached by any of its roads.
+  const isJunction = positions.some(
+    (position) => position.distanceM <= TIE_TOLERANCE_M && listJunctionRoads(graph, position).length > 0,
+  );
+  return isJunction ? findEdgePositions(graph, point, TIE_TOLERANCE_M) : positions;
+}
+
+/** Keeps a car on its own road, of any kind. A stationary car that has a position is above a tunnel, not inside it. */
+export function snapCarInTraffic(graph: RoadGraph, point: LatLng, maxDistanceM: number, car: CarState): EdgePosition[] {
+  return findBestPositions(graph, point, maxDistanceM, (position) => {
+    let penaltyM = getHeadingPenaltyM(position, car.headingDeg);
+    if (car.isStationary && getEdgeRoad(graph, position.edge).isTunnel) penaltyM += TUNNEL_PENALTY_M;
+    if (car.carriageway && getCarriageway(graph, position.edge) !== car.carriageway) {
+      penaltyM += OTHER_CARRIAGEWAY_PENALTY_M;
+    }
+    return penaltyM;
+  });
+}

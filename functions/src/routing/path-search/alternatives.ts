@@ -1,0 +1,105 @@
+import { getPathLinks, getSharedFraction, type EdgePath } from '../../dataset/edge-path';
+import type { RoadGraph } from '../../dataset/road-graph';
+import { getBaseCosts } from './base-costs';
+import { searchFastestPath } from './fastest-path';
+import type { ForwardSearch } from './forward-search';
+import { removeHighwayDetours } from './highway-detours';
+import { getPathDurationS } from './path-costs';
+import type { SearchBuffers } from './search-buffers';
+import { NO_EDGE, toRootMarker } from './search-tree';
+import type { Trip } from './trip';
+
+export const MAX_ALTERNATIVE_COUNT = 2;
+export const MAX_EXTRA_TIME_FRACTION = 0.3;
+/** The search widens step by step, because most trips have two alternatives that are only a little slower. */
+const EXTRA_TIME_FRACTIONS = [0.1, MAX_EXTRA_TIME_FRACTION];
+const MAX_SHARED_FRACTION = 0.7;
+/** The share of the trip's duration that an alternative's plateau must take. */
+const MIN_PLATEAU_FRACTION = 0.08;
+
+/**
+ * Finds paths of up to `maxCostS`, cheapest first, by the plateau method. A plateau is a stretch that lies both in the
+ * tree of fastest paths from the origin and in the tree of fastest paths to the destination. A path through a long
+ * plateau has no pointless detour. The backward search stays inside the forward tree, whose costs are its exact bound.
+ */
+class PlateauSearch {
+  constructor(
+    private readonly trip: Trip,
+    private readonly forward: ForwardSearch,
+    private readonly buffers: SearchBuffers,
+    private readonly maxCostS: number,
+  ) {
+    buffers.backwardTree.clearLabels();
+    trip.arrivals.forEach(({ edge, fraction }, index) =>
+      this.relaxEdge(edge, toRootMarker(index), fraction * trip.network.edgeCosts.getCostS(edge), 0),
+    );
+  }
+
+  findNextPath(minPlateauS: number): EdgePath | null {
+    const { graph, edgeCosts } = this.trip.network;
+    const { backwardTree: tree, forwardTree, plateauDurationsS } = this.buffers;
+    const { edgeFirstTurn, turnEdge, turnDurationS: turnCostsS } = getBaseCosts(graph).reverseTurns;
+    const { turnDurationS } = graph.reverseTurns;
+
+    for (let edge = tree.popEdge(Infinity); edge !== NO_EDGE; edge = tree.popEdge(Infinity)) {
+      for (let turn = edgeFirstTurn[edge]; turn < edgeFirstTurn[edge + 1]; turn++) {
+        const previous = turnEdge[turn];
+        if (forwardTree.costsS[previous] === Infinity) continue;
+        const edgeCostS = edgeCosts.getCostS(previous);
+        const isOnPlateau = forwardTree.parents[edge] === previous;
+        const plateauS = isOnPlateau ? plateauDurationsS[edge] + turnDurationS[turn] + edgeCostS : 0;
+        this.relaxEdge(previous, edge, tree.costsS[edge] + turnCostsS[turn] + edgeCostS, plateauS);
+      }
+      const next = tree.parents[edge];
+      const completesPlateau = plateauDurationsS[edge] > minPlateauS && plateauDurationsS[next] <= minPlateauS;
+      if (completesPlateau) return this.getPathThrough(edge, next);
+    }
+    return null;
+  }
+
+  private relaxEdge(edge: number, parent: number, costS: number, plateauS: number): void {
+    const { backwardTree, forwardTree, plateauDurationsS } = this.buffers;
+    const totalCostS = forwardTree.costsS[edge] + costS;
+    if (totalCostS > this.maxCostS || costS >= backwardTree.costsS[edge]) return;
+    backwardTree.setLabel(edge, parent, costS, totalCostS);
+    plateauDurationsS[edge] = plateauS;
+  }
+
+  private getPathThrough(edge: number, next: number): EdgePath {
+    const { edges, startFraction } = this.forward.getPathTo(edge);
+    const tail = this.buffers.backwardTree.traceToRoot(next);
+    return { edges: edges.concat(tail.edges), startFraction, endFraction: this.trip.arrivals[tail.rootIndex].fraction };
+  }
+}
+
+function hasLoop(graph: RoadGraph, { edges }: EdgePath): boolean {
+  const junctions = edges.slice(0, -1).map((edge) => graph.edgeEndJunction[edge]);
+  return new Set(junctions).size < junctions.length;
+}
+
+/** Returns the cheapest path, then its alternatives. */
+export function findPaths(trip: Trip, buffers: SearchBuffers): EdgePath[] {
+  const { network } = trip;
+  const { graph } = network;
+  const { search, fastest } = searchFastestPath(trip, buffers);
+  const durationS = getPathDurationS(network, fastest);
+  const minPlateauS = durationS * MIN_PLATEAU_FRACTION;
+  const paths = [removeHighwayDetours(network, fastest)];
+  const linkSets = [getPathLinks(graph, paths[0])];
+  const isDistinct = (path: EdgePath): boolean =>
+    linkSets.every((links) => getSharedFraction(graph, path, links) <= MAX_SHARED_FRACTION);
+
+  for (const extraTimeFraction of EXTRA_TIME_FRACTIONS) {
+    const maxCostS = fastest.costS + durationS * extraTimeFraction;
+    search.extendTree(maxCostS);
+    const plateaus = new PlateauSearch(trip, search, buffers, maxCostS);
+    for (let found = plateaus.findNextPath(minPlateauS); found; found = plateaus.findNextPath(minPlateauS)) {
+      const path = isDistinct(found) && removeHighwayDetours(network, found);
+      if (!path || !isDistinct(path) || hasLoop(graph, path)) continue;
+      paths.push(path);
+      if (paths.length > MAX_ALTERNATIVE_COUNT) return paths;
+      linkSets.push(getPathLinks(graph, path));
+    }
+  }
+  return paths;
+}

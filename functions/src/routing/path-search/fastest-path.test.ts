@@ -1,0 +1,77 @@
+import type { RouteRequest } from '@darbak/core/api/route';
+import { CITIES, CITY_IDS } from '@darbak/core/cities';
+import { movePoint } from '@darbak/core/geo';
+import { Random } from '@dev/random';
+import { HOME, WORK } from '@dev/simulators/commute';
+import { createRandomTrips } from '@dev/simulators/random-trips';
+import { RUSH_HOUR_MS } from '@dev/times';
+import { getDijkstraCostS } from '@test/support/dijkstra';
+import { createClosure } from '@test/support/routing';
+import { sampleDataset } from '@test/support/sample-dataset';
+import { uniq } from 'es-toolkit';
+import { getPathEnd, getPathLinks, getSharedFraction } from '../../dataset/edge-path';
+import { createItinerary } from '../itinerary';
+import { createFirstTrip } from '../plan-legs';
+import { createRegionState } from '../region-state';
+import { findPaths } from './alternatives';
+import { searchFastestPath } from './fastest-path';
+import { getPathCostS } from './path-costs';
+import { borrowSearchBuffers, createSearchBuffers } from './search-buffers';
+
+const rushHour = createRegionState(sampleDataset, 'riyadh', RUSH_HOUR_MS);
+const { graph } = rushHour;
+
+function createTrip(request: RouteRequest, state = rushHour) {
+  return createFirstTrip(state.getNetwork(state.timeMs), createItinerary(state.graph, request));
+}
+
+it.each(CITY_IDS)("finds paths within 1% of Dijkstra's cost in %s", (city) => {
+  const state = createRegionState(sampleDataset, CITIES[city].region, RUSH_HOUR_MS);
+  const buffers = createSearchBuffers(state.graph);
+  for (const request of createRandomTrips(sampleDataset, city, 30, new Random(city))) {
+    const trip = createTrip(request, state);
+    const costS = getPathCostS(trip.network, searchFastestPath(trip, buffers).fastest);
+    expect(Math.abs(costS / getDijkstraCostS(trip) - 1)).toBeLessThan(0.01);
+  }
+});
+
+it("keeps a search's tree when a second search runs on the same graph", () => {
+  borrowSearchBuffers(graph, (buffers) => {
+    const { search, fastest } = searchFastestPath(createTrip({ origin: HOME, destination: WORK }), buffers);
+    borrowSearchBuffers(graph, (others) => searchFastestPath(createTrip({ origin: WORK, destination: HOME }), others));
+    expect(search.getPathTo(getPathEnd(fastest).edge).edges).toEqual(fastest.edges);
+  });
+});
+
+it('labels about as many edges for a destination on a closed road as on an open one', () => {
+  const request = { origin: HOME, destination: movePoint(HOME, 180, 2000) };
+  const closed = createRegionState(sampleDataset, 'riyadh', RUSH_HOUR_MS, createClosure(graph, request.destination));
+  const [openCount, closedCount] = [rushHour, closed].map(
+    (state) => searchFastestPath(createTrip(request, state), createSearchBuffers(graph)).search.tree.labelCount,
+  );
+  expect(closedCount).toBeLessThan(2 * openCount);
+});
+
+describe('alternatives', () => {
+  const buffers = createSearchBuffers(graph);
+  const requests = createRandomTrips(sampleDataset, 'riyadh', 20, new Random('alternatives'));
+  const pathSets = requests.map((request) => findPaths(createTrip(request), buffers));
+
+  it('number at most two', () => {
+    expect(Math.max(...pathSets.map((paths) => paths.length - 1))).toBe(2);
+  });
+
+  it('share at most 70% with the fastest path', () => {
+    const fractions = pathSets.flatMap(([fastest, ...others]) =>
+      others.map((path) => getSharedFraction(graph, path, getPathLinks(graph, fastest))),
+    );
+    expect(Math.max(...fractions)).toBeLessThanOrEqual(0.7);
+  });
+
+  it('pass no junction twice', () => {
+    for (const { edges } of pathSets.flatMap((paths) => paths.slice(1))) {
+      const junctions = edges.slice(0, -1).map((edge) => graph.edgeEndJunction[edge]);
+      expect(uniq(junctions)).toHaveLength(junctions.length);
+    }
+  });
+});

@@ -1,0 +1,38 @@
+import { listOriginDepartures } from '../departures';
+import type { Itinerary } from '../itinerary';
+import { flagApproachEdges, startApproachSearch } from '../path-search/approach';
+import { searchFastestPath } from '../path-search/fastest-path';
+import { ForwardSearch, getOpenZones } from '../path-search/forward-search';
+import { getPathDurationS } from '../path-search/path-costs';
+import type { SearchBuffers } from '../path-search/search-buffers';
+import { UNPRUNED_EDGE_COUNT } from '../path-search/tree-search';
+import { toDeparture, type Network } from '../path-search/trip';
+
+/** Returns the driving times from the origin and from each waypoint (rows) to each waypoint, by one search a row. */
+export function buildDurationMatrix(
+  network: Network,
+  itinerary: Itinerary,
+  buffers: SearchBuffers,
+  unprunedEdgeCount = UNPRUNED_EDGE_COUNT,
+): number[][] {
+  const columns = itinerary.waypoints.map(({ arrivals }) => arrivals);
+  const rows = [listOriginDepartures(network, itinerary), ...columns.map((arrivals) => arrivals.map(toDeparture))];
+  const rules = { openZones: getOpenZones(network, rows[0], columns.flat()), unprunedEdgeCount, bound: null };
+
+  buffers.unprunedFlags.fill(0);
+  for (const arrivals of columns) {
+    flagApproachEdges(startApproachSearch(network, arrivals, buffers.approachTree, rules), buffers.unprunedFlags);
+  }
+  const pathRows = rows.map((departures) => {
+    const search = new ForwardSearch(network, departures, buffers, rules);
+    return columns.map((arrivals) => search.findPath(arrivals));
+  });
+
+  // A pair that pruning has disconnected gets its own search, once the rows no longer need the buffers.
+  return pathRows.map((paths, row) =>
+    paths.map((path, column) => {
+      const trip = { network, departures: rows[row], arrivals: columns[column] };
+      return getPathDurationS(network, path ?? searchFastestPath(trip, buffers).fastest);
+    }),
+  );
+}

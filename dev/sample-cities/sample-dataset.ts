@@ -46,6 +46,7 @@ function createRegionElements(region: RegionId, regionIndex: number): RegionElem
 
 export async function buildSampleDataset(): Promise<void> {
   const elements = zipObject([...REGION_IDS], REGION_IDS.map(createRegionElements));
-  const options = { outputDirectory: SAMPLE_DATASET_DIRECTORY, isSample: true, allowsFewerRoads: true };
+  // These regions are so small that more threads would cost more time to start than they save.
+  const options = { outputDirectory: SAMPLE_DATASET_DIRECTORY, isSample: true, allowsFewerRoads: true, threadCount: 1 };
   await compileDataset([createExtract(elements)], options);
 }

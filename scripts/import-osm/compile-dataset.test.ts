@@ -50,10 +50,16 @@ const BLOCKS = [
 ];
 const CUT_BLOCKS = BLOCKS.slice(0, -1);
 
-async function importBlocks(blocks: Buffer[], outputDirectory: string, allowsFewerRoads = false) {
+async function importBlocks(blocks: Buffer[], outputDirectory: string, options = {}) {
   const path = join(directory, 'input.osm.pbf');
   writeFileSync(path, Buffer.concat(blocks));
-  return compileDataset(await readExtracts([path], noop), { outputDirectory, isSample: false, allowsFewerRoads });
+  return compileDataset(await readExtracts([path], noop), {
+    outputDirectory,
+    isSample: false,
+    allowsFewerRoads: false,
+    threadCount: 1,
+    ...options,
+  });
 }
 
 let manifest: Manifest;
@@ -61,8 +67,9 @@ beforeAll(async () => {
   manifest = await importBlocks(BLOCKS, DATASET_DIRECTORY);
 });
 
-it('gives the same input the same datasetVersion', async () => {
-  expect((await importBlocks(BLOCKS, DATASET_DIRECTORY)).datasetVersion).toBe(manifest.datasetVersion);
+it('gives the same datasetVersion with any threadCount', async () => {
+  const { datasetVersion } = await importBlocks(BLOCKS, DATASET_DIRECTORY, { threadCount: 4 });
+  expect(datasetVersion).toBe(manifest.datasetVersion);
 });
 
 it.each([
@@ -106,11 +113,13 @@ describe('a file that is cut at a block boundary', () => {
   });
 
   it('is imported with allowsFewerRoads', async () => {
-    const { cities } = await importBlocks(CUT_BLOCKS, join(directory, 'allowed'), true);
+    const { cities } = await importBlocks(CUT_BLOCKS, join(directory, 'allowed'), { allowsFewerRoads: true });
     expect(cities.medina.roadLengthKm).toBeLessThan(manifest.cities.medina.roadLengthKm * 0.6);
   });
 });
 
 it('refuses a city without roads even with allowsFewerRoads', async () => {
-  await expect(importBlocks(BLOCKS.slice(0, -2), DATASET_DIRECTORY, true)).rejects.toThrow('no roads in medina');
+  await expect(importBlocks(BLOCKS.slice(0, -2), DATASET_DIRECTORY, { allowsFewerRoads: true })).rejects.toThrow(
+    'no roads in medina',
+  );
 });

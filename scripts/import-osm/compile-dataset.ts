@@ -14,6 +14,7 @@ interface CompileOptions {
   isSample: boolean;
   /** Accepts a city with implausibly few roads, or with far fewer than in `outputDirectory`. */
   allowsFewerRoads: boolean;
+  threadCount: number;
   onWarnings?: (region: RegionId, warnings: string[]) => void;
 }
 
@@ -90,7 +91,9 @@ export async function compileDataset(extracts: Extract[], options: CompileOption
   rmSync(stagingDirectory, { recursive: true, force: true });
   mkdirSync(stagingDirectory, { recursive: true });
   try {
-    const cities = await withWorkerPool((pool) => compileRegions(pool, stagingDirectory, extracts, options));
+    const cities = await withWorkerPool(options.threadCount, (pool) =>
+      compileRegions(pool, stagingDirectory, extracts, options),
+    );
     const manifest: Manifest = {
       formatVersion: DATASET_FORMAT_VERSION,
       datasetVersion: hashDirectory(stagingDirectory),

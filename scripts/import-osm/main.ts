@@ -1,4 +1,5 @@
 import { statSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
 import type { RegionId } from '@darbak/core/cities';
 import { SingleBar } from 'cli-progress';
@@ -10,6 +11,8 @@ import type { Extract } from './osm/extract';
 import { readExtracts } from './read-extracts';
 import { FEWER_ROADS_OPTION } from './road-coverage';
 
+/** More threads would add memory use and little speed. */
+const MAX_THREAD_COUNT = 4;
 const MAX_WARNINGS_PER_REGION = 10;
 
 function parseCommandLine(): { paths: string[]; allowsFewerRoads: boolean } {
@@ -50,6 +53,7 @@ async function main(): Promise<void> {
     outputDirectory: IMPORTED_DATASET_DIRECTORY,
     isSample: false,
     allowsFewerRoads,
+    threadCount: Math.min(MAX_THREAD_COUNT, availableParallelism()),
     onWarnings: printWarnings,
   });
   console.table(cities, ['roadLengthKm', 'edgeCount', 'segmentCount', 'placeCount']);

@@ -4,7 +4,7 @@ import { withWorkerPool } from './worker-pool';
 
 /** Reads one file at a time, to limit memory use. `onProgress` receives the size in bytes of each chunk read. */
 export function readExtracts(paths: string[], onProgress: (byteCount: number) => void): Promise<Extract[]> {
-  return withWorkerPool(async (pool) => {
+  return withWorkerPool(1, async (pool) => {
     pool.onProgress(onProgress);
     const extracts: Extract[] = [];
     for (const path of paths) {

@@ -1,5 +1,5 @@
 import { mkdtempSync, rmSync } from 'node:fs';
-import { availableParallelism, tmpdir } from 'node:os';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { Piscina } from 'piscina';
 import { bundleServerCode } from '../bundle-server';
@@ -14,16 +14,15 @@ export interface WorkerPool {
   onProgress(listener: (byteCount: number) => void): void;
 }
 
-/** More threads would add memory use and little speed. */
-const MAX_THREAD_COUNT = 4;
-
 /** Each thread has its own heap, and exits as soon as it is idle, which returns that memory. */
-export async function withWorkerPool<Result>(runTasks: (pool: WorkerPool) => Promise<Result>): Promise<Result> {
+export async function withWorkerPool<Result>(
+  maxThreads: number,
+  runTasks: (pool: WorkerPool) => Promise<Result>,
+): Promise<Result> {
   const bundleDirectory = mkdtempSync(join(tmpdir(), 'darbak-import-'));
   const filename = join(bundleDirectory, 'worker.js');
   // A worker thread cannot load TypeScript.
   bundleServerCode(join(__dirname, 'worker.ts'), filename);
-  const maxThreads = Math.min(MAX_THREAD_COUNT, availableParallelism());
   const piscina = new Piscina({ filename, minThreads: 0, maxThreads, idleTimeout: 0 });
   try {
     return await runTasks({

@@ -3,8 +3,6 @@ import type { Place } from './api/search';
 import { toLatLng, type LatLng } from './geo';
 
 const PINNED_ID_PREFIX = 'point/';
-/** The names that version 1 stored for a pin, for the user's position, and for a route's origin. */
-const VERSION_1_PIN_NAMES = ['موقع على الخريطة', 'موقعي الحالي', 'نقطة الانطلاق'];
 
 /** Distinguishes pins while their addresses are unknown. */
 function getDefaultName({ lat, lng }: LatLng): string {
@@ -27,7 +25,7 @@ export function isPinnedPlace({ providerId }: Place): boolean {
 
 /** True for a pin that has neither an address nor a name from the user. */
 export function isUnnamedPin(place: Place): boolean {
-  return isPinnedPlace(place) && [getDefaultName(place), ...VERSION_1_PIN_NAMES].includes(place.name);
+  return isPinnedPlace(place) && place.name === getDefaultName(place);
 }
 
 function getAddressName({ street, district }: Address): string | null {

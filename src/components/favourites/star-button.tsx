@@ -22,7 +22,7 @@ export function SavePlaceSheet({ place, ...sheet }: SheetControl & { place: Plac
   return (
     <Sheet title={t('favourites.savePlace')} {...sheet}>
       <NameForm
-        initialName=""
+        initialName={place.name}
         suggestions={t('favourites.suggestedNames', { returnObjects: true })}
         onSave={savePlace}
       />
@@ -30,7 +30,7 @@ export function SavePlaceSheet({ place, ...sheet }: SheetControl & { place: Plac
   );
 }
 
-/** A place from the dataset is saved at once. A bare point is given a name first. */
+/** A place from the dataset is saved at once. A pin's name, which is its address, can be replaced first. */
 export function StarButton({ place }: { place: Place }): ReactNode {
   const { t } = useTranslation();
   const services = useServices();

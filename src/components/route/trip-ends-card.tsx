@@ -1,15 +1,19 @@
 import type { Place } from '@darbak/core/api/search';
+import { createPinnedPlace } from '@darbak/core/places';
 import { View } from '@tamagui/core';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { requestPlace } from '@/hooks/search/request-place';
+import { useNamedPlace } from '@/hooks/search/use-pin-names';
 import { changeTripEnds } from '@/store/route/use-trip-draft';
 import type { PlaceRequest } from '@/store/search/use-place-request';
 import { StarButton } from '../favourites/star-button';
+import { ShareButton } from '../search/share-button';
 import { IconButton } from '../ui/button';
+import { Chip, ChipRow } from '../ui/chip';
 import { Icon } from '../ui/icon';
-import { ArrowUpDown, CircleDot, MapPin } from '../ui/icons';
+import { ArrowUpDown, CircleDot, MapPin, Plane } from '../ui/icons';
 import { Card, Divider, Row } from '../ui/layout';
 import { BackButton } from '../ui/page';
 import { Text } from '../ui/text';
@@ -48,27 +52,54 @@ function TripEnd({
   );
 }
 
-export function TripEndsCard({ origin, destination }: { origin: Place; destination: Place }): ReactNode {
-  const { t } = useTranslation();
+/** The chosen terminal keeps the list of terminals, so that the choice can be changed. */
+function TerminalChips({ destination: { providerId, terminals } }: { destination: Place }): ReactNode {
+  if (!terminals) return null;
   return (
-    <Card isFloating flexDirection="row" alignItems="flex-start" padding={4} gap={2}>
-      <BackButton />
-      <View flex={1}>
-        <Row>
-          <TripEnd field="origin" icon={CircleDot} place={origin} />
-          <IconButton
-            icon={ArrowUpDown}
-            color="textMuted"
-            label={t('route.swap')}
-            onPress={() => changeTripEnds({ origin: destination, destination: origin })}
-          />
-        </Row>
-        <Divider marginInlineEnd={12} />
-        <Row>
-          <TripEnd field="destination" icon={MapPin} place={destination} />
-          <StarButton place={destination} />
-        </Row>
-      </View>
-    </Card>
+    <ChipRow inset={12}>
+      {terminals.map((terminal) => (
+        <Chip
+          key={terminal.providerId}
+          label={terminal.name}
+          icon={Plane}
+          isSelected={terminal.providerId === providerId}
+          isFloating
+          onPress={() => changeTripEnds({ destination: { ...terminal, terminals } })}
+        />
+      ))}
+    </ChipRow>
+  );
+}
+
+export function TripEndsCard(props: { origin: Place; destination: Place }): ReactNode {
+  const { t } = useTranslation();
+  const origin = useNamedPlace(props.origin);
+  const destination = useNamedPlace(props.destination);
+
+  /** A destination does not follow the user, so the current position becomes an ordinary pin. */
+  function swapEnds(): void {
+    const isCurrentPosition = origin.name === t('common.currentLocation');
+    changeTripEnds({ origin: destination, destination: isCurrentPosition ? createPinnedPlace(origin) : origin });
+  }
+
+  return (
+    <>
+      <Card isFloating flexDirection="row" alignItems="flex-start" padding={4} gap={2}>
+        <BackButton />
+        <View flex={1}>
+          <Row>
+            <TripEnd field="origin" icon={CircleDot} place={origin} />
+            <IconButton icon={ArrowUpDown} color="textMuted" label={t('route.swap')} onPress={swapEnds} />
+          </Row>
+          <Divider marginInlineEnd={12} />
+          <Row gap={0}>
+            <TripEnd field="destination" icon={MapPin} place={destination} />
+            <ShareButton place={destination} />
+            <StarButton place={destination} />
+          </Row>
+        </View>
+      </Card>
+      <TerminalChips destination={destination} />
+    </>
   );
 }

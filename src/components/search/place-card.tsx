@@ -1,48 +1,101 @@
 import type { Place } from '@darbak/core/api/search';
-import { PLACE_KINDS } from '@darbak/core/place-kinds';
-import { isPinnedPlace } from '@darbak/core/places';
-import { isolateBidi } from '@darbak/core/text';
+import { getDistanceM, type LatLng } from '@darbak/core/geo';
+import type { LocationCaveat } from '@darbak/core/locations/reading';
+import { getDisplayKind } from '@darbak/core/place-kinds';
+import { View } from '@tamagui/core';
 import type { ReactNode } from 'react';
-import { formatCoordinates, formatDistance, joinFacts } from '@/i18n/format';
+import { useTranslation } from 'react-i18next';
+import { useNamedPlace } from '@/hooks/search/use-pin-names';
+import { formatDistance } from '@/i18n/format';
 import { StarButton } from '../favourites/star-button';
+import { Banner } from '../ui/banner';
+import { Chip } from '../ui/chip';
+import { IconBadge } from '../ui/icon';
 import { Row } from '../ui/layout';
-import { RowContent } from '../ui/list';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
+import { formatPlaceFacts } from './place-facts';
 import { PLACE_ICONS } from './place-icons';
+import { ShareButton } from './share-button';
 
 interface PlaceCardProps {
   place: Place;
-  distanceM?: number;
+  /** The point from which the distance is shown. */
+  origin?: LatLng;
   isHighlighted?: boolean;
-  /** Replaces the star. */
+  note?: string;
+  caveat?: LocationCaveat;
+  /** Replaces the share button and the star. */
   accessory?: ReactNode;
   onPress: (place: Place) => void;
 }
 
-export function PlaceCard({ place, distanceM, isHighlighted, accessory, onPress }: PlaceCardProps): ReactNode {
-  const subtitle = isPinnedPlace(place)
-    ? formatCoordinates(place)
-    : joinFacts(
-        PLACE_KINDS[place.kind].label,
-        place.district !== place.name && place.district && isolateBidi(place.district),
-      );
+export function PlaceCard(props: PlaceCardProps): ReactNode {
+  const { origin, isHighlighted, note, caveat, accessory, onPress } = props;
+  const { t } = useTranslation();
+  const place = useNamedPlace(props.place);
+  const facts = formatPlaceFacts(place, origin);
+  const distance = origin && formatDistance(getDistanceM(origin, place));
+
   return (
-    <Row backgroundColor="$surface" borderRadius="$card" paddingHorizontal={4} paddingVertical={2} gap={0}>
-      <Touchable flex={1} paddingInlineStart={10} onPress={() => onPress(place)}>
-        <RowContent
-          icon={PLACE_ICONS[place.kind]}
-          tone={isHighlighted ? 'primary' : 'accent'}
-          title={place.name}
-          subtitle={subtitle}
-        />
-        {distanceM !== undefined && (
-          <Text variant="label" color="$accent" flexShrink={0}>
-            {formatDistance(distanceM)}
-          </Text>
+    <View
+      backgroundColor="$surface"
+      borderRadius="$card"
+      borderWidth={1.5}
+      borderColor={isHighlighted ? '$accent' : '$surface'}
+    >
+      <Row gap={0} paddingInlineEnd={2}>
+        <Touchable
+          aria-label={[place.name, note, facts, distance].filter(Boolean).join('، ')}
+          flex={1}
+          paddingVertical={9}
+          paddingInlineStart={6}
+          gap={6}
+          onPress={() => onPress(place)}
+        >
+          <View minWidth={54} alignItems="center" gap={1}>
+            <IconBadge
+              icon={PLACE_ICONS[getDisplayKind(place)]}
+              tone={isHighlighted ? 'primary' : 'accent'}
+              size={distance === undefined ? 40 : 34}
+            />
+            {distance !== undefined && (
+              <Text variant="badge" color="$accent">
+                {distance}
+              </Text>
+            )}
+          </View>
+          <View flex={1} alignItems="flex-start">
+            <Text variant="label" numberOfLines={2} maxWidth="100%">
+              {place.name}
+            </Text>
+            {Boolean(note) && (
+              <Text numberOfLines={3} maxWidth="100%">
+                {note}
+              </Text>
+            )}
+            {facts !== '' && <Text variant="caption">{facts}</Text>}
+          </View>
+        </Touchable>
+        {accessory ?? (
+          <>
+            <ShareButton place={place} />
+            <StarButton place={place} />
+          </>
         )}
-      </Touchable>
-      {accessory ?? <StarButton place={place} />}
-    </Row>
+      </Row>
+      {place.terminals && (
+        <Row flexWrap="wrap" rowGap={0} paddingHorizontal={12} paddingBottom={6}>
+          {place.terminals.map((terminal) => (
+            <Chip key={terminal.providerId} label={terminal.name} tone="accent" onPress={() => onPress(terminal)} />
+          ))}
+        </Row>
+      )}
+      {caveat && (
+        <View padding={6} paddingTop={0}>
+          <Banner message={t(`search.caveats.${caveat}`)} />
+        </View>
+      )}
+    </View>
   );
 }

@@ -1,71 +1,58 @@
 import type { Place } from '@darbak/core/api/search';
-import { CITIES } from '@darbak/core/cities';
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { View } from '@tamagui/core';
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { PlaceSearch } from '@/hooks/search/use-place-search';
-import { pickCity } from '@/store/map/use-city';
-import { PAGE_PADDING } from '@/tamagui.config';
-import { Button } from '../ui/button';
-import { EmptyState } from '../ui/empty-state';
-import { Search, SearchX } from '../ui/icons';
+import type { SearchForm } from '@/hooks/search/use-search-form';
+import type { SearchOutcome } from '@/hooks/search/use-search-outcome';
+import type { ResultRow } from '@/lib/search/result-rows';
 import { SectionTitle } from '../ui/list';
+import { useContentStyle } from '../ui/page';
 import { PlaceCard } from './place-card';
+import { SearchNotices, SearchStatus } from './search-status';
+import { UnreadLineCard } from './unread-line-card';
 
 interface SearchResultsProps {
-  search: Extract<PlaceSearch, { status: 'found' }>;
+  form: SearchForm;
+  outcome: SearchOutcome;
   onSelect: (place: Place) => void;
 }
 
-export function SearchResults({ search, onSelect }: SearchResultsProps): ReactNode {
+export function SearchResults({ form, outcome, onSelect }: SearchResultsProps): ReactNode {
   const { t } = useTranslation();
-  const { bottom } = useSafeAreaInsets();
-  const { results, bestMatch, suggestedCity, loadNextPage } = search;
+  const contentStyle = useContentStyle();
+  const listRef = useRef<FlashListRef<ResultRow>>(null);
+  const { rows, search, searchKey, selectedIndex, tappedIndex } = outcome;
 
-  const header = (
-    <View gap={8} paddingBottom={8}>
-      {suggestedCity && (
-        <Button
-          tone="accent"
-          icon={Search}
-          label={t('search.searchIn', { city: CITIES[suggestedCity].name })}
-          onPress={() => pickCity(suggestedCity)}
-        />
-      )}
-      {bestMatch && (
-        <>
-          <SectionTitle title={t('search.bestMatch')} />
-          <PlaceCard place={bestMatch} distanceM={bestMatch.distanceM} isHighlighted onPress={onSelect} />
-          {results.length > 0 && <SectionTitle title={t('search.nearest')} />}
-        </>
-      )}
-    </View>
-  );
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [searchKey]);
+  useEffect(() => {
+    if (tappedIndex !== undefined) void listRef.current?.scrollToIndex({ index: tappedIndex, animated: true });
+  }, [tappedIndex]);
+
+  function renderRow(row: ResultRow, index: number): ReactNode {
+    if (row.type === 'title')
+      return <SectionTitle title={t(`search.sections.${row.section}`, { count: row.rowCount })} />;
+    if (row.type === 'unread') return <UnreadLineCard line={row.line} />;
+    return <PlaceCard {...row} origin={form.origin} isHighlighted={index === selectedIndex} onPress={onSelect} />;
+  }
 
   return (
     <FlashList
-      // A new nearest result means a new list, which starts at its top.
-      key={results[0]?.providerId}
-      data={results}
-      keyExtractor={({ providerId }, index) => `${providerId}/${index}`}
-      renderItem={({ item }) => (
-        <View paddingBottom={8}>
-          <PlaceCard place={item} distanceM={item.distanceM} onPress={onSelect} />
+      ref={listRef}
+      data={rows}
+      getItemType={({ type }) => type}
+      renderItem={({ item, index }) => (
+        <View paddingBottom={8} opacity={search.isStale ? 0.6 : 1}>
+          {renderRow(item, index)}
         </View>
       )}
-      ListHeaderComponent={header}
-      ListEmptyComponent={
-        bestMatch ? null : (
-          <EmptyState icon={SearchX} title={t('search.noResultsTitle')} body={t('search.noResultsBody')} />
-        )
-      }
+      ListHeaderComponent={<SearchNotices form={form} outcome={outcome} />}
+      ListFooterComponent={<SearchStatus outcome={outcome} />}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingHorizontal: PAGE_PADDING, paddingBottom: bottom + PAGE_PADDING }}
-      onEndReached={loadNextPage}
+      contentContainerStyle={{ ...contentStyle, paddingTop: 2 }}
+      onEndReached={search.loadNextPage}
     />
   );
 }

@@ -1,65 +1,195 @@
+import type { SearchResponse } from '@darbak/core/api/search';
 import { CITIES } from '@darbak/core/cities';
+import { fromPosition, getDistanceM } from '@darbak/core/geo';
+import { parseMessage } from '@darbak/core/locations/message';
+import { createPinnedPlace } from '@darbak/core/places';
 import { delay } from 'es-toolkit';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { advanceTime, installAsGuest, pressControl, renderApp, typeText } from '@test/support/render-app';
+import { addFavourite, createFavouritePlace } from '@/store/favourites/use-favourites';
+import { useTripDraft } from '@/store/route/use-trip-draft';
+import { HOME, WORK } from '@dev/simulators/commute';
+import { advanceTime, getSourceProps, installAsGuest, pressControl, renderApp, tapMap } from '@test/support/render-app';
+import { editSearchResponses, listRowLabels, SEARCH_FIELD, setOnline, typeQuery } from '@test/support/search-screen';
 import type { TestServices } from '@test/support/test-services';
 
-const FIELD = 'البحث عن مكان';
+const UNIVERSITY = 'جامعة الملك سعود';
 let services: TestServices;
+
+const listTextRequests = () => services.api.listRequests('search').filter(({ landmarks }) => !landmarks);
+const getResults = (request: object) => (services.api.handlers.search(request) as SearchResponse).results;
 
 beforeEach(async () => {
   services = installAsGuest();
   await renderApp(services, '/search');
 });
 
-it('sends one request for a burst of keystrokes', async () => {
-  for (const text of ['ال', 'الب', 'البي']) fireEvent.changeText(screen.getByLabelText(FIELD), text);
-  await typeText(FIELD, 'البيك');
-  expect(services.api.listRequests('search')).toMatchObject([{ query: 'البيك' }]);
+describe('before typing', () => {
+  it("offers the city's landmarks", () => {
+    const [landmark] = getResults({ ...CITIES.riyadh.centre, landmarks: true });
+    expect(listRowLabels()[0]).toContain(landmark.name);
+  });
+
+  it('shows no coordinates', () => {
+    expect(screen.queryByText(/24\.\d{4}/)).toBeNull();
+  });
+
+  it('has fuel as the first chip', () => {
+    expect(screen.getAllByText(/^(وقود|مطاعم|مساجد|مستشفيات)$/)[0]).toHaveTextContent('وقود');
+  });
 });
 
-it('does not send one character', async () => {
-  await typeText(FIELD, ' م ');
-  expect(services.api.listRequests('search')).toEqual([]);
+describe('typing', () => {
+  it('sends one request for a burst of keystrokes', async () => {
+    for (const text of ['ال', 'الب', 'البي']) fireEvent.changeText(screen.getByLabelText(SEARCH_FIELD), text);
+    await typeQuery('البيك');
+    expect(listTextRequests()).toMatchObject([{ query: 'البيك' }]);
+  });
+
+  it('does not send one character', async () => {
+    await typeQuery(' م ');
+    expect(listTextRequests()).toEqual([]);
+  });
+
+  it('does not replace results with a slow earlier response', async () => {
+    const { search } = services.api.handlers;
+    services.api.handlers.search = (request) => delay(request.query === 'هرفي' ? 3000 : 0).then(() => search(request));
+    await typeQuery('هرفي');
+    await typeQuery('البيك');
+    await advanceTime(3000);
+    expect(listRowLabels()[0]).toMatch(/^البيك/);
+  });
+
+  it('refuses text over the limit', async () => {
+    await typeQuery('م'.repeat(501));
+    expect(screen.getByText('النص أطول من 500 حرف')).toBeOnTheScreen();
+  });
+
+  it('can be retried after a failure', async () => {
+    services.api.isServerUp = false;
+    await typeQuery(UNIVERSITY);
+    services.api.isServerUp = true;
+    await pressControl('إعادة المحاولة');
+    expect(screen.getByText(UNIVERSITY)).toBeOnTheScreen();
+  });
 });
 
-it('does not replace results with a slow earlier response', async () => {
-  const { search } = services.api.handlers;
-  services.api.handlers.search = (request) => delay(request.query === 'هرفي' ? 3000 : 0).then(() => search(request));
-  await typeText(FIELD, 'هرفي');
-  await typeText(FIELD, 'البيك');
-  await advanceTime(3000);
-  expect(screen.getAllByText(/^(هرفي|البيك)$/)[0]).toHaveTextContent('البيك');
+describe('the list', () => {
+  it('shows the street of a row', async () => {
+    await pressControl('مساجد');
+    expect(listRowLabels()[0]).toContain(getResults({ ...HOME, category: 'mosque' })[0].street);
+  });
+
+  it('shows bestMatch once', async () => {
+    editSearchResponses(services, ({ results }) => ({ bestMatch: results[1] }));
+    await typeQuery('البيك');
+    const [bestMatchLabel, ...otherLabels] = listRowLabels();
+    expect(otherLabels).not.toContain(bestMatchLabel);
+  });
+
+  it('says that results are approximate', async () => {
+    editSearchResponses(services, () => ({ isApproximate: true }));
+    await typeQuery('البيك');
+    expect(screen.getByText(/^نتائج تقريبية/)).toBeOnTheScreen();
+  });
+
+  it('names the city of a place in another city', async () => {
+    editSearchResponses(services, ({ results }) => ({ bestMatch: { ...results[0], ...CITIES.mecca.centre } }));
+    await typeQuery('البيك');
+    expect(listRowLabels()[0]).toContain('مكة المكرمة');
+  });
+
+  it('shares a place as a link that the parser reads back', async () => {
+    const [mosque] = getResults({ ...HOME, category: 'mosque' });
+    await pressControl('مساجد');
+    await pressControl(`مشاركة ${mosque.name}`);
+    const [{ point }] = parseMessage(services.device.sharedTexts[0], HOME).locations;
+    expect(getDistanceM(point, mosque)).toBeLessThan(1);
+  });
 });
 
-it("measures from another city's centre and says so", async () => {
-  await typeText(FIELD, 'الكعبة');
-  await pressControl('ابحث في مكة المكرمة');
-  expect(services.api.listRequests('search').at(-1)).toMatchObject(CITIES.mecca.centre);
-  expect(screen.getByText('المسافات من وسط مكة المكرمة')).toBeOnTheScreen();
+describe('an airport with terminals', () => {
+  const terminals = [createPinnedPlace(WORK, 'صالة 1'), createPinnedPlace(CITIES.riyadh.centre, 'صالة 5')];
+
+  beforeEach(async () => {
+    editSearchResponses(services, ({ results }) => ({
+      results: [{ ...results[0], name: 'المطار', terminals }],
+      bestMatch: null,
+    }));
+    await typeQuery('مطار');
+  });
+
+  it('opens a terminal from its row', async () => {
+    await pressControl('صالة 5');
+    expect(useTripDraft.getState().draft?.destination).toMatchObject(terminals[1]);
+  });
+
+  it('switches between the terminals in Route Preview', async () => {
+    await pressControl(/^المطار/);
+    await pressControl('صالة 5');
+    await pressControl('صالة 1');
+    expect(useTripDraft.getState().draft?.destination).toMatchObject(terminals[0]);
+  });
 });
 
-it.each([
-  ['a shortened link', 'https://maps.app.goo.gl/x7Kq', /الصق هنا الرابط الكامل/],
-  ['text over the limit', 'م'.repeat(501), 'النص أطول من 500 حرف'],
-])('explains %s', async (_, text, message) => {
-  await typeText(FIELD, text);
-  expect(screen.getByText(message)).toBeOnTheScreen();
+describe('the map', () => {
+  const listPins = (sourceId: string) =>
+    getSourceProps(sourceId).shape.features.map(({ geometry }: any) => fromPosition(geometry.coordinates));
+
+  beforeEach(() => pressControl('وقود'));
+
+  it('has a marker for each result', () => {
+    expect(getResults({ ...HOME, category: 'fuel' })).toMatchObject(listPins('results'));
+  });
+
+  it('selects the result whose marker is tapped', async () => {
+    const point = listPins('results')[2];
+    await tapMap(point);
+    expect(listPins('selected-result')).toEqual([point]);
+  });
+
+  it('closes when the field gets the keyboard', () => {
+    fireEvent(screen.getByLabelText(SEARCH_FIELD), 'focus');
+    expect(screen.getByLabelText('عرض النتائج على الخريطة')).toBeOnTheScreen();
+  });
 });
 
-it('keeps a starred place available offline', async () => {
-  await typeText(FIELD, 'جامعة الملك سعود');
-  await pressControl('حفظ جامعة الملك سعود في المفضلة');
-  act(() => services.device.setOnline(false));
-  expect(screen.getByText('جامعة الملك سعود')).toBeOnTheScreen();
+describe("the user's own places", () => {
+  it.each([true, false])('come first when isOnline is %s', async (isOnline) => {
+    act(() => void addFavourite(createFavouritePlace(services, createPinnedPlace(WORK, 'مطعم أبو فهد'))));
+    await setOnline(services, isOnline);
+    await typeQuery('مطعم');
+    expect(listRowLabels()[0]).toMatch(/^مطعم أبو فهد/);
+  });
+
+  it('do not move a row that has just been starred', async () => {
+    await typeQuery('البيك');
+    const labels = listRowLabels();
+    fireEvent.press(screen.getAllByLabelText('حفظ البيك في المفضلة')[1]);
+    await advanceTime();
+    expect(listRowLabels()).toEqual(labels);
+  });
 });
 
-it('lists an opened result as recent until the list is cleared', async () => {
-  await typeText(FIELD, 'جامعة الملك سعود');
-  await pressControl(/^جامعة الملك سعود/);
-  await pressControl('رجوع');
-  await typeText(FIELD, '');
-  expect(screen.getByText('جامعة الملك سعود')).toBeOnTheScreen();
-  await pressControl('مسح');
-  expect(screen.queryByText('جامعة الملك سعود')).toBeNull();
+describe('an opened result', () => {
+  beforeEach(async () => {
+    await typeQuery('البيك');
+    await pressControl(/^البيك/);
+    await pressControl('رجوع');
+    await typeQuery('');
+  });
+
+  it('is the first suggestion', () => {
+    expect(listRowLabels()[0]).toMatch(/^البيك/);
+  });
+
+  it('is found offline', async () => {
+    await setOnline(services, false);
+    await typeQuery('بيك');
+    expect(listRowLabels()).toEqual([expect.stringMatching(/^البيك/)]);
+  });
+
+  it('is removed by Clear', async () => {
+    await pressControl('مسح');
+    expect(screen.queryByText('البيك')).toBeNull();
+  });
 });

@@ -1,42 +1,46 @@
 import type { Place } from '@darbak/core/api/search';
-import { CITIES } from '@darbak/core/cities';
-import { PLACE_CATEGORIES, PLACE_KINDS, type PlaceCategory, type PlaceKind } from '@darbak/core/place-kinds';
-import { createPinnedPlace } from '@darbak/core/places';
-import { View } from '@tamagui/core';
+import { View, type ViewProps } from '@tamagui/core';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { useActiveCity } from '@/hooks/map/use-active-city';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { openDestination } from '@/hooks/route/trip-links';
 import { useOpeningRequest } from '@/hooks/search/request-place';
-import { usePlaceSearch } from '@/hooks/search/use-place-search';
-import { useSearchOrigin } from '@/hooks/search/use-search-origin';
+import { useSearchForm } from '@/hooks/search/use-search-form';
+import { useSearchOutcome } from '@/hooks/search/use-search-outcome';
 import { addRecentPlace } from '@/store/search/use-recent-places';
-import { PAGE_PADDING } from '@/tamagui.config';
-import { CityPicker } from '../map/city-picker';
-import { IconButton } from '../ui/button';
-import { Chip, ChipRow } from '../ui/chip';
-import { EmptyState, LoadingState } from '../ui/empty-state';
-import { LayoutGrid, SearchX, X } from '../ui/icons';
-import { Row } from '../ui/layout';
-import { BackButton, Screen } from '../ui/page';
-import { Text } from '../ui/text';
-import { BareInput } from '../ui/text-field';
-import { PLACE_ICONS } from './place-icons';
+import { FLOATING_SHADOW, PAGE_PADDING } from '@/tamagui.config';
+import { PANEL_OVERLAP } from '../ui/layout';
+import { Screen } from '../ui/page';
+import { CategoryChips } from './category-chips';
+import { InputRefusal } from './input-refusal';
+import { ResultsMap } from './results-map';
+import { ScopeBar } from './scope-bar';
+import { SearchField } from './search-field';
 import { SearchResults } from './search-results';
 import { SearchSuggestions } from './search-suggestions';
+import { TripBanner } from './trip-banner';
 
-const COMMON_KINDS: PlaceKind[] = ['pharmacy', 'cafe', 'grocery', 'mall', 'atm', 'hotel', 'park', 'university'];
+const PANEL_OVER_MAP: ViewProps = {
+  backgroundColor: '$page',
+  borderTopLeftRadius: '$sheet',
+  borderTopRightRadius: '$sheet',
+  boxShadow: FLOATING_SHADOW,
+  marginTop: -PANEL_OVERLAP,
+  paddingTop: 10,
+};
 
 export function SearchScreen(): ReactNode {
   const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
   const request = useOpeningRequest();
-  const cityName = CITIES[useActiveCity()].name;
-  const { origin, isCityCentre } = useSearchOrigin();
-  const [text, setText] = useState('');
-  const [category, setCategory] = useState<PlaceCategory>();
-  const search = usePlaceSearch(text, category, origin);
+  const form = useSearchForm();
+  const outcome = useSearchOutcome(form);
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const { input, search, rows } = outcome;
+  const canShowMap = rows.length > 0 || search.status === 'loading';
+  const isMapShown = canShowMap && form.isMapRequested;
 
   function selectPlace(place: Place): void {
     Keyboard.dismiss();
@@ -46,91 +50,55 @@ export function SearchScreen(): ReactNode {
     router.back();
   }
 
-  function selectPosition(position: Place): void {
+  function selectPosition(place: Place): void {
     if (request?.onSelectPosition) request.onSelectPosition();
-    else request?.onSelect(createPinnedPlace(position));
+    else request?.onSelect(place);
     router.back();
   }
 
-  return (
-    <Screen>
-      <View paddingHorizontal={PAGE_PADDING} paddingTop={8} gap={4}>
-        <Row
-          backgroundColor="$surface"
-          borderRadius="$pill"
-          minHeight={54}
-          paddingHorizontal={6}
-          gap={2}
-          marginBottom={2}
-        >
-          <BackButton />
-          <BareInput
-            aria-label={t('search.field')}
-            placeholder={t(request?.role === 'origin' ? 'search.originPlaceholder' : 'search.placeholder')}
-            autoFocus
-            autoCapitalize="none"
-            autoCorrect={false}
-            returnKeyType="search"
-            value={text}
-            onChangeText={setText}
+  function renderBody(): ReactNode {
+    if (input.type === 'refused' || input.type === 'tooLong') return <InputRefusal form={form} input={input} />;
+    return (
+      <>
+        <ScopeBar form={form} canShowMap={canShowMap} />
+        {search.status === 'idle' && rows.length === 0 ? (
+          <SearchSuggestions
+            form={form}
+            onSelect={selectPlace}
+            onSelectPosition={request ? selectPosition : undefined}
           />
-          {text !== '' && (
-            <IconButton icon={X} color="textMuted" label={t('search.clear')} onPress={() => setText('')} />
-          )}
-        </Row>
-        <ChipRow inset={PAGE_PADDING}>
-          {PLACE_CATEGORIES.map((value) => (
-            <Chip
-              key={value}
-              label={t(`search.categories.${value}`)}
-              icon={value === 'other' ? LayoutGrid : PLACE_ICONS[value]}
-              isSelected={value === category}
-              onPress={() => setCategory(value === category ? undefined : value)}
-            />
-          ))}
-        </ChipRow>
-        {category === 'other' && (
-          <ChipRow inset={PAGE_PADDING}>
-            {COMMON_KINDS.map((kind) => {
-              const { label } = PLACE_KINDS[kind];
-              return (
-                <Chip
-                  key={kind}
-                  label={label}
-                  icon={PLACE_ICONS[kind]}
-                  isSelected={text === label}
-                  onPress={() => setText(text === label ? '' : label)}
-                />
-              );
-            })}
-          </ChipRow>
+        ) : (
+          <SearchResults form={form} outcome={outcome} onSelect={selectPlace} />
         )}
-        <Row justifyContent="space-between" paddingInlineStart={4}>
-          <Text variant="caption">
-            {isCityCentre ? t('search.fromCentre', { city: cityName }) : t('search.fromPosition')}
-          </Text>
-          <CityPicker />
-        </Row>
-      </View>
+      </>
+    );
+  }
 
-      {(search.status === 'idle' || search.status === 'offline') && (
-        <SearchSuggestions
-          origin={origin}
-          isOffline={search.status === 'offline'}
-          onSelect={selectPlace}
-          onSelectPosition={request ? selectPosition : undefined}
-        />
-      )}
-      {search.status === 'loading' && <LoadingState label={t('common.loading')} />}
-      {search.status === 'found' && <SearchResults search={search} onSelect={selectPlace} />}
-      {search.status === 'failed' && (
-        <EmptyState
-          icon={SearchX}
-          title={t(`search.errors.${search.reason}.title`)}
-          body={t(`search.errors.${search.reason}.body`)}
-          action={search.retrySearch && { label: t('common.retry'), onPress: search.retrySearch }}
-        />
-      )}
+  return (
+    <Screen isFullBleed>
+      <View height={isMapShown ? '54%' : undefined}>
+        {isMapShown && <ResultsMap form={form} outcome={outcome} topInset={headerHeight} onSelect={selectPlace} />}
+        <View
+          paddingHorizontal={PAGE_PADDING}
+          paddingTop={top + 8}
+          paddingBottom={2}
+          gap={6}
+          pointerEvents="box-none"
+          onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
+        >
+          <SearchField
+            form={form}
+            placeholder={t(request?.role === 'origin' ? 'search.originPlaceholder' : 'search.placeholder')}
+            isBusy={search.isStale}
+            isFloating={isMapShown}
+          />
+          <TripBanner isFloating={isMapShown} />
+          {input.type === 'text' && <CategoryChips form={form} isFloating={isMapShown} />}
+        </View>
+      </View>
+      <View flex={1} {...(isMapShown && PANEL_OVER_MAP)}>
+        {renderBody()}
+      </View>
     </Screen>
   );
 }

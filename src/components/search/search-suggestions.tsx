@@ -1,72 +1,90 @@
 import type { Place } from '@darbak/core/api/search';
-import { getDistanceM, type LatLng } from '@darbak/core/geo';
-import { createPinnedPlace } from '@darbak/core/places';
-import { useState, type ReactNode } from 'react';
+import { CITIES } from '@darbak/core/cities';
+import { differenceBy } from 'es-toolkit';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSettledPosition } from '@/hooks/device/use-settled-position';
+import { useLandmarks } from '@/hooks/search/use-landmarks';
+import type { SearchForm } from '@/hooks/search/use-search-form';
 import { useDevice } from '@/store/device/use-device';
 import { useFavourites } from '@/store/favourites/use-favourites';
 import { clearRecentPlaces, useRecentPlaces } from '@/store/search/use-recent-places';
-import { PAGE_PADDING } from '@/tamagui.config';
-import { SavePlaceSheet } from '../favourites/star-button';
 import { Banner } from '../ui/banner';
 import { EmptyState } from '../ui/empty-state';
 import { Search, WifiOff } from '../ui/icons';
 import { SectionTitle } from '../ui/list';
+import { useContentStyle } from '../ui/page';
+import type { Action } from '../ui/touchable';
 import { PlaceCard } from './place-card';
+import { PositionRow } from './position-row';
 
 interface SearchSuggestionsProps {
-  origin: LatLng;
-  isOffline: boolean;
+  form: SearchForm;
   onSelect: (place: Place) => void;
-  /** Without it, tapping the current position offers to save it. */
+  /** Given when the user's position is a possible answer, as for the end of a trip. */
   onSelectPosition?: (place: Place) => void;
 }
 
-export function SearchSuggestions({
-  origin,
-  isOffline,
-  onSelect,
-  onSelectPosition,
-}: SearchSuggestionsProps): ReactNode {
+interface Section {
+  title: string;
+  places: Place[];
+  action?: Action;
+}
+
+function getProviderId({ providerId }: Place): string {
+  return providerId;
+}
+
+/** Returns the non-empty sections, with each place only in the first one that has it. */
+function removeRepeats(sections: Section[]): Section[] {
+  return sections.flatMap((section, index) => {
+    const earlierPlaces = sections.slice(0, index).flatMap(({ places }) => places);
+    const places = differenceBy(section.places, earlierPlaces, getProviderId);
+    return places.length > 0 ? { ...section, places } : [];
+  });
+}
+
+/** The destinations that Search offers before anything is typed. */
+export function SearchSuggestions({ form, onSelect, onSelectPosition }: SearchSuggestionsProps): ReactNode {
   const { t } = useTranslation();
-  const { bottom } = useSafeAreaInsets();
-  const position = useDevice((state) => state.position);
+  const contentStyle = useContentStyle();
+  const isOnline = useDevice((state) => state.isOnline);
+  const position = useSettledPosition();
   const savedPlaces = useFavourites((state) => state.places);
   const recentPlaces = useRecentPlaces((state) => state.places);
-  const [isSavingPosition, setIsSavingPosition] = useState(false);
-  const currentPlace = position && createPinnedPlace(position, t('common.currentLocation'));
+  const landmarks = useLandmarks(form.city);
 
-  function renderPlace(place: Place, index: number): ReactNode {
-    return <PlaceCard key={index} place={place} distanceM={getDistanceM(origin, place)} onPress={onSelect} />;
-  }
+  const preferSaved = (place: Place): Place =>
+    savedPlaces.find(({ providerId }) => providerId === place.providerId) ?? place;
+  const sections = removeRepeats([
+    {
+      title: t('search.recent'),
+      places: recentPlaces.map(preferSaved),
+      action: { label: t('search.clearRecent'), onPress: clearRecentPlaces },
+    },
+    { title: t('search.saved'), places: savedPlaces },
+    { title: t('search.landmarks', { city: CITIES[form.city].name }), places: landmarks ?? [] },
+  ]);
 
   return (
     <ScrollView
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ gap: 8, padding: PAGE_PADDING, paddingTop: 8, paddingBottom: bottom + PAGE_PADDING }}
+      contentContainerStyle={{ ...contentStyle, paddingTop: 2, gap: 8 }}
     >
-      {isOffline && <Banner icon={WifiOff} message={t('search.offline')} />}
-      {currentPlace && (
-        <>
-          <PlaceCard place={currentPlace} onPress={onSelectPosition ?? (() => setIsSavingPosition(true))} />
-          <SavePlaceSheet place={currentPlace} isOpen={isSavingPosition} onClose={() => setIsSavingPosition(false)} />
-        </>
-      )}
-      {recentPlaces.length > 0 && (
-        <SectionTitle
-          title={t('search.recent')}
-          action={{ label: t('search.clearRecent'), onPress: clearRecentPlaces }}
-        />
-      )}
-      {recentPlaces.map(renderPlace)}
-      {savedPlaces.length > 0 && <SectionTitle title={t('search.saved')} />}
-      {savedPlaces.map(renderPlace)}
-      {!isOffline && savedPlaces.length + recentPlaces.length === 0 && (
+      {!isOnline && <Banner icon={WifiOff} message={t('search.offline.body')} />}
+      {position && onSelectPosition && <PositionRow settledPosition={position} onSelect={onSelectPosition} />}
+      {sections.flatMap(({ places, ...heading }) => [
+        <SectionTitle key={heading.title} {...heading} />,
+        ...places.map((place) => (
+          <PlaceCard key={`${place.providerId}/${place.lat}`} place={place} origin={form.origin} onPress={onSelect} />
+        )),
+      ])}
+      {sections.length === 0 && landmarks !== null && (
         <EmptyState icon={Search} title={t('search.startTitle')} body={t('search.startBody')} />
       )}
+      {position && !onSelectPosition && landmarks !== null && <PositionRow settledPosition={position} />}
     </ScrollView>
   );
 }

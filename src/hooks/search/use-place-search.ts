@@ -1,67 +1,85 @@
-import { MAX_QUERY_LENGTH, MIN_QUERY_LENGTH, searchEndpoint, type SearchResponse } from '@darbak/core/api/search';
-import type { LatLng } from '@darbak/core/geo';
-import type { PlaceCategory } from '@darbak/core/place-kinds';
-import { toPlainLine } from '@darbak/core/text';
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
-import { sortBy } from 'es-toolkit';
-import { useEffect, useState } from 'react';
-import { getErrorCode } from '@/services/api-client';
+import { searchEndpoint, type SearchRequest, type SearchResponse } from '@darbak/core/api/search';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { isEqual, sortBy } from 'es-toolkit';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useDevice } from '@/store/device/use-device';
 import { useServices } from '../use-services';
 
 const DEBOUNCE_MS = 220;
-const ADDRESS_ERRORS = ['shortened_link', 'link_without_location', 'short_address'] as const;
 
-export type PlaceSearch =
-  | { status: 'idle' | 'offline' | 'loading' }
-  | { status: 'failed'; reason: (typeof ADDRESS_ERRORS)[number] | 'tooLong' | 'unreachable'; retrySearch?: () => void }
-  | ({ status: 'found'; loadNextPage: () => void } & SearchResponse);
-
-function useDebouncedText(text: string): string {
-  const [debouncedText, setDebouncedText] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedText(text), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return debouncedText;
+export interface PlaceSearch {
+  /** The state of the latest request, which is for the next page when there is a current `response`. */
+  status: 'idle' | 'loading' | 'offline' | 'failed' | 'loaded';
+  /** The pages so far, as one response. */
+  response: SearchResponse | null;
+  /** True while `response` belongs to the previous text. */
+  isStale: boolean;
+  loadNextPage: () => void;
+  retrySearch: () => void;
 }
 
-export function usePlaceSearch(text: string, category: PlaceCategory | undefined, origin: LatLng): PlaceSearch {
+/** Delays a change of typed text. Any other change, such as a chip or an area, applies at once. */
+function useDebouncedRequest(request: SearchRequest): SearchRequest {
+  const [debouncedRequest, setDebouncedRequest] = useState(request);
+  const { query, category } = request;
+  const isTyping = query !== undefined && query !== debouncedRequest.query && category === undefined;
+  if (!isTyping && !isEqual(request, debouncedRequest)) setDebouncedRequest(request);
+
+  const applyRequest = useEffectEvent(() => setDebouncedRequest(request));
+  useEffect(() => {
+    if (!isTyping) return;
+    const timer = setTimeout(() => applyRequest(), DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [isTyping, query]);
+  return debouncedRequest;
+}
+
+/** True when one query continues the other, so that the earlier rows are worth keeping until the new ones arrive. */
+function isRefinement({ query: first }: SearchRequest, { query: second }: SearchRequest): boolean {
+  return first !== undefined && second !== undefined && (first.startsWith(second) || second.startsWith(first));
+}
+
+function mergePages(pages: SearchResponse[]): SearchResponse {
+  const results = pages.flatMap((page) => page.results);
+  return { ...pages[0], results: sortBy(results, ['distanceM']) };
+}
+
+function hasCriteria({ query, category }: SearchRequest): boolean {
+  return query !== undefined || category !== undefined;
+}
+
+export function usePlaceSearch(currentRequest: SearchRequest): PlaceSearch {
   const { api } = useServices();
   const isOnline = useDevice((state) => state.isOnline);
-  const settledText = useDebouncedText(toPlainLine(text));
-  const isTooLong = settledText.length > MAX_QUERY_LENGTH;
-  const request = { ...origin, category, query: settledText.length >= MIN_QUERY_LENGTH ? settledText : undefined };
-  const hasCriteria = request.query !== undefined || category !== undefined;
+  const request = useDebouncedRequest(currentRequest);
+  const isDebouncing = request.query !== currentRequest.query;
 
-  const { data, error, isFetching, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
-    queryKey: ['search', request],
+  const { data, isError, isFetching, isPlaceholderData, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
+    queryKey: ['search', request] as const,
     queryFn: ({ pageParam, signal }) => api.call(searchEndpoint, { ...request, offset: pageParam }, { signal }),
     initialPageParam: 0,
     getNextPageParam: ({ nextOffset }) => nextOffset,
-    enabled: hasCriteria && !isTooLong,
-    placeholderData: keepPreviousData,
+    enabled: hasCriteria(request),
+    placeholderData: (previous, query) => (query && isRefinement(query.queryKey[1], request) ? previous : undefined),
     staleTime: Infinity,
   });
 
-  if (!isOnline) return { status: 'offline' };
-  if (!hasCriteria) return { status: 'idle' };
-  if (isTooLong) return { status: 'failed', reason: 'tooLong' };
-  if (data) {
-    const results = sortBy(
-      data.pages.flatMap((page) => page.results),
-      ['distanceM'],
-    );
-    return {
-      status: 'found',
-      ...data.pages[0],
-      results,
-      loadNextPage: () => void (hasNextPage && !isFetching && fetchNextPage()),
-    };
+  const isStale = isDebouncing || isPlaceholderData;
+  const isUsable = !isStale || (isOnline && isRefinement(request, currentRequest));
+  const response = data && isUsable ? mergePages(data.pages) : null;
+
+  function getStatus(): PlaceSearch['status'] {
+    if (!hasCriteria(currentRequest)) return 'idle';
+    if (!isOnline) return response && !hasNextPage ? 'loaded' : 'offline';
+    if (isDebouncing || isFetching) return 'loading';
+    return isError ? 'failed' : 'loaded';
   }
-  if (!error || isFetching) return { status: 'loading' };
-  const reason = ADDRESS_ERRORS.find((code) => code === getErrorCode(error));
-  return reason
-    ? { status: 'failed', reason }
-    : { status: 'failed', reason: 'unreachable', retrySearch: () => void refetch() };
+
+  return {
+    status: getStatus(),
+    response,
+    isStale: response !== null && isStale,
+    loadNextPage: () => void (hasNextPage && !isFetching && !isError && !isStale && fetchNextPage()),
+    retrySearch: () => void (response ? fetchNextPage() : refetch()),
+  };
 }

@@ -7,3 +7,8 @@ export function isGeoUrl(url: string): boolean {
 export function isShareUrl(url: string): boolean {
   return /^\w+:\/\/expo-sharing\/?$/.test(url);
 }
+
+/** True for a URL that a browser can open. Opening a `geo:` URL would only lead back to this app. */
+export function isWebUrl(url: string): boolean {
+  return /^https?:\/\//.test(url);
+}

@@ -16,6 +16,10 @@ export function addRecentPlace(place: Place): void {
   }));
 }
 
+export function updateRecentPlaces(updatePlace: (place: Place) => Place): void {
+  useRecentPlaces.setState(({ places }) => ({ places: places.map(updatePlace) }));
+}
+
 export function clearRecentPlaces(): void {
   useRecentPlaces.setState({ places: [] });
 }

@@ -1,0 +1,42 @@
+import type { Address } from '@darbak/core/api/address';
+import type { Place } from '@darbak/core/api/search';
+import { applyAddress, createPinnedPlace, isPinnedPlace, isUnnamedPin } from '@darbak/core/places';
+import { uniqBy } from 'es-toolkit';
+import { renameFavourite, updateFavouriteRoute, useFavourites } from '../favourites/use-favourites';
+import { updateRecentPlaces, useRecentPlaces } from './use-recent-places';
+
+/** The names that version 1 stored for a pin, for the user's position, and for a route's origin. */
+const VERSION_1_PIN_NAMES = ['موقع على الخريطة', 'موقعي الحالي', 'نقطة الانطلاق'];
+
+/** The user typed the name of each of `savedPlaces`, so there a version 1 name is no placeholder. */
+function needsName(place: Place, savedPlaces: Place[]): boolean {
+  const isNamedByUser = savedPlaces.some(
+    ({ providerId, name }) => providerId === place.providerId && name === place.name,
+  );
+  return isUnnamedPin(place) || (isPinnedPlace(place) && VERSION_1_PIN_NAMES.includes(place.name) && !isNamedByUser);
+}
+
+/** Returns the unnamed pins among the saved places, the ends of the saved routes and the recent places. */
+export function useUnnamedPins(): Place[] {
+  const { places, routes } = useFavourites();
+  const recentPlaces = useRecentPlaces((state) => state.places);
+  const routeEnds = routes.flatMap(({ origin, destination }) => [origin, destination]);
+  const pins = [...places, ...routeEnds, ...recentPlaces].filter((place) => needsName(place, places));
+  return uniqBy(pins, ({ providerId }) => providerId);
+}
+
+/** Names each stored copy of `pin` that is still unnamed, and each route that took its name from such a copy. */
+export function nameStoredPin(pin: Place, address: Address): void {
+  const namedPin = applyAddress(createPinnedPlace(pin), address);
+  if (isUnnamedPin(namedPin)) return;
+  const { places, routes } = useFavourites.getState();
+  const isCopy = (place: Place): boolean => place.providerId === pin.providerId && needsName(place, places);
+
+  updateRecentPlaces((place) => (isCopy(place) ? namedPin : place));
+  for (const { id } of places.filter(isCopy)) renameFavourite(id, namedPin.name);
+  for (const { id, name, origin, destination } of routes) {
+    if (isCopy(origin)) updateFavouriteRoute(id, { origin: namedPin });
+    if (!isCopy(destination)) continue;
+    updateFavouriteRoute(id, { destination: namedPin, name: name === destination.name ? namedPin.name : name });
+  }
+}

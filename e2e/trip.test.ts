@@ -49,12 +49,12 @@ test('a long press on the map opens a route to that point', async ({ page, phone
   await phone.startAsGuest();
   await phone.waitForMaps();
   await page.mouse.click(120, 300, { delay: 700 });
-  await expect(phone.getButton('تغيير الوجهة: موقع على الخريطة')).toBeVisible();
+  await expect(phone.getButton(/^تغيير الوجهة: (?!موقع \d)/)).toBeVisible();
 });
 
 test('a courier in Dammam navigates to a pasted location and arrives', async ({ page, phone }) => {
   await phone.startAsGuest(CITIES.dammam.centre);
-  await phone.previewRouteTo('موقع العميل https://maps.google.com/?q=26.2900,50.2050', 'موقع على الخريطة');
+  await phone.previewRouteTo('موقع العميل https://maps.google.com/?q=26.2900,50.2050', '.*موقع العميل');
   await phone.tapButton('ابدأ');
   await advanceTime(page, 30 * 60_000);
   await phone.moveAlongRoute(Infinity);

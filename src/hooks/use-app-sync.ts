@@ -4,6 +4,7 @@ import { usePositionTracking } from './device/use-position-tracking';
 import { useFavouriteMonitoring } from './favourites/use-favourite-monitoring';
 import { useReportSync } from './reports/use-report-sync';
 import { useIncomingShares } from './search/use-incoming-shares';
+import { useStoredPinNaming } from './search/use-pin-names';
 import { useSmartAlertSync } from './smart-alerts/use-smart-alert-sync';
 import { useServices } from './use-services';
 
@@ -16,6 +17,7 @@ export function useAppSync(): void {
   useSmartAlertSync();
   useNotificationTaps();
   useIncomingShares();
+  useStoredPinNaming();
 
   useEffect(() => {
     background.registerPeriodicWake().catch(console.warn);

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRoutePlan, useTripOrigin, type RoutePlan } from '@/hooks/route/use-route-plan';
+import { useNamedPlace } from '@/hooks/search/use-pin-names';
 import { useTripDraft, type TripDraft } from '@/store/route/use-trip-draft';
 import { EmptyState, LoadingState } from '../ui/empty-state';
 import { RouteOff, WifiOff } from '../ui/icons';
@@ -31,7 +32,7 @@ function PendingPlan({ plan }: { plan: RoutePlan }): ReactNode {
 }
 
 function RoutePreview({ draft }: { draft: TripDraft }): ReactNode {
-  const { destination } = draft;
+  const destination = useNamedPlace(draft.destination);
   const origin = useTripOrigin(draft);
   const plan = useRoutePlan(draft, origin);
   const topInset = useSafeAreaInsets().top + TRIP_ENDS_HEIGHT;

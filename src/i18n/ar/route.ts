@@ -3,7 +3,6 @@ export const route = {
   startFromHere: 'من موقعي',
   save: 'حفظ المسار',
   saved: 'محفوظ',
-  startPoint: 'نقطة الانطلاق',
   changeOrigin: 'تغيير نقطة الانطلاق: {{name}}',
   changeDestination: 'تغيير الوجهة: {{name}}',
   swap: 'تبديل نقطة الانطلاق والوجهة',

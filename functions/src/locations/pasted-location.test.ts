@@ -28,6 +28,12 @@ it.each([
   expect(() => findPlaces(query)).toThrow(expect.objectContaining({ code }));
 });
 
+it('refuses a query with hundreds of coordinates', () => {
+  expect(() => findPlaces('24.7136, 46.6753\n'.repeat(101))).toThrow(
+    expect.objectContaining({ code: 'invalid_request' }),
+  );
+});
+
 it.each(['مطعم', 'شارع 30', 'RRRD2929 شارع العليا'])('returns no place for the ordinary text %s', (query) => {
   expect(findPlaces(query)).toEqual([]);
 });

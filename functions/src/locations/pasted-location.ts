@@ -17,10 +17,18 @@ const REFUSAL_MESSAGES: Record<LocationProblem, string> = {
 
 /** Every link, coordinate and code has one of these characters, and most typed queries have none. */
 const LOCATION_CHARACTER = /[\d+/:?]/;
+/** A link, or a separator inside a number or a plus code. The parser's work is proportional to their count. */
+const LOCATION_TOKEN = /:\/\/|geo:|\+|\d[^\w%!]\d/gi;
+const MAX_LOCATION_TOKEN_COUNT = 200;
 
 /** Returns every location in `query`, or none for ordinary text. Throws a `Refusal` for a location that cannot be read. */
 export function findPastedPlaces(dataset: Dataset, query: string, origin: LatLng): Place[] {
-  if (!LOCATION_CHARACTER.test(toWesternDigits(query))) return [];
+  const text = toWesternDigits(query);
+  if (!LOCATION_CHARACTER.test(text)) return [];
+  if ((text.match(LOCATION_TOKEN)?.length ?? 0) > MAX_LOCATION_TOKEN_COUNT) {
+    throw new Refusal('invalid_request', `query has over ${MAX_LOCATION_TOKEN_COUNT} links, numbers and codes`);
+  }
+
   const message = parseMessage(query, origin);
   const refusedLine = findRefusedLine(message);
   if (refusedLine) throw new Refusal(refusedLine.reason, REFUSAL_MESSAGES[refusedLine.reason]);

@@ -71,10 +71,9 @@ function TerminalChips({ destination: { providerId, terminals } }: { destination
   );
 }
 
-export function TripEndsCard(props: { origin: Place; destination: Place }): ReactNode {
+export function TripEndsCard({ destination, ...props }: { origin: Place; destination: Place }): ReactNode {
   const { t } = useTranslation();
   const origin = useNamedPlace(props.origin);
-  const destination = useNamedPlace(props.destination);
 
   /** A destination does not follow the user, so the current position becomes an ordinary pin. */
   function swapEnds(): void {

@@ -34,15 +34,6 @@ function LineRefusal({ form, line: { reason, url = '', label } }: { form: Search
   if (!isWebUrl(url)) return <EmptyState icon={MapPinOff} title={title} body={t(`search.problems.${reason}.body`)} />;
   return (
     <>
-      {label !== undefined && (
-        <RowGroup>
-          <LinkRow
-            icon={Search}
-            title={t('search.searchFor', { name: isolateBidi(label) })}
-            onPress={() => form.submitCriteria({ text: label })}
-          />
-        </RowGroup>
-      )}
       <Card gap={12}>
         <Row gap={12}>
           <IconBadge icon={Link} />
@@ -61,6 +52,15 @@ function LineRefusal({ form, line: { reason, url = '', label } }: { form: Search
           <Button tone="accent" icon={ClipboardPaste} label={t('search.paste')} onPress={form.pasteText} />
         </Row>
       </Card>
+      {label !== undefined && (
+        <RowGroup>
+          <LinkRow
+            icon={Search}
+            title={t('search.searchFor', { name: isolateBidi(label) })}
+            onPress={() => form.submitCriteria({ text: label })}
+          />
+        </RowGroup>
+      )}
     </>
   );
 }

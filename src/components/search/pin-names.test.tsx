@@ -69,6 +69,15 @@ it('names both ends of a saved route', async () => {
   ]);
 });
 
+it("names a regular trip's end that was picked before its address arrived", async () => {
+  delayReplies(services, 'getAddress', 5000);
+  await renderApp(services, '/add-trip');
+  await pressControl(/^من/);
+  await pressControl(/^موقعي الحالي/);
+  await advanceTime(5000);
+  expect(screen.getByText(getAddressName(HOME))).toBeOnTheScreen();
+});
+
 describe('with a slow address', () => {
   beforeEach(async () => {
     delayReplies(services, 'getAddress', 5000);

@@ -22,6 +22,8 @@ interface PlaceCardProps {
   place: Place;
   /** The point from which the distance is shown. */
   origin?: LatLng;
+  /** The distance from `origin`, when it is already known. */
+  distanceM?: number;
   isHighlighted?: boolean;
   note?: string;
   caveat?: LocationCaveat;
@@ -31,11 +33,11 @@ interface PlaceCardProps {
 }
 
 export function PlaceCard(props: PlaceCardProps): ReactNode {
-  const { origin, isHighlighted, note, caveat, accessory, onPress } = props;
+  const { origin, distanceM, isHighlighted, note, caveat, accessory, onPress } = props;
   const { t } = useTranslation();
   const place = useNamedPlace(props.place);
   const facts = formatPlaceFacts(place, origin);
-  const distance = origin && formatDistance(getDistanceM(origin, place));
+  const distance = origin && formatDistance(distanceM ?? getDistanceM(origin, place));
 
   return (
     <View

@@ -1,6 +1,7 @@
 import type { Place } from '@darbak/core/api/search';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { View } from '@tamagui/core';
+import { isEqual } from 'es-toolkit';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SearchForm } from '@/hooks/search/use-search-form';
@@ -30,10 +31,20 @@ export function SearchResults({ form, outcome, onSelect }: SearchResultsProps): 
   }, [tappedIndex]);
 
   function renderRow(row: ResultRow, index: number): ReactNode {
-    if (row.type === 'title')
+    if (row.type === 'title') {
       return <SectionTitle title={t(`search.sections.${row.section}`, { count: row.rowCount })} />;
+    }
     if (row.type === 'unread') return <UnreadLineCard line={row.line} />;
-    return <PlaceCard {...row} origin={form.origin} isHighlighted={index === selectedIndex} onPress={onSelect} />;
+    const distanceM = isEqual(form.centre, form.origin) ? row.distanceM : undefined;
+    return (
+      <PlaceCard
+        {...row}
+        origin={form.origin}
+        distanceM={distanceM}
+        isHighlighted={index === selectedIndex}
+        onPress={onSelect}
+      />
+    );
   }
 
   return (

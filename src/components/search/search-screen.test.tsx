@@ -24,9 +24,12 @@ beforeEach(async () => {
 });
 
 describe('before typing', () => {
-  it("offers the city's landmarks", () => {
-    const [landmark] = getResults({ ...CITIES.riyadh.centre, landmarks: true });
-    expect(listRowLabels()[0]).toContain(landmark.name);
+  it("offers the chosen city's landmarks", async () => {
+    const landmark = { ...createPinnedPlace(CITIES.jeddah.centre, 'النافورة'), distanceM: 0 };
+    editSearchResponses(services, () => ({ results: [landmark] }));
+    await pressControl(/^مدينة البحث/);
+    await pressControl('جدة', 'radio');
+    expect(listRowLabels()).toEqual([expect.stringMatching(/^النافورة/)]);
   });
 
   it('shows no coordinates', () => {
@@ -75,8 +78,9 @@ describe('typing', () => {
 
 describe('the list', () => {
   it('shows the street of a row', async () => {
+    editSearchResponses(services, ({ results }) => ({ results: [{ ...results[0], street: 'شارع الأبراج' }] }));
     await pressControl('مساجد');
-    expect(listRowLabels()[0]).toContain(getResults({ ...HOME, category: 'mosque' })[0].street);
+    expect(screen.getByText(/شارع الأبراج/)).toBeOnTheScreen();
   });
 
   it('shows bestMatch once', async () => {

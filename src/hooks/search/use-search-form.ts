@@ -47,8 +47,9 @@ export function useSearchForm(): SearchForm {
 
   // The origin is captured when the criteria change, so that a moving car does not replace the list under the user.
   const [anchor, setAnchor] = useState({ criteria, isCityCentre, origin });
-  if (anchor.criteria !== criteria || anchor.isCityCentre !== isCityCentre)
+  if (anchor.criteria !== criteria || anchor.isCityCentre !== isCityCentre) {
     setAnchor({ criteria, isCityCentre, origin });
+  }
 
   function changeCriteria(changes: Partial<SearchCriteria>): void {
     setCriteria((previous) => ({ ...previous, ...changes }));

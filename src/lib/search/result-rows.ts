@@ -7,6 +7,8 @@ import { compact, differenceBy } from 'es-toolkit';
 export interface PlaceRow {
   type: 'place';
   place: Place;
+  /** The server's distance from the centre of the search, by which the list is ordered. */
+  distanceM?: number;
   /** True for the one place that the text denotes. */
   isPrimary?: boolean;
   note?: string;
@@ -22,9 +24,13 @@ function createSection(section: Section, rows: ResultRow[]): ResultRow[] {
   return rows.length === 0 ? [] : [{ type: 'title', section, rowCount: rows.length }, ...rows];
 }
 
-function createPlaceRows(places: Place[], shownPlaces: Place[], isPrimary = false): PlaceRow[] {
+function createPlaceRows(
+  places: (Place & { distanceM?: number })[],
+  shownPlaces: Place[],
+  isPrimary = false,
+): PlaceRow[] {
   const newPlaces = differenceBy(places, shownPlaces, ({ providerId }) => providerId);
-  return newPlaces.map((place) => ({ type: 'place', place, isPrimary }));
+  return newPlaces.map((place) => ({ type: 'place', place, distanceM: place.distanceM, isPrimary }));
 }
 
 /** Lists the user's own places, the best match and the nearest results, with each place in one section only. */

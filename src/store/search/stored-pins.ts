@@ -1,8 +1,9 @@
 import type { Address } from '@darbak/core/api/address';
 import type { Place } from '@darbak/core/api/search';
 import { applyAddress, createPinnedPlace, isPinnedPlace, isUnnamedPin } from '@darbak/core/places';
-import { uniqBy } from 'es-toolkit';
+import { compact, uniqBy } from 'es-toolkit';
 import { renameFavourite, updateFavouriteRoute, useFavourites } from '../favourites/use-favourites';
+import { setManualTripEnd, useManualTrip } from '../smart-alerts/use-manual-trip';
 import { updateRecentPlaces, useRecentPlaces } from './use-recent-places';
 
 /** The names that version 1 stored for a pin, for the user's position, and for a route's origin. */
@@ -16,12 +17,15 @@ function needsName(place: Place, savedPlaces: Place[]): boolean {
   return isUnnamedPin(place) || (isPinnedPlace(place) && VERSION_1_PIN_NAMES.includes(place.name) && !isNamedByUser);
 }
 
-/** Returns the unnamed pins among the saved places, the ends of the saved routes and the recent places. */
+/** Returns the unnamed pins among the saved and recent places, and the ends of the saved routes and of a new trip. */
 export function useUnnamedPins(): Place[] {
   const { places, routes } = useFavourites();
   const recentPlaces = useRecentPlaces((state) => state.places);
+  const { from, to } = useManualTrip();
   const routeEnds = routes.flatMap(({ origin, destination }) => [origin, destination]);
-  const pins = [...places, ...routeEnds, ...recentPlaces].filter((place) => needsName(place, places));
+  const pins = compact([...places, ...routeEnds, ...recentPlaces, from, to]).filter((place) =>
+    needsName(place, places),
+  );
   return uniqBy(pins, ({ providerId }) => providerId);
 }
 
@@ -33,6 +37,10 @@ export function nameStoredPin(pin: Place, address: Address): void {
   const isCopy = (place: Place): boolean => place.providerId === pin.providerId && needsName(place, places);
 
   updateRecentPlaces((place) => (isCopy(place) ? namedPin : place));
+  for (const end of ['from', 'to'] as const) {
+    const place = useManualTrip.getState()[end];
+    if (place && isCopy(place)) setManualTripEnd(end, namedPin);
+  }
   for (const { id } of places.filter(isCopy)) renameFavourite(id, namedPin.name);
   for (const { id, name, origin, destination } of routes) {
     if (isCopy(origin)) updateFavouriteRoute(id, { origin: namedPin });

@@ -15,7 +15,7 @@ const NUMBER_END = String.raw`(?!\d|\.\d)`;
 const FRACTION = String.raw`(?:\.\d+|,\d+(?=['"]))`;
 
 const DECIMAL_MINUTES = String.raw`(\d{1,2}${FRACTION})(?: ?')?`;
-const SECONDS = String.raw`(?: ?' ?|[ :])(\d{1,2}${FRACTION}?)${NUMBER_END}(?! ?°)(?: ?(?:"|''))?`;
+const SECONDS = String.raw`(?: ?' ?|[ :-])(\d{1,2}${FRACTION}?)${NUMBER_END}(?! ?°)(?: ?(?:"|''))?`;
 const MINUTES = String.raw`${DECIMAL_MINUTES}|(\d{1,2})(?:${SECONDS}| ?')`;
 
 /** Each pattern captures the sign, the degrees, and then any decimal minutes, whole minutes and seconds. */
@@ -23,7 +23,7 @@ const NOTATIONS = [
   String.raw`${NUMBER_START}(\d{1,3}\.\d+)${NUMBER_END}(?: ?°)?`,
   // Three digits after a comma are a thousands group.
   String.raw`${NUMBER_START}(\d{1,3},\d{4,})${NUMBER_END}(?: ?°)?`,
-  String.raw`${NUMBER_START}(\d{2,3})(?: ?(?:°|deg) ?|[ :])(?:${MINUTES})`,
+  String.raw`${NUMBER_START}(\d{2,3})(?: ?(?:°|deg) ?|[ :-])(?:${MINUTES})`,
 ].map((pattern) => new RegExp(pattern, 'g'));
 
 const SUBDIVISION_COUNT = 60;

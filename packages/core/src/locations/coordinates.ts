@@ -49,7 +49,9 @@ const MARKERS = [...HEMISPHERES, ...LABELS].map((marker) => ({
 const MAX_PRECISE_RESOLUTION_DEG = 0.002;
 /** Four decimals, which a price or a time never has. */
 const MAX_UNMISTAKABLE_RESOLUTION_DEG = 0.0002;
-const UNPAIRED_COORDINATE = /(?<![\d.])[2-5]\d\.\d{4}|\d ?° ?\d{1,2}[.\d]* ?'/;
+/** A number with four decimals in the range of Saudi coordinates, or with minutes, or after an axis label. */
+const UNPAIRED_COORDINATE =
+  /(?<![\d.])[2-5]\d\.\d{4}|\d ?° ?\d{1,2}[.\d]* ?'|(?:\blat|\blo?ng?|itude|خط ال(?:عرض|طول))[ :=]{1,3}\d\d\.\d/i;
 /** Precedes coordinates in the tail of a link that a space has broken, where their role is unknown. */
 const LINK_SYNTAX = /\/@$|&\w+=$/;
 

@@ -13,7 +13,7 @@ export interface Link {
   fragment: string;
 }
 
-const SCHEME = String.raw`(?:https?|comgooglemaps|waze|maps)://|geo:(?! )|google\.navigation:`;
+const SCHEME = String.raw`[a-z]{2,20}://|geo:(?! )|google\.navigation:`;
 const BARE_HOST = String.raw`(?:[a-z0-9-]{1,30}\.){1,4}(?:com|org|net|app|apple|google|gl|ly|co|codes|me|sa)(?=[/?])`;
 /** Consumes any character up to the start of another link, and the space of «?q=24.7, 46.7». */
 const BODY = String.raw`(?:(?!(?<!=)https?://)[^\s<>]|(?<=[=:/]-?\d{1,3}\.\d{1,20},) (?=-?\d{1,3}\.\d))*`;

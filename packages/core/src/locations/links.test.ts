@@ -87,6 +87,8 @@ it.each([
   'https://www.openstreetmap.org/directions?route=21.4000,39.3000;#map=17/21.5000/39.2000',
   'https://wego.here.com/directions/drive/A:21.4000,39.3000',
   'https://example.com/%D9%85%D9',
+  'https://example.com/sizes/12.5,30.5',
+  'taxi://?pickup=21.4000,39.3000',
   'geo:0,0',
 ])('finds no location in %s', (text) => {
   const { locations, unreadLines } = parseText(text);

@@ -4,7 +4,7 @@ import { getGoogleRoles } from './google-links';
 import { getDirectionsRoles, getLastItem, getPlaceRoles, type LinkRoles } from './link-roles';
 import { getParameter, type Link } from './link-syntax';
 
-const DECIMAL_PAIR = /(-?\d{1,3}\.\d+),(-?\d{1,3}\.\d+)/;
+const DECIMAL_PAIR = /(?<![\d.])(-?\d{1,3}\.\d{3,}),(-?\d{1,3}\.\d{3,})/;
 
 /** Converts the first "lng,lat" in `value` to "lat,lng". */
 function reversePair(value = ''): string | undefined {

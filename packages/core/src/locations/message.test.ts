@@ -58,6 +58,14 @@ describe('findRefusedLine', () => {
   );
 
   it.each([
+    ['مقهى الحي\nhttps://maps.app.goo.gl/x7', 'مقهى الحي'],
+    ['مقهى الحي https://maps.app.goo.gl/x7', 'مقهى الحي'],
+    ['الموقع: https://maps.app.goo.gl/x7', undefined],
+  ])('labels %j with %s', (text, label) => {
+    expect(findRefusedLine(parseLines(text))).toMatchObject({ reason: 'shortened_link', label });
+  });
+
+  it.each([
     'EXPO 2030',
     'GATE 1234',
     'RRRD2929 شارع العليا',

@@ -18,7 +18,7 @@ export interface UnreadLine {
   reason: LocationProblem | 'no_location';
   /** The link that could not be read. */
   url?: string;
-  /** The place name or search text in that link. */
+  /** Text by which the place may be found: the name in that link, or else the words around it. */
   label?: string;
 }
 
@@ -105,12 +105,15 @@ export function parseMessage(message: string, origin: LatLng): ParsedMessage {
   const unreadLines: UnreadLine[] = [];
   for (const line of parseLines(message, origin)) {
     const { text, findings } = line;
-    if (findings.length === 0)
+    if (findings.length === 0) {
       unreadLines.push({ text, reason: isShortAddress(text) ? 'short_address' : 'no_location' });
+    }
     const notes = listNotes(line);
     findings.forEach((finding, index) => {
       const { label, url } = finding;
-      if ('problem' in finding) unreadLines.push({ text, reason: finding.problem, url, label });
+      // A single word beside a link is usually a caption, such as «الموقع».
+      const phrase = notes[index].includes(' ') ? notes[index] : undefined;
+      if ('problem' in finding) unreadLines.push({ text, reason: finding.problem, url, label: label ?? phrase });
       else addLocation(locations, { point: finding.point, caveat: finding.caveat, note: notes[index] || label || '' });
     });
   }
@@ -124,6 +127,8 @@ export function parseMessage(message: string, origin: LatLng): ParsedMessage {
 export function findRefusedLine({ locations, unreadLines }: ParsedMessage): RefusedLine | undefined {
   if (locations.length > 0) return undefined;
   const problemLines = unreadLines.filter((line): line is RefusedLine => line.reason !== 'no_location');
-  const hasOrdinaryText = problemLines.length < unreadLines.length;
-  return problemLines.find(({ reason }) => reason !== 'short_address' || !hasOrdinaryText);
+  const firstText = unreadLines.find(({ reason }) => reason === 'no_location')?.text;
+  const line = problemLines.find(({ reason }) => reason !== 'short_address' || firstText === undefined);
+  // Map apps put the place's name on the line above its link.
+  return line && { ...line, label: line.label ?? firstText };
 }

@@ -2,6 +2,7 @@ import type { ForecastEntry, Route } from '@darbak/core/api/route';
 import { getDistanceM } from '@darbak/core/geo';
 import { encodePolyline } from '@darbak/core/polyline';
 import { MINUTE_MS, toIsoString } from '@darbak/core/time';
+import { sumBy } from 'es-toolkit';
 import { getPathPoints } from '../dataset/edge-path';
 import { buildInstructions } from '../directions/instructions';
 import type { Itinerary } from './itinerary';
@@ -31,7 +32,12 @@ export function describeRoute(
     Math.round(getDistanceM(points[points.length - 1], waypoints[index].point)),
   );
   const instructions = legs.flatMap((leg, index) =>
-    buildInstructions(graph, leg, pointsByLeg[index], waypoints[index].point),
+    buildInstructions(graph, leg, pointsByLeg[index], waypoints[index].point, {
+      index,
+      isLast: index === lastIndex,
+      startOffsetM: sumBy(legTotals.slice(0, index), ({ lengthM }) => lengthM),
+      previousEdge: legs[index - 1]?.edges.at(-1),
+    }),
   );
 
   return {

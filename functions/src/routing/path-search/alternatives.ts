@@ -16,6 +16,8 @@ const EXTRA_TIME_FRACTIONS = [0.1, MAX_EXTRA_TIME_FRACTION];
 const MAX_SHARED_FRACTION = 0.7;
 /** The share of the trip's duration that an alternative's plateau must take. */
 const MIN_PLATEAU_FRACTION = 0.08;
+/** At rush hour the lower bound is half of the true cost. Alternatives need no proof, so it is raised to this share. */
+const ESTIMATED_COST_FRACTION = 0.85;
 
 /**
  * Finds paths of up to `maxCostS`, cheapest first, by the plateau method. A plateau is a stretch that lies both in the
@@ -81,7 +83,7 @@ function hasLoop(graph: RoadGraph, { edges }: EdgePath): boolean {
 export function findPaths(trip: Trip, buffers: SearchBuffers): EdgePath[] {
   const { network } = trip;
   const { graph } = network;
-  const { search, fastest } = searchFastestPath(trip, buffers);
+  const { search, bound, fastest } = searchFastestPath(trip, buffers);
   const durationS = getPathDurationS(network, fastest);
   const minPlateauS = durationS * MIN_PLATEAU_FRACTION;
   const paths = [removeHighwayDetours(network, fastest)];
@@ -89,6 +91,7 @@ export function findPaths(trip: Trip, buffers: SearchBuffers): EdgePath[] {
   const isDistinct = (path: EdgePath): boolean =>
     linkSets.every((links) => getSharedFraction(graph, path, links) <= MAX_SHARED_FRACTION);
 
+  bound.scaleToEstimate(fastest.edges[0], fastest.costS * ESTIMATED_COST_FRACTION);
   for (const extraTimeFraction of EXTRA_TIME_FRACTIONS) {
     const maxCostS = fastest.costS + durationS * extraTimeFraction;
     search.extendTree(maxCostS);

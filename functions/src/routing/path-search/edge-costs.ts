@@ -23,6 +23,9 @@ const getLinkCountsBySegment = memoize(({ edgeSegment, linkFirstEdge }: RoadGrap
 /** The cost of each edge at one time. A segment's speed is read on first use, so a new minute rebuilds nothing. */
 export class EdgeCosts {
   protected readonly baseCostsS: Float32Array;
+  private readonly edgeSegment: Int32Array;
+  private readonly incidentsByEdge: Map<number, unknown>;
+  private readonly localSlowdown: number;
   private readonly firstSegmentId: number;
   /** 0 until the segment's speed has been read. */
   private readonly segmentSlowdowns: Float32Array;
@@ -34,6 +37,9 @@ export class EdgeCosts {
   ) {
     const segmentCount = getLinkCountsBySegment(graph).size;
     this.baseCostsS = getBaseCosts(graph).edgeCostsS;
+    this.edgeSegment = graph.edgeSegment;
+    this.incidentsByEdge = speedModel.observations.incidentsByEdge;
+    this.localSlowdown = speedModel.localSlowdown;
     this.firstSegmentId = speedModel.segments.firstSegmentId;
     this.segmentSlowdowns = new Float32Array(segmentCount);
     this.segmentPenaltiesS = new Float32Array(segmentCount);
@@ -45,21 +51,24 @@ export class EdgeCosts {
 
   /** Returns what a search minimizes: the edge's duration plus its penalties. */
   getCostS(edge: number): number {
-    const { graph, speedModel, segmentSlowdowns, segmentPenaltiesS } = this;
-    const baseCostS = this.baseCostsS[edge];
-    if (graph.edgeSegment[edge] === NO_SEGMENT) {
-      if (!speedModel.observations.incidentsByEdge.has(edge)) return baseCostS * speedModel.localSlowdown;
-      const speed = speedModel.getEdgeSpeed(graph, edge);
-      return baseCostS * speed.slowdown + this.getClosurePenaltyS(edge, speed);
+    const segmentId = this.edgeSegment[edge];
+    if (segmentId === NO_SEGMENT) {
+      return this.incidentsByEdge.has(edge) ? this.getReportedCostS(edge) : this.baseCostsS[edge] * this.localSlowdown;
     }
+    const index = segmentId - this.firstSegmentId;
+    if (this.segmentSlowdowns[index] === 0) this.readSegment(edge, index);
+    return this.baseCostsS[edge] * this.segmentSlowdowns[index] + this.segmentPenaltiesS[index];
+  }
 
-    const index = graph.edgeSegment[edge] - this.firstSegmentId;
-    if (segmentSlowdowns[index] === 0) {
-      const speed = speedModel.getEdgeSpeed(graph, edge);
-      segmentSlowdowns[index] = speed.slowdown;
-      segmentPenaltiesS[index] = this.getClosurePenaltyS(edge, speed);
-    }
-    return baseCostS * segmentSlowdowns[index] + segmentPenaltiesS[index];
+  private getReportedCostS(edge: number): number {
+    const speed = this.speedModel.getEdgeSpeed(this.graph, edge);
+    return this.baseCostsS[edge] * speed.slowdown + this.getClosurePenaltyS(edge, speed);
+  }
+
+  private readSegment(edge: number, index: number): void {
+    const speed = this.speedModel.getEdgeSpeed(this.graph, edge);
+    this.segmentSlowdowns[index] = speed.slowdown;
+    this.segmentPenaltiesS[index] = this.getClosurePenaltyS(edge, speed);
   }
 
   /** The links of a segment share the penalty of one unconfirmed closure. */

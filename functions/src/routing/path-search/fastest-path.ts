@@ -8,6 +8,7 @@ import type { Trip } from './trip';
 
 export interface SearchResult {
   search: ForwardSearch;
+  bound: RemainingCostBound;
   fastest: CostedPath;
 }
 
@@ -34,7 +35,7 @@ export function searchFastestPath(
   if (fastest) {
     const mayAvoidClosure = fastest.costS - unavoidableCostS >= CLOSURE_PENALTY_S;
     const shouldWiden = mayAvoidClosure && unprunedEdgeCount < WIDE_UNPRUNED_EDGE_COUNT;
-    return shouldWiden ? repeatSearch(WIDE_UNPRUNED_EDGE_COUNT) : { search, fastest };
+    return shouldWiden ? repeatSearch(WIDE_UNPRUNED_EDGE_COUNT) : { search, bound, fastest };
   }
   if (unprunedEdgeCount < Infinity) return repeatSearch(Infinity);
   throw new Error('The graph has no path from departures to arrivals');

@@ -3,7 +3,6 @@ import type { EdgePath } from '../../dataset/edge-path';
 import { getBaseCosts } from './base-costs';
 import { getPathCostS } from './path-costs';
 import type { SearchBuffers } from './search-buffers';
-import { toRootMarker } from './search-tree';
 import { TreeSearch, type SearchRules } from './tree-search';
 import type { Arrival, Departure, Network } from './trip';
 
@@ -33,7 +32,7 @@ export class ForwardSearch extends TreeSearch {
     // A departure's edges get no label, so an arrival behind the car is reached by going around the block.
     departures.forEach(({ edges, startFraction, turnDurationS }, index) => {
       const costS = turnDurationS + getPathCostS(network, { edges, startFraction, endFraction: 1 });
-      this.relaxTurns(edges[edges.length - 1], toRootMarker(index), costS, 0);
+      this.addRoot(edges[edges.length - 1], index, costS);
     });
   }
 

@@ -1,9 +1,10 @@
-import { range } from 'es-toolkit';
+import { clamp, range } from 'es-toolkit';
 import { LANDMARK_UNIT_S } from '../../dataset/landmark-table';
 import type { SearchTree } from './search-tree';
 import type { Network } from './trip';
 
-const ACTIVE_COLUMN_COUNT = 4;
+const ACTIVE_COLUMN_COUNT = 6;
+const MAX_SCALE = 2;
 
 /**
  * A lower bound on the cost from the start of any edge to a destination, which directs the A* search.
@@ -15,6 +16,9 @@ const ACTIVE_COLUMN_COUNT = 4;
  * trip can avoid, such as a closure at the destination, which would otherwise make A* search the whole region.
  */
 export class RemainingCostBound {
+  private readonly values: Uint16Array;
+  private readonly columnCount: number;
+  private unitS = LANDMARK_UNIT_S;
   private readonly exactRadiusS: number;
   private readonly columns: Int32Array;
   /** By active column, the value that a trip's end counts as. */
@@ -27,6 +31,8 @@ export class RemainingCostBound {
     originEdge: number,
   ) {
     const { values, columnCount } = network.landmarks;
+    this.values = values;
+    this.columnCount = columnCount;
     this.exactRadiusS = approachTree.getMinPriorityS();
     const endValues = new Float64Array(columnCount).fill(-Infinity);
     for (const edge of approachTree.listLabelledEdges()) {
@@ -43,16 +49,23 @@ export class RemainingCostBound {
     this.endValues = this.columns.map((column) => Math.ceil(endValues[column]));
   }
 
+  /** Returns whole seconds. */
   getBoundS(edge: number): number {
-    if (this.approachTree.costsS[edge] < this.exactRadiusS) return this.getApproachCostS(edge);
-    const { columns, endValues } = this;
-    const { values, columnCount } = this.network.landmarks;
-    const rowStart = edge * columnCount;
+    if (this.approachTree.costsS[edge] < this.exactRadiusS) return this.getApproachCostS(edge) | 0;
+    const { columns, endValues, values } = this;
+    const rowStart = edge * this.columnCount;
     let bound = 0;
-    for (let index = 0; index < ACTIVE_COLUMN_COUNT; index++) {
-      bound = Math.max(bound, values[rowStart + columns[index]] - endValues[index]);
+    for (let index = 0; index < columns.length; index++) {
+      const excess = values[rowStart + columns[index]] - endValues[index] - bound;
+      // Math.max without a branch, which the processor would often mispredict.
+      bound += excess & ~(excess >> 31);
     }
-    return bound * LANDMARK_UNIT_S;
+    return (bound * this.unitS) | 0;
+  }
+
+  /** Scales later results up, so that the one for `edge` is about `estimateS`. They are then no longer lower bounds. */
+  scaleToEstimate(edge: number, estimateS: number): void {
+    this.unitS *= clamp(estimateS / (this.getBoundS(edge) + 1), 1, MAX_SCALE);
   }
 
   private getApproachCostS(edge: number): number {

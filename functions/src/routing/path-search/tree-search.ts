@@ -1,16 +1,16 @@
 import { PUBLIC_ZONE } from '../../dataset/road-graph';
 import type { CostedTurns } from './base-costs';
 import type { RemainingCostBound } from './landmarks';
-import { NO_EDGE, type SearchTree } from './search-tree';
+import { NO_EDGE, toRootMarker, type SearchTree } from './search-tree';
 import type { Network } from './trip';
 
 /** Each end of a trip has this many edges searched whatever their reach, which in open country covers a wide area. */
 export const UNPRUNED_EDGE_COUNT = 1000;
 /** The last part of a trip, in free-flow time, whose streets are found from the destination. */
-export const APPROACH_S = 500;
+export const APPROACH_S = 450;
 /** These two cover the error of the sampled reach. */
-const REACH_FACTOR = 1.5;
-const REACH_MARGIN_S = 60;
+const REACH_FACTOR = 1.1;
+const REACH_MARGIN_S = 45;
 
 export interface SearchRules {
   /** Reverse turns make the search run backwards. */
@@ -38,37 +38,50 @@ export class TreeSearch {
     tree.clearLabels();
   }
 
-  /** Grows the tree up to `maxPriorityS`, or until it has `maxLabelCount` labels. */
-  extendTree(maxPriorityS: number, maxLabelCount = Infinity): void {
+  /** Labels the edges that follow `edge`, which itself gets no label. `costS` includes `edge`. */
+  addRoot(edge: number, rootIndex: number, costS: number): void {
     const { tree } = this;
-    const { edgeCosts, graph } = this.network;
-    while (tree.labelCount < maxLabelCount) {
-      const edge = tree.popEdge(maxPriorityS);
-      if (edge === NO_EDGE) return;
-      const costS = tree.costsS[edge] + edgeCosts.getCostS(edge);
-      this.relaxTurns(edge, edge, costS, tree.freeFlowS[edge] + graph.edgeFreeFlowS[edge]);
+    const { turns, bound } = this.rules;
+    for (let turn = turns.edgeFirstTurn[edge]; turn < turns.edgeFirstTurn[edge + 1]; turn++) {
+      const next = turns.turnEdge[turn];
+      const nextCostS = costS + turns.turnDurationS[turn];
+      if (nextCostS >= tree.costsS[next] || !this.isOpenZone(this.network.graph.edgeZone[next])) continue;
+      tree.setLabel(next, toRootMarker(rootIndex), nextCostS, nextCostS + (bound?.getBoundS(next) ?? 0));
+      tree.freeFlowS[next] = 0;
     }
   }
 
-  /** Labels the edges that follow `edge`. `costS` and `freeFlowS` include `edge`. */
-  relaxTurns(edge: number, parent: number, costS: number, freeFlowS: number): void {
+  /** Grows the tree up to `maxPriorityS`, or until it has `maxLabelCount` labels. This loop is most of a request. */
+  extendTree(maxPriorityS: number, maxLabelCount = Infinity): void {
     const { tree } = this;
-    const { graph, edgeReachS } = this.network;
-    const { turns, openZones, unprunedEdgeCount, unprunedFlags, maxFreeFlowS, bound } = this.rules;
-    const isPruning = tree.labelCount >= unprunedEdgeCount;
-    if (isPruning && freeFlowS > maxFreeFlowS) return;
-    const minReachS = isPruning ? (Math.min(freeFlowS, APPROACH_S) - REACH_MARGIN_S) / REACH_FACTOR : 0;
-
+    const { costsS, freeFlowS } = tree;
+    const { graph, edgeCosts, edgeReachS } = this.network;
+    const { edgeFreeFlowS, edgeZone } = graph;
+    const { turns, unprunedEdgeCount, unprunedFlags, maxFreeFlowS, bound } = this.rules;
     const { edgeFirstTurn, turnEdge, turnDurationS } = turns;
-    const endTurn = edgeFirstTurn[edge + 1];
-    for (let turn = edgeFirstTurn[edge]; turn < endTurn; turn++) {
-      const next = turnEdge[turn];
-      if (edgeReachS[next] < minReachS && !unprunedFlags?.[next]) continue;
-      const nextCostS = costS + turnDurationS[turn];
-      if (nextCostS >= tree.costsS[next]) continue;
-      if (graph.edgeZone[next] !== PUBLIC_ZONE && !openZones.has(graph.edgeZone[next])) continue;
-      tree.setLabel(next, parent, nextCostS, bound ? nextCostS + bound.getBoundS(next) : nextCostS);
-      tree.freeFlowS[next] = freeFlowS;
+
+    while (tree.labelCount < maxLabelCount) {
+      const edge = tree.popEdge(maxPriorityS);
+      if (edge === NO_EDGE) return;
+      const endFreeFlowS = freeFlowS[edge] + edgeFreeFlowS[edge];
+      const isPruning = tree.labelCount >= unprunedEdgeCount;
+      if (isPruning && endFreeFlowS > maxFreeFlowS) continue;
+      const minReachS = isPruning ? (Math.min(endFreeFlowS, APPROACH_S) - REACH_MARGIN_S) / REACH_FACTOR : 0;
+
+      const endCostS = costsS[edge] + edgeCosts.getCostS(edge);
+      const endTurn = edgeFirstTurn[edge + 1];
+      for (let turn = edgeFirstTurn[edge]; turn < endTurn; turn++) {
+        const next = turnEdge[turn];
+        if (edgeReachS[next] < minReachS && (unprunedFlags === null || unprunedFlags[next] === 0)) continue;
+        const nextCostS = endCostS + turnDurationS[turn];
+        if (nextCostS >= costsS[next] || !this.isOpenZone(edgeZone[next])) continue;
+        tree.setLabel(next, edge, nextCostS, bound === null ? nextCostS : nextCostS + bound.getBoundS(next));
+        freeFlowS[next] = endFreeFlowS;
+      }
     }
+  }
+
+  private isOpenZone(zone: number): boolean {
+    return zone === PUBLIC_ZONE || this.rules.openZones.has(zone);
   }
 }

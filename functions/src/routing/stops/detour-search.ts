@@ -8,7 +8,6 @@ import { searchFastestPath } from '../path-search/fastest-path';
 import { getOpenZones } from '../path-search/forward-search';
 import { getPathDurationS } from '../path-search/path-costs';
 import type { SearchBuffers } from '../path-search/search-buffers';
-import { toRootMarker } from '../path-search/search-tree';
 import { TreeSearch } from '../path-search/tree-search';
 import { toDeparture, type Arrival, type Departure, type Network } from '../path-search/trip';
 
@@ -104,8 +103,8 @@ export class DetourSearch {
 
     const lastS = routeEdges.reduce((maxS, { endS }) => Math.max(maxS, endS), 0);
     routeEdges.forEach(({ edge, startS, endS }, index) => {
-      forward.relaxTurns(edge, toRootMarker(index), routeWeight * endS, 0);
-      backward.relaxTurns(edge, toRootMarker(index), routeWeight * (lastS - startS), 0);
+      forward.addRoot(edge, index, routeWeight * endS);
+      backward.addRoot(edge, index, routeWeight * (lastS - startS));
     });
     for (const search of [forward, backward]) search.extendTree(routeWeight * lastS + MAX_DETOUR_COST_S);
   }

@@ -7,7 +7,6 @@ test('report states', async ({ page, phone, captureScreen }) => {
   await phone.tapButton('إضافة بلاغ');
   await phone.tapButton('إرسال بلاغ: إغلاق');
   await expect(phone.getText('وصل بلاغك')).toBeVisible();
-  await captureScreen('report-closure-sent');
   await expect(phone.getText('وصل بلاغك')).toBeHidden();
   const pins = await phone.listDrawnFeatures('reports-symbols');
   const pin = pins.find(({ x, y }) => Math.hypot(x - width / 2, y - height / 2) < 60)!;

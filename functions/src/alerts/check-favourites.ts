@@ -6,7 +6,7 @@ import { memoize } from 'es-toolkit';
 import { logger } from 'firebase-functions/v2';
 import type { Context } from '../context';
 import { groupIntoMap } from '../group-into-map';
-import { evaluatePolyline } from '../routing/evaluate-polyline';
+import { evaluatePolylines } from '../routing/evaluate-polyline';
 import { createRegionState, type RegionState } from '../routing/region-state';
 import { readObservations } from '../traffic/observation-cache';
 import {
@@ -45,9 +45,9 @@ async function checkUser(
   { userId, routes }: UserRoutes,
   getRegionState: (region: RegionId) => Promise<RegionState>,
 ): Promise<void> {
-  const evaluatedRoutes = await Promise.all(
-    routes.map(async (route) => ({ ...route, evaluation: await evaluatePolyline(route.polyline, getRegionState) })),
-  );
+  const polylines = routes.map(({ polyline }) => polyline);
+  const evaluations = await evaluatePolylines(polylines, getRegionState);
+  const evaluatedRoutes = routes.map((route, index) => ({ ...route, evaluation: evaluations[index] }));
   const reference = getAlertStateReference(context, userId);
   // The alert and the state that it changes are written together, so an overlapping or retried run sends no duplicate.
   await context.firestore.runTransaction(async (transaction) => {

@@ -42,7 +42,7 @@ export function hashCaller(context: Context, { identity, address }: Caller, scop
   return { identityHash: hashValue(identity), addressHash: hashValue(`address:${address}`) };
 }
 
-/** Identities are free, so two contributors count as two only when their network addresses differ too. */
+/** Anyone can create identities, so two contributors count as two only when their network addresses differ too. */
 export function areIndependent(first: Contributor, second: Contributor): boolean {
   return first.identityHash !== second.identityHash && first.addressHash !== second.addressHash;
 }

@@ -32,7 +32,7 @@ export function isInSchedule(schedule: AlertSchedule | null, timeMs: number): bo
 }
 
 /**
- * The one alert policy of the phone and the server. A worsening that the cooldown or the schedule holds back leaves
+ * The one alert policy of the phone and the server. A worsening that the cooldown or the schedule suppresses leaves
  * `lastStatus` as it was, so a later check sends it if it still holds.
  */
 export function applyAlertPolicy(

@@ -70,7 +70,7 @@ function NotifyRow({ route, onNotifyChange, onMenuPress }: RouteCardProps): Reac
   return (
     <Row>
       <Toggle label={t('favourites.notifyFor', { name })} isOn={notify} onChange={onNotifyChange} />
-      <View flex={1}>
+      <View flex={1} paddingVertical={4}>
         <Text>{t('favourites.notify')}</Text>
         {schedule && <Text variant="caption">{formatSchedule(schedule)}</Text>}
         {isOfOtherAccount && <Text variant="caption">{t('favourites.otherAccount')}</Text>}
@@ -100,9 +100,12 @@ export function RouteCard(props: RouteCardProps): ReactNode {
         <RouteConditions route={route} nowMs={nowMs} />
       </Touchable>
       <Row marginVertical={2}>
-        <Text variant="caption" flex={1}>
-          {joinFacts(formatVia(route.via), conditions && t(`common.source.${conditions.source}`), checked)}
-        </Text>
+        <View flex={1}>
+          <Text variant="caption" numberOfLines={1}>
+            {formatVia(route.via)}
+          </Text>
+          <Text variant="caption">{joinFacts(conditions && t(`common.source.${conditions.source}`), checked)}</Text>
+        </View>
         <Button
           minHeight={TOUCH_TARGET_SIZE}
           icon={Navigation}

@@ -18,7 +18,7 @@ export const reports = {
   closureSent: 'وصل بلاغك. يظهر الطريق مغلقًا بعد أن يؤكده سائق آخر.',
   needsConfirmation: 'يظهر الطريق مغلقًا بعد أن يؤكده سائق آخر',
   failures: {
-    no_road_nearby: 'لا يوجد طريق في هذا المكان. ضع الدبوس على الطريق.',
+    no_road_nearby: 'لا يوجد طريق قريب من مكان البلاغ',
     address_limited: 'وصلتنا بلاغات كثيرة من الشبكة التي تتصل بها. حاول لاحقًا أو من شبكة أخرى.',
     not_author: 'أُرسل من حساب خرجت منه',
     outside_cities: 'خارج المدن المدعومة',
@@ -26,7 +26,6 @@ export const reports = {
     report_expired: 'انتهت مدته قبل أن نتمكن من إرساله',
     refused: 'رفض الخادم البلاغ',
   },
-  queuedFailure: 'لم يُرسَل بلاغك: {{reason}}',
   names: { accident: 'بلاغ الحادث ({{time}})', jam: 'بلاغ الزحمة ({{time}})', closure: 'بلاغ الإغلاق ({{time}})' },
   sendFailure: 'لم يُرسَل {{name}}: {{reason}}',
   withdrawalFailure: 'لم يُسحَب {{name}}: {{reason}}',

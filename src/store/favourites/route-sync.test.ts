@@ -5,6 +5,7 @@ import { NIGHT_MS } from '@dev/times';
 import version1Records from '@test/support/records-v1.json';
 import { installApp, restartApp, saveMonitoredRoute, type TestServices } from '@test/support/test-services';
 import { signOut } from '../account/account';
+import { useSession } from '../account/use-session';
 import { removeFavourite, renameFavourite } from './use-favourites';
 
 const [VERSION_1_ROUTE] = version1Records['user/favourites'].state.routes;
@@ -110,6 +111,14 @@ describe('after an update from version 1', () => {
     );
     services.routeUploads.documents.set(`driver/${VERSION_1_ROUTE.id}`, VERSION_1_DOCUMENT);
     services = restartApp(services);
+  });
+
+  it("opens the session's record whole", () => {
+    expect(useSession.getState()).toMatchObject({
+      userId: 'driver',
+      isSigningOut: false,
+      version1RouteIds: [VERSION_1_ROUTE.id],
+    });
   });
 
   it("moves the route's document to a slot", async () => {

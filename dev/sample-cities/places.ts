@@ -12,6 +12,8 @@ function addPrefix(prefix: string, names: string[]): string[] {
   return names.map((name) => `${prefix} ${name}`);
 }
 
+const UNNAMED = '';
+
 /** What every district gets. */
 const EVERYDAY_PLACES: [tag: string, count: number, names: string[]][] = [
   ['amenity=place_of_worship', 5, [...addPrefix('مسجد', HISTORICAL_NAMES), ...addPrefix('جامع', HISTORICAL_NAMES)]],
@@ -25,15 +27,33 @@ const EVERYDAY_PLACES: [tag: string, count: number, names: string[]][] = [
   ['amenity=bank', 1, ['مصرف الراجحي', 'البنك الأهلي', 'مصرف الإنماء']],
   ['shop=supermarket', 1, ['بنده', 'أسواق العثيم', 'الدانوب']],
   ['leisure=park', 1, addPrefix('حديقة', BUSINESS_NAMES)],
+  ['amenity=place_of_worship', 1, [UNNAMED]],
+  ['amenity=parking', 1, [UNNAMED]],
+  ['amenity=atm', 1, [UNNAMED]],
+  ['amenity=dentist', 1, BUSINESS_NAMES.map((name) => `عيادات ${name} لطب الأسنان`)],
+  ['shop=tyres', 1, addPrefix('بنشر', BUSINESS_NAMES)],
+  ['shop=car_repair', 1, addPrefix('ورشة', BUSINESS_NAMES)],
+  ['amenity=car_wash', 1, BUSINESS_NAMES.map((name) => `مغسلة ${name} للسيارات`)],
+  ['shop=convenience', 1, addPrefix('تموينات', BUSINESS_NAMES)],
+  ['shop=hairdresser', 1, addPrefix('حلاق', BUSINESS_NAMES)],
+];
+
+/** Each district gets one of these in turn, named after the district. */
+const SHARED_PLACES: [tag: string, prefix: string][] = [
+  ['amenity=hospital', 'مستشفى'],
+  ['amenity=police', 'مركز شرطة'],
+  ['amenity=charging_station', 'محطة شحن'],
 ];
 
 function parseTag(tag: string): Tags {
   return Object.fromEntries([tag.split('=')]);
 }
 
-function createDistrictPlaces(name: string, centre: LatLng): SamplePlace[] {
+function createDistrictPlaces(name: string, centre: LatLng, districtIndex: number): SamplePlace[] {
   const random = new Random(`${name}/${centre.lat}`);
-  const everydayPlaces = EVERYDAY_PLACES.flatMap(([tag, count, names]) =>
+  const [sharedTag, prefix] = SHARED_PLACES[districtIndex % SHARED_PLACES.length];
+  const rows: typeof EVERYDAY_PLACES = [...EVERYDAY_PLACES, [sharedTag, 1, [`${prefix} ${name}`]]];
+  const everydayPlaces = rows.flatMap(([tag, count, names]) =>
     range(count).map(() => ({
       ...movePoint(centre, random.getUniform(0, 360), random.getUniform(200, DISTRICT_RADIUS_M * 0.7)),
       tags: { ...parseTag(tag), name: random.pickItem(names) },
@@ -47,8 +67,8 @@ export function createPlaces(table: CityTable): SamplePlace[] {
     ...parseCoordinates(position)[0],
     tags: { ...parseTag(tag), name, 'name:en': englishName },
   }));
-  const districtPlaces = Object.entries(table.districts).flatMap(([name, position]) =>
-    createDistrictPlaces(name, parseCoordinates(position)[0]),
+  const districtPlaces = Object.entries(table.districts).flatMap(([name, position], index) =>
+    createDistrictPlaces(name, parseCoordinates(position)[0], index),
   );
   return [...landmarks, ...districtPlaces.filter(createLandTest(table))];
 }

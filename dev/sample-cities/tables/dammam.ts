@@ -32,6 +32,8 @@ export const DAMMAM: CityTable = {
     ['مجمع الظهران', 'Mall of Dhahran', 'shop=mall', '26.306 50.17'],
     ['الراشد مول', 'Al Rashid Mall', 'shop=mall', '26.29 50.181'],
     ['مجمع الدمام الطبي', 'Dammam Medical Complex', 'amenity=hospital', '26.432 50.085'],
+    ['كورنيش الخبر', 'Khobar Corniche', 'natural=beach', '26.295 50.218'],
+    ['محطة قطار الدمام', 'Dammam Railway Station', 'railway=station', '26.41 50.127'],
   ],
   coastline:
     '26.1 50.17, 26.25 50.222, 26.31 50.226, 26.365 50.222, 26.415 50.19, 26.44 50.15, 26.47 50.125, 26.466 50.09, ' +

@@ -35,6 +35,10 @@ export const JEDDAH: CityTable = {
     ['جامعة الملك عبدالعزيز', 'King Abdulaziz University', 'amenity=university', '21.494 39.245'],
     ['جدة التاريخية', 'Historic Jeddah', 'tourism=attraction', '21.484 39.187'],
     ['مستشفى الملك فهد العام', 'King Fahd General Hospital', 'amenity=hospital', '21.543 39.167'],
+    ['صالة 1', 'Terminal 1', 'aeroway=terminal', '21.6595 39.1735'],
+    ['الصالة الشمالية', 'North Terminal', 'aeroway=terminal', '21.688 39.136'],
+    ['مدينة الملك عبدالله الرياضية', 'King Abdullah Sports City', 'leisure=stadium', '21.718 39.127'],
+    ['واجهة جدة البحرية', 'Jeddah Waterfront', 'natural=beach', '21.6 39.111'],
   ],
   coastline:
     '21.95 38.97, 21.75 39.05, 21.7 39.09, 21.63 39.1, 21.6 39.106, 21.55 39.111, 21.515 39.135, 21.515 39.157, ' +

@@ -31,5 +31,8 @@ export const MECCA: CityTable = {
     ['جامعة أم القرى', 'Umm Al-Qura University', 'amenity=university', '21.331 39.95'],
     ['مسجد التنعيم', 'Masjid Aisha', 'amenity=place_of_worship', '21.4677 39.8013'],
     ['مستشفى النور التخصصي', 'Al Noor Specialist Hospital', 'amenity=hospital', '21.385 39.86'],
+    ['مواقف كدي', 'Kudai Parking', 'amenity=parking', '21.397 39.833'],
+    ['مواقف أجياد', 'Ajyad Parking', 'amenity=parking', '21.4165 39.829'],
+    ['مواقف جرول', 'Jarwal Parking', 'amenity=parking', '21.428 39.82'],
   ],
 };

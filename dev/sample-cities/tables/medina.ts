@@ -31,5 +31,8 @@ export const MEDINA: CityTable = {
     ['مطار الأمير محمد بن عبدالعزيز الدولي', 'Madinah Airport', 'aeroway=aerodrome', '24.549 39.711'],
     ['الجامعة الإسلامية', 'Islamic University of Madinah', 'amenity=university', '24.48 39.564'],
     ['النور مول', 'Al Noor Mall', 'shop=mall', '24.496 39.595'],
+    ['مواقف المسجد النبوي', 'Prophet’s Mosque Parking', 'amenity=parking', '24.4655 39.611'],
+    ['مواقف العنبرية', 'Anbariyah Parking', 'amenity=parking', '24.462 39.601'],
+    ['جبل أحد', 'Mount Uhud', 'natural=peak', '24.506 39.613'],
   ],
 };

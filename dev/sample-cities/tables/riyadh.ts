@@ -61,5 +61,10 @@ export const RIYADH: CityTable = {
     ['النخيل مول', 'Al Nakheel Mall', 'shop=mall', '24.767 46.715'],
     ['الرياض بارك', 'Riyadh Park', 'shop=mall', '24.757 46.63'],
     ['جامع الراجحي', 'Al Rajhi Grand Mosque', 'amenity=place_of_worship', '24.677 46.779'],
+    ['الصالة 1', 'Terminal 1', 'aeroway=terminal', '24.9545 46.7035'],
+    ['الصالة 3', 'Terminal 3', 'aeroway=terminal', '24.951 46.7055'],
+    ['الصالة 5', 'Terminal 5', 'aeroway=terminal', '24.942 46.712'],
+    ['محطة مترو العروبة', 'Al Urubah Metro Station', 'station=subway', '24.7135 46.6755'],
+    ['استاد الملك فهد الدولي', 'King Fahd Stadium', 'leisure=stadium', '24.789 46.825'],
   ],
 };

@@ -1,96 +1,93 @@
-import { CITIES, findNearestCity, type RegionId } from '@darbak/core/cities';
+import type { Place } from '@darbak/core/api/search';
+import { CITIES, findNearestCity, type CityId, type RegionId } from '@darbak/core/cities';
 import type { LatLng } from '@darbak/core/geo';
 import type { PlaceKind } from '@darbak/core/place-kinds';
-import { memoize } from 'es-toolkit';
+import { memoize, once } from 'es-toolkit';
 import type { Dataset } from '../dataset/dataset';
-import type { PlaceRecord } from '../dataset/place-files';
-import { groupIntoMap } from '../group-into-map';
-import { EQUIVALENT_SPELLINGS, NICKNAMES } from './name-variants';
-import { getNameKey, joinStems, tokenizeText, type Token } from './normalize';
+import { createAddressFinder } from '../dataset/place-address';
+import type { SearchTable } from '../dataset/place-search-table';
+import { NameMatcher } from './name-matcher';
+import { KIND_IDS } from './name-words';
 import { PlaceLocations } from './place-locations';
-import { isFiller } from './query-words';
-import { TermDictionary } from './term-dictionary';
 
-/** The ids of the places that have each term. A place's id is its index in `places`. */
-type Postings = Map<string, number[]>;
+/** A place at one of its points. */
+export interface LocatedPlace {
+  placeId: number;
+  pointId: number;
+  /** The street that crosses this one at `pointId`, when the query asks for their junction. */
+  crossStreetId?: number;
+}
 
-/** An inverted index of one region's places. */
+/** One region's places, ready for searching. */
 export interface PlaceIndex {
-  places: PlaceRecord[];
+  table: SearchTable;
   locations: PlaceLocations;
-  namePostings: Postings;
-  districtPostings: Postings;
-  kindPostings: Map<PlaceKind, number[]>;
-  dictionary: TermDictionary;
-  /** For each place and each of its names, the stems of the words that are not filler. */
-  nameStems: string[][][];
+  nameMatcher: NameMatcher;
+  remoteCities: Map<string, CityId>;
+  listKindPlaces(kind: PlaceKind): LocatedPlace[];
+  findDistrict(point: LatLng): string | null;
 }
 
-const SPELLINGS_BY_FIRST_STEM = groupIntoMap(
-  EQUIVALENT_SPELLINGS.flatMap((row) => {
-    const spellings = row.split(',').map(tokenizeText);
-    return spellings.map((tokens) => ({ tokens, equivalentTokens: spellings.flat() }));
-  }),
-  ({ tokens }) => tokens[0].stem,
-);
+const textDecoder = new TextDecoder();
 
-const NICKNAMES_BY_KEY = new Map(Object.entries(NICKNAMES).map(([name, nicknames]) => [getNameKey(name), nicknames]));
-
-function listEquivalentTokens(name: Token[]): Token[] {
-  const equivalents: Token[] = [];
-  name.forEach(({ stem }, start) => {
-    for (const { tokens, equivalentTokens } of SPELLINGS_BY_FIRST_STEM.get(stem) ?? []) {
-      if (tokens.every((token, offset) => token.stem === name[start + offset]?.stem)) {
-        equivalents.push(...equivalentTokens);
-      }
-    }
-  });
-  return equivalents;
-}
-
-function addTerm(postings: Postings, term: string, placeId: number): void {
-  const placeIds = postings.get(term);
-  if (!placeIds) postings.set(term, [placeId]);
-  else if (placeIds[placeIds.length - 1] !== placeId) placeIds.push(placeId);
-}
-
-function addTokens(postings: Postings, tokens: Token[], placeId: number): void {
-  for (const { word, stem } of tokens) {
-    addTerm(postings, word, placeId);
-    if (stem !== word) addTerm(postings, stem, placeId);
+export function createPlaceIndex(table: SearchTable, findDistrict: PlaceIndex['findDistrict']): PlaceIndex {
+  function listKindPlaces(kind: PlaceKind): LocatedPlace[] {
+    const kindId = KIND_IDS.indexOf(kind);
+    const places: LocatedPlace[] = [];
+    table.placeKind.forEach((placeKindId, placeId) => {
+      if (placeKindId === kindId) places.push({ placeId, pointId: table.placeFirstPoint[placeId] });
+    });
+    return places;
   }
-}
-
-export function buildPlaceIndex(places: PlaceRecord[]): PlaceIndex {
-  const getTokens = memoize(tokenizeText);
-  const namePostings: Postings = new Map();
-  const districtPostings: Postings = new Map();
-  const nameStems: string[][][] = [];
-
-  places.forEach((place, placeId) => {
-    const nicknames = NICKNAMES_BY_KEY.get(joinStems(getTokens(place.names[0]))) ?? [];
-    const names = [...place.names, ...nicknames].map((name) => getTokens(name));
-    for (const name of names) addTokens(namePostings, [...name, ...listEquivalentTokens(name)], placeId);
-    addTokens(districtPostings, getTokens(place.district ?? ''), placeId);
-    nameStems.push(names.map((name) => name.filter((token) => !isFiller(token)).map(({ stem }) => stem)));
-  });
 
   return {
-    places,
-    locations: new PlaceLocations(places),
-    namePostings,
-    districtPostings,
-    kindPostings: groupIntoMap(places.keys(), (placeId) => places[placeId].kind),
-    dictionary: new TermDictionary(namePostings.keys()),
-    nameStems,
+    table,
+    locations: new PlaceLocations(table),
+    nameMatcher: new NameMatcher(table),
+    remoteCities: new Map(table.remoteCities),
+    listKindPlaces: memoize(listKindPlaces),
+    findDistrict,
   };
 }
 
 const getIndexLoader = memoize((dataset: Dataset) =>
-  memoize((region: RegionId) => buildPlaceIndex(dataset.readPlaces(region))),
+  memoize((region: RegionId) => {
+    const getAddressFinder = once(() => createAddressFinder(dataset.readFile(region, 'addresses')));
+    return createPlaceIndex(dataset.readFile(region, 'search'), (point) => getAddressFinder().findDistrict(point));
+  }),
 );
 
 /** Regions are hundreds of kilometres apart, so only the one nearest to `point` can be within the search radius. */
 export function getPlaceIndex(dataset: Dataset, point: LatLng): PlaceIndex {
   return getIndexLoader(dataset)(CITIES[findNearestCity(point)].region);
+}
+
+export function getKind({ table }: PlaceIndex, placeId: number): PlaceKind {
+  return KIND_IDS[table.placeKind[placeId]];
+}
+
+export function listPlacesOfKinds(index: PlaceIndex, kinds: PlaceKind[]): LocatedPlace[] {
+  return ([] as LocatedPlace[]).concat(...kinds.map(index.listKindPlaces));
+}
+
+function decodePlace({ placeJson, placeFirstByte }: SearchTable, placeId: number): Place {
+  return JSON.parse(textDecoder.decode(placeJson.subarray(placeFirstByte[placeId], placeFirstByte[placeId + 1])));
+}
+
+/** A street is described at `pointId`, with the district that it runs through there. */
+export function describePlace(index: PlaceIndex, { placeId, pointId, crossStreetId }: LocatedPlace): Place {
+  const place = decodePlace(index.table, placeId);
+  if (place.kind !== 'street') return place;
+  const point = index.locations.getPoint(pointId);
+  const street = Object.assign(place, point, { district: place.district ?? index.findDistrict(point) });
+  if (crossStreetId === undefined) return street;
+
+  const crossStreet = decodePlace(index.table, crossStreetId);
+  return {
+    ...street,
+    providerId: `${street.providerId}+${crossStreet.providerId}`,
+    name: `تقاطع ${street.name} مع ${crossStreet.name}`,
+    kind: 'location',
+    subkind: 'junction',
+  };
 }

@@ -1,83 +1,93 @@
-import type { LatLng } from '@darbak/core/geo';
+import { getDistanceM, getMetresPerLngDegree, METRES_PER_DEGREE, type LatLng } from '@darbak/core/geo';
+import { findFloorIndex } from '@darbak/core/path';
 import FlatQueue from 'flatqueue';
-import type { PlaceRecord } from '../dataset/place-files';
+import type { PlaceTable } from '../dataset/place-search-table';
 
-type Vector = [number, number, number];
-
-const RADIANS_PER_DEGREE = Math.PI / 180;
-
-function toUnitVector({ lat, lng }: LatLng): Vector {
-  const latRad = lat * RADIANS_PER_DEGREE;
-  const lngRad = lng * RADIANS_PER_DEGREE;
-  return [Math.cos(latRad) * Math.cos(lngRad), Math.cos(latRad) * Math.sin(lngRad), Math.sin(latRad)];
+/** A point of the table, and its distance from another position. */
+export interface NearestPoint {
+  pointId: number;
+  distanceM: number;
 }
 
-function countPoints({ streetCoordinates }: PlaceRecord): number {
-  return Math.max(1, streetCoordinates.length / 2);
-}
+/** Within the search radius, the flat projection is this close to the haversine distance. */
+const MAX_PROJECTION_ERROR = 0.005;
+/** A place with more points is searched by latitude. */
+const MAX_SCANNED_POINT_COUNT = 16;
 
-function getPlacePoint({ lat, lng, streetCoordinates }: PlaceRecord, index: number): LatLng {
-  return { lat: streetCoordinates[2 * index] ?? lat, lng: streetCoordinates[2 * index + 1] ?? lng };
-}
-
-/**
- * Orders places by distance. The chord between two points on a sphere grows with their haversine distance, so it gives
- * the same order and needs no trigonometry per place.
- */
+/** Measures distances to places on a flat projection, which needs no trigonometry per point. */
 export class PlaceLocations {
-  private readonly firstPoints: Uint32Array;
-  private readonly vectors: Float64Array;
+  private readonly metresPerLngDegree: number;
 
-  constructor(private readonly places: PlaceRecord[]) {
-    this.firstPoints = new Uint32Array(places.length + 1);
-    places.forEach((place, id) => (this.firstPoints[id + 1] = this.firstPoints[id] + countPoints(place)));
-    this.vectors = new Float64Array(3 * this.firstPoints[places.length]);
-    places.forEach((place, id) => {
-      for (let index = 0; index < countPoints(place); index++) {
-        this.vectors.set(toUnitVector(getPlacePoint(place, index)), 3 * (this.firstPoints[id] + index));
+  constructor(private readonly table: PlaceTable) {
+    this.metresPerLngDegree = getMetresPerLngDegree(table.pointLat[0] ?? 0);
+  }
+
+  getPoint(pointId: number): LatLng {
+    return { lat: this.table.pointLat[pointId], lng: this.table.pointLng[pointId] };
+  }
+
+  getPointDistanceM(pointId: number, { lat, lng }: LatLng): number {
+    const northM = (this.table.pointLat[pointId] - lat) * METRES_PER_DEGREE;
+    const eastM = (this.table.pointLng[pointId] - lng) * this.metresPerLngDegree;
+    return Math.sqrt(northM * northM + eastM * eastM);
+  }
+
+  /** Returns the place's point nearest to `target`. When none is within `maxDistanceM`, it may return any. */
+  findNearestPoint(placeId: number, target: LatLng, maxDistanceM = Infinity): NearestPoint {
+    const { placeFirstPoint, pointLat } = this.table;
+    const endId = placeFirstPoint[placeId + 1];
+    const latRadius = maxDistanceM / METRES_PER_DEGREE;
+    let pointId = placeFirstPoint[placeId];
+    if (endId - pointId > MAX_SCANNED_POINT_COUNT) {
+      pointId += findFloorIndex(pointLat.subarray(pointId, endId), target.lat - latRadius);
+    }
+    let distanceM = this.getPointDistanceM(pointId, target);
+    for (let nextId = pointId + 1; nextId < endId && pointLat[nextId] <= target.lat + latRadius; nextId++) {
+      const nextDistanceM = this.getPointDistanceM(nextId, target);
+      if (nextDistanceM >= distanceM) continue;
+      pointId = nextId;
+      distanceM = nextDistanceM;
+    }
+    return { pointId, distanceM };
+  }
+
+  /** Returns the point of `placeId` nearest to any point of `otherId`, or null beyond `maxDistanceM`. */
+  findClosestApproach(placeId: number, otherId: number, maxDistanceM: number): NearestPoint | null {
+    const { placeFirstPoint, pointLat } = this.table;
+    const otherEndId = placeFirstPoint[otherId + 1];
+    let closest: NearestPoint | null = null;
+    let limitM = maxDistanceM;
+    let windowStartId = placeFirstPoint[otherId];
+    for (let pointId = placeFirstPoint[placeId]; pointId < placeFirstPoint[placeId + 1]; pointId++) {
+      const point = this.getPoint(pointId);
+      const latRadius = limitM / METRES_PER_DEGREE;
+      while (windowStartId < otherEndId && pointLat[windowStartId] < point.lat - latRadius) windowStartId++;
+      for (let id = windowStartId; id < otherEndId && pointLat[id] <= point.lat + latRadius; id++) {
+        const distanceM = this.getPointDistanceM(id, point);
+        if (distanceM >= limitM) continue;
+        closest = { pointId, distanceM };
+        limitM = distanceM;
       }
-    });
-  }
-
-  /** Returns the `count` of `placeIds` that are nearest to `origin`, nearest first. */
-  selectNearest(placeIds: number[], origin: LatLng, count: number): number[] {
-    const vector = toUnitVector(origin);
-    const chords = placeIds.map((id) => this.getSquaredChord(this.findNearestPoint(id, vector), vector));
-
-    const smallestChords = new FlatQueue<number>();
-    let maxChord = Infinity;
-    for (const chord of chords) {
-      if (chord >= maxChord) continue;
-      smallestChords.push(chord, -chord);
-      if (smallestChords.length > count) smallestChords.pop();
-      if (smallestChords.length === count) maxChord = smallestChords.peek() ?? Infinity;
     }
-
-    // Ties are ordered by id, so that no place repeats or goes missing between pages.
-    const nearest: { id: number; chord: number }[] = [];
-    chords.forEach((chord, index) => chord <= maxChord && nearest.push({ id: placeIds[index], chord }));
-    nearest.sort((first, second) => first.chord - second.chord || first.id - second.id);
-    return nearest.slice(0, count).map(({ id }) => id);
+    return closest;
   }
 
-  /** Returns the position of a place, which for a street is its point nearest to `origin`. */
-  getPosition(placeId: number, origin: LatLng): LatLng {
-    const point = this.findNearestPoint(placeId, toUnitVector(origin));
-    return getPlacePoint(this.places[placeId], point - this.firstPoints[placeId]);
-  }
-
-  private findNearestPoint(placeId: number, vector: Vector): number {
-    let nearest = this.firstPoints[placeId];
-    for (let point = nearest + 1; point < this.firstPoints[placeId + 1]; point++) {
-      if (this.getSquaredChord(point, vector) < this.getSquaredChord(nearest, vector)) nearest = point;
+  /** Returns the `count` of `items` nearest to `origin`, in haversine order. Ties are in `pointId` order. */
+  selectNearest<Item extends { pointId: number }>(items: Item[], origin: LatLng, count: number): Item[] {
+    const smallestDistances = new FlatQueue<number>();
+    let maxDistanceM = Infinity;
+    for (const { pointId } of items) {
+      const distanceM = this.getPointDistanceM(pointId, origin);
+      if (distanceM >= maxDistanceM) continue;
+      smallestDistances.push(distanceM, -distanceM);
+      if (smallestDistances.length > count) smallestDistances.pop();
+      if (smallestDistances.length === count) maxDistanceM = smallestDistances.peek() ?? Infinity;
     }
-    return nearest;
-  }
-
-  private getSquaredChord(point: number, vector: Vector): number {
-    const x = this.vectors[3 * point] - vector[0];
-    const y = this.vectors[3 * point + 1] - vector[1];
-    const z = this.vectors[3 * point + 2] - vector[2];
-    return x * x + y * y + z * z;
+    return items
+      .filter(({ pointId }) => this.getPointDistanceM(pointId, origin) <= maxDistanceM * (1 + 2 * MAX_PROJECTION_ERROR))
+      .map((item) => ({ item, distanceM: getDistanceM(origin, this.getPoint(item.pointId)) }))
+      .sort((first, second) => first.distanceM - second.distanceM || first.item.pointId - second.item.pointId)
+      .slice(0, count)
+      .map(({ item }) => item);
   }
 }

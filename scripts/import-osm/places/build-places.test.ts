@@ -12,15 +12,16 @@ function buildMap(nodes: Record<string, Tags>) {
       C-------o------------------------------------------------------D
 
       E--F`,
-    { AB: { highway: 'trunk' }, ACDB: {}, EF: {} },
+    { AB: { highway: 'trunk' }, ACDB: { name: 'شارع النور' }, EF: {} },
     { nodes },
   );
-  return { graph, points, places: buildPlaces(elements, graph) };
+  const { places, warnings } = buildPlaces('riyadh', elements, graph);
+  return { graph, points, warnings, places: places.filter(({ providerId }) => !/^(street|town)/.test(providerId)) };
 }
 
 const CAFE = { amenity: 'cafe', name: 'قهوة الصباح' };
 
-it('merges nearby duplicates and keeps the names of both', () => {
+it('merges the names of nearby duplicates into one place', () => {
   const { places } = buildMap({ x: CAFE, y: { ...CAFE, 'name:en': 'Morning Coffee' } });
   expect(places).toMatchObject([{ names: ['قهوة الصباح', 'Morning Coffee'] }]);
 });
@@ -29,9 +30,58 @@ it('keeps distant branches of one name apart', () => {
   expect(buildMap({ x: CAFE, z: CAFE }).places).toHaveLength(2);
 });
 
-it('keeps an unnamed mosque under the name of its category, and drops an unnamed shop', () => {
-  const { places } = buildMap({ x: { amenity: 'place_of_worship' }, z: { shop: 'clothes' } });
-  expect(places).toMatchObject([{ names: ['مسجد'] }]);
+it('keeps an unnamed mosque under the label of its kind', () => {
+  expect(buildMap({ x: { amenity: 'place_of_worship' } }).places).toMatchObject([{ names: ['مسجد'] }]);
+});
+
+it.each([{ shop: 'clothes' }, { amenity: 'parking', access: 'private' }])('drops an unnamed %j', (tags) => {
+  expect(buildMap({ x: tags }).places).toEqual([]);
+});
+
+it('gives a place the nearest named street', () => {
+  expect(buildMap({ x: CAFE }).places[0].street).toBe('شارع النور');
+});
+
+it('lists the ramps of one numbered exit as one place', () => {
+  const ramp = { highway: 'motorway_junction', ref: '35' };
+  expect(buildMap({ x: ramp, z: ramp }).places).toMatchObject([{ kind: 'exit', names: ['مخرج 35'] }]);
+});
+
+describe('the gazetteer', () => {
+  const FORT = { historic: 'castle', name: 'قلعة المصمك' };
+
+  it('adds nicknames to a place on the map', () => {
+    expect(buildMap({ x: FORT }).places[0].names).toContain('قصر المصمك');
+  });
+
+  it('ignores a restaurant that has the name of a landmark', () => {
+    expect(buildMap({ x: { amenity: 'restaurant', name: FORT.name } }).places[0].names).toEqual([FORT.name]);
+  });
+
+  it('reports a row that the map lacks', () => {
+    expect(buildMap({}).warnings.join()).toContain(FORT.name);
+  });
+
+  it('does not report a row that the map has', () => {
+    expect(buildMap({ x: FORT }).warnings.join()).not.toContain(FORT.name);
+  });
+});
+
+describe('airports', () => {
+  const AIRPORT = { aeroway: 'aerodrome', name: 'مطار الملك خالد الدولي' };
+
+  it('routes to the passenger terminal', () => {
+    const { places, points } = buildMap({
+      z: AIRPORT,
+      y: { aeroway: 'terminal', name: 'Royal Terminal' },
+      x: { aeroway: 'terminal', name: 'Terminal 3' },
+    });
+    expect(getDistanceM(places.find(({ kind }) => kind === 'airport')!.accessPoint!, points.o)).toBeLessThan(1);
+  });
+
+  it('does not count an airstrip as an airport', () => {
+    expect(buildMap({ x: { ...AIRPORT, name: 'مطار بنبان' } }).places[0].kind).toBe('location');
+  });
 });
 
 it('gives a place the nearest district', () => {

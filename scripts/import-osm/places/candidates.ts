@@ -3,10 +3,11 @@ import { PLACE_KINDS, type PlaceKind } from '@darbak/core/place-kinds';
 import { orderBy, uniq } from 'es-toolkit';
 import { measureOutline, type Outline } from '@functions/dataset/place-outline';
 import { createPointIndex } from '@functions/dataset/place-point-index';
-import { getNameKey } from '@functions/search/normalize';
 import type { RegionElements, Tags } from '../osm/elements';
 import { listNames } from '../osm/names';
+import { getAddressKey } from './parsed-names';
 import { getPlaceKind } from './place-tags';
+import { refineKind } from './refine-kind';
 
 /** A place as one OpenStreetMap element describes it. An unnamed place has no `names`. */
 export interface Candidate extends LatLng {
@@ -33,7 +34,8 @@ function createCandidate(providerId: string, tags: Tags, outline: Outline): Cand
   const kind = getPlaceKind(tags);
   if (kind === null) return [];
   const { centre, sizeM } = measureOutline(outline);
-  return [{ providerId, kind, tags, names: listNames(tags), outline, sizeM, ...centre }];
+  const names = listNames(tags);
+  return [{ providerId, kind: refineKind(kind, names), tags, names, outline, sizeM, ...centre }];
 }
 
 function getDuplicateDistanceM(kept: Candidate, other: Candidate): number {
@@ -46,7 +48,7 @@ function isDuplicate(kept: Candidate, other: Candidate): boolean {
   if (other.names.length === 0) return kept.kind === other.kind;
   const isMedical = [kept, other].every(({ kind }) => PLACE_KINDS[kind].category === 'hospital');
   if (kept.kind !== other.kind && other.kind !== 'location' && !isMedical) return false;
-  return kept.names.map(getNameKey).includes(getNameKey(other.names[0]));
+  return kept.names.map(getAddressKey).includes(getAddressKey(other.names[0]));
 }
 
 /** Of each set of duplicates, the named, classified and largest one stays, and takes the names of the others. */

@@ -3,10 +3,10 @@ import { writeDatasetFile } from '@functions/dataset/dataset-files';
 import type { PlaceRecord } from '@functions/dataset/place-files';
 import type { RoadGraph } from '@functions/dataset/road-graph';
 import type { RegionElements } from '../osm/elements';
-import { buildAddressTable } from './address-table';
 import { buildPlaces } from './build-places';
-import { listCandidates } from './candidates';
-import { listStreets } from './streets';
+import { listRemoteCities } from './gazetteer/gazetteers';
+import { getParsedName } from './parsed-names';
+import { buildSearchTable } from './search-table';
 
 /** Writes the region's files for search into `directory`. The import prints each of `warnings` on a line. */
 export function compilePlaces(
@@ -15,9 +15,10 @@ export function compilePlaces(
   elements: RegionElements,
   graph: RoadGraph,
 ): { places: PlaceRecord[]; warnings: string[] } {
-  const places = buildPlaces(elements, graph);
+  const { places, addresses, warnings } = buildPlaces(region, elements, graph);
   writeDatasetFile(directory, region, 'places', places);
-  const districts = listCandidates(elements).filter(({ kind }) => kind === 'district');
-  writeDatasetFile(directory, region, 'addresses', buildAddressTable(listStreets(elements.ways), districts));
-  return { places, warnings: [] };
+  writeDatasetFile(directory, region, 'addresses', addresses);
+  writeDatasetFile(directory, region, 'search', buildSearchTable(places, listRemoteCities(region)));
+  getParsedName.cache.clear();
+  return { places, warnings };
 }

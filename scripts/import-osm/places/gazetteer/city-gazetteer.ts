@@ -22,3 +22,8 @@ export interface CityGazetteer {
   /** The districts that share the first four digits of a postcode. */
   postcodes?: Record<number, string>;
 }
+
+export function parseNames(names: Names): { mapNames: string[]; allNames: string[] } {
+  const [mapNames, nicknames = []] = names.split('|').map((list) => list.split(',').map((name) => name.trim()));
+  return { mapNames, allNames: [...mapNames, ...nicknames] };
+}

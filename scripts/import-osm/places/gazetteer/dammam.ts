@@ -9,7 +9,7 @@ export const DAMMAM: CityGazetteer = {
     ['mall', 'مجمع الظهران, Mall of Dhahran | الظهران مول'],
     ['mall', 'الراشد مول | مجمع الراشد, الراشد, Al Rashid Mall'],
     ['beach', 'كورنيش الخبر, Khobar Corniche, Khobar Corniche Seawalk | الكورنيش, واجهة الخبر البحرية, corniche'],
-    ['beach', 'كورنيش الدمام, Dammam Corniche, الواجهة البحرية | الكورنيش, واجهة الدمام البحرية, corniche'],
+    ['beach', 'كورنيش الدمام, Dammam Corniche, Corniche | الكورنيش, واجهة الدمام البحرية', '26.465 50.11'],
     ['train', 'محطة قطار الدمام | سكة الحديد, محطة سار, Dammam Railway Station'],
   ],
   places: [
@@ -48,7 +48,6 @@ export const DAMMAM: CityGazetteer = {
     ['stadium', 'مدينة الأمير سعود بن جلوي الرياضية | ملعب الراكة'],
     ['stadium', 'ملعب نادي الاتفاق | نادي الاتفاق'],
     ['sport', 'الصالة الخضراء بالدمام | الصالة الخضراء'],
-    ['location', 'ميناء الملك عبدالعزيز, King Abdulaziz Port | الميناء, ميناء الدمام'],
   ],
   roads: [
     'جسر الملك فهد | جسر البحرين, الجسر, البحرين, King Fahd Causeway, Bahrain Causeway',
@@ -66,5 +65,5 @@ export const DAMMAM: CityGazetteer = {
     'طريق الملك سعود',
     'طريق الملك عبدالله',
   ],
-  districts: ['الخبر الشمالية | الخبر, Khobar'],
+  districts: ['ميناء الملك عبدالعزيز | الميناء, ميناء الدمام, Dammam Port'],
 };

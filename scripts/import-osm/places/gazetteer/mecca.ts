@@ -4,7 +4,7 @@ import type { CityGazetteer } from './city-gazetteer';
 export const MECCA: CityGazetteer = {
   landmarks: [
     ['mosque', 'المسجد الحرام, Masjid al-Haram | الحرم, الحرم المكي, الحرم المكي الشريف, الكعبة, الكعبة المشرفة, بيت الله الحرام, Haram, Grand Mosque, Holy Mosque, Kaaba', '21.4225 39.8262'],
-    ['attraction', 'أبراج البيت, Abraj Al Bait | برج الساعة, ساعة مكة, وقف الملك عبدالعزيز, Clock Tower'],
+    ['attraction', 'أبراج البيت, أبراج الساعة, Abraj Al Bait | برج الساعة, ساعة مكة, وقف الملك عبدالعزيز, Clock Tower'],
     ['mosque', 'مسجد التنعيم, مسجد عائشة, مسجد السيدة عائشة, مسجد أم المؤمنين عائشة, Masjid Aisha | مسجد العمرة, ميقات التنعيم, الميقات', '21.4677 39.8013'],
     ['attraction', 'جبل الرحمة | جبل عرفات, جبل عرفة, عرفات, عرفة, Arafat, Mount Arafat'],
     ['attraction', 'جسر الجمرات | الجمرات, Jamarat'],
@@ -17,7 +17,7 @@ export const MECCA: CityGazetteer = {
     ['attraction', 'جبل ثور | Jabal Thawr'],
     ['attraction', 'غار ثور | Thawr Cave'],
     ['mosque', 'مسجد نمرة | Namirah Mosque'],
-    ['mosque', 'مسجد الخيف | Al Khaif Mosque'],
+    ['mosque', 'مسجد الخيف, Al Khayf Mosque'],
     ['mosque', 'مسجد المشعر الحرام, المشعر الحرام | مزدلفة, Muzdalifah'],
     ['mosque', 'مسجد الجن'],
     ['mosque', 'مسجد الجعرانة | ميقات الجعرانة'],

@@ -1,0 +1,96 @@
+import type { SearchRequest } from '@darbak/core/api/search';
+import { findCity, findNearestCity, type CityId } from '@darbak/core/cities';
+import type { LatLng } from '@darbak/core/geo';
+import { PLACE_KINDS, type PlaceCategory, type PlaceKind } from '@darbak/core/place-kinds';
+import { orderBy } from 'es-toolkit';
+import { PROMINENCE } from '../dataset/place-files';
+import { FULL_COVERAGE, matchPhrases } from './match-phrases';
+import { KIND_IDS } from './name-words';
+import { parseQuery, type ParsedQuery } from './parse-query';
+import { getKind, listPlacesOfKinds, type LocatedPlace, type PlaceIndex } from './place-index';
+import { rankCandidates } from './rank-candidates';
+import { selectAnswer } from './select-answer';
+import { findSuggestedCity } from './suggested-city';
+
+export interface FoundPlaces {
+  /** In no order, and at any distance. */
+  places: LocatedPlace[];
+  namedPlace: LocatedPlace | null;
+  isApproximate: boolean;
+  suggestedCity: CityId | null;
+}
+
+const NO_PLACES: FoundPlaces = { places: [], namedPlace: null, isApproximate: false, suggestedCity: null };
+
+/** The hospital chip is for emergencies, so it leaves out the clinics of its category. Streets have no chip. */
+function listChipKinds(category: PlaceCategory): PlaceKind[] {
+  if (category === 'hospital') return ['hospital'];
+  return KIND_IDS.filter((kind) => PLACE_KINDS[kind].category === category && kind !== 'street');
+}
+
+function listLandmarks({ table, locations }: PlaceIndex, origin: LatLng): LocatedPlace[] {
+  const landmarks: LocatedPlace[] = [];
+  table.placeProminence.forEach((prominence, placeId) => {
+    if (prominence === PROMINENCE.landmark) landmarks.push({ placeId, pointId: table.placeFirstPoint[placeId] });
+  });
+  return landmarks.filter(({ pointId }) => findCity(locations.getPoint(pointId)) === findNearestCity(origin));
+}
+
+/** A kind phrase can also be the whole name of a prominent place: «المطار», «الكورنيش», or the district «الشاطئ». */
+function findKindNamesake(index: PlaceIndex, query: ParsedQuery, origin: LatLng): LocatedPlace | null {
+  const hasArticle = query.words[0].word !== query.words[0].stem;
+  const minProminence = hasArticle ? PROMINENCE.district : PROMINENCE.wellKnown;
+  const namesakes = matchPhrases(index, query, false)
+    .filter(
+      ({ placeId, coverage, prominence }) =>
+        coverage >= FULL_COVERAGE && prominence >= minProminence && getKind(index, placeId) !== 'street',
+    )
+    .map(({ placeId, prominence }) => ({ placeId, prominence, ...index.locations.findNearestPoint(placeId, origin) }));
+  return orderBy(namesakes, ['prominence', 'distanceM'], ['desc', 'asc'])[0] ?? null;
+}
+
+/** Answers a query that is only a kind phrase. For «شارع» it lists only the well-known roads. */
+function findByKind(index: PlaceIndex, query: ParsedQuery, kinds: PlaceKind[], origin: LatLng): FoundPlaces {
+  const places = listPlacesOfKinds(index, kinds);
+  if (!kinds.includes('street')) return { ...NO_PLACES, places, namedPlace: findKindNamesake(index, query, origin) };
+  const roads = places
+    .filter(({ placeId }) => index.table.placeProminence[placeId] >= PROMINENCE.wellKnown)
+    .map(({ placeId }) => ({ placeId, pointId: index.locations.findNearestPoint(placeId, origin).pointId }));
+  return { ...NO_PLACES, places: roads };
+}
+
+function findByText(index: PlaceIndex, request: SearchRequest, text: string, radiusM: number): FoundPlaces {
+  const { category } = request;
+  const query = parseQuery(index.table, text);
+  const head = query.phrases[0]?.head;
+  if (head && !category && query.phrases[0].headMask === query.mask) {
+    return findByKind(index, query, head.kinds, request);
+  }
+
+  const isInCategory = (placeId: number): boolean =>
+    !category || PLACE_KINDS[getKind(index, placeId)].category === category;
+  const answer = selectAnswer(
+    index,
+    query,
+    rankCandidates(index, query, { origin: request, radiusM, isIncluded: isInCategory }),
+  );
+  const suggestedCity = findSuggestedCity(index, query, answer, request);
+  if (!answer) return { ...NO_PLACES, suggestedCity };
+  // A partial match here is no substitute for the place that the query names in another city.
+  if (
+    suggestedCity &&
+    answer.isApproximate &&
+    findCity(index.locations.getPoint(answer.mostRelevant.pointId)) !== suggestedCity
+  ) {
+    return { ...NO_PLACES, suggestedCity };
+  }
+  return { places: answer.places, namedPlace: answer.namedPlace, isApproximate: answer.isApproximate, suggestedCity };
+}
+
+/** Decides which places answer `request`. */
+export function findPlaces(index: PlaceIndex, request: SearchRequest, radiusM: number): FoundPlaces {
+  const { query, category } = request;
+  if (query !== undefined) return findByText(index, request, query, radiusM);
+  const places = category ? listPlacesOfKinds(index, listChipKinds(category)) : listLandmarks(index, request);
+  return { ...NO_PLACES, places };
+}

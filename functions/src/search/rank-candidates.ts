@@ -1,0 +1,94 @@
+import type { LatLng } from '@darbak/core/geo';
+import { PROMINENCE } from '../dataset/place-files';
+import { listAnchors } from './anchors';
+import { AnchorApplier, type AnchoredMatch } from './apply-anchors';
+import { matchPhrases } from './match-phrases';
+import { WEAK_WEIGHT } from './name-words';
+import { getWeight, type ParsedQuery } from './parse-query';
+import { getKind, type LocatedPlace, type PlaceIndex } from './place-index';
+import { listSubjects } from './subjects';
+import { QUALITY } from './word-variants';
+
+export interface SearchScope {
+  origin: LatLng;
+  /** A place beyond this distance from `origin` is less relevant. */
+  radiusM: number;
+  isIncluded(placeId: number): boolean;
+}
+
+/** A possible answer to a query. */
+export interface Candidate extends LocatedPlace {
+  match: AnchoredMatch;
+  distanceM: number;
+  /** 1 for a place that accounts for as much of the query as any other, plus the bonuses and penalties below. */
+  relevance: number;
+}
+
+/** A match with less than this fraction of the best score is not a candidate. */
+const MIN_SCORE_RATIO = 0.7;
+/** A match that leaves words unexplained must account for this share of its phrase. */
+const MIN_PHRASE_SHARE = 0.45;
+const COVERAGE_BONUS = 0.25;
+const PROMINENCE_BONUS = 0.25;
+/** Streets are named after people and places, so a street is the least likely meaning of a bare name. */
+const STREET_PENALTY = 0.06;
+const BEYOND_RADIUS_PENALTY = 0.15;
+/** A longer query is not searched a second time, which bounds its cost. */
+const MAX_RELAXED_WORD_COUNT = 5;
+
+/** Nonsense always resembles some name in part, so a partial match must be spelled exactly or be prominent. */
+function isPlausible(query: ParsedQuery, { subject, mask, looseMask }: AnchoredMatch): boolean {
+  if (mask === query.mask || subject.coreCoverage === 0) return true;
+  const { words, mask: phraseMask, headMask } = subject.phrase;
+  if ((mask & phraseMask) === phraseMask) return true;
+  const isExact = subject.score > QUALITY.joined * getWeight(words, subject.mask);
+  return (
+    (isExact || subject.prominence >= PROMINENCE.notable) &&
+    getWeight(words, mask & ~looseMask & ~headMask) > WEAK_WEIGHT &&
+    getWeight(words, mask) >= MIN_PHRASE_SHARE * getWeight(words, phraseMask)
+  );
+}
+
+/** A relaxed search assumes that any word may have a typo, and looks farther from each anchor. */
+function listMatches(index: PlaceIndex, query: ParsedQuery, scope: SearchScope, isRelaxed: boolean): AnchoredMatch[] {
+  const matches = matchPhrases(index, query, isRelaxed);
+  const applier = new AnchorApplier(index, query, listAnchors(index, query, matches), isRelaxed);
+  return listSubjects(index, query, matches)
+    .filter(({ placeId }) => scope.isIncluded(placeId))
+    .map((subject) => applier.applyAnchors(subject))
+    .filter((match) => isPlausible(query, match));
+}
+
+function getNameBonus(index: PlaceIndex, { subject }: AnchoredMatch): number {
+  const { placeId, coverage, coreCoverage, prominence, phrase } = subject;
+  // «مستشفى أرامكو» is well known, but not as «أرامكو».
+  const headShare = coreCoverage > 0 ? Math.min(1, coverage / coreCoverage) : 1;
+  const isBareStreet = phrase.head === null && getKind(index, placeId) === 'street';
+  return (
+    COVERAGE_BONUS * coverage + PROMINENCE_BONUS * prominence * headShare ** 2 - (isBareStreet ? STREET_PENALTY : 0)
+  );
+}
+
+/** Scores the places that `query` may mean. A place can appear more than once. */
+export function rankCandidates(index: PlaceIndex, query: ParsedQuery, scope: SearchScope): Candidate[] {
+  if (query.phrases.length === 0) return [];
+  let matches = listMatches(index, query, scope, false);
+  if (
+    query.words.length <= MAX_RELAXED_WORD_COUNT &&
+    !matches.some(({ mask }) => (mask | query.postcodeMask) === query.mask)
+  ) {
+    matches = listMatches(index, query, scope, true);
+  }
+
+  const bestScore = matches.reduce((best, { score }) => Math.max(best, score), 0);
+  return matches
+    .filter(({ score }) => score >= MIN_SCORE_RATIO * bestScore)
+    .map((match) => {
+      const { placeId } = match.subject;
+      const pointId = match.pointId ?? index.locations.findNearestPoint(placeId, scope.origin).pointId;
+      const distanceM = index.locations.getPointDistanceM(pointId, scope.origin);
+      const relevance =
+        match.score / bestScore + getNameBonus(index, match) - (distanceM > scope.radiusM ? BEYOND_RADIUS_PENALTY : 0);
+      return { placeId, pointId, crossStreetId: match.crossStreetId, match, distanceM, relevance };
+    });
+}

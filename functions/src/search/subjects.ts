@@ -1,0 +1,89 @@
+import { partition } from 'es-toolkit';
+import { PROMINENCE } from '../dataset/place-files';
+import { FULL_COVERAGE, type Match } from './match-phrases';
+import { isAddressKind } from './name-words';
+import { getWeight, type ParsedQuery, type Phrase, type WordMask } from './parse-query';
+import { getKind, listPlacesOfKinds, type PlaceIndex } from './place-index';
+
+/** The share of its score that a place keeps when it is not of the kind that the query asks for. */
+const WRONG_KIND_FACTOR = 0.6;
+const WRONG_ADDRESS_KIND_FACTOR = 0.35;
+/** The `coverage` of a place that matches by its kind alone. */
+const KIND_COVERAGE = 0.5;
+/** These two bound the number of matches that are measured against the anchors. */
+const MAX_PARTIAL_COUNT = 300;
+const MAX_PARTIAL_STREET_COUNT = 30;
+
+function listKindMatches(index: PlaceIndex, phrase: Phrase): Match[] {
+  const { words, head, headMask } = phrase;
+  if (head === null || isAddressKind(head.kinds[0])) return [];
+  const score = getWeight(words, headMask);
+  return listPlacesOfKinds(index, head.kinds).map(({ placeId }) => ({
+    placeId,
+    mask: headMask,
+    looseMask: 0,
+    score,
+    coverage: KIND_COVERAGE,
+    coreCoverage: 0,
+    kindFit: 1,
+    prominence: PROMINENCE.notable,
+    phrase,
+  }));
+}
+
+/**
+ * Returns the words of which a subject must match one. In «صيدلية في العليا» and «النهدي شارع حراء» they are the first
+ * phrase, because the district or street itself is no answer.
+ */
+function getSoughtMask({ phrases, postcodeMask, mask: queryMask }: ParsedQuery, matches: Match[]): WordMask {
+  const [{ head, headMask, mask }] = phrases;
+  if (phrases.length !== 2 || postcodeMask || isAddressKind(head?.kinds[0])) return queryMask;
+  const isChain = matches.some(
+    (match) => match.mask === mask && !match.looseMask && match.prominence === PROMINENCE.chain,
+  );
+  return headMask === mask || isChain ? mask : queryMask;
+}
+
+function penalizeWrongKind(index: PlaceIndex, match: Match): Match {
+  if (match.kindFit > 0) return match;
+  const isAddressForPlace = isAddressKind(getKind(index, match.placeId)) && !isAddressKind(match.phrase.head?.kinds[0]);
+  return { ...match, score: match.score * (isAddressForPlace ? WRONG_ADDRESS_KIND_FACTOR : WRONG_KIND_FACTOR) };
+}
+
+/** In a longer query, the bare name of a district means the district, and not a shop or side street named after it. */
+function dropDistrictNamesakes(index: PlaceIndex, matches: Match[]): Match[] {
+  const isDistrictName = ({ placeId, coreCoverage, looseMask }: Match): boolean =>
+    coreCoverage >= FULL_COVERAGE && !looseMask && getKind(index, placeId) === 'district';
+  const districtMasks = new Set(matches.filter(isDistrictName).map(({ mask }) => mask));
+  return matches.filter(({ mask, prominence }) => prominence >= PROMINENCE.notable || !districtMasks.has(mask));
+}
+
+/** Keeps, for each place and set of words, the match of its best name, and of those the best `count`. */
+function selectBest(matches: Match[], count: number): Match[] {
+  const getPriority = ({ score, coverage, prominence }: Match): number => score * (4 + coverage + prominence);
+  const masksByPlace = new Map<number, WordMask>();
+  const selected: Match[] = [];
+  for (const match of matches.sort((first, second) => getPriority(second) - getPriority(first))) {
+    const selectedMask = masksByPlace.get(match.placeId) ?? 0;
+    if ((match.mask & ~selectedMask) === 0) continue;
+    masksByPlace.set(match.placeId, selectedMask | match.mask);
+    if (selected.push(match) === count) break;
+  }
+  return selected;
+}
+
+/** Returns the matches that may be what is sought, as opposed to where it is. */
+export function listSubjects(index: PlaceIndex, query: ParsedQuery, matches: Match[]): Match[] {
+  const soughtMask = getSoughtMask(query, matches);
+  const subjects = matches.filter(({ mask }) => mask & soughtMask).map((match) => penalizeWrongKind(index, match));
+  const [complete, partial] = partition(subjects, ({ mask }) => mask === query.mask);
+  const [streets, places] = partition(
+    dropDistrictNamesakes(index, partial),
+    ({ placeId }) => getKind(index, placeId) === 'street',
+  );
+  return complete.concat(
+    selectBest(streets, MAX_PARTIAL_STREET_COUNT),
+    selectBest(places, MAX_PARTIAL_COUNT),
+    listKindMatches(index, query.phrases[0]),
+  );
+}

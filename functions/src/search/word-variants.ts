@@ -1,0 +1,65 @@
+import { hasArabicLetter } from '@darbak/core/text';
+import { uniqBy } from 'es-toolkit';
+import type { TermTable } from '../dataset/place-search-table';
+import { isNumber } from './normalize';
+import type { QueryWord } from './parse-query';
+import { findTerm, findTermsByPrefix, findTermsBySound, findTermsByTypo } from './term-dictionary';
+import { listSynonyms } from './vocabulary/synonyms';
+
+/** A term of the index that a word of the query may stand for. */
+export interface WordVariant {
+  termId: number;
+  /** 1 for the word as typed, and less for a less certain reading. */
+  quality: number;
+  /** The fraction of the term that was typed. */
+  typedFraction: number;
+  /** True for the sound of an Arabic word, which must not match a place whose Arabic name spells another word. */
+  skipsTranslations: boolean;
+}
+
+export const QUALITY = { exact: 1, synonym: 0.97, joined: 0.95, sound: 0.9, prefix: 0.9, looseSound: 0.75, typo: 0.72 };
+const ARTICLE_WITH_ONE_LETTER = /^(?:ال(?=.$)|al(?=..?$))/;
+/** An article with one wrong letter or with its letters swapped. */
+const MISTYPED_ARTICLE = /^(?:ا.|.ل|لا|ا.ل|.ال)(?=...)/;
+
+/**
+ * Lists the variants of `words[index]`, best first. Typos are considered for a word that the index lacks, and for
+ * every word when `isTypoAssumed` is true.
+ */
+export function listWordVariants(
+  table: TermTable,
+  words: QueryWord[],
+  index: number,
+  isTypoAssumed: boolean,
+): WordVariant[] {
+  const { word, stem, isHead, isPrefix } = words[index];
+  const variants: WordVariant[] = [];
+  function addVariant(termId: number | undefined, quality: number, typedFraction = 1, skipsTranslations = false): void {
+    if (termId !== undefined) variants.push({ termId, quality, typedFraction, skipsTranslations });
+  }
+
+  addVariant(findTerm(table, stem), QUALITY.exact);
+  for (const synonym of listSynonyms(stem)) addVariant(findTerm(table, synonym), QUALITY.synonym);
+  if (isNumber({ stem })) return variants;
+  if (index > 0) addVariant(findTerm(table, words[index - 1].stem + word), QUALITY.joined);
+  if (index + 1 < words.length) addVariant(findTerm(table, stem + words[index + 1].word), QUALITY.joined);
+  if (isHead) return variants;
+
+  for (const { termId, isClose } of [...new Set([stem, word])].flatMap((form) => findTermsBySound(table, form))) {
+    addVariant(termId, isClose ? QUALITY.sound : QUALITY.looseSound, 1, hasArabicLetter(stem));
+  }
+  for (const prefix of isPrefix ? new Set([stem, stem.replace(ARTICLE_WITH_ONE_LETTER, '')]) : []) {
+    for (const termId of findTermsByPrefix(table, prefix)) {
+      addVariant(termId, QUALITY.prefix, prefix.length / table.terms[termId].length);
+    }
+  }
+  if (
+    isTypoAssumed ||
+    variants.every(({ quality, skipsTranslations }) => skipsTranslations || quality <= QUALITY.looseSound)
+  ) {
+    for (const termId of findTermsByTypo(table, stem, word.length)) addVariant(termId, QUALITY.typo);
+    addVariant(findTerm(table, word.replace(MISTYPED_ARTICLE, '')), QUALITY.typo);
+  }
+  variants.sort((first, second) => second.quality - first.quality);
+  return uniqBy(variants, ({ termId }) => termId);
+}

@@ -1,7 +1,7 @@
 import { getBounds, toPosition } from '@darbak/core/geo';
 import { slicePath } from '@darbak/core/path';
 import { View } from '@tamagui/core';
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { Image } from 'react-native';
 import { FOLLOW_PITCH_DEG, getFollowCamera, type MapViewport } from '@/lib/navigation/camera';
 import type { CameraHandle } from '@/services/map';
@@ -16,8 +16,9 @@ import { ApproachLine, TurnArrow } from './guidance-layers';
 /** `free`: the driver has moved the map. */
 export type CameraMode = 'follow' | 'overview' | 'free';
 
-interface NavigationMapProps extends Omit<MapViewport, 'height'> {
+interface NavigationMapProps {
   trip: ActiveTrip;
+  viewport: MapViewport;
   cameraMode: CameraMode;
   onUserMove: () => void;
 }
@@ -42,20 +43,21 @@ function FixedCar({ centreY }: { centreY: number }): ReactNode {
   );
 }
 
-export function NavigationMap({ trip, cameraMode, topInset, bottomInset, onUserMove }: NavigationMapProps): ReactNode {
+export function NavigationMap({ trip, viewport, cameraMode, onUserMove }: NavigationMapProps): ReactNode {
   const { route, guidance, destination } = trip;
   const { path, instructions, instructionOffsetsM } = guidance;
   const { status, instructionIndex, position, headingDeg, speedMps, offsetM } = trip.state;
   const cameraRef = useRef<CameraHandle>(null);
-  const [height, setHeight] = useState(0);
-  const { carY, zoomLevel } = getFollowCamera({ height, topInset, bottomInset }, speedMps ?? 0);
+  const { height, topInset, bottomInset } = viewport;
+  const { lat, lng } = position;
+  const { carY, zoomLevel } = getFollowCamera(viewport, speedMps ?? 0);
   const isFollowing = cameraMode === 'follow';
   const hasTurnArrow = isFollowing && status === 'onRoute' && instructions[instructionIndex].type !== 'arrive';
 
   useEffect(() => {
     if (!isFollowing) return;
     cameraRef.current?.setCamera({
-      centerCoordinate: toPosition(position),
+      centerCoordinate: toPosition({ lat, lng }),
       heading: headingDeg,
       pitch: FOLLOW_PITCH_DEG,
       zoomLevel,
@@ -68,7 +70,7 @@ export function NavigationMap({ trip, cameraMode, topInset, bottomInset, onUserM
       animationMode: 'linearTo',
       animationDuration: FOLLOW_ANIMATION_MS,
     });
-  }, [position, headingDeg, zoomLevel, carY, height, isFollowing]);
+  }, [lat, lng, headingDeg, zoomLevel, carY, height, isFollowing]);
 
   const fitRemainingRoute = useEffectEvent(() => {
     const { west, south, east, north } = getBounds([position, destination, ...slicePath(path, offsetM, path.lengthM)]);
@@ -91,7 +93,7 @@ export function NavigationMap({ trip, cameraMode, topInset, bottomInset, onUserM
   }, [cameraMode, path]);
 
   return (
-    <View flex={1} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+    <View flex={1}>
       <BaseMap
         cameraRef={cameraRef}
         initialCamera={{

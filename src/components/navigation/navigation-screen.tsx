@@ -2,12 +2,14 @@ import { View } from '@tamagui/core';
 import { router, useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View as NativeView } from 'react-native';
 import { useServices } from '@/hooks/use-services';
 import { endNavigation } from '@/store/navigation/navigation-session';
 import { useNavigation, type ActiveTrip } from '@/store/navigation/use-navigation';
 import { Banner } from '../ui/banner';
 import { ConfirmSheet } from '../ui/confirm-sheet';
 import { TopOverlay } from '../ui/layout';
+import { SheetTopContext } from '../ui/sheet';
 import { Touchable } from '../ui/touchable';
 import { DrivingControls, getControlsInset } from './driving-controls';
 import { ManeuverBanner } from './maneuver-banner';
@@ -24,6 +26,8 @@ function TripView({ trip }: { trip: ActiveTrip }): ReactNode {
   const notice = useTripNotice(trip);
   const question = findTripQuestion(trip);
   const [cameraMode, setCameraMode] = useState<CameraMode>('follow');
+  const [mapHeight, setMapHeight] = useState(0);
+  const [reportSheetTop, setReportSheetTop] = useState(Infinity);
   const [bannerBottom, setBannerBottom] = useState(0);
   const [openSheet, setOpenSheet] = useState<'steps' | 'end' | null>(null);
   const hasArrived = trip.state.status === 'arrived';
@@ -38,20 +42,25 @@ function TripView({ trip }: { trip: ActiveTrip }): ReactNode {
 
   return (
     <View flex={1} backgroundColor="$page">
-      <View flex={1}>
+      <NativeView style={{ flex: 1 }} onLayout={({ nativeEvent }) => setMapHeight(nativeEvent.layout.height)}>
         <NavigationMap
           trip={trip}
           cameraMode={cameraMode}
-          topInset={hasArrived ? 0 : bannerBottom}
-          bottomInset={getControlsInset(hasTallPanel)}
+          viewport={{
+            height: mapHeight,
+            topInset: hasArrived ? 0 : bannerBottom,
+            bottomInset: Math.max(getControlsInset(hasTallPanel), mapHeight - reportSheetTop),
+          }}
           onUserMove={() => setCameraMode('free')}
         />
-        <DrivingControls
-          trip={trip}
-          isMinimal={hasTallPanel}
-          cameraMode={cameraMode}
-          onCameraModeChange={setCameraMode}
-        />
+        <SheetTopContext value={setReportSheetTop}>
+          <DrivingControls
+            trip={trip}
+            isMinimal={hasTallPanel}
+            cameraMode={cameraMode}
+            onCameraModeChange={setCameraMode}
+          />
+        </SheetTopContext>
         {!hasArrived && (
           <TopOverlay onLayout={({ nativeEvent: { layout } }) => setBannerBottom(layout.y + layout.height)}>
             <Touchable
@@ -66,7 +75,7 @@ function TripView({ trip }: { trip: ActiveTrip }): ReactNode {
             {notice && <Banner tone="surface" {...notice} />}
           </TopOverlay>
         )}
-      </View>
+      </NativeView>
       {hasArrived && <ArrivalPanel trip={trip} onEnd={endTrip} />}
       {question && <QuestionPanel trip={trip} question={question} />}
       {!hasTallPanel && <ProgressPanel trip={trip} onEnd={endTrip} />}

@@ -32,7 +32,7 @@ export function ProgressPanel({ trip: { guidance, state, destination }, onEnd }:
   const shareArrival = (): Promise<void> =>
     device.shareText(t('navigation.shareText', { name: isolateBidi(destination.name), time }));
   return (
-    <BottomPanel paddingTop={14} paddingHorizontal={20} flexDirection="row" alignItems="center" gap={6}>
+    <BottomPanel paddingTop={14} paddingHorizontal={14} flexDirection="row" alignItems="center">
       <View flex={1}>
         <Text variant="heading" color="$accent">
           {formatDuration(remainingS)}

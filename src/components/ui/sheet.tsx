@@ -1,7 +1,9 @@
 import { TrueSheet } from '@lodev09/react-native-true-sheet';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { noop } from 'es-toolkit';
+import { createContext, use, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '@/hooks/ui/use-colors';
 import { IconButton } from './button';
 import { X } from './icons';
@@ -22,12 +24,17 @@ interface SheetProps extends SheetControl {
 
 const MAX_HEIGHT_FRACTION = 0.85;
 
+/** Receives the y coordinate of an open sheet's top edge in the window, and `Infinity` when it closes. */
+export const SheetTopContext = createContext<(top: number) => void>(noop);
+
 /** Its content is mounted anew each time it opens, and stays as it was while the sheet slides away. */
 export function Sheet(props: SheetProps): ReactNode {
   const { isOpen, isModal = true, onClose } = props;
   const { t } = useTranslation();
   const colors = useColors();
-  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
+  const windowHeight = useWindowDimensions().height;
+  const contentBottom = windowHeight - useSafeAreaInsets().bottom;
+  const reportTop = use(SheetTopContext);
   const sheetRef = useRef<TrueSheet>(null);
   const [shownProps, setShownProps] = useState<SheetProps | null>(null);
   if (isOpen && shownProps !== props) setShownProps(props);
@@ -38,6 +45,7 @@ export function Sheet(props: SheetProps): ReactNode {
 
   function handleDismissal(): void {
     setShownProps(null);
+    reportTop(Infinity);
     if (isOpen) onClose();
   }
 
@@ -57,7 +65,8 @@ export function Sheet(props: SheetProps): ReactNode {
       <ScrollView
         nestedScrollEnabled
         keyboardShouldPersistTaps="handled"
-        style={{ maxHeight }}
+        style={{ maxHeight: windowHeight * MAX_HEIGHT_FRACTION }}
+        onLayout={({ nativeEvent }) => reportTop(contentBottom - nativeEvent.layout.height)}
         contentContainerStyle={{ gap: 12, padding: 20 }}
       >
         <Row>

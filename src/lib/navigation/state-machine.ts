@@ -165,7 +165,9 @@ function getDeviation(
 function followDeviation(guidance: Guidance, state: NavigationState, fix: LocationFix): NavigationUpdate {
   const previousFix = state.recentFixes.at(-2) ?? fix;
   const movedM = fix.speedMps === 0 ? 0 : getDistanceM(previousFix, fix);
-  const derivedHeadingDeg = movedM >= MIN_MOVE_FOR_HEADING_M ? getBearingDeg(previousFix, fix) : state.headingDeg;
+  // A parked car's heading is unknown, so it starts out facing the road.
+  const lastHeadingDeg = previousFix === fix ? getBearingDeg(fix, state.position) : state.headingDeg;
+  const derivedHeadingDeg = movedM >= MIN_MOVE_FOR_HEADING_M ? getBearingDeg(previousFix, fix) : lastHeadingDeg;
   const deviation = getDeviation(guidance, state, fix);
   const { status } = deviation;
   return {

@@ -82,7 +82,7 @@ export function buildInstructions(
   const junctions = listJunctions(graph, path);
   const firstRoad = junctions[0]?.from ?? getEdgeRoad(graph, path.edges[Math.floor(path.edges.length / 2)]);
   const stretches = listStretches(firstRoad, junctions, line.lengthM);
-  const steps = addTargets(joinCloseSteps(applyTurnAngles(listSteps(junctions), line)), stretches);
+  const steps = addTargets(joinCloseSteps(applyTurnAngles(listSteps(junctions), line)), junctions, stretches);
   const isTurningBack = leg.previousEdge !== undefined && isReversal(graph, leg.previousEdge, path.edges[0]);
 
   const instructions = [

@@ -1,6 +1,8 @@
 import { createAsciiMap } from '@test/support/ascii-map';
 import { listSteps, MOTORWAY, ONE_WAY, RAMP } from '@test/support/directions';
 
+const NAMED = { ...ONE_WAY, name: 'طريق خريص' };
+
 const listTexts = (...args: Parameters<typeof listSteps>) => listSteps(...args).map(({ text }) => text);
 
 describe('two forks 80 m apart', () => {
@@ -10,7 +12,6 @@ describe('two forks 80 m apart', () => {
                         D
 
                                                   F`;
-  const NAMED = { ...ONE_WAY, name: 'طريق خريص' };
 
   it('are one instruction on the same side', () => {
     const map = createAsciiMap(DRAWING, { AB: RAMP, BC: RAMP, BD: RAMP, DE: ONE_WAY, DF: NAMED });
@@ -30,9 +31,9 @@ it('keeps two forks that are 300 m apart', () => {
       A---------B                                                 E
                                               D
                                                                   F`,
-    { AB: RAMP, BC: RAMP, BD: RAMP, DE: ONE_WAY, DF: ONE_WAY },
+    { AB: RAMP, BC: RAMP, BD: RAMP, DE: ONE_WAY, DF: NAMED },
   );
-  expect(listTexts(map, 'A', 'F')).toEqual(['الزم اليمين', 'الزم اليمين']);
+  expect(listTexts(map, 'A', 'F')).toEqual(['الزم اليمين إلى طريق خريص', 'الزم اليمين إلى طريق خريص']);
 });
 
 describe('an opening at a right angle between parallel one-way roads', () => {

@@ -1,7 +1,8 @@
 import { getBearingDeg, getDistanceM, getTurnAngleDeg, type LatLng } from '@darbak/core/geo';
 import { sum } from 'es-toolkit';
 import { getCoveredLengthsM, type EdgePath } from '../dataset/edge-path';
-import { getEdgeRoad, listNextEdges, type Road, type RoadGraph } from '../dataset/road-graph';
+import { getEdgeRoad, isHighway, listNextEdges, type Road, type RoadGraph } from '../dataset/road-graph';
+import { getCarriageway } from '../dataset/snapping-rules';
 
 /** A road that leaves a junction. A positive angle is to the right of the direction of arrival. */
 export interface Branch {
@@ -17,6 +18,8 @@ export interface Junction {
   index: number;
   offsetM: number;
   from: Road;
+  isFromUnnamedServiceRoad: boolean;
+  isToUnnamedServiceRoad: boolean;
   arrivalBearingDeg: number;
   taken: Branch;
   /** The other legal ways on, except turning back. */
@@ -52,6 +55,11 @@ function getEndBearingDeg(graph: RoadGraph, edge: number): number {
   return (getInwardBearingDeg(graph, graph.edgeLink[edge], !graph.edgeIsReversed[edge]) + 180) % 360;
 }
 
+function isUnnamedServiceRoad(graph: RoadGraph, edge: number): boolean {
+  const road = getEdgeRoad(graph, edge);
+  return road.name === null && !isHighway(road) && getCarriageway(graph, edge) === 'service';
+}
+
 function describeJunction(graph: RoadGraph, edge: number, takenEdge: number, index: number, offsetM: number): Junction {
   const { edgeLink, edgeIsReversed } = graph;
   const arrivalBearingDeg = getEndBearingDeg(graph, edge);
@@ -76,6 +84,8 @@ function describeJunction(graph: RoadGraph, edge: number, takenEdge: number, ind
     index,
     offsetM,
     from: getEdgeRoad(graph, edge),
+    isFromUnnamedServiceRoad: isUnnamedServiceRoad(graph, edge),
+    isToUnnamedServiceRoad: isUnnamedServiceRoad(graph, takenEdge),
     arrivalBearingDeg,
     taken: createBranch(takenEdge),
     others,

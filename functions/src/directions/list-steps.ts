@@ -4,7 +4,7 @@ import { classifyAngle, classifyJunction, getSide, SLIGHT_MAX_ANGLE_DEG } from '
 import { getTotalAngleDeg, MAX_TURN_LANE_M, skipRoads, type Junction } from './junctions';
 import { hasServiceRoadName, haveSameName } from './road-names';
 import { isAtRoundabout, matchRoundabout } from './roundabouts';
-import type { Step, StepManeuver } from './step';
+import { isBranch, type Step, type StepManeuver } from './step';
 
 /** A longer ramp is announced as a ramp, and a shorter one as the turn that it makes. */
 const MAX_SLIP_LANE_M = 150;
@@ -37,11 +37,23 @@ function isServiceRoadOf(road: Road, mainRoad: Road): boolean {
   return hasServiceRoadName(road) || (isLesser && haveSameName(road, mainRoad));
 }
 
+function entersServiceRoad(first: Junction, last: Junction): boolean {
+  if (first.isFromUnnamedServiceRoad || last.taken.isTurnLane) return false;
+  return last.isToUnnamedServiceRoad || isServiceRoadOf(last.taken.road, first.from);
+}
+
+function entersMainRoad(first: Junction, last: Junction): boolean {
+  const isLargerRoad = getRoadRank(last.taken.road) < getRoadRank(first.from);
+  return (first.isFromUnnamedServiceRoad && isLargerRoad) || isServiceRoadOf(first.from, last.taken.road);
+}
+
 /** Reads a ramp by where it ends: on a parallel road, or after a turn when it is a short slip lane. */
 function matchRamp(junctions: Junction[], first: Junction, maneuver: StepManeuver): Step | null {
   const last = skipRoads(junctions, first, (road) => road.isRamp);
   const hasLaterChoice = junctions.slice(first.index + 1, last.index).some((junction) => classifyJunction(junction));
-  if (hasLaterChoice || isAtRoundabout(last)) return null;
+  const lastManeuver = last === first ? null : classifyJunction(last);
+  const endsAtFork = lastManeuver !== null && isBranch(lastManeuver);
+  if (hasLaterChoice || endsAtFork || isAtRoundabout(last)) return null;
 
   const { type, modifier } = maneuver;
   const angleDeg = getTotalAngleDeg(first, last);
@@ -50,12 +62,11 @@ function matchRamp(junctions: Junction[], first: Junction, maneuver: StepManeuve
       last.offsetM - first.offsetM <= MAX_SLIP_LANE_M && type !== 'exit' && modifier === getSide(angleDeg);
     return isSlipLane ? { ...classifyAngle(angleDeg), first, last } : null;
   }
-  if (modifier === 'right' && !first.exitNumber && isServiceRoadOf(last.taken.road, first.from)) {
+  const hasSign = first.exitNumber !== null || first.taken.road.destination !== null;
+  if (modifier === 'right' && !hasSign && entersServiceRoad(first, last)) {
     return { type: 'service-road', modifier, first, last };
   }
-  if (modifier === 'left' && isServiceRoadOf(first.from, last.taken.road)) {
-    return { type: 'main-road', modifier, first, last };
-  }
+  if (modifier === 'left' && entersMainRoad(first, last)) return { type: 'main-road', modifier, first, last };
   return null;
 }
 

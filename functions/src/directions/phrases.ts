@@ -3,7 +3,7 @@ import type { Side } from '@darbak/core/maneuver';
 import { hasArabicLetter, isolateBidi } from '@darbak/core/text';
 import { compact } from 'es-toolkit';
 import { isHighway, type Road } from '../dataset/road-graph';
-import { getRoadName, getRouteNumberLabel } from './road-names';
+import { getRoadName, getRouteNumberLabel, haveSameName } from './road-names';
 import type { Step } from './step';
 
 /** An Arabic voice cannot read Latin letters, so speech leaves out a name that the screen shows. */
@@ -72,7 +72,10 @@ export function phraseStep(step: Step, medium: Medium): string {
   const label = target && getRoadLabel(target.road, medium);
   if (type === 'u-turn') return joinWords(action, label && `في ${label}`);
   if (type === 'merge') return `${action} ${label ?? UNNAMED_HIGHWAY}`;
-  return label ? `${action} ${target.isDirect ? 'إلى' : 'باتجاه'} ${label}` : action;
+  if (!label) return action;
+  if (!target.isDirect || type === 'service-road') return `${action} باتجاه ${label}`;
+  const isNameAmbiguous = type === 'main-road' && haveSameName(step.first.from, target.road);
+  return joinWords(action, 'إلى', label, isNameAmbiguous ? 'الرئيسي' : null);
 }
 
 export function phraseDeparture(road: Road, bearingDeg: number, medium: Medium): string {

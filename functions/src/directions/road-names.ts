@@ -45,3 +45,6 @@ export function haveSameName(first: Road, second: Road): boolean {
 export function hasServiceRoadName({ name }: Road): boolean {
   return name !== null && SERVICE_ROAD_NAME.test(name);
 }
+
+/** Memoized, because `getRoadName` keeps an entry for every `Road` object. */
+export const nameServiceRoad = memoize((road: Road): Road => ({ ...road, name: 'طريق الخدمة' }));

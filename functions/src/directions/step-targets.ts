@@ -1,4 +1,5 @@
-import { getRoadName, hasServiceRoadName, haveSameName } from './road-names';
+import { skipRoads, type Junction } from './junctions';
+import { getRoadName, hasServiceRoadName, haveSameName, nameServiceRoad } from './road-names';
 import { isConnector, MIN_STRETCH_LENGTH_M, type Stretch } from './road-stretches';
 import { isBranch, type Step, type Target } from './step';
 
@@ -9,7 +10,7 @@ const MAX_LOOK_AHEAD_M = 5000;
 /** The name of the road being left is no help, unless a ramp leads straight back onto that road. */
 function isRedundantName({ type, first }: Step, { road, isDirect }: Target): boolean {
   if (type === 'service-road' && hasServiceRoadName(road)) return true;
-  const leavesRoad = type === 'service-road' || type === 'main-road' || (type === 'exit' && !isDirect);
+  const leavesRoad = type === 'service-road' || (type === 'exit' && !isDirect);
   return leavesRoad && haveSameName(road, first.from);
 }
 
@@ -35,6 +36,20 @@ function findTarget(step: Step, laterSteps: Step[], stretches: Stretch[]): Targe
   return undefined;
 }
 
-export function addTargets(steps: Step[], stretches: Stretch[]): Step[] {
-  return steps.map((step, index) => ({ ...step, target: findTarget(step, steps.slice(index + 1), stretches) }));
+/** Drivers call an unnamed road that runs beside a main road its service road. */
+function findServiceRoadTarget(step: Step, nextStepM: number, junctions: Junction[]): Target | undefined {
+  if (step.type === 'service-road' || step.first.isFromUnnamedServiceRoad) return undefined;
+  const { offsetM, taken, isToUnnamedServiceRoad } = skipRoads(junctions, step.last, (road) => road.isRamp);
+  if (!isToUnnamedServiceRoad || offsetM >= nextStepM) return undefined;
+  return { road: nameServiceRoad(taken.road), isDirect: true };
+}
+
+export function addTargets(steps: Step[], junctions: Junction[], stretches: Stretch[]): Step[] {
+  return steps.map((step, index) => {
+    const laterSteps = steps.slice(index + 1);
+    const target =
+      findTarget(step, laterSteps, stretches) ??
+      findServiceRoadTarget(step, laterSteps[0]?.first.offsetM ?? Infinity, junctions);
+    return { ...step, target };
+  });
 }

@@ -1,6 +1,5 @@
 import type { LatLng } from '@darbak/core/geo';
 import { createPath, slicePath } from '@darbak/core/path';
-import { sum } from 'es-toolkit';
 import { getEdgePoints, type RoadGraph } from './road-graph';
 
 /** Consecutive edges, entered at `startFraction` of the first and left at `endFraction` of the last. */
@@ -24,10 +23,23 @@ export function getPathEnd({ edges, endFraction }: EdgePath): { edge: number; fr
   return { edge: edges[edges.length - 1], fraction: endFraction };
 }
 
-export function getPathPoints(graph: RoadGraph, path: EdgePath): LatLng[] {
-  const line = createPath(path.edges.flatMap((edge, index) => getEdgePoints(graph, edge).slice(index === 0 ? 0 : 1)));
-  const startM = graph.edgeLengthM[path.edges[0]] * path.startFraction;
-  return slicePath(line, startM, startM + sum(getCoveredLengthsM(graph, path)));
+function sliceEdge(graph: RoadGraph, edge: number, startFraction: number, endFraction: number): LatLng[] {
+  const points = getEdgePoints(graph, edge);
+  if (startFraction === 0 && endFraction === 1) return points;
+  const line = createPath(points);
+  return slicePath(line, line.lengthM * startFraction, line.lengthM * endFraction);
+}
+
+export function getPathPoints(graph: RoadGraph, { edges, startFraction, endFraction }: EdgePath): LatLng[] {
+  const points: LatLng[] = [];
+  edges.forEach((edge, index) => {
+    const [start, end] = [index === 0 ? startFraction : 0, index === edges.length - 1 ? endFraction : 1];
+    const edgePoints = sliceEdge(graph, edge, start, end);
+    if (index === 0) points.push(edgePoints[0]);
+    if (start < end) for (let point = 1; point < edgePoints.length; point++) points.push(edgePoints[point]);
+  });
+  // A path without length is still a line of two points.
+  return points.length > 1 ? points : [points[0], points[0]];
 }
 
 /** Returns the fraction of the length of `path` that lies on `links`, or 1 when it has no length. */

@@ -67,7 +67,7 @@ export class PathEvaluator {
     const lengthM = Math.round(totals.lengthM);
     const delayS = Math.round(totals.delayS);
     const durationS = sumDurationsS(traversals);
-    const usualDurationS = this.getDurationS(speedModel.getTypicalModel());
+    const usualDurationS = this.isObserved(speedModel) ? this.getDurationS(speedModel.getTypicalModel()) : durationS;
     const status = getRouteStatus({ ...totals, delayS, usualDurationS });
     return { status, source: getSource(traversals, lengthM), lengthM, durationS, delayS, usualDurationS };
   }
@@ -121,6 +121,16 @@ export class PathEvaluator {
     });
     for (const span of spans) span.durationS = round(span.durationS, 1);
     return spans;
+  }
+
+  /** False when no report or measurement applies to the path, which therefore has typical speeds. */
+  private isObserved({ observations }: SpeedModel): boolean {
+    const { incidentsByEdge, incidentsBySegment, liveSpeedsBySegment } = observations;
+    return this.stretches.some(({ edge }) => {
+      const segmentId = this.graph.edgeSegment[edge];
+      if (segmentId === NO_SEGMENT) return incidentsByEdge.has(edge);
+      return liveSpeedsBySegment.has(segmentId) || incidentsBySegment.has(segmentId);
+    });
   }
 
   private listTraversals(departureModel: SpeedModel): Traversal[] {

@@ -17,14 +17,16 @@ export function buildDurationMatrix(
 ): number[][] {
   const columns = itinerary.waypoints.map(({ arrivals }) => arrivals);
   const rows = [listOriginDepartures(network, itinerary), ...columns.map((arrivals) => arrivals.map(toDeparture))];
-  const rules = { openZones: getOpenZones(network, rows[0], columns.flat()), unprunedEdgeCount, bound: null };
+  const openZones = getOpenZones(network, rows[0], columns.flat());
 
-  buffers.unprunedFlags.fill(0);
+  const { approachTree, unprunedFlags } = buffers;
+  unprunedFlags.fill(0);
   for (const arrivals of columns) {
-    flagApproachEdges(startApproachSearch(network, arrivals, buffers.approachTree, rules), buffers.unprunedFlags);
+    const approachRules = { openZones, unprunedEdgeCount: UNPRUNED_EDGE_COUNT };
+    flagApproachEdges(startApproachSearch(network, arrivals, approachTree, approachRules), unprunedFlags);
   }
   const pathRows = rows.map((departures) => {
-    const search = new ForwardSearch(network, departures, buffers, rules);
+    const search = new ForwardSearch(network, departures, buffers, { openZones, unprunedEdgeCount, bound: null });
     return columns.map((arrivals) => search.findPath(arrivals));
   });
 

@@ -23,7 +23,8 @@ export function openDataset(directory: string): Dataset {
   const { datasetVersion } = manifest;
   return {
     manifest,
-    getGraph: memoize((region: RegionId) => readDatasetFile(directory, region, 'graph')),
+    // The decoder leaves an object of this many fields in V8's slow dictionary mode. A copy has fast properties.
+    getGraph: memoize((region: RegionId) => ({ ...readDatasetFile(directory, region, 'graph') })),
     getLandmarks: memoize((region: RegionId) => readDatasetFile(directory, region, 'landmarks')),
     getSegments: memoize((region: RegionId) => readDatasetFile(directory, region, 'segments')),
     readPlaces: (region) => readDatasetFile(directory, region, 'places'),

@@ -1,7 +1,7 @@
 import type { LevelSpan, RouteConditions, RouteLeg, RouteSpan } from '@darbak/core/api/route';
 import { SECOND_MS } from '@darbak/core/time';
 import { getRouteStatus, getTrafficLevel, type SpeedSource } from '@darbak/core/traffic-level';
-import { round, sum, sumBy } from 'es-toolkit';
+import { memoize, round, sum, sumBy } from 'es-toolkit';
 import type { EdgePath } from '../dataset/edge-path';
 import { getEdgeRoad, NO_SEGMENT, type RoadGraph } from '../dataset/road-graph';
 import { getRoadDelayS, getRoadDurationS, type RoadSpeed, type SpeedModel } from '../speed-model/speed-model';
@@ -35,6 +35,7 @@ function getSource(traversals: Traversal[], lengthM: number): SpeedSource {
 /** Evaluates the legs of one route for any departure. Each method takes the speed model of the time of departure. */
 export class PathEvaluator {
   private readonly stretches: Stretch[];
+  private readonly listTraversals = memoize((speedModel: SpeedModel) => this.driveStretches(speedModel));
 
   /** `staysS` holds the time spent at the end of each leg. */
   constructor(
@@ -56,19 +57,22 @@ export class PathEvaluator {
 
   getConditions(speedModel: SpeedModel): RouteConditions {
     const traversals = this.listTraversals(speedModel);
-    const totals = { lengthM: 0, redLengthM: 0, delayS: 0, hasClosure: false };
+    let exactLengthM = 0;
+    let exactDelayS = 0;
+    let redLengthM = 0;
+    let hasClosure = false;
     for (const { stretch, speed } of traversals) {
-      totals.lengthM += stretch.lengthM;
-      totals.delayS += getRoadDelayS(speed, stretch.lengthM);
-      totals.hasClosure ||= speed.closed;
-      if (getTrafficLevel(speed) === 'red') totals.redLengthM += stretch.lengthM;
+      exactLengthM += stretch.lengthM;
+      exactDelayS += getRoadDelayS(speed, stretch.lengthM);
+      hasClosure ||= speed.closed;
+      if (getTrafficLevel(speed) === 'red') redLengthM += stretch.lengthM;
     }
 
-    const lengthM = Math.round(totals.lengthM);
-    const delayS = Math.round(totals.delayS);
+    const lengthM = Math.round(exactLengthM);
+    const delayS = Math.round(exactDelayS);
     const durationS = sumDurationsS(traversals);
     const usualDurationS = this.isObserved(speedModel) ? this.getDurationS(speedModel.getTypicalModel()) : durationS;
-    const status = getRouteStatus({ ...totals, delayS, usualDurationS });
+    const status = getRouteStatus({ hasClosure, lengthM, redLengthM, delayS, usualDurationS });
     return { status, source: getSource(traversals, lengthM), lengthM, durationS, delayS, usualDurationS };
   }
 
@@ -133,7 +137,7 @@ export class PathEvaluator {
     });
   }
 
-  private listTraversals(departureModel: SpeedModel): Traversal[] {
+  private driveStretches(departureModel: SpeedModel): Traversal[] {
     let speedModel = departureModel;
     let modelOffsetS = 0;
     let elapsedS = 0;

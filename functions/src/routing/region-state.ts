@@ -30,7 +30,8 @@ export function createRegionState(
 ): RegionState {
   const graph = dataset.getGraph(region);
   const timeMs = floorToMinute(departAtMs);
-  const speedModel = createSpeedModel(dataset, region, timeMs, observations);
+  // `getModelAt` gives the one instance of this minute, by which evaluations are memoized.
+  const speedModel = createSpeedModel(dataset, region, timeMs, observations).getModelAt(timeMs);
   const getEdgeReachS = once(() => buildEdgeReach(graph, speedModel));
 
   const createNetwork = (networkTimeMs: number): Network => ({

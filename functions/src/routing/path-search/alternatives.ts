@@ -11,13 +11,9 @@ import type { Trip } from './trip';
 
 export const MAX_ALTERNATIVE_COUNT = 2;
 export const MAX_EXTRA_TIME_FRACTION = 0.3;
-/** The search widens step by step, because most trips have two alternatives that are only a little slower. */
-const EXTRA_TIME_FRACTIONS = [0.1, MAX_EXTRA_TIME_FRACTION];
 const MAX_SHARED_FRACTION = 0.7;
 /** The share of the trip's duration that an alternative's plateau must take. */
 const MIN_PLATEAU_FRACTION = 0.08;
-/** At rush hour the lower bound is half of the true cost. Alternatives need no proof, so it is raised to this share. */
-const ESTIMATED_COST_FRACTION = 0.85;
 
 /**
  * Finds paths of up to `maxCostS`, cheapest first, by the plateau method. A plateau is a stretch that lies both in the
@@ -85,24 +81,24 @@ export function findPaths(trip: Trip, buffers: SearchBuffers): EdgePath[] {
   const { graph } = network;
   const { search, bound, fastest } = searchFastestPath(trip, buffers);
   const durationS = getPathDurationS(network, fastest);
-  const minPlateauS = durationS * MIN_PLATEAU_FRACTION;
   const paths = [removeHighwayDetours(network, fastest)];
   const linkSets = [getPathLinks(graph, paths[0])];
   const isDistinct = (path: EdgePath): boolean =>
     linkSets.every((links) => getSharedFraction(graph, path, links) <= MAX_SHARED_FRACTION);
 
-  bound.scaleToEstimate(fastest.edges[0], fastest.costS * ESTIMATED_COST_FRACTION);
-  for (const extraTimeFraction of EXTRA_TIME_FRACTIONS) {
-    const maxCostS = fastest.costS + durationS * extraTimeFraction;
-    search.extendTree(maxCostS);
-    const plateaus = new PlateauSearch(trip, search, buffers, maxCostS);
-    for (let found = plateaus.findNextPath(minPlateauS); found; found = plateaus.findNextPath(minPlateauS)) {
-      const path = isDistinct(found) && removeHighwayDetours(network, found);
-      if (!path || !isDistinct(path) || hasLoop(graph, path)) continue;
-      paths.push(path);
-      if (paths.length > MAX_ALTERNATIVE_COUNT) return paths;
-      linkSets.push(getPathLinks(graph, path));
-    }
+  // At rush hour the lower bound is half of the true cost. Alternatives need not be the best, so an estimate serves.
+  bound.scaleToEstimate(fastest.edges[0], fastest.costS);
+  const maxCostS = fastest.costS + durationS * MAX_EXTRA_TIME_FRACTION;
+  search.extendTree(maxCostS);
+
+  const plateaus = new PlateauSearch(trip, search, buffers, maxCostS);
+  while (paths.length <= MAX_ALTERNATIVE_COUNT) {
+    const found = plateaus.findNextPath(durationS * MIN_PLATEAU_FRACTION);
+    if (!found) break;
+    const path = isDistinct(found) && removeHighwayDetours(network, found);
+    if (!path || !isDistinct(path) || hasLoop(graph, path)) continue;
+    paths.push(path);
+    linkSets.push(getPathLinks(graph, path));
   }
   return paths;
 }

@@ -1,5 +1,5 @@
 import type { EdgePath } from '../../dataset/edge-path';
-import { getEdgeRoad, getTurnDurationS, isHighway, listNextEdges, type RoadGraph } from '../../dataset/road-graph';
+import { getEdgeRoad, isHighway, type RoadGraph } from '../../dataset/road-graph';
 import { getPathCostS } from './path-costs';
 import type { Network } from './trip';
 
@@ -10,10 +10,15 @@ const MAX_FOLLOWED_EDGE_COUNT = 60;
 
 /** Returns the highway edges that continue `edge`: one, or both arms where the highway forks. */
 function listContinuations(graph: RoadGraph, edge: number): number[] {
-  const nextEdges = [...listNextEdges(graph, edge)].filter((next) => isHighway(getEdgeRoad(graph, next)));
-  if (nextEdges.length < 2) return nextEdges;
-  const durationsS = nextEdges.map((next) => getTurnDurationS(graph, edge, next));
-  return nextEdges.filter((_, index) => durationsS[index] === Math.min(...durationsS));
+  const { edgeFirstTurn, turnEdge, turnDurationS } = graph.turns;
+  let continuations: number[] = [];
+  let minDurationS = Infinity;
+  for (let turn = edgeFirstTurn[edge]; turn < edgeFirstTurn[edge + 1]; turn++) {
+    if (turnDurationS[turn] > minDurationS || !isHighway(getEdgeRoad(graph, turnEdge[turn]))) continue;
+    continuations = turnDurationS[turn] < minDurationS ? [turnEdge[turn]] : [...continuations, turnEdge[turn]];
+    minDurationS = turnDurationS[turn];
+  }
+  return continuations;
 }
 
 /** Follows the highway from `exitEdge`, and returns the edges from there to the first of `laterEdges` on it. */
@@ -43,7 +48,8 @@ export function removeHighwayDetours(network: Network, path: EdgePath): EdgePath
 
   const edges = [...path.edges];
   for (let index = 0; index < edges.length - 1; index++) {
-    const [road, nextRoad] = [getEdgeRoad(graph, edges[index]), getEdgeRoad(graph, edges[index + 1])];
+    const road = getEdgeRoad(graph, edges[index]);
+    const nextRoad = getEdgeRoad(graph, edges[index + 1]);
     if (!isHighway(road) || (isHighway(nextRoad) && nextRoad.roadClass === road.roadClass)) continue;
     const laterEdges = new Set(edges.slice(index + 1).filter(isOnHighway));
     const highwayEdges = laterEdges.size > 0 && followHighway(graph, edges[index], laterEdges);

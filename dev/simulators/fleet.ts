@@ -6,13 +6,13 @@ import { CITIES, CITY_IDS, type CityId } from '@darbak/core/cities';
 import { movePoint } from '@darbak/core/geo';
 import { createPath, getBearingAt, getPointAt } from '@darbak/core/path';
 import { decodePolyline } from '@darbak/core/polyline';
-import { HOUR_MS, MINUTE_MS } from '@darbak/core/time';
-import { delay, range } from 'es-toolkit';
+import { getTravelTimeS } from '@darbak/core/speed';
+import { HOUR_MS, MINUTE_MS, toIsoString } from '@darbak/core/time';
+import { delay, sumBy, uniq } from 'es-toolkit';
 import { getBackendNowMs } from '../backend/clock';
 import { createGuestClient } from './phone-client';
-import { SimulatedCar } from './simulated-car';
 
-const CAR_SPACING_M = 300;
+const CARS_PER_SEGMENT = 2;
 /** The true speeds alternate between these two every `JAM_CYCLE_MS`. */
 const TRUE_SPEEDS_KMH = [14, 75];
 const JAM_CYCLE_MS = 6 * MINUTE_MS;
@@ -45,12 +45,18 @@ export async function reportIncidents(city: CityId): Promise<void> {
   }
 }
 
-async function driveOneMinute(route: Route, nowMs: number): Promise<void> {
-  const getSpeedKmh = (): number => TRUE_SPEEDS_KMH[Math.floor(nowMs / JAM_CYCLE_MS) % 2];
-  for (const offsetM of range(0, route.lengthM, CAR_SPACING_M)) {
-    const samples = new SimulatedCar(route, offsetM).driveBetween(nowMs - MINUTE_MS, nowMs, getSpeedKmh);
-    if (samples.length === 0) continue;
-    await createGuestClient()(submitSpeedSamplesEndpoint, { datasetVersion: route.datasetVersion, samples });
+/** Sends what `CARS_PER_SEGMENT` cars that have just left each segment of `route` would have measured. */
+async function submitTraversals({ spans, datasetVersion }: Route, nowMs: number): Promise<void> {
+  const speedKmh = TRUE_SPEEDS_KMH[Math.floor(nowMs / JAM_CYCLE_MS) % 2];
+  for (const segmentId of uniq(spans.flatMap((span) => span.segmentId ?? []))) {
+    const distanceM = sumBy(spans, (span, index) =>
+      span.segmentId === segmentId ? span.endM - (spans[index - 1]?.endM ?? 0) : 0,
+    );
+    const travel = { distanceM, durationS: getTravelTimeS(distanceM, speedKmh), longestStopS: 0, isComplete: true };
+    const samples = [{ segmentId, speedKmh, observedAt: toIsoString(nowMs), isTraversal: true, travel }];
+    for (let carIndex = 0; carIndex < CARS_PER_SEGMENT && distanceM > 0; carIndex++) {
+      await createGuestClient()(submitSpeedSamplesEndpoint, { datasetVersion, samples });
+    }
   }
 }
 
@@ -65,7 +71,7 @@ export async function runFleet(): Promise<never> {
       reportedAtMs = nowMs;
       for (const city of CITY_IDS) await reportIncidents(city).catch(logFailure);
     }
-    await driveOneMinute(route, nowMs).catch(logFailure);
+    await submitTraversals(route, nowMs).catch(logFailure);
     await delay(MINUTE_MS);
   }
 }

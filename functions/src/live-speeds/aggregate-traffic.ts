@@ -1,69 +1,51 @@
-import { listRegionCities, REGION_IDS, type RegionId } from '@darbak/core/cities';
-import { MINUTE_MS } from '@darbak/core/time';
-import { chunk } from 'es-toolkit';
+import { REGION_IDS, type RegionId } from '@darbak/core/cities';
 import type { Context } from '../context';
-import { findSegmentCity } from '../dataset/dataset';
 import { readActiveReports } from '../reports/active-reports';
-import { getReportsCollection } from '../reports/report-documents';
-import { createSpeedModel } from '../speed-model/speed-model';
-import { updateHistory } from './history-documents';
-import type { StoredSample } from './plausibility';
-import {
-  addSample,
-  estimateLiveSpeed,
-  hasThroughTraffic,
-  removeOldMeasurements,
-  type SpeedHistory,
-} from './segment-history';
-import { writeSnapshot, type SnapshotEntry } from './snapshots';
-import { getBatchesCollection, getHashPeriod, type SpeedBatch } from './speed-batches';
+import { FORECAST_MAX_AGE_MS } from '../speed-model/forecast';
+import { TypicalSpeeds } from '../speed-model/typical-speeds';
+import { deleteBatches, readNewestBatches, type SpeedBatch } from './batch-queue';
+import { readHistory, writeHistory } from './history-documents';
+import { applyUploads, type Upload } from './live-traffic';
+import { readProfiles } from './profiles/profile-documents';
+import { learnSpeeds } from './profiles/slot-documents';
+import { endReopenedClosures } from './reopened-closures';
+import { readLiveSpeeds, writeLiveSpeeds } from './snapshots';
+import { getHashPeriod } from './speed-batches';
 
-/** Bounds the memory of one run. Any further batches wait for the next run. */
-const MAX_BATCHES_PER_RUN = 40_000;
-const DELETES_PER_COMMIT = 500;
-/** A car that was already past the obstacle when it was reported finishes the segment within this time. */
-const CLOSURE_CLEARING_MS = MINUTE_MS;
-
-async function publishLiveSpeeds(context: Context, region: RegionId, history: SpeedHistory): Promise<void> {
-  const dataset = context.getDataset();
-  const typicalSpeeds = createSpeedModel(dataset, region, context.getNowMs());
-  const entries = [...history].flatMap(([segmentId, measurements]): SnapshotEntry[] => {
-    const liveSpeed = estimateLiveSpeed(measurements, typicalSpeeds.getSegmentSpeed(segmentId).currentSpeed);
-    return liveSpeed ? [[segmentId, liveSpeed]] : [];
-  });
-  for (const city of listRegionCities(region)) {
-    const cityEntries = entries.filter(([segmentId]) => findSegmentCity(dataset.manifest, segmentId) === city);
-    await writeSnapshot(context, city, cityEntries);
-  }
-}
-
-async function endReopenedClosures(context: Context, region: RegionId, history: SpeedHistory): Promise<void> {
-  if (history.size === 0) return;
-  for (const { id, type, segmentIds, createdAt } of await readActiveReports(context, region)) {
-    const sinceMs = createdAt.toMillis() + CLOSURE_CLEARING_MS;
-    const isOpen = segmentIds.some((segmentId) => hasThroughTraffic(history.get(segmentId) ?? [], sinceMs));
-    if (type === 'closure' && isOpen) await getReportsCollection(context).doc(id).delete();
-  }
-}
+/** Bounds the memory and the duration of one run. */
+export const MAX_BATCHES_PER_RUN = 40_000;
 
 async function aggregateRegion(context: Context, region: RegionId, batches: SpeedBatch[]): Promise<void> {
-  const history = await updateHistory(context, region, (storedHistory) => {
-    for (const batch of batches) {
-      const samples: StoredSample[] = JSON.parse(batch.samplesJson);
-      for (const sample of samples) addSample(storedHistory, batch, sample);
-    }
-    removeOldMeasurements(storedHistory, context.getNowMs());
-  });
-  await publishLiveSpeeds(context, region, history);
-  await endReopenedClosures(context, region, history);
+  const [history, liveSpeeds, profiles] = await Promise.all([
+    readHistory(context, region),
+    readLiveSpeeds(context, region, FORECAST_MAX_AGE_MS),
+    readProfiles(context, region),
+  ]);
+  const nowMs = context.getNowMs();
+  const segments = context.getDataset().getSegments(region);
+  const typicalSpeeds = new TypicalSpeeds(segments, region, nowMs, profiles);
+  const uploads = batches.map((batch): Upload => ({ contributor: batch, samples: JSON.parse(batch.samplesJson) }));
+  const renewedSpeeds = applyUploads({ history, liveSpeeds }, uploads, typicalSpeeds, nowMs);
+
+  await writeLiveSpeeds(context, region, liveSpeeds);
+  await writeHistory(context, region, history);
+
+  const reports = history.size > 0 ? await readActiveReports(context, region) : [];
+  await endReopenedClosures(context, segments, reports, history);
+  // A reported jam may be the daily one, so it is learned. The profile's median ignores it if it is not.
+  const blockedSegmentIds = reports
+    .filter(({ type }) => type === 'accident' || type === 'closure')
+    .flatMap(({ segmentIds }) => segmentIds);
+  for (const segmentId of blockedSegmentIds) renewedSpeeds.delete(segmentId);
+  await learnSpeeds(context, region, renewedSpeeds);
 }
 
-/** Turns the waiting samples into each city's snapshot, then deletes them. Running twice on a sample changes nothing. */
-export async function aggregateTraffic(context: Context): Promise<void> {
+/** Turns the newest waiting batches into live speeds and profiles, then deletes them. */
+export async function aggregateTraffic(context: Context, maxBatchCount = MAX_BATCHES_PER_RUN): Promise<void> {
   const { datasetVersion } = context.getDataset().manifest;
   const hashPeriod = getHashPeriod(context.getNowMs());
-  const { docs } = await getBatchesCollection(context).limit(MAX_BATCHES_PER_RUN).get();
-  const batches = docs
+  const documents = await readNewestBatches(context, maxBatchCount);
+  const batches = documents
     .map((document) => document.data())
     .filter((batch) => batch.datasetVersion === datasetVersion && batch.hashPeriod === hashPeriod);
 
@@ -71,12 +53,5 @@ export async function aggregateTraffic(context: Context): Promise<void> {
     const regionBatches = batches.filter((batch) => batch.region === region);
     await aggregateRegion(context, region, regionBatches);
   }
-
-  await Promise.all(
-    chunk(docs, DELETES_PER_COMMIT).map((documents) => {
-      const deletes = context.firestore.batch();
-      for (const document of documents) deletes.delete(document.ref);
-      return deletes.commit();
-    }),
-  );
+  await deleteBatches(context, documents);
 }

@@ -1,34 +1,11 @@
-import type { SpeedSample } from '@darbak/core/api/traffic';
 import { HOUR_MS, toIsoString } from '@darbak/core/time';
 import { NIGHT_MS } from '@dev/times';
-import {
-  advanceMinutes,
-  COMMUTE,
-  context,
-  createDraft,
-  createGuest,
-  listDocuments,
-  readSegment,
-  SEGMENT_ID,
-} from '@test/support/emulator';
+import { advanceMinutes, context, createDraft, createGuest, listDocuments, readSegment } from '@test/support/emulator';
+import { createTravel, sendSample } from '@test/support/speed-samples';
 import { range } from 'es-toolkit';
 import { submitReport } from '../reports/submit-report';
 import { createTrafficReader } from '../traffic/traffic-functions';
 import { aggregateTraffic } from './aggregate-traffic';
-import { submitSpeedSamples } from './speed-batches';
-
-function sendSample(fields: Partial<SpeedSample>, driver = createGuest()) {
-  const sample = {
-    segmentId: SEGMENT_ID,
-    speedKmh: 10,
-    observedAt: toIsoString(context.getNowMs()),
-    isTraversal: true,
-  };
-  return submitSpeedSamples(context, driver, {
-    datasetVersion: COMMUTE.datasetVersion,
-    samples: [{ ...sample, ...fields }],
-  });
-}
 
 /** One independent car passes each minute, and aggregation runs after each. */
 async function driveCars(...speedsKmh: number[]) {
@@ -44,7 +21,7 @@ it.each([
   ['two slow cars', [10, 12], 'red', 'live'],
   ['one parked phone among moving cars', [90, 0, 90], 'green', 'live'],
   ['a jam and then two fast cars', [10, 12, 10, 90, 90], 'green', 'live'],
-])('after %s, the segment has the expected level and source', async (_, speedsKmh, level, source) => {
+])('after %s, the segment has the expected appearance', async (_, speedsKmh, level, source) => {
   await driveCars(...speedsKmh);
   expect(await readSegment()).toEqual({ level, source });
 });
@@ -61,10 +38,59 @@ it('serves typical speeds when aggregation has stopped', async () => {
   expect(await readSegment()).toEqual({ level: 'green', source: 'typical' });
 });
 
-it('ends a closure that cars drive through', async () => {
+it('accepts the samples of version 1', async () => {
+  await Promise.all(range(2).map(() => sendSample({ travel: undefined, isTraversal: false })));
+  await aggregateTraffic(context);
+  expect(await readSegment()).toEqual({ level: 'red', source: 'live' });
+});
+
+describe('20 minutes after the last car in a jam', () => {
+  beforeEach(async () => {
+    await driveCars(10, 12);
+    advanceMinutes(20);
+    await aggregateTraffic(context);
+  });
+
+  it('still forecasts the jam', async () => {
+    expect(await readSegment()).toMatchObject({ level: 'red' });
+  });
+
+  it("has deleted the cars' measurements", async () => {
+    expect(await listDocuments('speedHistory')).toEqual([]);
+  });
+});
+
+it.each([
+  ['drove the whole segment', 0, {}],
+  ['turned off before its point', 1, { travel: { ...createTravel(60), distanceM: createTravel(60).distanceM - 150 } }],
+  ['entered the segment before the report', 1, { travel: { ...createTravel(60), durationS: 200 } }],
+  ['sent no distance', 1, { travel: undefined }],
+])('after two cars that %s, the closure count is %i', async (_, closureCount, fields) => {
   await submitReport(context, createGuest(), createDraft());
-  await driveCars(60, 60, 60);
-  expect(await listDocuments('reports')).toEqual([]);
+  advanceMinutes(3);
+  await Promise.all(range(2).map(() => sendSample({ speedKmh: 60, ...fields })));
+  await aggregateTraffic(context);
+  expect(await listDocuments('reports')).toHaveLength(closureCount);
+});
+
+describe('under overload', () => {
+  const MAX_BATCH_COUNT = 32;
+
+  beforeEach(async () => {
+    await Promise.all(range(3 * MAX_BATCH_COUNT).map(() => sendSample({ speedKmh: 90 })));
+    advanceMinutes(1);
+    await Promise.all(range(2).map(() => sendSample({ speedKmh: 10 })));
+    await aggregateTraffic(context, MAX_BATCH_COUNT);
+  });
+
+  it('reads the newest batches first', async () => {
+    expect(await readSegment()).toEqual({ level: 'red', source: 'live' });
+  });
+
+  it('does not let the backlog replace newer speeds', async () => {
+    await aggregateTraffic(context);
+    expect(await readSegment()).toEqual({ level: 'red', source: 'live' });
+  });
 });
 
 it('deletes the samples that it has consumed', async () => {
@@ -85,6 +111,8 @@ it.each([
   ['old', { observedAt: toIsoString(NIGHT_MS - HOUR_MS) }],
   ['from the future', { observedAt: toIsoString(NIGHT_MS + HOUR_MS) }],
   ['too fast for its road', { speedKmh: 199 }],
+  ['longer than its segment', { travel: { ...createTravel(10), distanceM: 5000 } }],
+  ['stopped for longer than it lasted', { travel: { ...createTravel(60), longestStopS: 600 } }],
 ])('drops a sample that is %s', async (_, fields) => {
   expect(await sendSample(fields)).toBe(0);
 });

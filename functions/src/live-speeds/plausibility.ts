@@ -1,8 +1,8 @@
-import { MAX_SAMPLE_SPEED_KMH, type SpeedSample } from '@darbak/core/api/traffic';
+import { MAX_SAMPLE_SPEED_KMH, type SpeedSample, type Travel } from '@darbak/core/api/traffic';
 import { getDistanceM, type LatLng } from '@darbak/core/geo';
-import { getTravelTimeS } from '@darbak/core/speed';
+import { getSpeedKmh, getTravelTimeS } from '@darbak/core/speed';
 import { MINUTE_MS, SECOND_MS } from '@darbak/core/time';
-import { sortBy } from 'es-toolkit';
+import { round, sortBy } from 'es-toolkit';
 import type { SegmentTable } from '../dataset/segment-table';
 
 export interface StoredSample extends Omit<SpeedSample, 'observedAt'> {
@@ -12,10 +12,36 @@ export interface StoredSample extends Omit<SpeedSample, 'observedAt'> {
 const MAX_AGE_MS = 5 * MINUTE_MS;
 const MAX_CLOCK_LEAD_MS = MINUTE_MS;
 const MAX_SPEED_OVER_FREE_FLOW_KMH = 70;
+const MAX_TRAVEL_DURATION_S = 3600;
+const MAX_DISTANCE_OVER_LENGTH_M = 50;
 /** The midpoints of adjacent segments can be this far apart. */
 const SEGMENT_SPACING_M = 1000;
 
-/** Drops samples that are old, too fast for their road, or too far from the previous one for any car to have driven. */
+/** Rounding bounds the size of the documents that store the sample. */
+function toStoredSample({ observedAt, speedKmh, travel, ...fields }: SpeedSample): StoredSample {
+  return {
+    ...fields,
+    speedKmh: Math.round(speedKmh),
+    timeMs: Date.parse(observedAt),
+    travel: travel && {
+      distanceM: Math.round(travel.distanceM),
+      durationS: round(travel.durationS, 1),
+      longestStopS: Math.floor(travel.longestStopS),
+      isComplete: travel.isComplete,
+    },
+  };
+}
+
+function isPlausibleTravel({ distanceM, durationS, longestStopS }: Travel, lengthM: number, maxKmh: number): boolean {
+  return (
+    distanceM <= lengthM + MAX_DISTANCE_OVER_LENGTH_M &&
+    longestStopS <= durationS &&
+    durationS <= MAX_TRAVEL_DURATION_S &&
+    getSpeedKmh(distanceM, durationS) <= maxKmh
+  );
+}
+
+/** Drops samples that are old, impossible on their segment, or too far from the previous one for any car. */
 export function filterPlausibleSamples(segments: SegmentTable, samples: SpeedSample[], nowMs: number): StoredSample[] {
   function getMidpoint({ segmentId }: StoredSample): LatLng {
     const index = segmentId - segments.firstSegmentId;
@@ -23,17 +49,19 @@ export function filterPlausibleSamples(segments: SegmentTable, samples: SpeedSam
   }
 
   function isPlausible(sample: StoredSample, previous: StoredSample | undefined): boolean {
-    const freeFlowKmh: number | undefined = segments.freeFlowKmh[sample.segmentId - segments.firstSegmentId];
-    if (freeFlowKmh === undefined || sample.speedKmh > freeFlowKmh + MAX_SPEED_OVER_FREE_FLOW_KMH) return false;
+    const index = sample.segmentId - segments.firstSegmentId;
+    const lengthM: number | undefined = segments.lengthM[index];
+    const maxKmh = segments.freeFlowKmh[index] + MAX_SPEED_OVER_FREE_FLOW_KMH;
+    if (!lengthM || sample.speedKmh > maxKmh) return false;
+    if (sample.travel && !isPlausibleTravel(sample.travel, lengthM, maxKmh)) return false;
     if (sample.timeMs < nowMs - MAX_AGE_MS || sample.timeMs > nowMs + MAX_CLOCK_LEAD_MS) return false;
     if (!previous) return true;
     const distanceM = getDistanceM(getMidpoint(previous), getMidpoint(sample)) - SEGMENT_SPACING_M;
     return getTravelTimeS(distanceM, MAX_SAMPLE_SPEED_KMH) * SECOND_MS <= sample.timeMs - previous.timeMs;
   }
 
-  const timedSamples = samples.map(({ observedAt, ...sample }) => ({ ...sample, timeMs: Date.parse(observedAt) }));
   const accepted: StoredSample[] = [];
-  for (const sample of sortBy(timedSamples, ['timeMs'])) {
+  for (const sample of sortBy(samples.map(toStoredSample), ['timeMs'])) {
     if (isPlausible(sample, accepted.at(-1))) accepted.push({ ...sample, timeMs: Math.min(sample.timeMs, nowMs) });
   }
   return accepted;

@@ -1,22 +1,14 @@
 import type { SpeedSample } from '@darbak/core/api/traffic';
-import { CITIES, type RegionId } from '@darbak/core/cities';
+import { CITIES } from '@darbak/core/cities';
 import { getLocalDay, HOUR_MS, MINUTE_MS } from '@darbak/core/time';
-import { Timestamp, type CollectionReference } from 'firebase-admin/firestore';
+import { Timestamp } from 'firebase-admin/firestore';
 import type { Context } from '../context';
 import { findSegmentCity } from '../dataset/dataset';
-import { hashCaller, type Caller, type Contributor } from '../http/caller';
+import { hashCaller, type Caller } from '../http/caller';
 import { consumeRateLimits } from '../http/rate-limit';
 import { Refusal, requireDatasetVersion } from '../refusal';
+import { createBatchReference } from './batch-queue';
 import { filterPlausibleSamples } from './plausibility';
-
-export interface SpeedBatch extends Contributor {
-  datasetVersion: string;
-  region: RegionId;
-  hashPeriod: number;
-  /** `StoredSample[]` as JSON, which Firestore stores and decodes several times faster than nested maps. */
-  samplesJson: string;
-  expiresAt: Timestamp;
-}
 
 const MAX_BATCHES_PER_MINUTE = 3;
 /** A carrier's address serves many drivers, so its limit is spread over documents that each take a part of them. */
@@ -28,10 +20,6 @@ const HASH_ROTATION_TIME_OF_DAY_MS = 4 * HOUR_MS;
 /** Contributor hashes change every day at 04:00, so nothing stored is a stable identity. */
 export function getHashPeriod(timeMs: number): number {
   return getLocalDay(timeMs - HASH_ROTATION_TIME_OF_DAY_MS);
-}
-
-export function getBatchesCollection({ firestore }: Context): CollectionReference<SpeedBatch> {
-  return firestore.collection('speedSamples') as CollectionReference<SpeedBatch>;
 }
 
 /** Stores the plausible samples for the next aggregation, and returns how many those are. */
@@ -59,7 +47,7 @@ export async function submitSpeedSamples(
       { key: limitKeys.identityHash, maxCount: MAX_BATCHES_PER_MINUTE, windowMs: MINUTE_MS },
       { key: `${limitKeys.addressHash}-${shard}`, maxCount: MAX_BATCHES_PER_ADDRESS_SHARD, windowMs: MINUTE_MS },
     ]);
-    transaction.create(getBatchesCollection(context).doc(), {
+    transaction.create(createBatchReference(context), {
       ...contributor,
       datasetVersion,
       region,

@@ -1,4 +1,5 @@
 import type { ReportType } from '@darbak/core/api/reports';
+import type { SpeedProfiles } from './speed-profiles';
 
 /** An active report, as it affects one road. */
 export interface Incident {
@@ -10,7 +11,10 @@ export interface Incident {
 }
 
 export interface LiveSpeed {
+  /** The speed without ordinary waits at junctions. It decides the level. */
   speedKmh: number;
+  /** Those waits minus the segment's `turnDurationS`. The snapshots of version 1 lack it. */
+  extraWaitS?: number;
   /** When the second most recent contributor measured the segment. */
   corroboratedAtMs: number;
 }
@@ -21,10 +25,12 @@ export interface Observations {
   /** Incidents on streets that have no traffic segment. */
   incidentsByEdge: Map<number, Incident[]>;
   liveSpeedsBySegment: Map<number, LiveSpeed>;
+  profiles: SpeedProfiles;
 }
 
 export const NO_OBSERVATIONS: Observations = {
   incidentsBySegment: new Map(),
   incidentsByEdge: new Map(),
   liveSpeedsBySegment: new Map(),
+  profiles: new Map(),
 };

@@ -1,29 +1,32 @@
 import type { RegionId } from '@darbak/core/cities';
 import { getTravelTimeS } from '@darbak/core/speed';
-import { floorToMinute, MINUTE_MS } from '@darbak/core/time';
+import { floorToMinute } from '@darbak/core/time';
 import type { SegmentSpeed, SpeedSource } from '@darbak/core/traffic-level';
-import { clamp, once } from 'es-toolkit';
+import { clamp } from 'es-toolkit';
 import type { Dataset } from '../dataset/dataset';
 import { getEdgeRoad, NO_SEGMENT, type RoadGraph } from '../dataset/road-graph';
 import type { SegmentTable } from '../dataset/segment-table';
 import { interpolateValues } from '../interpolate';
-import { NO_OBSERVATIONS, type Incident, type LiveSpeed, type Observations } from './observations';
-import {
-  getSlowdown,
-  getTypicalCongestion,
-  getUsualCongestion,
-  LOCAL_STREET_LOAD,
-  type Congestion,
-} from './typical-congestion';
+import { getDeviationWeight, getLiveWeight } from './forecast';
+import { getIncidentEffect, type IncidentEffect } from './incident-effect';
+import { NO_OBSERVATIONS, type LiveSpeed, type Observations } from './observations';
+import { TypicalSpeeds } from './typical-speeds';
 
+/** `currentSpeed` decides the level, and leaves out ordinary waits at junctions. Durations use `getRoadDurationS`. */
 export interface RoadSpeed extends SegmentSpeed {
   source: SpeedSource;
+  /** True when `source` is `live`, but the measurements are older than `LIVE_MAX_AGE_MS` at the model's time. */
+  isForecast: boolean;
   hasUnconfirmedClosure: boolean;
   /** The factor on the road's free-flow travel time, at least 1. It excludes the graph's turn durations. */
   slowdown: number;
   /** The factor on the durations of the turns that leave the road's edges: below 1 where cars measured less. */
   turnFactor: number;
 }
+
+const MIN_SPEED_KMH = 3;
+/** A forecast that is within this share of the typical speed is labelled typical. */
+const MIN_LABELLED_DEVIATION = 0.1;
 
 /** `turnDurationS` is the graph's duration of the turns that leave the edges, since a car waits before a junction. */
 export function getRoadDurationS(speed: RoadSpeed, lengthM: number, turnDurationS: number): number {
@@ -35,35 +38,17 @@ export function getRoadDelayS(speed: RoadSpeed, lengthM: number): number {
   return getTravelTimeS(lengthM, speed.currentSpeed) - getTravelTimeS(lengthM, speed.freeFlowSpeed);
 }
 
-/** A live speed counts in full until the first age, then fades into the typical speed until the second. */
-const LIVE_FULL_WEIGHT_AGE_MS = 5 * MINUTE_MS;
-export const LIVE_MAX_AGE_MS = 15 * MINUTE_MS;
-/** The share of its speed that a road keeps when a report is new. It recovers steadily until the report expires. */
-const INCIDENT_SPEED_FACTORS = { accident: 0.3, jam: 0.35 };
-const MIN_SPEED_KMH = 3;
-
-function getLiveWeight({ corroboratedAtMs }: LiveSpeed, timeMs: number): number {
-  return clamp((LIVE_MAX_AGE_MS - (timeMs - corroboratedAtMs)) / (LIVE_MAX_AGE_MS - LIVE_FULL_WEIGHT_AGE_MS), 0, 1);
-}
-
-function getIncidentSpeedFactor({ type, createdAtMs, expiresAtMs }: Incident, timeMs: number): number {
-  if (type === 'closure') return 1;
-  const elapsedFraction = Math.max(0, (timeMs - createdAtMs) / (expiresAtMs - createdAtMs));
-  return interpolateValues(INCIDENT_SPEED_FACTORS[type], 1, elapsedFraction);
-}
-
-function applyIncidents(speed: RoadSpeed, incidents: Incident[], timeMs: number): RoadSpeed {
-  const activeIncidents = incidents.filter(({ expiresAtMs }) => expiresAtMs > timeMs);
-  const closures = activeIncidents.filter(({ type }) => type === 'closure');
-  const closed = closures.some(({ isConfirmed }) => isConfirmed);
-  const speedFactor = Math.min(1, ...activeIncidents.map((incident) => getIncidentSpeedFactor(incident, timeMs)));
+function createRoadSpeed(freeFlowSpeed: number, speedKmh: number, effect: IncidentEffect): RoadSpeed {
+  const currentSpeed = clamp(Math.round(speedKmh), MIN_SPEED_KMH, freeFlowSpeed);
   return {
-    ...speed,
-    currentSpeed: speed.currentSpeed * speedFactor,
-    slowdown: speed.slowdown / speedFactor,
-    closed,
-    source: closed || speedFactor < 1 ? 'reported' : speed.source,
-    hasUnconfirmedClosure: closures.length > 0 && !closed,
+    currentSpeed,
+    freeFlowSpeed,
+    closed: effect.closed,
+    source: effect.closed || effect.speedFactor < 1 ? 'reported' : 'typical',
+    isForecast: false,
+    hasUnconfirmedClosure: effect.hasUnconfirmedClosure,
+    slowdown: freeFlowSpeed / currentSpeed,
+    turnFactor: 1,
   };
 }
 
@@ -71,6 +56,8 @@ function applyIncidents(speed: RoadSpeed, incidents: Incident[], timeMs: number)
 export class SpeedModel {
   /** The factor on the travel time of a street that has neither a traffic segment nor an incident. */
   readonly localSlowdown: number;
+  private readonly typicalSpeeds: TypicalSpeeds;
+  private typicalModel: SpeedModel | undefined;
 
   constructor(
     readonly segments: SegmentTable,
@@ -78,9 +65,9 @@ export class SpeedModel {
     private readonly region: RegionId,
     readonly timeMs: number,
     private readonly modelsByMinute = new Map<number, SpeedModel>(),
-    private readonly congestion: Congestion = getTypicalCongestion(region, timeMs),
   ) {
-    this.localSlowdown = getSlowdown(congestion, LOCAL_STREET_LOAD, LOCAL_STREET_LOAD);
+    this.typicalSpeeds = new TypicalSpeeds(segments, region, timeMs, observations.profiles);
+    this.localSlowdown = this.typicalSpeeds.localSlowdown;
   }
 
   /** Returns the forecast from the same observations for the minute of `timeMs`. Each minute is created once. */
@@ -95,51 +82,58 @@ export class SpeedModel {
   }
 
   /** Returns the model of the same time without reports and live speeds. It keeps the learned typical speeds. */
-  readonly getTypicalModel = once(
-    (): SpeedModel => new SpeedModel(this.segments, NO_OBSERVATIONS, this.region, this.timeMs),
-  );
-
-  /** Returns every segment's `slowdown`, indexed by `segmentId - segments.firstSegmentId`. */
-  listSegmentSlowdowns(): Float32Array {
-    return this.segments.lat.map((_, index) => this.getSegmentSpeed(this.segments.firstSegmentId + index).slowdown);
+  getTypicalModel(): SpeedModel {
+    const { segments, observations, region, timeMs } = this;
+    const { profiles } = observations;
+    this.typicalModel ??= new SpeedModel(segments, { ...NO_OBSERVATIONS, profiles }, region, timeMs);
+    return this.typicalModel;
   }
 
-  /** Measurements take precedence over reports, except over a confirmed closure. */
   getSegmentSpeed(segmentId: number): RoadSpeed {
-    const { segments, observations } = this;
+    const { segments, observations, typicalSpeeds } = this;
     const index = segmentId - segments.firstSegmentId;
-    const slowdown = getSlowdown(this.congestion, segments.morningLoad[index], segments.eveningLoad[index]);
-    const incidents = observations.incidentsBySegment.get(segmentId);
-    const speed = this.getReportedSpeed(segments.freeFlowKmh[index], slowdown, incidents);
-
+    const effect = getIncidentEffect(observations.incidentsBySegment.get(segmentId), this.timeMs);
     const liveSpeed = observations.liveSpeedsBySegment.get(segmentId);
-    const liveWeight = liveSpeed && !speed.closed ? getLiveWeight(liveSpeed, this.timeMs) : 0;
-    if (liveSpeed && liveWeight > 0) {
-      speed.currentSpeed = interpolateValues(speed.currentSpeed, liveSpeed.speedKmh, liveWeight);
-      speed.source = 'live';
-    }
-    speed.currentSpeed = clamp(Math.round(speed.currentSpeed), MIN_SPEED_KMH, speed.freeFlowSpeed);
-    speed.slowdown = speed.freeFlowSpeed / speed.currentSpeed;
-    return speed;
+    if (liveSpeed && !effect.closed) return this.getForecastSpeed(index, liveSpeed, effect);
+
+    const speedKmh = typicalSpeeds.getSpeedKmh(index) * effect.speedFactor;
+    const speed = createRoadSpeed(segments.freeFlowKmh[index], speedKmh, effect);
+    return this.addExtraWait(speed, index, typicalSpeeds.getExtraWaitS(index));
   }
 
   getEdgeSpeed(graph: RoadGraph, edge: number): RoadSpeed {
     if (graph.edgeSegment[edge] !== NO_SEGMENT) return this.getSegmentSpeed(graph.edgeSegment[edge]);
-    const incidents = this.observations.incidentsByEdge.get(edge);
-    return this.getReportedSpeed(getEdgeRoad(graph, edge).freeFlowKmh, this.localSlowdown, incidents);
+    const { freeFlowKmh } = getEdgeRoad(graph, edge);
+    const effect = getIncidentEffect(this.observations.incidentsByEdge.get(edge), this.timeMs);
+    return createRoadSpeed(freeFlowKmh, (freeFlowKmh / this.localSlowdown) * effect.speedFactor, effect);
   }
 
-  private getReportedSpeed(freeFlowSpeed: number, slowdown: number, incidents: Incident[] | undefined): RoadSpeed {
-    const typicalSpeed: RoadSpeed = {
-      currentSpeed: freeFlowSpeed / slowdown,
-      freeFlowSpeed,
-      slowdown,
-      turnFactor: 1,
-      closed: false,
-      source: 'typical',
-      hasUnconfirmedClosure: false,
-    };
-    return incidents ? applyIncidents(typicalSpeed, incidents, this.timeMs) : typicalSpeed;
+  /** Applies what is left of the deviation from the typical traffic at the time of the measurement. */
+  private getForecastSpeed(index: number, liveSpeed: LiveSpeed, effect: IncidentEffect): RoadSpeed {
+    const ageMs = Math.max(0, this.timeMs - liveSpeed.corroboratedAtMs);
+    const baseline = this.getModelAt(this.timeMs - ageMs).typicalSpeeds;
+    const deviationWeight = getDeviationWeight(ageMs);
+    const speedRatio = (Math.max(MIN_SPEED_KMH, liveSpeed.speedKmh) / baseline.getSpeedKmh(index)) ** deviationWeight;
+    const liveWeight = getLiveWeight(ageMs);
+    const isReportSlower = effect.speedFactor < Math.min(1, speedRatio);
+    const speedFactor = isReportSlower ? interpolateValues(effect.speedFactor, speedRatio, liveWeight) : speedRatio;
+
+    const speedKmh = this.typicalSpeeds.getSpeedKmh(index) * speedFactor;
+    const speed = createRoadSpeed(this.segments.freeFlowKmh[index], speedKmh, effect);
+    speed.isForecast = liveWeight === 0 && !isReportSlower && Math.abs(speedRatio - 1) > MIN_LABELLED_DEVIATION;
+    if (liveWeight > 0 || speed.isForecast) speed.source = 'live';
+
+    const baselineWaitS = baseline.getExtraWaitS(index);
+    const waitDeviationS = (liveSpeed.extraWaitS ?? baselineWaitS) - baselineWaitS;
+    return this.addExtraWait(speed, index, this.typicalSpeeds.getExtraWaitS(index) + waitDeviationS * deviationWeight);
+  }
+
+  /** Counts a junction's delay once: only the wait beyond the graph's turn durations is added to them. */
+  private addExtraWait(speed: RoadSpeed, index: number, extraWaitS: number): RoadSpeed {
+    const { lengthM, turnDurationS } = this.segments;
+    if (extraWaitS > 0) speed.slowdown += extraWaitS / getTravelTimeS(lengthM[index], speed.freeFlowSpeed);
+    if (extraWaitS < 0) speed.turnFactor = Math.max(0, 1 + extraWaitS / turnDurationS[index]);
+    return speed;
   }
 }
 
@@ -150,8 +144,4 @@ export function createSpeedModel(
   observations: Observations = NO_OBSERVATIONS,
 ): SpeedModel {
   return new SpeedModel(dataset.getSegments(region), observations, region, timeMs);
-}
-
-export function createUsualSpeedModel(dataset: Dataset, region: RegionId): SpeedModel {
-  return new SpeedModel(dataset.getSegments(region), NO_OBSERVATIONS, region, 0, new Map(), getUsualCongestion(region));
 }

@@ -7,28 +7,33 @@ import type { Context } from '../context';
 import { createHttpFunction } from '../http/http-function';
 import { JsonReply } from '../http/json-reply';
 import { requireDatasetVersion } from '../refusal';
+import type { Observations } from '../speed-model/observations';
 import { getCityTraffic } from './city-traffic';
 import { ObservationCache } from './observation-cache';
 
-/** Returns a function that computes one reply per city per minute, however many clients ask. */
+interface CachedReply {
+  minuteMs: number;
+  observations: Observations;
+  reply: JsonReply<Traffic>;
+}
+
+/** Returns a function that computes a city's reply once per minute and read, however many clients ask. */
 export function createTrafficReader(context: Context): (city: CityId) => Promise<JsonReply<Traffic>> {
   const observationCache = new ObservationCache(context);
-  const entries = new Map<CityId, { minuteMs: number; reply: Promise<JsonReply<Traffic>> }>();
+  const cachedReplies = new Map<CityId, CachedReply>();
 
-  async function createReply(city: CityId, minuteMs: number): Promise<JsonReply<Traffic>> {
+  return async (city) => {
+    const minuteMs = floorToMinute(context.getNowMs());
     const observations = await observationCache.getObservations(CITIES[city].region);
-    return new JsonReply(getCityTraffic(context.getDataset(), city, minuteMs, observations), () => {
+    const cached = cachedReplies.get(city);
+    if (cached?.minuteMs === minuteMs && cached.observations === observations) return cached.reply;
+
+    const reply = new JsonReply(getCityTraffic(context.getDataset(), city, minuteMs, observations), () => {
       const remainingS = Math.floor((minuteMs + MINUTE_MS - context.getNowMs()) / SECOND_MS);
       return `public, max-age=${Math.max(0, remainingS)}`;
     });
-  }
-
-  return (city) => {
-    const minuteMs = floorToMinute(context.getNowMs());
-    const cached = entries.get(city);
-    const entry = cached?.minuteMs === minuteMs ? cached : { minuteMs, reply: createReply(city, minuteMs) };
-    entries.set(city, entry);
-    return entry.reply;
+    cachedReplies.set(city, { minuteMs, observations, reply });
+    return reply;
   };
 }
 

@@ -5,6 +5,8 @@ import { isoTimeSchema, type Endpoint } from './endpoint';
 
 /** The character that stands for each source in `Traffic.sources`. */
 export const SOURCE_CODES = { typical: 't', reported: 'r', live: 'l' } as const satisfies Record<SpeedSource, string>;
+/** The code of a speed that is forecast from measurements that are no longer live. Version 1 reads it as typical. */
+export const FORECAST_CODE = 'f';
 export const CLOSED_SPEED = 0;
 
 /** On a city's segments, `z.array(z.number())` takes as long as the rest of a refresh. */
@@ -55,12 +57,24 @@ export const trafficGeometryEndpoint = {
 export const MAX_SAMPLES_PER_BATCH = 20;
 export const MAX_SAMPLE_SPEED_KMH = 200;
 
+/** One car's time on one segment so far, with every wait. */
+const travelSchema = z.object({
+  distanceM: z.number().min(0),
+  durationS: z.number().positive(),
+  longestStopS: z.number().min(0),
+  /** False while the car is still on the segment. Its next sample then replaces this one. */
+  isComplete: z.boolean(),
+});
+export type Travel = z.infer<typeof travelSchema>;
+
 const speedSampleSchema = z.object({
   segmentId: z.int().min(0),
   speedKmh: z.number().min(0).max(MAX_SAMPLE_SPEED_KMH),
   observedAt: isoTimeSchema,
-  /** True when the driver went through the segment from end to end. */
+  /** True when the sample spans all of the segment that lies on the car's route. */
   isTraversal: z.boolean().default(false),
+  /** Version 1 sends none, and its `speedKmh` is the mean of at most 45 s. */
+  travel: travelSchema.optional(),
 });
 export type SpeedSample = z.infer<typeof speedSampleSchema>;
 

@@ -33,6 +33,8 @@ describe('parseSpeeds', () => {
     ['plain CSV', `timestamp,a,b\n${START},40.5,\n`],
     ['semicolons with decimal commas', `timestamp;a;b\r\n${START};40,5;\r\n;;\r\n`],
     ['another order of columns', `a, Timestamp ,b\n40.5,2027-10-03 00:00+03:00,NaN`],
+    ['an exponent', `timestamp,a,b\n${START},4.05E+01,`],
+    ['an offset without a colon', 'timestamp,a,b\n2027-10-03T00:00:00+0300,40.5,'],
     ['Arabic digits', `timestamp,a,b\n${START},٤٠.٥,٠`],
   ])('reads %s', (_, text) => {
     expect(parseSpeeds(text)).toEqual([{ timeMs: Date.parse(START), speedsKmh: [40.5, null] }]);
@@ -41,6 +43,7 @@ describe('parseSpeeds', () => {
   it.each([
     ['', 'names the column "timestamp"'],
     ['timestamp,a', 'no rows'],
+    [`timestamp,a,b\n${START},40`, 'Line 2 has 2 values'],
     ['timestamp,a\n03/10/2027 00:00,40', 'Line 2: timestamp "03/10/2027 00:00"'],
     [`timestamp,a\n${START},fast`, 'Line 2: a "fast"'],
     [`timestamp,a\n${START},40\n${START},41`, 'Line 3'],

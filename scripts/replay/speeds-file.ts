@@ -12,10 +12,10 @@ export interface SpeedRow {
 
 const timeSchema = z.iso.datetime({ offset: true }).or(z.iso.datetime({ offset: true, precision: -1 }));
 const MISSING_VALUE = /^(|na|n\/a|nan|null)$/i;
-const DECIMAL_NUMBER = /^\d+([.,]\d+)?$/;
+const DECIMAL_NUMBER = /^\d+([.,]\d+)?(e[+-]?\d+)?$/i;
 
 function parseTimeMs(text: string, line: number): number {
-  const time = timeSchema.safeParse(text.replace(' ', 'T')).data;
+  const time = timeSchema.safeParse(text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2')).data;
   if (time) return Date.parse(time);
   throw new Error(`Line ${line}: timestamp "${text}" must be ISO 8601 with an offset, as in 2027-01-03T07:30:00+03:00`);
 }
@@ -35,6 +35,7 @@ export function parseSpeeds(text: string): SpeedRow[] {
     record_delimiter: ['\r\n', '\n', '\r'],
     info: true,
     trim: true,
+    relax_column_count: true,
     skip_empty_lines: true,
     skip_records_with_empty_values: true,
   }) as unknown as { record: string[]; info: Info }[];
@@ -43,6 +44,9 @@ export function parseSpeeds(text: string): SpeedRow[] {
 
   const rowsByTime = new Map<number, SpeedRow>();
   for (const { record, info } of lines) {
+    if (record.length !== header.record.length) {
+      throw new Error(`Line ${info.lines} has ${record.length} values, but the header has ${header.record.length}`);
+    }
     const timeMs = parseTimeMs(record[timeColumn], info.lines);
     if (rowsByTime.has(timeMs)) throw new Error(`Line ${info.lines}: timestamp "${record[timeColumn]}" is repeated`);
     const speedsKmh = record.flatMap((value, column) =>

@@ -69,6 +69,19 @@ describe('a place with a location', () => {
     expect(runSearch(PLACES, { query }).results).toMatchObject([{ providerId: FAR_BRANCH.providerId }]);
   });
 
+  it.each(['مواقف المطار', 'parking airport'])('"%s" means the landmark, not the road named after it', (query) => {
+    const places = [
+      {
+        ...createPlace('مطار الملك خالد', 'airport', [0, 30], PROMINENCE.landmark),
+        names: ['مطار الملك خالد', 'المطار'],
+      },
+      createStreet('المطار', [0, 0], [0, 20]),
+      createPlace('مواقف', 'parking', [0, 1]),
+      createPlace('مواقف', 'parking', [0, 29]),
+    ];
+    expect(runSearch(places, { query }).results).toMatchObject([{ distanceM: 29_000 }]);
+  });
+
   it('accepts the neighbouring district', () => {
     expect(runSearch(PLACES, { query: 'برج المملكة السلامة' })).toMatchObject({
       results: [{ kind: 'mall' }],

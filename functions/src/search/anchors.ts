@@ -2,7 +2,7 @@ import type { LatLng } from '@darbak/core/geo';
 import { clamp, uniqBy } from 'es-toolkit';
 import { PROMINENCE } from '../dataset/place-files';
 import { groupIntoMap } from '../group-into-map';
-import type { Match } from './match-phrases';
+import { FULL_COVERAGE, type Match } from './match-phrases';
 import { isAddressKind } from './name-words';
 import { getWeight, type ParsedQuery, type WordMask } from './parse-query';
 import { getKind, type PlaceIndex } from './place-index';
@@ -28,13 +28,13 @@ const MIN_CORE_COVERAGE = 0.45;
 const MIN_SCORE_RATIO = 0.78;
 /** These two bound the cost of a query. */
 const MAX_SAME_WORDS_COUNT = 6;
-const MAX_ANCHOR_COUNT = 12;
+const MAX_ANCHOR_COUNT = 10;
 
 const POSTCODE_RADIUS_M = 2000;
 const TOWN_MARGIN_M = 9000;
 const EXTENTS = {
   street: { minRadiusM: 150, maxRadiusM: 150, marginM: 900 },
-  place: { minRadiusM: 600, maxRadiusM: 3000, marginM: 3500 },
+  place: { minRadiusM: 600, maxRadiusM: 3000, marginM: 2000 },
   district: { minRadiusM: 1300, maxRadiusM: 3000, marginM: 3500 },
 };
 
@@ -53,8 +53,9 @@ function canBeAnchor(index: PlaceIndex, query: ParsedQuery, match: Match): boole
     (mask | phrase.headMask) === phrase.mask && (!isFirstPhrase || isAddressKind(phrase.head?.kinds[0]));
   if (isHeadOfAnchor && kindFit === 0) return false;
 
-  if (!isAddressKind(getKind(index, placeId)))
+  if (!isAddressKind(getKind(index, placeId))) {
     return prominence >= PROMINENCE.wellKnown || (!isFirstPhrase && mask === phrase.mask);
+  }
   // Almost any word is the name of some side street, so one counts only where the query sets it apart.
   return prominence >= PROMINENCE.notable || query.phrases.length > 1 || query.isJunction;
 }
@@ -84,7 +85,13 @@ export function listAnchors(index: PlaceIndex, query: ParsedQuery, matches: Matc
     .sort((first, second) => getAnchorScore(second) - getAnchorScore(first));
   return [...groupIntoMap(anchorMatches, ({ mask }) => mask).values()]
     .flatMap((group) => {
-      const likely = group.filter((match) => getAnchorScore(match) >= MIN_SCORE_RATIO * getAnchorScore(group[0]));
+      // «مواقف المطار» means the airport, and not the road that is named after it.
+      const hasLandmark = group.some(
+        ({ prominence, coverage }) => prominence === PROMINENCE.landmark && coverage >= FULL_COVERAGE,
+      );
+      const likely = group
+        .filter((match) => getAnchorScore(match) >= MIN_SCORE_RATIO * getAnchorScore(group[0]))
+        .filter(({ placeId }) => !hasLandmark || getKind(index, placeId) !== 'street');
       return uniqBy(likely, ({ placeId }) => placeId).slice(0, MAX_SAME_WORDS_COUNT);
     })
     .filter(({ mask }, position) => position < MAX_ANCHOR_COUNT || mask === query.postcodeMask)

@@ -6,10 +6,10 @@ import { orderBy } from 'es-toolkit';
 import { PROMINENCE } from '../dataset/place-files';
 import { FULL_COVERAGE, matchPhrases } from './match-phrases';
 import { KIND_IDS } from './name-words';
-import { parseQuery, type ParsedQuery } from './parse-query';
+import { getSoughtKinds, parseQuery, type ParsedQuery } from './parse-query';
 import { getKind, listPlacesOfKinds, type LocatedPlace, type PlaceIndex } from './place-index';
 import { rankCandidates } from './rank-candidates';
-import { selectAnswer } from './select-answer';
+import { isAnchored, selectAnswer } from './select-answer';
 import { findSuggestedCity } from './suggested-city';
 
 export interface FoundPlaces {
@@ -40,7 +40,7 @@ function listLandmarks({ table, locations }: PlaceIndex, origin: LatLng): Locate
 function findKindNamesake(index: PlaceIndex, query: ParsedQuery, origin: LatLng): LocatedPlace | null {
   const hasArticle = query.words[0].word !== query.words[0].stem;
   const minProminence = hasArticle ? PROMINENCE.district : PROMINENCE.wellKnown;
-  const namesakes = matchPhrases(index, query, false)
+  const namesakes = matchPhrases(index, query, origin, false)
     .filter(
       ({ placeId, coverage, prominence }) =>
         coverage >= FULL_COVERAGE && prominence >= minProminence && getKind(index, placeId) !== 'street',
@@ -75,16 +75,19 @@ function findByText(index: PlaceIndex, request: SearchRequest, text: string, rad
     rankCandidates(index, query, { origin: request, radiusM, isIncluded: isInCategory }),
   );
   const suggestedCity = findSuggestedCity(index, query, answer, request);
-  if (!answer) return { ...NO_PLACES, suggestedCity };
-  // A partial match here is no substitute for the place that the query names in another city.
-  if (
-    suggestedCity &&
-    answer.isApproximate &&
-    findCity(index.locations.getPoint(answer.mostRelevant.pointId)) !== suggestedCity
-  ) {
-    return { ...NO_PLACES, suggestedCity };
+  if (!answer) {
+    // With an unknown name, the kind alone still gives an approximate answer.
+    const places = listPlacesOfKinds(index, suggestedCity ? [] : getSoughtKinds(query)).filter(({ placeId }) =>
+      isInCategory(placeId),
+    );
+    return { ...NO_PLACES, places, isApproximate: places.length > 0, suggestedCity };
   }
-  return { places: answer.places, namedPlace: answer.namedPlace, isApproximate: answer.isApproximate, suggestedCity };
+  const { places, namedPlace, mostRelevant, isApproximate } = answer;
+  if (suggestedCity && findCity(index.locations.getPoint(mostRelevant.pointId)) !== suggestedCity) {
+    // The query means something in another city. Only places here that have all of its words are worth listing.
+    return { ...NO_PLACES, places: isApproximate || isAnchored(mostRelevant) ? [] : places, suggestedCity };
+  }
+  return { places, namedPlace, isApproximate, suggestedCity };
 }
 
 /** Decides which places answer `request`. */

@@ -1,5 +1,6 @@
+import type { LatLng } from '@darbak/core/geo';
 import type { PlaceKind } from '@darbak/core/place-kinds';
-import { memoize } from 'es-toolkit';
+import { memoize, partition } from 'es-toolkit';
 import { PROMINENCE } from '../dataset/place-files';
 import type { NameMatch } from './name-matcher';
 import { isAddressKind, WEAK_WEIGHT, type KindFilter } from './name-words';
@@ -43,6 +44,17 @@ const MIN_PARTIAL_COVERAGE = 0.6;
 const MIN_PARTIAL_ROAD_COVERAGE = 0.45;
 const OUT_OF_ORDER_FACTOR = 0.8;
 const MAX_SPANNING_WORD_COUNT = 10;
+
+/** These bound the cost of a query. A short first phrase may name a chain, and needs room for all of its branches. */
+const MAX_NAME_COUNT = 100;
+const MAX_SUBJECT_NAME_COUNT = 600;
+const MAX_CHAIN_WORD_COUNT = 4;
+const PRIORITY_PER_METRE = 1e-6;
+
+/** A cheap estimate of relevance, which decides what is dropped when there are too many matches. */
+export function getMatchPriority(score: number, coverage: number, prominence: number): number {
+  return score * (1 + (coverage + prominence) / 4);
+}
 
 function getKindFit(head: KindFilter | null, kind: PlaceKind): number {
   if (head === null || head.kinds.includes(kind)) return 1;
@@ -93,28 +105,44 @@ function createSpanningPhrase({ words, phrases }: ParsedQuery): Phrase {
 }
 
 /** Returns the matches of every phrase. A place has one match for each of its names that matches. */
-export function matchPhrases(index: PlaceIndex, query: ParsedQuery, isRelaxed: boolean): Match[] {
+export function matchPhrases(index: PlaceIndex, query: ParsedQuery, origin: LatLng, isRelaxed: boolean): Match[] {
   const { words, phrases } = query;
-  const { namePlace, placeProminence } = index.table;
+  const { namePlace, placeProminence, placeFirstPoint } = index.table;
   const listVariants = memoize((mask: WordMask) => listWordVariants(index.table, words, Math.log2(mask), isRelaxed));
 
   function isNameCovered(nameId: number, percent: number): boolean {
     const coverage = getCoreCoverage(index, nameId, percent);
-    if (coverage >= MIN_PARTIAL_COVERAGE || coverage < MIN_PARTIAL_ROAD_COVERAGE)
+    if (coverage >= MIN_PARTIAL_COVERAGE || coverage < MIN_PARTIAL_ROAD_COVERAGE) {
       return coverage >= MIN_PARTIAL_COVERAGE;
+    }
     return placeProminence[namePlace[nameId]] >= PROMINENCE.notable && getKind(index, namePlace[nameId]) === 'street';
+  }
+
+  function getPriority(nameId: number, score: number, percent: number): number {
+    const placeId = namePlace[nameId];
+    const tieBreak = index.locations.getPointDistanceM(placeFirstPoint[placeId], origin) * PRIORITY_PER_METRE;
+    return getMatchPriority(score, getCoreCoverage(index, nameId, percent), placeProminence[placeId]) - tieBreak;
   }
 
   function matchPhrase(phrase: Phrase, isPartialAccepted: boolean): Match[] {
     const keyMask = getKeyMask(phrase);
-    const isAccepted = (nameId: number, mask: WordMask, percent: number): boolean =>
-      (mask & keyMask) === keyMask || (isPartialAccepted && (mask & keyMask) !== 0 && isNameCovered(nameId, percent));
-    return index.nameMatcher
-      .findMatches(phrase.words, ({ mask }) => listVariants(mask), isAccepted)
-      .map((nameMatch) => createMatch(index, phrase, nameMatch));
+    const [keyWords, otherWords] = partition(phrase.words, ({ mask }) => (mask & keyMask) !== 0);
+    const nameMatches = index.nameMatcher.findMatches({
+      keyWords,
+      otherWords,
+      getVariants: ({ mask }) => listVariants(mask),
+      isAccepted: (nameId, mask, percent) =>
+        (mask & keyMask) === keyMask || (isPartialAccepted && isNameCovered(nameId, percent)),
+      getPriority,
+      maxCount:
+        phrase === phrases[0] && keyWords.length <= MAX_CHAIN_WORD_COUNT ? MAX_SUBJECT_NAME_COUNT : MAX_NAME_COUNT,
+    });
+    return nameMatches.map((nameMatch) => createMatch(index, phrase, nameMatch));
   }
 
-  const matchLists = phrases.map((phrase) => matchPhrase(phrase, true));
+  // A first phrase that is only a kind, as in «صيدلية في العليا», is matched by kind and not by name.
+  const namePhrases = phrases.length > 1 && phrases[0].headMask === phrases[0].mask ? phrases.slice(1) : phrases;
+  const matchLists = namePhrases.map((phrase) => matchPhrase(phrase, true));
   const mayBeOneName = !query.hasPreposition && !query.postcodeMask && words.length <= MAX_SPANNING_WORD_COUNT;
   if (mayBeOneName && phrases[0].mask !== query.mask) matchLists.push(matchPhrase(createSpanningPhrase(query), false));
   return ([] as Match[]).concat(...matchLists);

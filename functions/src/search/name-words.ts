@@ -61,7 +61,13 @@ export function listKindPhrases(tokens: Token[]): KindPhrase[] {
 /** The head is the first kind phrase in Arabic («طريق المطار») and the last in English ("Airport Road"). */
 function findHead(tokens: Token[]): KindPhrase | undefined {
   const phrases = listKindPhrases(tokens);
-  return phrases.find(({ start }) => hasArabicLetter(tokens[start].stem)) ?? phrases.at(-1);
+  // In "starbucks airport" and "hotel corniche", the last kind phrase says where.
+  const isLocation = ({ start, filter }: KindPhrase): boolean =>
+    start > 0 && ['airport', 'beach'].includes(filter.kinds[0]);
+  return (
+    phrases.find(({ start }) => hasArabicLetter(tokens[start].stem)) ??
+    phrases.findLast((phrase) => !isLocation(phrase))
+  );
 }
 
 function getWordWeight(tokens: Token[], index: number, nameStart: number): number {

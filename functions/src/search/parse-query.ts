@@ -1,6 +1,7 @@
+import type { PlaceKind } from '@darbak/core/place-kinds';
 import { sumBy } from 'es-toolkit';
 import type { TermTable } from '../dataset/place-search-table';
-import { parseName, type KindFilter, type Word } from './name-words';
+import { isAddressKind, parseName, type KindFilter, type Word } from './name-words';
 import { createToken, joinStems } from './normalize';
 import { repairTokens } from './repair-tokens';
 import { splitQuery } from './split-query';
@@ -36,7 +37,7 @@ export interface ParsedQuery {
 }
 
 /** These two bound the cost of a query. */
-const MAX_WORD_COUNT = 16;
+const MAX_WORD_COUNT = 14;
 const MAX_PHRASE_COUNT = 5;
 const POSTCODE_WEIGHT = 0.6;
 const SEPARATE_TOWN_WEIGHT = 0.4;
@@ -51,6 +52,11 @@ export function getWeight(words: QueryWord[], mask: WordMask): number {
 
 export function createPhrase(words: QueryWord[], head: KindFilter | null): Phrase {
   return { words, mask: getMask(words), head, headMask: getMask(words.filter(({ isHead }) => isHead)) };
+}
+
+/** Returns the kinds that the query asks for. There are none when it begins with a name or an address. */
+export function getSoughtKinds({ phrases }: ParsedQuery): PlaceKind[] {
+  return phrases[0]?.head?.kinds.filter((kind) => !isAddressKind(kind)) ?? [];
 }
 
 /** Districts are indexed by the first four digits of their postcodes. */

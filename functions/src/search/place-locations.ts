@@ -1,7 +1,6 @@
 import { getDistanceM, getMetresPerLngDegree, METRES_PER_DEGREE, type LatLng } from '@darbak/core/geo';
-import { findFloorIndex } from '@darbak/core/path';
-import FlatQueue from 'flatqueue';
 import type { PlaceTable } from '../dataset/place-search-table';
+import { selectSmallest } from './select-smallest';
 
 /** A point of the table, and its distance from another position. */
 export interface NearestPoint {
@@ -11,8 +10,6 @@ export interface NearestPoint {
 
 /** Within the search radius, the flat projection is this close to the haversine distance. */
 const MAX_PROJECTION_ERROR = 0.005;
-/** A place with more points is searched by latitude. */
-const MAX_SCANNED_POINT_COUNT = 16;
 
 /** Measures distances to places on a flat projection, which needs no trigonometry per point. */
 export class PlaceLocations {
@@ -38,8 +35,9 @@ export class PlaceLocations {
     const endId = placeFirstPoint[placeId + 1];
     const latRadius = maxDistanceM / METRES_PER_DEGREE;
     let pointId = placeFirstPoint[placeId];
-    if (endId - pointId > MAX_SCANNED_POINT_COUNT) {
-      pointId += findFloorIndex(pointLat.subarray(pointId, endId), target.lat - latRadius);
+    // Skips, in halving steps, the points that lie too far south.
+    for (let step = (endId - pointId) >> 1; step > 0; step >>= 1) {
+      while (pointId + step < endId && pointLat[pointId + step] < target.lat - latRadius) pointId += step;
     }
     let distanceM = this.getPointDistanceM(pointId, target);
     for (let nextId = pointId + 1; nextId < endId && pointLat[nextId] <= target.lat + latRadius; nextId++) {
@@ -72,19 +70,31 @@ export class PlaceLocations {
     return closest;
   }
 
+  /** Returns a test of whether a point is within `maxDistanceM` of a street. A grid rejects most points at once. */
+  createProximityTest(streetId: number, maxDistanceM: number): (pointId: number) => boolean {
+    const { placeFirstPoint, pointLat, pointLng } = this.table;
+    const radiusDeg = maxDistanceM / this.metresPerLngDegree;
+    const getCell = (lat: number, lng: number): number =>
+      (Math.floor(lat / (2 * radiusDeg)) << 15) ^ Math.floor(lng / (2 * radiusDeg));
+    const cells = new Set<number>();
+    for (let id = placeFirstPoint[streetId]; id < placeFirstPoint[streetId + 1]; id++) {
+      for (const lat of [pointLat[id] - radiusDeg, pointLat[id] + radiusDeg]) {
+        cells.add(getCell(lat, pointLng[id] - radiusDeg)).add(getCell(lat, pointLng[id] + radiusDeg));
+      }
+    }
+    return (id) =>
+      cells.has(getCell(pointLat[id], pointLng[id])) &&
+      this.findNearestPoint(streetId, this.getPoint(id), maxDistanceM).distanceM <= maxDistanceM;
+  }
+
   /** Returns the `count` of `items` nearest to `origin`, in haversine order. Ties are in `pointId` order. */
   selectNearest<Item extends { pointId: number }>(items: Item[], origin: LatLng, count: number): Item[] {
-    const smallestDistances = new FlatQueue<number>();
-    let maxDistanceM = Infinity;
-    for (const { pointId } of items) {
-      const distanceM = this.getPointDistanceM(pointId, origin);
-      if (distanceM >= maxDistanceM) continue;
-      smallestDistances.push(distanceM, -distanceM);
-      if (smallestDistances.length > count) smallestDistances.pop();
-      if (smallestDistances.length === count) maxDistanceM = smallestDistances.peek() ?? Infinity;
-    }
-    return items
-      .filter(({ pointId }) => this.getPointDistanceM(pointId, origin) <= maxDistanceM * (1 + 2 * MAX_PROJECTION_ERROR))
+    return selectSmallest(
+      items,
+      count,
+      ({ pointId }) => this.getPointDistanceM(pointId, origin),
+      2 * MAX_PROJECTION_ERROR,
+    )
       .map((item) => ({ item, distanceM: getDistanceM(origin, this.getPoint(item.pointId)) }))
       .sort((first, second) => first.distanceM - second.distanceM || first.item.pointId - second.item.pointId)
       .slice(0, count)

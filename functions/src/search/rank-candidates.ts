@@ -2,7 +2,8 @@ import type { LatLng } from '@darbak/core/geo';
 import { PROMINENCE } from '../dataset/place-files';
 import { listAnchors } from './anchors';
 import { AnchorApplier, type AnchoredMatch } from './apply-anchors';
-import { matchPhrases } from './match-phrases';
+import { listKindMatches } from './kind-matches';
+import { FULL_COVERAGE, matchPhrases, type Match } from './match-phrases';
 import { WEAK_WEIGHT } from './name-words';
 import { getWeight, type ParsedQuery } from './parse-query';
 import { getKind, type LocatedPlace, type PlaceIndex } from './place-index';
@@ -32,13 +33,14 @@ const COVERAGE_BONUS = 0.25;
 const PROMINENCE_BONUS = 0.25;
 /** Streets are named after people and places, so a street is the least likely meaning of a bare name. */
 const STREET_PENALTY = 0.06;
-const BEYOND_RADIUS_PENALTY = 0.15;
+const BEYOND_RADIUS_PENALTY = 0.2;
 /** A longer query is not searched a second time, which bounds its cost. */
 const MAX_RELAXED_WORD_COUNT = 5;
 
 /** Nonsense always resembles some name in part, so a partial match must be spelled exactly or be prominent. */
 function isPlausible(query: ParsedQuery, { subject, mask, looseMask }: AnchoredMatch): boolean {
-  if (mask === query.mask || subject.coreCoverage === 0) return true;
+  if (mask === query.mask) return true;
+  if (subject.mask === subject.phrase.headMask) return mask !== subject.mask;
   const { words, mask: phraseMask, headMask } = subject.phrase;
   if ((mask & phraseMask) === phraseMask) return true;
   const isExact = subject.score > QUALITY.joined * getWeight(words, subject.mask);
@@ -49,11 +51,19 @@ function isPlausible(query: ParsedQuery, { subject, mask, looseMask }: AnchoredM
   );
 }
 
+function isWholeName(query: ParsedQuery, { mask, looseMask, coverage, kindFit }: Match): boolean {
+  const hasLocation = query.phrases.length > 1 || query.towns.length > 0 || query.isJunction;
+  return !hasLocation && mask === query.mask && looseMask === 0 && kindFit === 1 && coverage >= FULL_COVERAGE;
+}
+
 /** A relaxed search assumes that any word may have a typo, and looks farther from each anchor. */
 function listMatches(index: PlaceIndex, query: ParsedQuery, scope: SearchScope, isRelaxed: boolean): AnchoredMatch[] {
-  const matches = matchPhrases(index, query, isRelaxed);
-  const applier = new AnchorApplier(index, query, listAnchors(index, query, matches), isRelaxed);
+  const matches = matchPhrases(index, query, scope.origin, isRelaxed);
+  // «مسجد قباء» names one mosque, and does not ask for every mosque in the district of that name.
+  const anchors = matches.some((match) => isWholeName(query, match)) ? [] : listAnchors(index, query, matches);
+  const applier = new AnchorApplier(index, query, anchors, isRelaxed);
   return listSubjects(index, query, matches)
+    .concat(listKindMatches(index, query, anchors, scope.origin))
     .filter(({ placeId }) => scope.isIncluded(placeId))
     .map((subject) => applier.applyAnchors(subject))
     .filter((match) => isPlausible(query, match));
@@ -73,13 +83,12 @@ function getNameBonus(index: PlaceIndex, { subject }: AnchoredMatch): number {
 export function rankCandidates(index: PlaceIndex, query: ParsedQuery, scope: SearchScope): Candidate[] {
   if (query.phrases.length === 0) return [];
   let matches = listMatches(index, query, scope, false);
-  if (
-    query.words.length <= MAX_RELAXED_WORD_COUNT &&
-    !matches.some(({ mask }) => (mask | query.postcodeMask) === query.mask)
-  ) {
+  const isShort = query.words.length <= MAX_RELAXED_WORD_COUNT && query.phrases.length <= 2;
+  if (isShort && !matches.some(({ mask }) => (mask | query.postcodeMask) === query.mask)) {
     matches = listMatches(index, query, scope, true);
   }
 
+  const isTownName = query.towns.some(({ mask }) => mask === query.mask);
   const bestScore = matches.reduce((best, { score }) => Math.max(best, score), 0);
   return matches
     .filter(({ score }) => score >= MIN_SCORE_RATIO * bestScore)
@@ -87,8 +96,8 @@ export function rankCandidates(index: PlaceIndex, query: ParsedQuery, scope: Sea
       const { placeId } = match.subject;
       const pointId = match.pointId ?? index.locations.findNearestPoint(placeId, scope.origin).pointId;
       const distanceM = index.locations.getPointDistanceM(pointId, scope.origin);
-      const relevance =
-        match.score / bestScore + getNameBonus(index, match) - (distanceM > scope.radiusM ? BEYOND_RADIUS_PENALTY : 0);
+      const distancePenalty = distanceM > scope.radiusM && !isTownName ? BEYOND_RADIUS_PENALTY : 0;
+      const relevance = match.score / bestScore + getNameBonus(index, match) - distancePenalty;
       return { placeId, pointId, crossStreetId: match.crossStreetId, match, distanceM, relevance };
     });
 }

@@ -11,12 +11,12 @@ import type { Dataset } from '../dataset/dataset';
 import { findPastedPlaces } from '../locations/pasted-location';
 import { Refusal } from '../refusal';
 import { getPlaceIndex } from './place-index';
-import { createResult, searchPlaces } from './search-places';
+import { addDistance, searchPlaces } from './search-places';
 
 /** A pasted location is an answer at any distance, but `results` holds only what is within the radius. */
 function describePastedPlaces(places: Place[], origin: LatLng): SearchResponse {
   const rows = sortBy(
-    places.map((place) => createResult(place, origin)),
+    places.map((place) => addDistance(place, origin)),
     ['distanceM'],
   );
   return {

@@ -11,8 +11,8 @@ import { getDistanceM, type LatLng } from '@darbak/core/geo';
 import { findPlaces } from './find-places';
 import { describePlace, type PlaceIndex } from './place-index';
 
-export function createResult(place: Place, origin: LatLng): SearchResult {
-  return { ...place, distanceM: Math.round(getDistanceM(origin, place)) };
+export function addDistance(place: Place, origin: LatLng): SearchResult {
+  return Object.assign(place, { distanceM: Math.round(getDistanceM(origin, place)) });
 }
 
 /** Returns one page of the places that answer `request`, nearest first. */
@@ -25,8 +25,8 @@ export function searchPlaces(index: PlaceIndex, request: SearchRequest): SearchR
     .filter(({ pointId }) => getDistanceM(request, index.locations.getPoint(pointId)) <= SEARCH_RADIUS_M);
   const hasBestMatch = offset === 0 && namedPlace !== null && namedPlace.placeId !== nearest[0]?.placeId;
   return {
-    results: nearest.slice(offset, endOffset).map((place) => createResult(describePlace(index, place), request)),
-    bestMatch: hasBestMatch ? createResult(describePlace(index, namedPlace), request) : null,
+    results: nearest.slice(offset, endOffset).map((place) => addDistance(describePlace(index, place), request)),
+    bestMatch: hasBestMatch ? addDistance(describePlace(index, namedPlace), request) : null,
     isApproximate,
     suggestedCity,
     nextOffset: nearest.length > endOffset && endOffset <= MAX_SEARCH_OFFSET ? endOffset : null,

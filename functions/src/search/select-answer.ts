@@ -27,7 +27,7 @@ const TIE_MARGIN = 0.02;
 const MIN_NAMED_COVERAGE = 0.7;
 const MIN_PROMINENT_NAMED_COVERAGE = 0.45;
 
-function isAnchored({ match }: Candidate): boolean {
+export function isAnchored({ match }: Candidate): boolean {
   return match.mask !== match.subject.mask;
 }
 
@@ -41,7 +41,8 @@ function isNamed(query: ParsedQuery, candidate: Candidate): boolean {
   const { coverage, coreCoverage, prominence } = candidate.match.subject;
   if (isGeneric(query, candidate)) return prominence >= PROMINENCE.wellKnown && coverage >= FULL_COVERAGE;
   if (isAnchored(candidate) || query.phrases.length > 1) return true;
-  return coreCoverage >= (prominence >= PROMINENCE.notable ? MIN_PROMINENT_NAMED_COVERAGE : MIN_NAMED_COVERAGE);
+  const mayBeShortened = prominence >= PROMINENCE.notable && candidate.match.looseMask === 0;
+  return coreCoverage >= (mayBeShortened ? MIN_PROMINENT_NAMED_COVERAGE : MIN_NAMED_COVERAGE);
 }
 
 /** Of places that the query names equally, such as the branches of a chain, it means the nearest. */

@@ -1,35 +1,17 @@
 import { partition } from 'es-toolkit';
 import { PROMINENCE } from '../dataset/place-files';
-import { FULL_COVERAGE, type Match } from './match-phrases';
+import { FULL_COVERAGE, getMatchPriority, type Match } from './match-phrases';
 import { isAddressKind } from './name-words';
-import { getWeight, type ParsedQuery, type Phrase, type WordMask } from './parse-query';
-import { getKind, listPlacesOfKinds, type PlaceIndex } from './place-index';
+import type { ParsedQuery, WordMask } from './parse-query';
+import { getKind, type PlaceIndex } from './place-index';
 
 /** The share of its score that a place keeps when it is not of the kind that the query asks for. */
 const WRONG_KIND_FACTOR = 0.6;
 const WRONG_ADDRESS_KIND_FACTOR = 0.35;
-/** The `coverage` of a place that matches by its kind alone. */
-const KIND_COVERAGE = 0.5;
+const MIN_WRONG_KIND_COVERAGE = 0.5;
 /** These two bound the number of matches that are measured against the anchors. */
-const MAX_PARTIAL_COUNT = 300;
-const MAX_PARTIAL_STREET_COUNT = 30;
-
-function listKindMatches(index: PlaceIndex, phrase: Phrase): Match[] {
-  const { words, head, headMask } = phrase;
-  if (head === null || isAddressKind(head.kinds[0])) return [];
-  const score = getWeight(words, headMask);
-  return listPlacesOfKinds(index, head.kinds).map(({ placeId }) => ({
-    placeId,
-    mask: headMask,
-    looseMask: 0,
-    score,
-    coverage: KIND_COVERAGE,
-    coreCoverage: 0,
-    kindFit: 1,
-    prominence: PROMINENCE.notable,
-    phrase,
-  }));
-}
+const MAX_PARTIAL_COUNT = 200;
+const MAX_PARTIAL_STREET_COUNT = 15;
 
 /**
  * Returns the words of which a subject must match one. In «صيدلية في العليا» and «النهدي شارع حراء» they are the first
@@ -42,6 +24,19 @@ function getSoughtMask({ phrases, postcodeMask, mask: queryMask }: ParsedQuery, 
     (match) => match.mask === mask && !match.looseMask && match.prominence === PROMINENCE.chain,
   );
   return headMask === mask || isChain ? mask : queryMask;
+}
+
+/** «مطعم النخبة» may be mapped as a shop named «النخبة», but is neither «صيدلية النخبة» nor a side street. */
+function isKindContradicted(
+  index: PlaceIndex,
+  { placeId, kindFit, coverage, coreCoverage, prominence, phrase }: Match,
+): boolean {
+  if (kindFit > 0 || isAddressKind(phrase.head?.kinds[0]) || prominence >= PROMINENCE.district) return false;
+  return (
+    isAddressKind(getKind(index, placeId)) ||
+    coverage < FULL_COVERAGE * coreCoverage ||
+    coreCoverage < MIN_WRONG_KIND_COVERAGE
+  );
 }
 
 function penalizeWrongKind(index: PlaceIndex, match: Match): Match {
@@ -60,7 +55,7 @@ function dropDistrictNamesakes(index: PlaceIndex, matches: Match[]): Match[] {
 
 /** Keeps, for each place and set of words, the match of its best name, and of those the best `count`. */
 function selectBest(matches: Match[], count: number): Match[] {
-  const getPriority = ({ score, coverage, prominence }: Match): number => score * (4 + coverage + prominence);
+  const getPriority = ({ score, coverage, prominence }: Match): number => getMatchPriority(score, coverage, prominence);
   const masksByPlace = new Map<number, WordMask>();
   const selected: Match[] = [];
   for (const match of matches.sort((first, second) => getPriority(second) - getPriority(first))) {
@@ -75,15 +70,13 @@ function selectBest(matches: Match[], count: number): Match[] {
 /** Returns the matches that may be what is sought, as opposed to where it is. */
 export function listSubjects(index: PlaceIndex, query: ParsedQuery, matches: Match[]): Match[] {
   const soughtMask = getSoughtMask(query, matches);
-  const subjects = matches.filter(({ mask }) => mask & soughtMask).map((match) => penalizeWrongKind(index, match));
+  const subjects = matches
+    .filter((match) => match.mask & soughtMask && !isKindContradicted(index, match))
+    .map((match) => penalizeWrongKind(index, match));
   const [complete, partial] = partition(subjects, ({ mask }) => mask === query.mask);
   const [streets, places] = partition(
     dropDistrictNamesakes(index, partial),
     ({ placeId }) => getKind(index, placeId) === 'street',
   );
-  return complete.concat(
-    selectBest(streets, MAX_PARTIAL_STREET_COUNT),
-    selectBest(places, MAX_PARTIAL_COUNT),
-    listKindMatches(index, query.phrases[0]),
-  );
+  return complete.concat(selectBest(streets, MAX_PARTIAL_STREET_COUNT), selectBest(places, MAX_PARTIAL_COUNT));
 }

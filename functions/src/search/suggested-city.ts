@@ -5,7 +5,7 @@ import { FULL_COVERAGE } from './match-phrases';
 import { joinStems } from './normalize';
 import type { ParsedQuery } from './parse-query';
 import { getKind, type PlaceIndex } from './place-index';
-import type { Answer } from './select-answer';
+import { isAnchored, type Answer } from './select-answer';
 
 /** A city's name inside the name of a local place («طريق مكة», «بنك الرياض») does not refer to that city. */
 function findNamedCity(query: ParsedQuery, answer: Answer | null): CityId | undefined {
@@ -30,7 +30,8 @@ export function findSuggestedCity(
   origin: LatLng,
 ): CityId | null {
   const remoteCity = isNamedLocally(index, query, answer) ? undefined : index.remoteCities.get(joinStems(query.words));
-  const namedPlaceCity = answer?.namedPlace && findCity(index.locations.getPoint(answer.namedPlace.pointId));
-  const city = remoteCity ?? findNamedCity(query, answer) ?? namedPlaceCity ?? null;
+  const place = answer && (answer.namedPlace ?? (isAnchored(answer.mostRelevant) ? answer.mostRelevant : null));
+  const placeCity = place && findCity(index.locations.getPoint(place.pointId));
+  const city = remoteCity ?? findNamedCity(query, answer) ?? placeCity;
   return city === findCity(origin) ? null : city;
 }

@@ -76,6 +76,8 @@ function isWithinEditCount(first: string, second: string, maxEditCount: number):
 /** Finds the other transliterations of `stem`. `isClose` is false when one vowel differs. */
 export function findTermsBySound(table: TermTable, stem: string): { termId: number; isClose: boolean }[] {
   const isArabic = hasArabicLetter(stem);
+  // A Latin word without a vowel is an abbreviation.
+  if (!isArabic && !/[aeiouy]/.test(stem)) return [];
   const matches = [];
   for (const { consonants, requiredSounds, possibleSounds } of listPronunciations(stem)) {
     const key = findSortedIndex(table.consonantKeys, consonants);

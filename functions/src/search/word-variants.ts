@@ -1,6 +1,6 @@
 import { hasArabicLetter } from '@darbak/core/text';
 import { uniqBy } from 'es-toolkit';
-import type { TermTable } from '../dataset/place-search-table';
+import type { SearchTable } from '../dataset/place-search-table';
 import { isNumber } from './normalize';
 import type { QueryWord } from './parse-query';
 import { findTerm, findTermsByPrefix, findTermsBySound, findTermsByTypo } from './term-dictionary';
@@ -22,12 +22,31 @@ const ARTICLE_WITH_ONE_LETTER = /^(?:ال(?=.$)|al(?=..?$))/;
 /** An article with one wrong letter or with its letters swapped. */
 const MISTYPED_ARTICLE = /^(?:ا.|.ل|لا|ا.ل|.ال)(?=...)/;
 
+/** Bounds the cost of a word whose variants are common words. */
+const MAX_POSTING_COUNT = 2500;
+/** A word that the index has is probably complete, so it covers less of the longer words that it begins. */
+const KNOWN_PREFIX_FACTOR = 0.6;
+
+/** Keeps the best variant of each term, the rarer terms first, until they exceed `MAX_POSTING_COUNT`. */
+function selectVariants({ termFirstPosting }: SearchTable, variants: WordVariant[]): WordVariant[] {
+  const countPostings = ({ termId }: WordVariant): number => termFirstPosting[termId + 1] - termFirstPosting[termId];
+  variants.sort((first, second) => second.quality - first.quality || countPostings(first) - countPostings(second));
+  const selected: WordVariant[] = [];
+  let postingCount = 0;
+  for (const variant of uniqBy(variants, ({ termId }) => termId)) {
+    if (postingCount > MAX_POSTING_COUNT && variant.quality < QUALITY.joined) break;
+    selected.push(variant);
+    postingCount += countPostings(variant);
+  }
+  return selected;
+}
+
 /**
  * Lists the variants of `words[index]`, best first. Typos are considered for a word that the index lacks, and for
  * every word when `isTypoAssumed` is true.
  */
 export function listWordVariants(
-  table: TermTable,
+  table: SearchTable,
   words: QueryWord[],
   index: number,
   isTypoAssumed: boolean,
@@ -39,6 +58,7 @@ export function listWordVariants(
   }
 
   addVariant(findTerm(table, stem), QUALITY.exact);
+  const prefixFactor = variants.length > 0 ? KNOWN_PREFIX_FACTOR : 1;
   for (const synonym of listSynonyms(stem)) addVariant(findTerm(table, synonym), QUALITY.synonym);
   if (isNumber({ stem })) return variants;
   if (index > 0) addVariant(findTerm(table, words[index - 1].stem + word), QUALITY.joined);
@@ -50,7 +70,7 @@ export function listWordVariants(
   }
   for (const prefix of isPrefix ? new Set([stem, stem.replace(ARTICLE_WITH_ONE_LETTER, '')]) : []) {
     for (const termId of findTermsByPrefix(table, prefix)) {
-      addVariant(termId, QUALITY.prefix, prefix.length / table.terms[termId].length);
+      addVariant(termId, QUALITY.prefix, (prefixFactor * prefix.length) / table.terms[termId].length);
     }
   }
   if (
@@ -60,6 +80,5 @@ export function listWordVariants(
     for (const termId of findTermsByTypo(table, stem, word.length)) addVariant(termId, QUALITY.typo);
     addVariant(findTerm(table, word.replace(MISTYPED_ARTICLE, '')), QUALITY.typo);
   }
-  variants.sort((first, second) => second.quality - first.quality);
-  return uniqBy(variants, ({ termId }) => termId);
+  return selectVariants(table, variants);
 }

@@ -3,9 +3,11 @@ import { getDistanceM, type LatLng } from '@darbak/core/geo';
 import { PLACE_KINDS, type PlaceKind } from '@darbak/core/place-kinds';
 import { maxBy, uniq } from 'es-toolkit';
 import { PROMINENCE, type PlaceRecord } from '@functions/dataset/place-files';
+import type { RoadGraph } from '@functions/dataset/road-graph';
 import { groupIntoMap } from '@functions/group-into-map';
 import { isAddressKind } from '@functions/search/name-words';
 import { getPostcodeTerm } from '@functions/search/parse-query';
+import { findAccessPoint } from './access-points';
 import { createExit, findCrossing } from './exits';
 import { parseNames, type CityGazetteer, type GazetteerRow } from './gazetteer/city-gazetteer';
 import { getAddressKey } from './parsed-names';
@@ -40,7 +42,12 @@ function rateKind({ kind: mappedKind }: PlaceRecord, kind: PlaceKind): number {
 }
 
 /** Finds the rows of `gazetteer` among `places`, and updates those places' names, kinds and prominence in place. */
-export function applyGazetteer(places: PlaceRecord[], city: CityId, gazetteer: CityGazetteer): GazetteerResult {
+export function applyGazetteer(
+  places: PlaceRecord[],
+  city: CityId,
+  gazetteer: CityGazetteer,
+  graph: RoadGraph,
+): GazetteerResult {
   const result: GazetteerResult = { exits: [], duplicates: [], missingNames: [] };
   const entries = places
     .filter((place) => findCity(place) === city)
@@ -66,6 +73,8 @@ export function applyGazetteer(places: PlaceRecord[], city: CityId, gazetteer: C
       (other) => other !== best && other.kind !== 'terminal' && getDistanceM(best, other) <= maxDistanceM,
     );
     result.duplicates.push(...duplicates);
+    const entrance = gazetteer.entrances?.[allNames[0]];
+    if (entrance) best.accessPoint = findAccessPoint(graph, { ...parsePoint(entrance), kind, sizeM: 0 });
     Object.assign(best, {
       kind,
       prominence,

@@ -79,6 +79,20 @@ describe('airports', () => {
     expect(getDistanceM(places.find(({ kind }) => kind === 'airport')!.accessPoint!, points.o)).toBeLessThan(1);
   });
 
+  it('ends at the kerb of a terminal, not on a nearer service road', () => {
+    const { elements, graph, points } = createAsciiMap(
+      `
+        S---T   x
+
+        A-------o-------B
+
+        D---------------C`,
+      { AB: { highway: 'primary', oneway: 'yes' }, BCDA: {}, AST: { highway: 'service' } },
+      { nodes: { x: { aeroway: 'terminal', name: 'Terminal 1' } } },
+    );
+    expect(getDistanceM(buildPlaces('riyadh', elements, graph).places[0].accessPoint!, points.o)).toBeLessThan(1);
+  });
+
   it('does not count an airstrip as an airport', () => {
     expect(buildMap({ x: { ...AIRPORT, name: 'مطار بنبان' } }).places[0].kind).toBe('location');
   });

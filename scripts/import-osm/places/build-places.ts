@@ -103,7 +103,7 @@ export function buildPlaces(
 
   const results = listRegionCities(region).map((city) => ({
     city,
-    ...applyGazetteer(mappedPlaces, city, GAZETTEERS[city]),
+    ...applyGazetteer(mappedPlaces, city, GAZETTEERS[city], graph),
   }));
   const places = [
     ...difference(

@@ -9,7 +9,8 @@ type KindPhraseRow = [kinds: PlaceKind[], phrases: string, relatedKinds?: PlaceK
 // prettier-ignore
 export const KIND_PHRASES: KindPhraseRow[] = [
   [['fuel'], 'بنزين, بانزين, وقود, ديزل, محروقات, بنزينة, محطة وقود, محطات وقود, محطة بنزين, محطات بنزين, محطة محروقات, ' +
-    'محطة ديزل, محطة بترول, شيشة بنزين, fuel, gas, petrol, diesel, gasoline, gas station, gas stations, petrol station, petrol pump, fuel station, filling station'],
+    'محطة ديزل, محطة بترول, شيشة بنزين, بنزين 91, بنزين 95, ' +
+    'fuel, gas, petrol, diesel, gasoline, gas station, gas stations, petrol station, petrol pump, fuel station, filling station'],
   [['fuel'], 'محطة, محطات', ['metro', 'train', 'bus', 'station']],
   [['charging'], 'شاحن, شاحن سيارات, شحن سيارات, محطة شحن, شاحن كهربائي, شحن كهربائي, شحن سيارات كهربائية, شاحن سيارة كهربائية, ' +
     'شاحن سيارات كهربائية, ev charger, ev charging, charging station'],
@@ -26,14 +27,15 @@ export const KIND_PHRASES: KindPhraseRow[] = [
   [['restaurant'], 'مطعم, مطاعم, أكل, وجبات سريعة, بوفيه, كافتيريا, فطور, غداء, عشاء, جوعان, restaurant, restaurants, food, fast food, breakfast, lunch, dinner', ['cafe', 'bakery']],
   [['cafe'], 'مقهى, مقاهي, قهوة, قهاوي, كافيه, كافي, كافيهات, كوفي, كوفيهات, كوفي شوب, قهوة مختصة, cafe, cafes, coffee, coffee shop', ['restaurant', 'bakery']],
   [['bakery'], 'مخبز, مخابز, خبز, فرن, أفران, حلويات, bakery, bakeries, sweets', ['cafe', 'restaurant']],
-  [['hospital'], 'مستشفى, مستشفيات, مشفى, طوارئ, طوارئ مستشفى, مستشفى طوارئ, إسعاف, hospital, hospitals, emergency, emergency room, er', ['clinic']],
+  [['hospital'], 'مستشفى, مستشفيات, مشفى, hospital, hospitals', ['clinic']],
+  [['hospital'], 'طوارئ, طوارئ مستشفى, مستشفى طوارئ, قسم طوارئ, إسعاف, emergency, emergency room, er'],
   [['clinic'], 'مستوصف, مستوصفات, عيادة, عيادات, مركز صحي, مراكز صحية, مجمع طبي, مركز طبي, مجمع عيادات, طبيب, clinic, clinics, polyclinic, doctor, health center', ['hospital', 'dentist']],
   [['dentist'], 'أسنان, طبيب أسنان, دكتور أسنان, طب أسنان, عيادة أسنان, عيادات أسنان, مستوصف أسنان, مستشفى أسنان, dentist, dental, dental clinic', ['clinic']],
   [['laboratory'], 'مختبر, مختبرات, مختبر طبي, تحاليل, مختبر تحاليل, medical lab', ['clinic']],
   [['veterinary'], 'بيطري, بيطرية, طبيب بيطري, عيادة بيطرية, vet, veterinary'],
   [['pharmacy'], 'صيدلية, صيدليات, صيدلي, أدوية, pharmacy, pharmacies, drugstore, chemist'],
   [['optician'], 'نظارات, بصريات, optician, optics, optical', ['shop']],
-  [['mosque'], 'مسجد, مساجد, جامع, جوامع, مصلى, أصلي, صلاة, mosque, mosques, masjid, masjed, prayer room'],
+  [['mosque'], 'مسجد, مساجد, جامع, جوامع, مصلى, مصلى نساء, أصلي, صلاة, mosque, mosques, masjid, masjed, prayer room'],
   [['toilets'], 'حمام, حمامات, دورة مياه, دورات مياه, toilet, toilets, restroom, wc'],
   [['mall'], 'مول, مولات, مركز تسوق, مجمع تجاري, مركز تجاري, mall, malls, shopping, shopping mall, shopping center', ['market']],
   [['market', 'mall'], 'سوق, souq, souk, market', ['supermarket', 'grocery']],

@@ -10,7 +10,7 @@ const NAME_WORDS =
   'معهد institute, مصنع factory, منتجع resort, مجمع complex compound كمباوند, بارك park, مياه ماء water, ساعة clock, ' +
   'مطار airport, جامعة university, مستشفى hospital, مسجد جامع mosque masjid, سوق أسواق souq souk market, قطار train, ' +
   'مول mall, فندق hotel, مطعم restaurant, صيدلية pharmacy, مدرسة مدارس school, حديقة garden, بنك مصرف bank, كافيه cafe, ' +
-  'دائري ring, سريع expressway, قديم قديمة old, جديد جديدة new, دولي دولية international, وطني وطنية national, ' +
+  'كورنيش corniche, شاطئ beach, نبوي prophet prophets, دائري ring, سريع expressway, قديم قديمة old, جديد جديدة new, دولي دولية international, وطني وطنية national, ' +
   'سعودي سعودية saudi, طبي طبية medical, تخصصي specialist specialized, عسكري عسكرية military, صناعية industrial, ' +
   'إسلامي إسلامية islamic, مركزي مركزية central, عام عامة general, عيون eye, أطفال children, ولادة maternity, ' +
   'صحة health, تعليم education, داخلية interior, خارجية foreign, مالية finance, عدل justice, تجارة commerce, ' +

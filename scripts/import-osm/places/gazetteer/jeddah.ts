@@ -30,7 +30,7 @@ export const JEDDAH: CityGazetteer = {
     ['hospital', 'المركز الطبي الدولي | الطبي الدولي, IMC, International Medical Center'],
     ['hospital', 'مستشفى الدكتور سليمان فقيه, Dr. Soliman Fakeeh Hospital | مستشفى فقيه, Fakeeh Hospital'],
     ['hospital', 'مستشفى جامعة الملك عبدالعزيز, مستشفى الجامعة | المستشفى الجامعي'],
-    ['hospital', 'المستشفى السعودي الألماني, المستشفى السعودي, Saudi German Hospital | الألماني'],
+    ['hospital', 'المستشفى السعودي الألماني, Saudi German Hospital | الألماني'],
     ['hospital', 'مستشفى عرفان, عرفان | مستشفى باقدو والدكتور عرفان, Erfan Hospital'],
     ['hospital', 'مستشفى بقشان | Bugshan Hospital'],
     ['hospital', 'مستشفى شرق جدة'],
@@ -52,7 +52,7 @@ export const JEDDAH: CityGazetteer = {
     ['mall', 'مركز الكورنيش التجاري, Corniche Commercial Center'],
     ['market', 'سوق محمود سعيد, Mahmoud Saeed Souq'],
     ['market', 'سوق السمك | البنقلة, حلقة السمك, Fish Market'],
-    ['market', 'حلقة الخضار, Vegetable Market | الحلقة, سوق الخضار'],
+    ['market', 'حلقة الخضار, Vegetable Market | الحلقة, سوق الخضار', '21.59 39.22'],
     ['market', 'سوق غراب, Souq Ghorab'],
     ['market', 'سوق العلوي'],
     ['market', 'سوق الشاطئ'],
@@ -106,4 +106,5 @@ export const JEDDAH: CityGazetteer = {
     'أبحر الشمالية | أبحر, Obhur, North Obhur', 'أبحر الجنوبية | South Obhur', 'المنطقة الصناعية | الصناعية',
     'ميناء جدة الإسلامي | الميناء, Jeddah Islamic Port',
   ],
+  entrances: { 'نافورة الملك فهد': '21.5195 39.1529' },
 };

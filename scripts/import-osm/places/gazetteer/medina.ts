@@ -56,4 +56,5 @@ export const MEDINA: CityGazetteer = {
     'طريق الملك عبدالعزيز',
   ],
   districts: [],
+  entrances: { 'مسجد قباء': '24.4398 39.6187', 'جبل أحد': '24.5035 39.6125' },
 };

@@ -2,7 +2,7 @@ import { maxBy, range } from 'es-toolkit';
 import { LANDMARK_UNIT_S, type LandmarkTable } from '@functions/dataset/landmark-table';
 import { getEdgeRoad, isMainRoad, type RoadGraph } from '@functions/dataset/road-graph';
 import { buildBaseCosts } from '@functions/routing/path-search/base-costs';
-import { buildShortestPathTree } from './shortest-path-tree';
+import { buildShortestPathTree, createTreeBuffers } from './shortest-path-tree';
 
 const LANDMARK_COUNT = 12;
 const MAX_VALUE = 0xffff;
@@ -29,9 +29,11 @@ export function buildLandmarks(graph: RoadGraph): LandmarkTable {
   const { edgeCostsS: costsS, turns, reverseTurns } = buildBaseCosts(graph);
   const columnCount = 2 * LANDMARK_COUNT;
   const values = new Uint16Array(costsS.length * columnCount);
+  const forwardBuffers = createTreeBuffers(costsS.length);
+  const reverseBuffers = createTreeBuffers(costsS.length);
   selectLandmarks(graph).forEach((landmark, landmarkIndex) => {
-    const timesToS = buildShortestPathTree(reverseTurns, costsS, landmark).timesS;
-    const timesFromS = buildShortestPathTree(turns, costsS, landmark).timesS;
+    const timesToS = buildShortestPathTree(reverseTurns, costsS, landmark, reverseBuffers).timesS;
+    const timesFromS = buildShortestPathTree(turns, costsS, landmark, forwardBuffers).timesS;
     for (let edge = 0; edge < costsS.length; edge++) {
       const index = edge * columnCount + 2 * landmarkIndex;
       values[index] = toTableValue(timesToS[edge]);

@@ -1,7 +1,7 @@
 import { getEdgeRoad, isMainRoad, UNLIMITED_REACH_S, type RoadGraph } from '@functions/dataset/road-graph';
 import { addAccessPenalties, buildBaseCosts } from '@functions/routing/path-search/base-costs';
 import { sampleEdges } from '../traffic/trip-sampling';
-import { buildShortestPathTree, type ShortestPathTree } from './shortest-path-tree';
+import { buildShortestPathTree, createTreeBuffers, type ShortestPathTree } from './shortest-path-tree';
 
 const TREE_COUNT = 128;
 
@@ -10,13 +10,14 @@ function raiseReach(
   reachS: Uint16Array,
   edgeFreeFlowS: Float32Array,
   { parents, settledEdges }: ShortestPathTree,
+  { depthsS, heightsS }: Record<'depthsS' | 'heightsS', Float32Array>,
 ): void {
-  const depthsS = new Float32Array(parents.length);
+  depthsS.fill(0);
   for (let index = 1; index < settledEdges.length; index++) {
     const edge = settledEdges[index];
     depthsS[edge] = depthsS[parents[edge]] + edgeFreeFlowS[edge];
   }
-  const heightsS = new Float32Array(parents.length);
+  heightsS.fill(0);
   for (let index = settledEdges.length - 1; index > 0; index--) {
     const edge = settledEdges[index];
     const heightS = heightsS[edge] + edgeFreeFlowS[edge];
@@ -31,13 +32,12 @@ export function estimateEdgeReach(graph: RoadGraph, durationScenarios: Float32Ar
   const { turns, reverseTurns } = buildBaseCosts(graph);
   const costScenarios = durationScenarios.map((durationsS) => addAccessPenalties(graph, durationsS));
   const reachS = new Uint16Array(graph.edgeLink.length);
+  const buffers = createTreeBuffers(reachS.length);
+  const reachBuffers = { depthsS: new Float32Array(reachS.length), heightsS: new Float32Array(reachS.length) };
   sampleEdges(graph.edgeLengthM, TREE_COUNT).forEach((root, index) => {
     const costsS = costScenarios[Math.floor(index / 2) % costScenarios.length];
-    raiseReach(
-      reachS,
-      graph.edgeFreeFlowS,
-      buildShortestPathTree(index % 2 === 0 ? turns : reverseTurns, costsS, root),
-    );
+    const tree = buildShortestPathTree(index % 2 === 0 ? turns : reverseTurns, costsS, root, buffers);
+    raiseReach(reachS, graph.edgeFreeFlowS, tree, reachBuffers);
   });
 
   // A short cut that the sample used in one direction is one in the other too.

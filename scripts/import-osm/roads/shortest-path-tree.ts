@@ -10,24 +10,37 @@ export interface ShortestPathTree {
   settledEdges: Uint32Array;
 }
 
-/** Empty between calls. It is kept because an import builds hundreds of trees, and each would grow it again. */
-const queue = new BucketQueue();
+/** The arrays of one tree at a time. An import builds hundreds of trees, and new arrays for each would fill its memory. */
+interface TreeBuffers extends ShortestPathTree {
+  settledFlags: Uint8Array;
+  queue: BucketQueue;
+}
+
+export function createTreeBuffers(edgeCount: number): TreeBuffers {
+  return {
+    timesS: new Float64Array(edgeCount),
+    parents: new Int32Array(edgeCount),
+    settledEdges: new Uint32Array(edgeCount),
+    settledFlags: new Uint8Array(edgeCount),
+    queue: new BucketQueue(),
+  };
+}
 
 /**
  * Runs Dijkstra's algorithm over the whole graph. With reverse turns, times are from each edge to the root. Of two
- * paths that reach an edge within the same second, either may be kept.
+ * paths that reach an edge within the same second, either may be kept. The tree is valid until `buffers` is reused.
  */
 export function buildShortestPathTree(
   turns: CostedTurns,
   edgeDurationsS: Float32Array,
   root: number,
+  buffers: TreeBuffers,
 ): ShortestPathTree {
   const { edgeFirstTurn, turnEdge, turnDurationS } = turns;
-  const edgeCount = edgeDurationsS.length;
-  const timesS = new Float64Array(edgeCount).fill(Infinity);
-  const parents = new Int32Array(edgeCount).fill(-1);
-  const settledFlags = new Uint8Array(edgeCount);
-  const settledEdges = new Uint32Array(edgeCount);
+  const { timesS, parents, settledEdges, settledFlags, queue } = buffers;
+  timesS.fill(Infinity);
+  parents.fill(-1);
+  settledFlags.fill(0);
   let settledCount = 0;
   timesS[root] = 0;
   queue.clearEntries();

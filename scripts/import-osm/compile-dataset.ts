@@ -14,6 +14,7 @@ interface CompileOptions {
   isSample: boolean;
   /** Accepts a city with implausibly few roads, or with far fewer than in `outputDirectory`. */
   allowsFewerRoads: boolean;
+  /** The threads that run beside the one that builds the graphs. */
   threadCount: number;
   onWarnings?: (region: RegionId, warnings: string[]) => void;
 }
@@ -56,7 +57,7 @@ async function finishRegion(
 }
 
 /**
- * `compileRoads` needs most of the memory, so it runs for one region at a time. Meanwhile, the other threads finish the
+ * `compileRoads` needs a large heap, so one thread runs it for one region after another. Meanwhile, `pool` finishes the
  * earlier regions on typed arrays. The output is the same for any number of threads.
  */
 async function compileRegions(
@@ -67,17 +68,19 @@ async function compileRegions(
 ): Promise<Manifest['cities']> {
   const cityCounts: CityCounts[] = [];
   const completions: Promise<void>[] = [];
-  for (const region of REGION_IDS) {
-    const serializedParts = extracts.map((extract) => extract[region]);
-    const roads = await pool.runTask('compileRoads', directory, region, serializedParts);
-    if (!roads) continue;
-    options.onWarnings?.(region, roads.warnings);
-    const completion = finishRegion(pool, directory, roads, countSegments(cityCounts));
-    // Without a handler, a rejection before the `Promise.all` below would end the process.
-    completion.catch(noop);
-    completions.push(completion);
-    cityCounts.push(...roads.cityCounts);
-  }
+  await withWorkerPool(1, async (roadsPool) => {
+    for (const region of REGION_IDS) {
+      const serializedParts = extracts.map((extract) => extract[region]);
+      const roads = await roadsPool.runTask('compileRoads', directory, region, serializedParts);
+      if (!roads) continue;
+      options.onWarnings?.(region, roads.warnings);
+      const completion = finishRegion(pool, directory, roads, countSegments(cityCounts));
+      // Without a handler, a rejection before the `Promise.all` below would end the process.
+      completion.catch(noop);
+      completions.push(completion);
+      cityCounts.push(...roads.cityCounts);
+    }
+  });
 
   assertCitiesHaveRoads(cityCounts);
   if (!options.allowsFewerRoads) assertRoadLengthsArePlausible(cityCounts, options.outputDirectory);

@@ -2,13 +2,14 @@ import { findCity, listRegionCities, type CityId, type RegionId } from '@darbak/
 import { encodePolyline } from '@darbak/core/polyline';
 import { range, sumBy } from 'es-toolkit';
 import { writeDatasetFile, type CitySummary } from '@functions/dataset/dataset-files';
-import { getLinkPoints, listEquivalentEdges, type RoadGraph } from '@functions/dataset/road-graph';
+import { getLinkPoints, listEquivalentEdges, NO_SEGMENT, type RoadGraph } from '@functions/dataset/road-graph';
 import { mergeRegionElements } from './osm/extract';
 import { compilePlaces } from './places/compile-places';
 import { buildLandmarks } from './roads/build-landmarks';
 import { buildRoadGraph } from './roads/build-road-graph';
 import { estimateEdgeReach } from './roads/edge-reach';
 import { parseRoad } from './roads/road-tags';
+import { shareTypedArrays } from './shared-memory';
 import { buildSegmentGeometry } from './traffic/segment-geometry';
 import { getCongestedDurations } from './traffic/segment-loads';
 import { buildSegmentTable } from './traffic/segment-table';
@@ -22,6 +23,7 @@ export interface CityCounts extends Omit<CitySummary, 'firstSegmentId'> {
 /** The output of a region's first stage, and the input of the others. */
 export interface RegionRoads {
   region: RegionId;
+  /** Several threads read its arrays at once, so none may write to them. */
   graph: RoadGraph;
   segments: Segment[];
   placeWeights: EdgeWeights;
@@ -58,15 +60,18 @@ export function compileRoads(directory: string, region: RegionId, serializedPart
     const placeCount = places.filter((place) => findCity(place) === city).length;
     return { city, ...countRoads(graph, city), segmentCount: citySegments.length, placeCount };
   });
-  return { region, graph, segments, placeWeights: getPlaceWeights(graph, places), cityCounts, warnings };
+  const placeWeights = getPlaceWeights(graph, places);
+  return { region, graph: shareTypedArrays(graph), segments, placeWeights, cityCounts, warnings };
 }
 
-function assignSegmentIds(graph: RoadGraph, segments: Segment[], firstSegmentId: number): void {
+function getEdgeSegments(graph: RoadGraph, segments: Segment[], firstSegmentId: number): Int32Array {
+  const edgeSegment = new Int32Array(graph.edgeLink.length).fill(NO_SEGMENT);
   segments.forEach(({ edges }, index) => {
     for (const edge of edges.flatMap((original) => listEquivalentEdges(graph, original))) {
-      graph.edgeSegment[edge] = firstSegmentId + index;
+      edgeSegment[edge] = firstSegmentId + index;
     }
   });
+  return edgeSegment;
 }
 
 /** Writes the segment table, and the graph, whose reach depends on the segments' loads. */
@@ -76,7 +81,7 @@ export function compileTraffic(
   loads: { morningLoad: Float32Array; eveningLoad: Float32Array },
   firstSegmentId: number,
 ): void {
-  assignSegmentIds(graph, segments, firstSegmentId);
+  graph.edgeSegment = getEdgeSegments(graph, segments, firstSegmentId);
   const peakDurations = Object.values(loads).map((load) =>
     getCongestedDurations(graph, segments, load, PEAK_CONGESTION),
   );

@@ -12,7 +12,7 @@ import { readExtracts } from './read-extracts';
 import { FEWER_ROADS_OPTION } from './road-coverage';
 
 /** More threads would add memory use and little speed. */
-const MAX_THREAD_COUNT = 4;
+const MAX_THREAD_COUNT = 3;
 const MAX_WARNINGS_PER_REGION = 10;
 
 function parseCommandLine(): { paths: string[]; allowsFewerRoads: boolean } {

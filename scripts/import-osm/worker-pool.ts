@@ -22,7 +22,7 @@ export async function withWorkerPool<Result>(
   const bundleDirectory = mkdtempSync(join(tmpdir(), 'darbak-import-'));
   const filename = join(bundleDirectory, 'worker.js');
   // A worker thread cannot load TypeScript.
-  bundleServerCode(join(__dirname, 'worker.ts'), filename);
+  bundleServerCode('scripts/import-osm/worker.ts', filename);
   const piscina = new Piscina({ filename, minThreads: 0, maxThreads, idleTimeout: 0 });
   try {
     return await runTasks({

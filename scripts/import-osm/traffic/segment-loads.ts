@@ -1,15 +1,9 @@
 import { mean, meanBy, sumBy } from 'es-toolkit';
 import { listEquivalentEdges, type RoadClass, type RoadGraph, type TurnTable } from '@functions/dataset/road-graph';
 import { LOCAL_STREET_LOAD } from '@functions/speed-model/typical-congestion';
-import { buildShortestPathTree } from '../roads/shortest-path-tree';
+import { buildShortestPathTree, createTreeBuffers } from '../roads/shortest-path-tree';
 import type { Segment } from './segments';
-import {
-  getEdgeUsage,
-  getHomeWeights,
-  getTripShares,
-  sampleEdges,
-  type EdgeWeights,
-} from './trip-sampling';
+import { getEdgeUsage, getHomeWeights, fillTripShares, sampleEdges, type EdgeWeights } from './trip-sampling';
 
 interface Demand {
   homeWeights: EdgeWeights;
@@ -67,16 +61,17 @@ function getMeanTimeS(tripShares: Float32Array, timesS: Float64Array): number {
 
 /** Returns a function that measures the extra travel time of sampled trips, whose drivers avoid congested roads. */
 function createExtraTimeMeter(graph: RoadGraph, segments: Segment[], demand: Demand): (loads: number[]) => number {
+  const buffers = createTreeBuffers(graph.edgeLink.length);
   const samples = sampleEdges(demand.homeWeights, CALIBRATION_HOME_COUNT).map((home) => {
-    const { timesS } = buildShortestPathTree(demand.turns, graph.edgeFreeFlowS, home);
-    const tripShares = getTripShares(demand.placeWeights, timesS);
+    const { timesS } = buildShortestPathTree(demand.turns, graph.edgeFreeFlowS, home, buffers);
+    const tripShares = fillTripShares(new Float32Array(timesS.length), demand.placeWeights, timesS);
     return { home, tripShares, freeFlowTimeS: getMeanTimeS(tripShares, timesS) };
   });
 
   return (loads) => {
     const durationsS = getCongestedDurations(graph, segments, loads, CALIBRATION_CONGESTION);
     const congestedTimeS = sumBy(samples, ({ home, tripShares }) =>
-      getMeanTimeS(tripShares, buildShortestPathTree(demand.turns, durationsS, home).timesS),
+      getMeanTimeS(tripShares, buildShortestPathTree(demand.turns, durationsS, home, buffers).timesS),
     );
     return congestedTimeS / sumBy(samples, ({ freeFlowTimeS }) => freeFlowTimeS) - 1;
   };

@@ -3,7 +3,7 @@ import { range } from 'es-toolkit';
 import type { PlaceRecord } from '@functions/dataset/place-files';
 import { getEdgeRoad, isMainRoad, type RoadGraph, type TurnTable } from '@functions/dataset/road-graph';
 import { snapToRoad } from '@functions/dataset/snapping';
-import { buildShortestPathTree } from '../roads/shortest-path-tree';
+import { buildShortestPathTree, createTreeBuffers } from '../roads/shortest-path-tree';
 
 /** How many trips start or end on each edge, in arbitrary units. */
 export type EdgeWeights = Float32Array;
@@ -43,9 +43,12 @@ export function sampleEdges(weights: EdgeWeights, sampleCount: number): number[]
   return range(sampleCount).map((index) => findFloorIndex(weightsBefore, (totalWeight * (index + 0.5)) / sampleCount));
 }
 
-/** Returns the share of one origin's trips that ends on each edge, given the free-flow times from that origin. */
-export function getTripShares(destinationWeights: EdgeWeights, timesS: Float64Array): Float32Array {
-  const shares = new Float32Array(timesS.length);
+/** Sets `shares` to the share of one origin's trips that ends on each edge, given the free-flow times from it. */
+export function fillTripShares(
+  shares: Float32Array,
+  destinationWeights: EdgeWeights,
+  timesS: Float64Array,
+): Float32Array {
   let total = 0;
   for (let edge = 0; edge < shares.length; edge++) {
     shares[edge] = destinationWeights[edge] * Math.exp(-timesS[edge] / TRIP_DECAY_S);
@@ -63,9 +66,11 @@ export function getEdgeUsage(
   destinationWeights: EdgeWeights,
 ): Float32Array {
   const usage = new Float32Array(graph.edgeLink.length);
+  const flows = new Float32Array(usage.length);
+  const buffers = createTreeBuffers(usage.length);
   for (const origin of origins) {
-    const { timesS, parents, settledEdges } = buildShortestPathTree(turns, graph.edgeFreeFlowS, origin);
-    const flows = getTripShares(destinationWeights, timesS);
+    const { timesS, parents, settledEdges } = buildShortestPathTree(turns, graph.edgeFreeFlowS, origin, buffers);
+    fillTripShares(flows, destinationWeights, timesS);
     for (let index = settledEdges.length - 1; index >= 0; index--) {
       const edge = settledEdges[index];
       if (edge !== origin) flows[parents[edge]] += flows[edge];

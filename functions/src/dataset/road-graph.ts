@@ -53,7 +53,7 @@ export interface RoadGraph {
   linkRoad: Uint32Array;
   linkFirstPoint: Uint32Array;
   linkFirstEdge: Uint32Array;
-  /** An index into `CARRIAGEWAYS`; see snapping.ts. */
+  /** An index into `CARRIAGEWAYS`; see snapping-rules.ts. */
   linkCarriageway: Uint8Array;
   /** A serialized Flatbush index of the links' bounding boxes. */
   linkIndex: Uint8Array;

@@ -42,18 +42,21 @@ export function getPathPoints(graph: RoadGraph, { edges, startFraction, endFract
   return points.length > 1 ? points : [points[0], points[0]];
 }
 
-/** Returns the fraction of the length of `path` that lies on `links`, or 1 when it has no length. */
-export function getSharedFraction(graph: RoadGraph, path: EdgePath, links: Set<number>): number {
+/** Returns the fraction of the length of `path` whose links pass `isShared`, or 1 when it has no length. */
+export function getSharedFraction(graph: RoadGraph, path: EdgePath, isShared: (link: number) => boolean): number {
+  const { edges } = path;
   let lengthM = 0;
   let sharedLengthM = 0;
-  path.edges.forEach((edge, index) => {
-    const coveredM = graph.edgeLengthM[edge] * getCoveredFraction(path, index);
+  for (let index = 0; index < edges.length; index++) {
+    const coveredM = graph.edgeLengthM[edges[index]] * getCoveredFraction(path, index);
     lengthM += coveredM;
-    if (links.has(graph.edgeLink[edge])) sharedLengthM += coveredM;
-  });
+    if (isShared(graph.edgeLink[edges[index]])) sharedLengthM += coveredM;
+  }
   return lengthM === 0 ? 1 : sharedLengthM / lengthM;
 }
 
-export function getPathLinks(graph: RoadGraph, { edges }: EdgePath): Set<number> {
-  return new Set(edges.map((edge) => graph.edgeLink[edge]));
+/** Returns the fraction of the length of `path` that lies on the links of `other`. */
+export function getOverlapFraction(graph: RoadGraph, path: EdgePath, other: EdgePath): number {
+  const links = new Set(other.edges.map((edge) => graph.edgeLink[edge]));
+  return getSharedFraction(graph, path, (link) => links.has(link));
 }

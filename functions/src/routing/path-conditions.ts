@@ -73,7 +73,9 @@ export class PathEvaluator {
     const durationS = sumDurationsS(traversals);
     const usualDurationS = this.isObserved(speedModel) ? this.getDurationS(speedModel.getTypicalModel()) : durationS;
     const status = getRouteStatus({ hasClosure, lengthM, redLengthM, delayS, usualDurationS });
-    return { status, source: getSource(traversals, lengthM), lengthM, durationS, delayS, usualDurationS };
+    const source = getSource(traversals, lengthM);
+    const conditions = { status, source, lengthM, durationS, delayS, usualDurationS };
+    return source === 'live' && !this.hasRecentMeasurement(speedModel) ? { ...conditions, isForecast: true } : conditions;
   }
 
   /** Counts the edges that have a closure report, confirmed or not. */
@@ -134,6 +136,13 @@ export class PathEvaluator {
       const segmentId = this.graph.edgeSegment[edge];
       if (segmentId === NO_SEGMENT) return incidentsByEdge.has(edge);
       return liveSpeedsBySegment.has(segmentId) || incidentsBySegment.has(segmentId);
+    });
+  }
+
+  private hasRecentMeasurement(speedModel: SpeedModel): boolean {
+    return this.stretches.some(({ edge }) => {
+      const { source, isForecast } = speedModel.getEdgeSpeed(this.graph, edge);
+      return source === 'live' && !isForecast;
     });
   }
 

@@ -65,6 +65,12 @@ describe.each(['riyadh', 'medina'] as const)('a round trip with 20 stops in %s',
     expect(sumBy(route.legs, (leg) => leg[key])).toBe(route[key]);
   });
 
+  it('has a stop instruction at the end of each leg but the last', () => {
+    const legEndsM = range(1, 21).map((legCount) => sumBy(route.legs.slice(0, legCount), ({ lengthM }) => lengthM));
+    const stopInstructions = route.instructions.filter(({ type }) => type === 'stop');
+    expect(stopInstructions).toMatchObject(legEndsM.map((endM) => ({ offsetM: expect.closeTo(endM, -1) })));
+  });
+
   it('gets the same duration as a saved route', async () => {
     const state = createRegionState(sampleDataset, city, RUSH_HOUR_MS);
     const evaluation = await evaluatePolyline(route.polyline, async () => state);

@@ -1,4 +1,5 @@
 import { SECOND_MS } from '@darbak/core/time';
+import { inRange } from 'es-toolkit';
 import { getPathEnd, type EdgePath } from '../dataset/edge-path';
 import { listOriginDepartures, listStopDepartures } from './departures';
 import type { Itinerary } from './itinerary';
@@ -15,17 +16,11 @@ export function createFirstTrip(network: Network, itinerary: Itinerary): Trip {
   return { network, departures: listOriginDepartures(network, itinerary), arrivals: itinerary.waypoints[0].arrivals };
 }
 
-export function createOnwardTrip(network: Network, stopPositions: Arrival[], arrivals: Arrival[]): Trip {
+function createOnwardTrip(network: Network, stop: Arrival, arrivals: Arrival[]): Trip {
   const { graph } = network;
-  const isJustBehind = ({ edge, fraction }: Arrival, stop: Arrival): boolean =>
-    edge === stop.edge &&
-    fraction < stop.fraction &&
-    (stop.fraction - fraction) * graph.edgeLengthM[edge] <= SAME_STOP_DISTANCE_M;
-  return {
-    network,
-    departures: stopPositions.flatMap((stop) => listStopDepartures(graph, stop)),
-    arrivals: arrivals.map((arrival) => stopPositions.find((stop) => isJustBehind(arrival, stop)) ?? arrival),
-  };
+  const isJustBehind = ({ edge, fraction }: Arrival): boolean =>
+    edge === stop.edge && inRange((stop.fraction - fraction) * graph.edgeLengthM[edge], SAME_STOP_DISTANCE_M);
+  return { network, departures: listStopDepartures(graph, stop), arrivals: arrivals.some(isJustBehind) ? [stop] : arrivals };
 }
 
 /** Returns the fastest leg to each waypoint in turn, each in the traffic of the time at which it starts. */
@@ -40,9 +35,7 @@ export function planLegs(
   for (const { arrivals, stayS } of itinerary.waypoints) {
     const network = getNetwork(timeMs);
     const previous = legs.at(-1);
-    const trip = previous
-      ? createOnwardTrip(network, [getPathEnd(previous)], arrivals)
-      : createFirstTrip(network, itinerary);
+    const trip = previous ? createOnwardTrip(network, getPathEnd(previous), arrivals) : createFirstTrip(network, itinerary);
     const leg = removeHighwayDetours(network, searchFastestPath(trip, buffers).fastest);
     legs.push(leg);
     timeMs += (getPathDurationS(network, leg) + stayS) * SECOND_MS;

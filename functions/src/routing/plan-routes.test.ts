@@ -60,6 +60,16 @@ describe('usualDurationS', () => {
   });
 });
 
+it.each([
+  [0, undefined],
+  [30, true],
+])('gives a departure %d minutes after a measured jam the isForecast %s', (minutes, expected) => {
+  const jam = createJam(commute);
+  for (const speed of jam.liveSpeedsBySegment.values()) speed.corroboratedAtMs = RUSH_HOUR_MS;
+  const { source, isForecast } = replanRoute(COMMUTE, commute, RUSH_HOUR_MS + minutes * MINUTE_MS, jam);
+  expect({ source, isForecast }).toEqual({ source: 'live', isForecast: expected });
+});
+
 it('forecasts the duration that a later departure on the same path gets', () => {
   expect(commute.forecast[6].durationS).toBe(replanRoute(COMMUTE, commute, RUSH_HOUR_MS + 3 * HOUR_MS).durationS);
 });

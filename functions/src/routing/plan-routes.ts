@@ -5,7 +5,7 @@ import { decodePolyline } from '@darbak/core/polyline';
 import { getTravelTimeS } from '@darbak/core/speed';
 import { MINUTE_MS, SECOND_MS } from '@darbak/core/time';
 import { sortBy, sumBy } from 'es-toolkit';
-import { getPathLinks, getSharedFraction, type EdgePath } from '../dataset/edge-path';
+import { getOverlapFraction, type EdgePath } from '../dataset/edge-path';
 import type { RoadGraph } from '../dataset/road-graph';
 import { Refusal } from '../refusal';
 import { describeRoute } from './describe-route';
@@ -84,9 +84,8 @@ function findRecommendedPaths(query: RouteQuery): TimedPath[] {
 
 /** Returns the index at which `preferredLegs` replace their equal among `paths`, or else join them as the last. */
 function getPreferredIndex(graph: RoadGraph, paths: TimedPath[], preferredLegs: EdgePath[]): number {
-  const linkSets = preferredLegs.map((leg) => getPathLinks(graph, leg));
   const index = paths.findIndex(({ legs }) =>
-    legs.every((leg, legIndex) => getSharedFraction(graph, leg, linkSets[legIndex]) >= SAME_PATH_FRACTION),
+    legs.every((leg, legIndex) => getOverlapFraction(graph, leg, preferredLegs[legIndex]) >= SAME_PATH_FRACTION),
   );
   return index === -1 ? Math.min(paths.length, MAX_ALTERNATIVE_COUNT) : index;
 }

@@ -30,7 +30,10 @@ function createStateCache(context: Context): (region: RegionId, request: StateRe
 
   return async (region, { departAt, hasNewReports }) => {
     const maxAgeMs = hasNewReports ? MIN_REREAD_INTERVAL_MS : undefined;
-    const observations = await observationCache.getObservations(region, maxAgeMs);
+    const pendingObservations = observationCache.getObservations(region, maxAgeMs);
+    // On a cold start, the graph loads while Firestore answers.
+    context.getDataset().getGraph(region);
+    const observations = await pendingObservations;
     const departAtMs = departAt ? Date.parse(departAt) : context.getNowMs();
     const key = `${region}/${floorToMinute(departAtMs)}`;
     const cached = states.get(key);

@@ -44,9 +44,11 @@ function listLegStretches(graph: RoadGraph, leg: EdgePath, legIndex: number): St
 }
 
 export function listStretches(graph: RoadGraph, legs: EdgePath[]): Stretch[] {
-  return legs.flatMap((leg, legIndex) => {
-    const stretches = listLegStretches(graph, leg, legIndex);
-    if (legIndex > 0) stretches[0].turnDurationS += getTurnaroundDurationS(graph, legs[legIndex - 1], leg);
-    return stretches;
+  const stretches: Stretch[] = [];
+  legs.forEach((leg, legIndex) => {
+    const legStretches = listLegStretches(graph, leg, legIndex);
+    if (legIndex > 0) legStretches[0].turnDurationS += getTurnaroundDurationS(graph, legs[legIndex - 1], leg);
+    stretches.push(...legStretches);
   });
+  return stretches;
 }

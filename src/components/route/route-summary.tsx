@@ -24,7 +24,7 @@ export function RouteSummary({ route }: { route: Route }): ReactNode {
       </Row>
       <Row justifyContent="space-between" flexWrap="wrap" rowGap={0}>
         <Text variant="label">{joinFacts(formatDistance(route.lengthM), arrival)}</Text>
-        <Text variant="caption">{t(`common.source.${route.source}`)}</Text>
+        <Text variant="caption">{t(`map.sources.${route.isForecast ? 'forecast' : route.source}`)}</Text>
       </Row>
       <Text variant="caption">{describeConditions(route)}</Text>
     </View>

@@ -1,12 +1,10 @@
-import { getPathLinks, getSharedFraction, type EdgePath } from '../../dataset/edge-path';
+import { getSharedFraction, type EdgePath } from '../../dataset/edge-path';
 import type { RoadGraph } from '../../dataset/road-graph';
-import { getBaseCosts } from './base-costs';
 import { searchFastestPath } from './fastest-path';
-import type { ForwardSearch } from './forward-search';
 import { removeHighwayDetours } from './highway-detours';
 import { getPathDurationS } from './path-costs';
+import { PlateauSearch } from './plateau-search';
 import type { SearchBuffers } from './search-buffers';
-import { NO_EDGE, toRootMarker } from './search-tree';
 import type { Trip } from './trip';
 
 export const MAX_ALTERNATIVE_COUNT = 2;
@@ -15,58 +13,27 @@ const MAX_SHARED_FRACTION = 0.7;
 /** The share of the trip's duration that an alternative's plateau must take. */
 const MIN_PLATEAU_FRACTION = 0.08;
 
-/**
- * Finds paths of up to `maxCostS`, cheapest first, by the plateau method. A plateau is a stretch that lies both in the
- * tree of fastest paths from the origin and in the tree of fastest paths to the destination. A path through a long
- * plateau has no pointless detour. The backward search stays inside the forward tree, whose costs are its exact bound.
- */
-class PlateauSearch {
+/** The paths that have been accepted. Bit `i` of a link's mask is set when path `i` uses the link. */
+class DistinctPaths {
+  readonly paths: EdgePath[] = [];
+
   constructor(
-    private readonly trip: Trip,
-    private readonly forward: ForwardSearch,
-    private readonly buffers: SearchBuffers,
-    private readonly maxCostS: number,
+    private readonly graph: RoadGraph,
+    private readonly linkPathMasks: Uint8Array,
   ) {
-    buffers.backwardTree.clearLabels();
-    trip.arrivals.forEach(({ edge, fraction }, index) =>
-      this.relaxEdge(edge, toRootMarker(index), fraction * trip.network.edgeCosts.getCostS(edge), 0),
+    linkPathMasks.fill(0);
+  }
+
+  addPath(path: EdgePath): void {
+    for (const edge of path.edges) this.linkPathMasks[this.graph.edgeLink[edge]] |= 1 << this.paths.length;
+    this.paths.push(path);
+  }
+
+  isDistinct(path: EdgePath): boolean {
+    const { graph, linkPathMasks } = this;
+    return this.paths.every(
+      (_, index) => getSharedFraction(graph, path, (link) => (linkPathMasks[link] & (1 << index)) !== 0) <= MAX_SHARED_FRACTION,
     );
-  }
-
-  findNextPath(minPlateauS: number): EdgePath | null {
-    const { graph, edgeCosts } = this.trip.network;
-    const { backwardTree: tree, forwardTree, plateauDurationsS } = this.buffers;
-    const { edgeFirstTurn, turnEdge, turnDurationS: turnCostsS } = getBaseCosts(graph).reverseTurns;
-    const { turnDurationS } = graph.reverseTurns;
-
-    for (let edge = tree.popEdge(Infinity); edge !== NO_EDGE; edge = tree.popEdge(Infinity)) {
-      for (let turn = edgeFirstTurn[edge]; turn < edgeFirstTurn[edge + 1]; turn++) {
-        const previous = turnEdge[turn];
-        if (forwardTree.costsS[previous] === Infinity) continue;
-        const edgeCostS = edgeCosts.getCostS(previous);
-        const isOnPlateau = forwardTree.parents[edge] === previous;
-        const plateauS = isOnPlateau ? plateauDurationsS[edge] + turnDurationS[turn] + edgeCostS : 0;
-        this.relaxEdge(previous, edge, tree.costsS[edge] + turnCostsS[turn] + edgeCostS, plateauS);
-      }
-      const next = tree.parents[edge];
-      const completesPlateau = plateauDurationsS[edge] > minPlateauS && plateauDurationsS[next] <= minPlateauS;
-      if (completesPlateau) return this.getPathThrough(edge, next);
-    }
-    return null;
-  }
-
-  private relaxEdge(edge: number, parent: number, costS: number, plateauS: number): void {
-    const { backwardTree, forwardTree, plateauDurationsS } = this.buffers;
-    const totalCostS = forwardTree.costsS[edge] + costS;
-    if (totalCostS > this.maxCostS || costS >= backwardTree.costsS[edge]) return;
-    backwardTree.setLabel(edge, parent, costS, totalCostS);
-    plateauDurationsS[edge] = plateauS;
-  }
-
-  private getPathThrough(edge: number, next: number): EdgePath {
-    const { edges, startFraction } = this.forward.getPathTo(edge);
-    const tail = this.buffers.backwardTree.traceToRoot(next);
-    return { edges: edges.concat(tail.edges), startFraction, endFraction: this.trip.arrivals[tail.rootIndex].fraction };
   }
 }
 
@@ -81,24 +48,21 @@ export function findPaths(trip: Trip, buffers: SearchBuffers): EdgePath[] {
   const { graph } = network;
   const { search, bound, fastest } = searchFastestPath(trip, buffers);
   const durationS = getPathDurationS(network, fastest);
-  const paths = [removeHighwayDetours(network, fastest)];
-  const linkSets = [getPathLinks(graph, paths[0])];
-  const isDistinct = (path: EdgePath): boolean =>
-    linkSets.every((links) => getSharedFraction(graph, path, links) <= MAX_SHARED_FRACTION);
+  const distinctPaths = new DistinctPaths(graph, buffers.linkPathMasks);
+  distinctPaths.addPath(removeHighwayDetours(network, fastest));
 
   // At rush hour the lower bound is half of the true cost. Alternatives need not be the best, so an estimate serves.
-  bound.scaleToEstimate(fastest.edges[0], fastest.costS);
+  bound.setScale(fastest.costS / Math.max(1, bound.getBoundS(fastest.edges[0])));
   const maxCostS = fastest.costS + durationS * MAX_EXTRA_TIME_FRACTION;
   search.extendTree(maxCostS);
 
   const plateaus = new PlateauSearch(trip, search, buffers, maxCostS);
-  while (paths.length <= MAX_ALTERNATIVE_COUNT) {
+  while (distinctPaths.paths.length <= MAX_ALTERNATIVE_COUNT) {
     const found = plateaus.findNextPath(durationS * MIN_PLATEAU_FRACTION);
     if (!found) break;
-    const path = isDistinct(found) && removeHighwayDetours(network, found);
-    if (!path || !isDistinct(path) || hasLoop(graph, path)) continue;
-    paths.push(path);
-    linkSets.push(getPathLinks(graph, path));
+    const path = distinctPaths.isDistinct(found) && removeHighwayDetours(network, found);
+    if (!path || !distinctPaths.isDistinct(path) || hasLoop(graph, path)) continue;
+    distinctPaths.addPath(path);
   }
-  return paths;
+  return distinctPaths.paths;
 }

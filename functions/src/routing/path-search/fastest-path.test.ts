@@ -9,7 +9,7 @@ import { getDijkstraCostS } from '@test/support/dijkstra';
 import { createClosure } from '@test/support/routing';
 import { sampleDataset } from '@test/support/sample-dataset';
 import { uniq } from 'es-toolkit';
-import { getPathEnd, getPathLinks, getSharedFraction } from '../../dataset/edge-path';
+import { getPathEnd, getOverlapFraction } from '../../dataset/edge-path';
 import { createItinerary } from '../itinerary';
 import { createFirstTrip } from '../plan-legs';
 import { createRegionState } from '../region-state';
@@ -63,7 +63,7 @@ describe('alternatives', () => {
 
   it('share at most 70% with the fastest path', () => {
     const fractions = pathSets.flatMap(([fastest, ...others]) =>
-      others.map((path) => getSharedFraction(graph, path, getPathLinks(graph, fastest))),
+      others.map((path) => getOverlapFraction(graph, path, fastest)),
     );
     expect(Math.max(...fractions)).toBeLessThanOrEqual(0.7);
   });

@@ -6,7 +6,7 @@ import type { SearchBuffers } from './search-buffers';
 import { UNPRUNED_EDGE_COUNT } from './tree-search';
 import type { Trip } from './trip';
 
-export interface SearchResult {
+interface SearchResult {
   search: ForwardSearch;
   bound: RemainingCostBound;
   fastest: CostedPath;

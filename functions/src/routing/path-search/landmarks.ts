@@ -63,9 +63,9 @@ export class RemainingCostBound {
     return (bound * this.unitS) | 0;
   }
 
-  /** Scales later results up, so that the one for `edge` is about `estimateS`. They are then no longer lower bounds. */
-  scaleToEstimate(edge: number, estimateS: number): void {
-    this.unitS *= clamp(estimateS / (this.getBoundS(edge) + 1), 1, MAX_SCALE);
+  /** Multiplies later results by `scale`, up to `MAX_SCALE`. Above 1, they are estimates and no longer bounds. */
+  setScale(scale: number): void {
+    this.unitS = LANDMARK_UNIT_S * clamp(scale, 1, MAX_SCALE);
   }
 
   private getApproachCostS(edge: number): number {

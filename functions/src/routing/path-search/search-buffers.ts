@@ -9,6 +9,7 @@ export interface SearchBuffers {
   /** 1 for an edge that is searched whatever its reach. */
   unprunedFlags: Uint8Array;
   plateauDurationsS: Float32Array;
+  linkPathMasks: Uint8Array;
 }
 
 const idleBuffersByGraph = new WeakMap<RoadGraph, SearchBuffers>();
@@ -21,6 +22,7 @@ export function createSearchBuffers(graph: RoadGraph): SearchBuffers {
     approachTree: new SearchTree(edgeCount),
     unprunedFlags: new Uint8Array(edgeCount),
     plateauDurationsS: new Float32Array(edgeCount),
+    linkPathMasks: new Uint8Array(graph.linkRoad.length),
   };
 }
 

@@ -50,6 +50,8 @@ export type RouteSpan = z.infer<typeof routeSpanSchema>;
 export const routeConditionsSchema = z.object({
   status: trafficLevelSchema,
   source: speedSourceSchema,
+  /** True when `source` is `live`, but the measurements will be old by the time of departure. */
+  isForecast: z.boolean().optional(),
   lengthM: z.number(),
   /** Driving time, without the stays at stops. */
   durationS: z.number(),

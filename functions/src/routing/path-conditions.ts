@@ -75,7 +75,9 @@ export class PathEvaluator {
     const status = getRouteStatus({ hasClosure, lengthM, redLengthM, delayS, usualDurationS });
     const source = getSource(traversals, lengthM);
     const conditions = { status, source, lengthM, durationS, delayS, usualDurationS };
-    return source === 'live' && !this.hasRecentMeasurement(speedModel) ? { ...conditions, isForecast: true } : conditions;
+    return source === 'live' && !this.hasRecentMeasurement(speedModel)
+      ? { ...conditions, isForecast: true }
+      : conditions;
   }
 
   /** Counts the edges that have a closure report, confirmed or not. */

@@ -20,7 +20,11 @@ function createOnwardTrip(network: Network, stop: Arrival, arrivals: Arrival[]):
   const { graph } = network;
   const isJustBehind = ({ edge, fraction }: Arrival): boolean =>
     edge === stop.edge && inRange((stop.fraction - fraction) * graph.edgeLengthM[edge], SAME_STOP_DISTANCE_M);
-  return { network, departures: listStopDepartures(graph, stop), arrivals: arrivals.some(isJustBehind) ? [stop] : arrivals };
+  return {
+    network,
+    departures: listStopDepartures(graph, stop),
+    arrivals: arrivals.some(isJustBehind) ? [stop] : arrivals,
+  };
 }
 
 /** Returns the fastest leg to each waypoint in turn, each in the traffic of the time at which it starts. */
@@ -35,7 +39,9 @@ export function planLegs(
   for (const { arrivals, stayS } of itinerary.waypoints) {
     const network = getNetwork(timeMs);
     const previous = legs.at(-1);
-    const trip = previous ? createOnwardTrip(network, getPathEnd(previous), arrivals) : createFirstTrip(network, itinerary);
+    const trip = previous
+      ? createOnwardTrip(network, getPathEnd(previous), arrivals)
+      : createFirstTrip(network, itinerary);
     const leg = removeHighwayDetours(network, searchFastestPath(trip, buffers).fastest);
     legs.push(leg);
     timeMs += (getPathDurationS(network, leg) + stayS) * SECOND_MS;

@@ -32,7 +32,8 @@ class DistinctPaths {
   isDistinct(path: EdgePath): boolean {
     const { graph, linkPathMasks } = this;
     return this.paths.every(
-      (_, index) => getSharedFraction(graph, path, (link) => (linkPathMasks[link] & (1 << index)) !== 0) <= MAX_SHARED_FRACTION,
+      (_, index) =>
+        getSharedFraction(graph, path, (link) => (linkPathMasks[link] & (1 << index)) !== 0) <= MAX_SHARED_FRACTION,
     );
   }
 }

@@ -59,4 +59,3 @@ export class PlateauSearch {
     return { edges: edges.concat(tail.edges), startFraction, endFraction: this.trip.arrivals[tail.rootIndex].fraction };
   }
 }
-

@@ -30,11 +30,17 @@ describe('addresses', () => {
     'RRRD2929 شارع قريش حي السلامة',
     'الرياض - السلامه - ش قريش - فيلا 27',
     'قريش السلامة',
+    'الرياض السلامة شارع قريش',
     'Quraish St, As Salamah, Riyadh 12263, Saudi Arabia',
     'Salama Dist (Qureish Street)',
     'شارع قريس، حي السلامة، خلف الخزان',
   ])('"%s" gives the part of the street in the district', (query) => {
     expect(getDistanceM(findFirstRow(PLACES, query), getOffsetPoint([0, 8]))).toBeLessThan(100);
+  });
+
+  it('reads a second name as the district when a cross street has that name too', () => {
+    const places = [...PLACES, createStreet('شارع السلامة', [-1, 15], [1, 15])];
+    expect(findFirstRow(places, 'شارع قريش بالسلامة')).toMatchObject({ name: 'شارع قريش', distanceM: 8000 });
   });
 
   it('selects between streets of one name by the district', () => {
@@ -110,7 +116,7 @@ describe('junctions', () => {
     'تقاطع قريش مع حراء',
     'تقاطع شارع حراء وشارع قريش',
     'تقاطع قريش وحراء',
-    'قريش مع حراء',
+    'قريش مع حراء', 'اشارة قريش مع حراء',
     'Hira St & Quraish St',
   ])('"%s" gives the crossing', (query) => {
     expect(getDistanceM(findFirstRow(PLACES, query), getOffsetPoint([0, 10]))).toBeLessThan(100);

@@ -31,6 +31,8 @@ const MAX_SAME_WORDS_COUNT = 6;
 const MAX_ANCHOR_COUNT = 10;
 
 const POSTCODE_RADIUS_M = 2000;
+/** A town's name counts for more as part of a place's name («أمانة جدة») than as its location. */
+const TOWN_QUALITY = 0.9;
 const TOWN_MARGIN_M = 9000;
 const EXTENTS = {
   street: { minRadiusM: 150, maxRadiusM: 150, marginM: 900 },
@@ -73,7 +75,7 @@ function createAnchor(index: PlaceIndex, query: ParsedQuery, match: Match): Anch
 
 function listTownAnchors({ towns, words }: ParsedQuery): Anchor[] {
   return towns.map(({ town: { type, centre, radiusM }, mask }) => {
-    const score = getWeight(words, mask);
+    const score = TOWN_QUALITY * getWeight(words, mask);
     return { type, placeId: undefined, centre, mask, looseMask: 0, score, radiusM, marginM: TOWN_MARGIN_M };
   });
 }

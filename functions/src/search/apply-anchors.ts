@@ -49,6 +49,7 @@ export class AnchorApplier {
   private readonly stages: Record<SubjectType, Anchor[][]>;
   /** The words that only one name can account for. Two may share a title, as in «تقاطع الملك فهد والملك عبدالله». */
   private readonly exclusiveMask: WordMask;
+  private readonly districtMasks: Set<WordMask>;
   private readonly marginScale: number;
 
   constructor(
@@ -61,6 +62,7 @@ export class AnchorApplier {
       ANCHOR_STAGES[subjectType].map((types) => anchors.filter(({ type }) => types.includes(type)));
     this.stages = { street: listStages('street'), district: listStages('district'), place: listStages('place') };
     this.exclusiveMask = getMask(query.words.filter(({ weight, isHead }) => weight > WEAK_WEIGHT && !isHead));
+    this.districtMasks = new Set(anchors.filter(({ type }) => type === 'district').map(({ mask }) => mask & this.exclusiveMask));
     this.marginScale = isRelaxed ? RELAXED_MARGIN_SCALE : 1;
   }
 
@@ -76,11 +78,13 @@ export class AnchorApplier {
     return match;
   }
 
-  private isApplicable({ mask, subject }: AnchoredMatch, anchor: Anchor): boolean {
+  private isApplicable({ mask, subject, pointId }: AnchoredMatch, anchor: Anchor): boolean {
     if ((anchor.mask & ~mask) === 0 || anchor.mask & mask & this.exclusiveMask) return false;
     // A landmark or a cross street follows what it locates. A district may also precede it.
-    const mustFollow = anchor.type === 'place' || (anchor.type === 'street' && this.query.isJunction);
-    return !mustFollow || anchor.mask > subject.mask;
+    if (anchor.type === 'place') return anchor.mask > subject.mask;
+    if (anchor.type !== 'street' || pointId !== null) return true;
+    // In «شارع سدير السويدي», the second name is the district rather than its main street.
+    return anchor.mask > subject.mask && (this.query.isJunction || !this.districtMasks.has(anchor.mask & this.exclusiveMask));
   }
 
   private findNearestPoint({ subject, pointId }: AnchoredMatch, anchor: Anchor): NearestPoint | null {

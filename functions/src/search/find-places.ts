@@ -4,12 +4,12 @@ import type { LatLng } from '@darbak/core/geo';
 import { PLACE_KINDS, type PlaceCategory, type PlaceKind } from '@darbak/core/place-kinds';
 import { orderBy } from 'es-toolkit';
 import { PROMINENCE } from '../dataset/place-files';
-import { FULL_COVERAGE, matchPhrases } from './match-phrases';
+import { FULL_COVERAGE, isExactMatch, matchPhrases } from './match-phrases';
 import { KIND_IDS } from './name-words';
 import { getSoughtKinds, parseQuery, type ParsedQuery } from './parse-query';
 import { getKind, listPlacesOfKinds, type LocatedPlace, type PlaceIndex } from './place-index';
 import { rankCandidates } from './rank-candidates';
-import { isAnchored, selectAnswer } from './select-answer';
+import { selectAnswer } from './select-answer';
 import { findSuggestedCity } from './suggested-city';
 
 export interface FoundPlaces {
@@ -85,7 +85,8 @@ function findByText(index: PlaceIndex, request: SearchRequest, text: string, rad
   const { places, namedPlace, mostRelevant, isApproximate } = answer;
   if (suggestedCity && findCity(index.locations.getPoint(mostRelevant.pointId)) !== suggestedCity) {
     // The query means something in another city. Only places here that have all of its words are worth listing.
-    return { ...NO_PLACES, places: isApproximate || isAnchored(mostRelevant) ? [] : places, suggestedCity };
+    const { subject } = mostRelevant.match;
+    return { ...NO_PLACES, places: subject.mask === query.mask && isExactMatch(subject) ? places : [], suggestedCity };
   }
   return { places, namedPlace, isApproximate, suggestedCity };
 }

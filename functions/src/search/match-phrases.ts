@@ -14,7 +14,7 @@ import {
   type WordMask,
 } from './parse-query';
 import { getKind, type PlaceIndex } from './place-index';
-import { listWordVariants } from './word-variants';
+import { listWordVariants, QUALITY } from './word-variants';
 
 /** A place, and the words of the query that it accounts for. */
 export interface Match {
@@ -54,6 +54,11 @@ const PRIORITY_PER_METRE = 1e-6;
 /** A cheap estimate of relevance, which decides what is dropped when there are too many matches. */
 export function getMatchPriority(score: number, coverage: number, prominence: number): number {
   return score * (1 + (coverage + prominence) / 4);
+}
+
+/** True when the words match as typed or as synonyms, and not by prefix, sound or typo. */
+export function isExactMatch({ score, phrase, mask }: Match): boolean {
+  return score > QUALITY.joined * getWeight(phrase.words, mask);
 }
 
 function getKindFit(head: KindFilter | null, kind: PlaceKind): number {

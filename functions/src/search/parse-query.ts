@@ -64,11 +64,11 @@ export function getPostcodeTerm(postcode: string): string {
   return `${postcode.slice(0, 4)}0`;
 }
 
-/** A town's name counts at the end of a phrase («فندق الخبر»), and in English also at its start ("Jeddah hotels"). */
+/** A town's name counts at the end of a phrase («فندق الخبر») or at its start ("Jeddah hotels"). */
 function findTownWords({ words }: Phrase): QueryWord[] {
-  const leadingWords = /^[a-z]/.test(words[0].stem) ? words.slice(0, 1) : [];
+  // «مدينة» and the «المدينة» of «المدينة الصناعية» are only the word for a city.
+  const leadingWords = words[0].stem === 'مدينه' ? [] : words.slice(0, 1);
   const spans = [words.slice(-2), words.slice(-1), leadingWords];
-  // Without its article, «المدينة» is only the word for a city.
   return spans.find((span) => findTown(joinStems(span)) && span[0].word !== 'مدينه') ?? [];
 }
 

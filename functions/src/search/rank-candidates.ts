@@ -3,12 +3,11 @@ import { PROMINENCE } from '../dataset/place-files';
 import { listAnchors } from './anchors';
 import { AnchorApplier, type AnchoredMatch } from './apply-anchors';
 import { listKindMatches } from './kind-matches';
-import { FULL_COVERAGE, matchPhrases, type Match } from './match-phrases';
+import { FULL_COVERAGE, isExactMatch, matchPhrases, type Match } from './match-phrases';
 import { WEAK_WEIGHT } from './name-words';
 import { getWeight, type ParsedQuery } from './parse-query';
 import { getKind, type LocatedPlace, type PlaceIndex } from './place-index';
 import { listSubjects } from './subjects';
-import { QUALITY } from './word-variants';
 
 export interface SearchScope {
   origin: LatLng;
@@ -43,9 +42,8 @@ function isPlausible(query: ParsedQuery, { subject, mask, looseMask }: AnchoredM
   if (subject.mask === subject.phrase.headMask) return mask !== subject.mask;
   const { words, mask: phraseMask, headMask } = subject.phrase;
   if ((mask & phraseMask) === phraseMask) return true;
-  const isExact = subject.score > QUALITY.joined * getWeight(words, subject.mask);
   return (
-    (isExact || subject.prominence >= PROMINENCE.notable) &&
+    (isExactMatch(subject) || subject.prominence >= PROMINENCE.notable) &&
     getWeight(words, mask & ~looseMask & ~headMask) > WEAK_WEIGHT &&
     getWeight(words, mask) >= MIN_PHRASE_SHARE * getWeight(words, phraseMask)
   );

@@ -69,6 +69,7 @@ describe('another city', () => {
     ['riyadh', 'طريق مكة', null],
     ['riyadh', 'مكة', 'mecca'],
     ['medina', 'الحرم', null],
+    ['riyadh', 'makkah haram', 'mecca'],
   ])('from %s, "%s" suggests %s', (city, query, expected) => {
     expect(searchFrom(city, query).suggestedCity).toBe(expected);
   });

@@ -11,6 +11,7 @@ import { getDistanceM, type LatLng } from '@darbak/core/geo';
 import { findPlaces } from './find-places';
 import { describePlace, type PlaceIndex } from './place-index';
 
+/** Extends `place` itself, which is faster than a copy. */
 export function addDistance(place: Place, origin: LatLng): SearchResult {
   return Object.assign(place, { distanceM: Math.round(getDistanceM(origin, place)) });
 }

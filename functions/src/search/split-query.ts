@@ -28,7 +28,7 @@ const ADDRESS_DETAILS = createWordPattern(
 );
 const ADDRESS_SIGNS = createWordPattern('شارع|طريق|حي|street|st|road|rd|district|dist|[a-z]{4}\\d{4}|\\d{5}');
 const POSTCODE = /(?<!\d)\d{5}(?!\d)/;
-const JUNCTION_WORDS = createWordPattern('تقاطع|تقاطعه|مع|intersection|junction|corner of|with|x');
+const JUNCTION_WORDS = createWordPattern('تقاطع|تقاطعه|(?:اشاره|كوبري|كبري)(?=.* مع )|مع|intersection|junction|corner of|with|x');
 const PUNCTUATION = /[,،؛;()|/\n&×]|\s[-–]|[-–]\s/g;
 const PREPOSITIONS = createWordPattern(
   'في|فرع|قرب|بالقرب من|(?:ال)?قريبه? من|جنب|بجانب|جوار|بجوار|عند|مقابل|خلف|ورا|داخل|حول|بعد|قبل|علي(?= (?:شارع|طريق|الدايري))|' +
@@ -58,11 +58,12 @@ export function splitQuery(query: string): SplitQuery {
       .split(PUNCTUATION)
       .map(tokenizeText),
   ).filter((tokens) => !tokens.every(isNumber));
+  const hasJunctionWord = text.search(JUNCTION_WORDS) >= 0;
   const postcode = POSTCODE.exec(text)?.[0] ?? null;
   return {
     parts: parts.length > 0 || postcode ? parts : [tokenizeText(query)],
     postcode,
-    hasPreposition: text.search(PREPOSITIONS) >= 0,
-    isJunction: text.search(JUNCTION_WORDS) >= 0 || /[&×]| and | و/.test(text),
+    hasPreposition: hasJunctionWord || text.search(PREPOSITIONS) >= 0,
+    isJunction: hasJunctionWord || /[&×]| and | و/.test(text),
   };
 }

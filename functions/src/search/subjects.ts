@@ -45,12 +45,17 @@ function penalizeWrongKind(index: PlaceIndex, match: Match): Match {
   return { ...match, score: match.score * (isAddressForPlace ? WRONG_ADDRESS_KIND_FACTOR : WRONG_KIND_FACTOR) };
 }
 
-/** In a longer query, the bare name of a district means the district, and not a shop or side street named after it. */
-function dropDistrictNamesakes(index: PlaceIndex, matches: Match[]): Match[] {
+/** In a longer query, the bare name of a district or town means that area, and not a shop or street named after it. */
+function dropAreaNamesakes(index: PlaceIndex, { towns, isJunction }: ParsedQuery, matches: Match[]): Match[] {
   const isDistrictName = ({ placeId, coreCoverage, looseMask }: Match): boolean =>
     coreCoverage >= FULL_COVERAGE && !looseMask && getKind(index, placeId) === 'district';
   const districtMasks = new Set(matches.filter(isDistrictName).map(({ mask }) => mask));
-  return matches.filter(({ mask, prominence }) => prominence >= PROMINENCE.notable || !districtMasks.has(mask));
+  return matches.filter(({ placeId, mask, prominence }) => {
+    const isStreet = getKind(index, placeId) === 'street';
+    if (isStreet && isJunction) return true;
+    if (towns.some((town) => town.mask === mask)) return false;
+    return !districtMasks.has(mask) || (!isStreet && prominence >= PROMINENCE.notable);
+  });
 }
 
 /** Keeps, for each place and set of words, the match of its best name, and of those the best `count`. */
@@ -75,7 +80,7 @@ export function listSubjects(index: PlaceIndex, query: ParsedQuery, matches: Mat
     .map((match) => penalizeWrongKind(index, match));
   const [complete, partial] = partition(subjects, ({ mask }) => mask === query.mask);
   const [streets, places] = partition(
-    dropDistrictNamesakes(index, partial),
+    dropAreaNamesakes(index, query, partial),
     ({ placeId }) => getKind(index, placeId) === 'street',
   );
   return complete.concat(selectBest(streets, MAX_PARTIAL_STREET_COUNT), selectBest(places, MAX_PARTIAL_COUNT));

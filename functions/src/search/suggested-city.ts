@@ -1,17 +1,23 @@
 import { findCity, type CityId } from '@darbak/core/cities';
 import type { LatLng } from '@darbak/core/geo';
 import { PROMINENCE } from '../dataset/place-files';
+import type { AnchoredMatch } from './apply-anchors';
 import { FULL_COVERAGE } from './match-phrases';
 import { joinStems } from './normalize';
-import type { ParsedQuery } from './parse-query';
+import type { ParsedQuery, WordMask } from './parse-query';
 import { getKind, type PlaceIndex } from './place-index';
 import { isAnchored, type Answer } from './select-answer';
 
-/** A city's name inside the name of a local place («طريق مكة», «بنك الرياض») does not refer to that city. */
+/** Returns the words that belong to the names of local places, as «مكة» does in «طريق مكة». */
+function getLocalNameMask({ subject, mask, townMask, looseMask }: AnchoredMatch): WordMask {
+  const { kindFit, phrase } = subject;
+  const isPhraseExplained = phrase.head ? kindFit > 0 : (mask & phrase.mask) === phrase.mask;
+  return isPhraseExplained ? mask & ~townMask & ~looseMask : 0;
+}
+
 function findNamedCity(query: ParsedQuery, answer: Answer | null): CityId | undefined {
-  const match = answer?.mostRelevant.match;
-  const nameMask = match && match.subject.kindFit > 0 ? match.mask & ~match.townMask & ~match.looseMask : 0;
-  return query.towns.findLast(({ mask }) => mask === query.mask || !(mask & nameMask))?.town.city;
+  const localNameMask = answer ? getLocalNameMask(answer.mostRelevant.match) : 0;
+  return query.towns.findLast(({ mask }) => mask === query.mask || !(mask & localNameMask))?.town.city;
 }
 
 /** True when the query is the whole name of a prominent place in this region. */

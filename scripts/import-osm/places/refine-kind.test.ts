@@ -12,6 +12,7 @@ it.each<[string, PlaceKind, PlaceKind]>([
   ['المدخل الرئيسي', 'hospital', 'clinic'],
   ['بنشر الأمانة', 'carRepair', 'tyres'],
   ['مغسلة النور للسيارات', 'laundry', 'carWash'],
+  ['مدرسة تعليم القيادة', 'school', 'government'],
   ['صيدلية النور', 'shop', 'pharmacy'],
   ['مسجد المستشفى', 'mosque', 'mosque'],
   ['محطة كهرباء', 'office', 'office'],

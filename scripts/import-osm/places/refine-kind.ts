@@ -36,7 +36,16 @@ const CAR_KINDS: [RegExp, PlaceKind][] = [
   [/تاجير.*سيار|rent.?a.?car|car rental/, 'carRental'],
   [/قطع (?:ال)?غيار|تشليح|(?:spare|auto) parts/, 'carParts'],
 ];
-const SHOP_NAME = /^(?:شركه|موسسه|مطابخ|gate \d)|كماليات|تخفيض/;
+/** Rows of the kinds to correct, a pattern over folded names, and the right kind. */
+const KIND_EXCEPTIONS: [PlaceKind[], RegExp, PlaceKind][] = [
+  [['carRepair'], /مغسله|مغاسل|غسيل/, 'carWash'],
+  [['carRepair'], /زيوت|اويل|\boil\b/, 'carService'],
+  [['metro'], /قطار (?!المشاعر)|railway|train/, 'train'],
+  [['park'], /كورنيش|واجهه.* البحريه|corniche|waterfront/, 'beach'],
+  [['school'], /قياده|driving/, 'government'],
+  [['bank'], /تحويل|money transfer|exchange/, 'exchange'],
+  [['mall', 'market'], /^(?:شركه|موسسه|مطابخ|gate \d)|كماليات|تخفيض/, 'shop'],
+];
 
 function findKind(rules: [RegExp, PlaceKind][], text: string): PlaceKind | undefined {
   return rules.find(([pattern]) => pattern.test(text))?.[1];
@@ -66,8 +75,5 @@ export function refineKind(taggedKind: PlaceKind, names: string[]): PlaceKind {
       (kind === 'hospital' ? 'clinic' : kind)
     );
   }
-  if (kind === 'carRepair' && /مغسله|مغاسل|غسيل/.test(text)) return 'carWash';
-  if (kind === 'metro' && /قطار (?!المشاعر)|railway|train/.test(text)) return 'train';
-  if (kind === 'park' && /كورنيش|واجهه.* البحريه|corniche|waterfront/.test(text)) return 'beach';
-  return (kind === 'mall' || kind === 'market') && SHOP_NAME.test(text) ? 'shop' : kind;
+  return KIND_EXCEPTIONS.find(([kinds, pattern]) => kinds.includes(kind) && pattern.test(text))?.[2] ?? kind;
 }

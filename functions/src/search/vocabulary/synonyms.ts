@@ -8,7 +8,7 @@ const NAME_WORDS =
   'بوابة باب gate, صالة ترمنال تيرمنال terminal, مدينة سيتي city, قرية village, نافورة fountain, ميناء port, ' +
   'مقبرة مقابر cemetery, مكتبة library, وزارة ministry, محكمة court, أمانة بلدية municipality, إمارة emirate, جوازات passports, ' +
   'معهد institute, مصنع factory, منتجع resort, مجمع complex compound كمباوند, بارك park, مياه ماء water, ساعة clock, ' +
-  'مطار airport, جامعة university, مستشفى hospital, مسجد جامع mosque masjid, سوق أسواق souq souk market, قطار train, ' +
+  'مطار airport, جامعة university, مستشفى hospital, مسجد جامع mosque masjid, سوق أسواق حراج souq souk market, قطار train, ' +
   'مول mall, فندق hotel, مطعم restaurant, صيدلية pharmacy, مدرسة مدارس school, حديقة garden, بنك مصرف bank, كافيه cafe, ' +
   'كورنيش corniche, شاطئ beach, نبوي prophet prophets, دائري ring, سريع expressway, قديم قديمة old, جديد جديدة new, دولي دولية international, وطني وطنية national, ' +
   'سعودي سعودية saudi, طبي طبية medical, تخصصي specialist specialized, عسكري عسكرية military, صناعية industrial, ' +

@@ -16,7 +16,7 @@ export const FILLER_WORDS = createStemSet(
 
 /** Titles and descriptions that distinguish little, so that a name matches almost as well without them. */
 export const WEAK_STEMS = createStemSet(
-  'ملك أمير أميرة إمام شيخ سماحة دكتور د مهندس خليفة سيدة أبو أبي مركز مجمع شركة مؤسسة محل محلات متجر مكتب مبنى وكالة ' +
+  'ملك أمير أميرة إمام شيخ سماحة دكتور د مهندس خليفة سيدة أبو أبي مركز مجمع شركة مؤسسة محل محلات متجر مكتب مبنى وكالة منطقة محافظة ' +
     'دولي دولية عام عامة فرعي سريع مكرمة منورة كبير تجاري شارع طريق حي ' +
     'king prince princess amir imam sheikh shaikh dr abu abi center centre complex company co shop store office ' +
     'international general expressway street st road rd district',

@@ -38,7 +38,7 @@ export const CHAINS: Partial<Record<PlaceKind, string[]>> = {
     'البنك السعودي الفرنسي, البنك الفرنسي, Banque Saudi Fransi, BSF',
   ],
   fuel: ['الدريس, Aldrees', 'ساسكو, Sasco', 'محطة نفط, Naft', 'محطة بترومين, بترومين, Petromin'],
-  carRepair: ['بترومين, Petromin'],
+  carService: ['بترومين, Petromin'],
   carRental: ['بدجت, Budget', 'ذيب, Theeb', 'يلو, الوفاق, Yelo', 'أفيس, Avis', 'هيرتز, Hertz', 'هانكو, Hanco'],
   carDealer: ['تويوتا, Toyota', 'هيونداي, هونداي, Hyundai', 'نيسان, Nissan'],
   bookshop: ['مكتبة جرير, جرير, Jarir'],

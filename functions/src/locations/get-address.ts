@@ -5,7 +5,7 @@ import { memoize } from 'es-toolkit';
 import type { Dataset } from '../dataset/dataset';
 import { createAddressFinder } from '../dataset/place-address';
 
-const getRegionFinders = memoize((dataset: Dataset) =>
+export const getRegionFinders = memoize((dataset: Dataset) =>
   memoize((region: RegionId) => createAddressFinder(dataset.readFile(region, 'addresses'))),
 );
 

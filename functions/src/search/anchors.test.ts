@@ -7,6 +7,7 @@ import {
   getOffsetPoint,
   runSearch,
 } from '@test/support/search-index';
+import { range } from 'es-toolkit';
 import { PROMINENCE } from '../dataset/place-files';
 
 const NEAR_BRANCH = createPlace('صيدلية النهدي', 'pharmacy', [-3, 0]);
@@ -116,7 +117,8 @@ describe('junctions', () => {
     'تقاطع قريش مع حراء',
     'تقاطع شارع حراء وشارع قريش',
     'تقاطع قريش وحراء',
-    'قريش مع حراء', 'اشارة قريش مع حراء',
+    'قريش مع حراء',
+    'اشارة قريش مع حراء',
     'Hira St & Quraish St',
   ])('"%s" gives the crossing', (query) => {
     expect(getDistanceM(findFirstRow(PLACES, query), getOffsetPoint([0, 10]))).toBeLessThan(100);
@@ -126,6 +128,12 @@ describe('junctions', () => {
     expect(runSearch(PLACES, { query: 'تقاطع قريش مع حراء' }).results).toMatchObject([
       { name: 'تقاطع شارع قريش مع شارع حراء', subkind: 'junction' },
     ]);
+  });
+
+  it('finds the junction when many streets have the second name', () => {
+    const namesakes = range(30).map((index) => createStreet('شارع أبي بكر', [20 + index, 0], [20 + index, 1]));
+    const road = { ...createStreet('طريق أبي بكر', [-1, 5], [1, 5]), prominence: PROMINENCE.wellKnown };
+    expect(findFirstRow([...PLACES, ...namesakes, road], 'قريش مع ابو بكر').subkind).toBe('junction');
   });
 
   it('marks the answer as approximate when the roads do not cross', () => {

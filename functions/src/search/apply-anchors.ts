@@ -62,7 +62,9 @@ export class AnchorApplier {
       ANCHOR_STAGES[subjectType].map((types) => anchors.filter(({ type }) => types.includes(type)));
     this.stages = { street: listStages('street'), district: listStages('district'), place: listStages('place') };
     this.exclusiveMask = getMask(query.words.filter(({ weight, isHead }) => weight > WEAK_WEIGHT && !isHead));
-    this.districtMasks = new Set(anchors.filter(({ type }) => type === 'district').map(({ mask }) => mask & this.exclusiveMask));
+    this.districtMasks = new Set(
+      anchors.filter(({ type }) => type === 'district').map(({ mask }) => mask & this.exclusiveMask),
+    );
     this.marginScale = isRelaxed ? RELAXED_MARGIN_SCALE : 1;
   }
 
@@ -84,7 +86,9 @@ export class AnchorApplier {
     if (anchor.type === 'place') return anchor.mask > subject.mask;
     if (anchor.type !== 'street' || pointId !== null) return true;
     // In «شارع سدير السويدي», the second name is the district rather than its main street.
-    return anchor.mask > subject.mask && (this.query.isJunction || !this.districtMasks.has(anchor.mask & this.exclusiveMask));
+    return (
+      anchor.mask > subject.mask && (this.query.isJunction || !this.districtMasks.has(anchor.mask & this.exclusiveMask))
+    );
   }
 
   private findNearestPoint({ subject, pointId }: AnchoredMatch, anchor: Anchor): NearestPoint | null {

@@ -46,8 +46,8 @@ const OUT_OF_ORDER_FACTOR = 0.8;
 const MAX_SPANNING_WORD_COUNT = 10;
 
 /** These bound the cost of a query. A short first phrase may name a chain, and needs room for all of its branches. */
-const MAX_NAME_COUNT = 100;
-const MAX_SUBJECT_NAME_COUNT = 600;
+const MAX_NAME_COUNT = 80;
+const MAX_SUBJECT_NAME_COUNT = 450;
 const MAX_CHAIN_WORD_COUNT = 4;
 const PRIORITY_PER_METRE = 1e-6;
 

@@ -13,13 +13,14 @@ const ARABIC_ARTICLE = /^(?:[وب]?ال|لل)(?:ال(?=...))?(?=..)/;
 const LATIN_ARTICLE = /^[ae]l(?=...)/;
 const ARTICLE_WORDS = new Set(['ال', 'al', 'el', 'the', 'ar', 'as', 'ash', 'at', 'ath', 'az', 'ad', 'adh', 'an']);
 /** First halves of names that people write as one word or two. */
-const COMPOUND_PREFIXES = new Set(['عبد', 'العبد', 'abdul', 'abdel']);
+const COMPOUND_PREFIXES = new Set(['عبد', 'العبد', 'abdul']);
 
-/** Rewrites of folded text that make word boundaries the same in every spelling. */
+/** Rewrites of folded text that make word boundaries and the commonest names the same in every spelling. */
 const RESPELLINGS: [RegExp, string][] = [
   [/(?<=^|\s)ابو(?=[^\sا]\S|ال)/g, 'ابو '],
   [/(?<=\s)ب(?=(?:جده|مكه|حي|شارع|طريق)(?:\s|$))/g, ''],
-  [/\babd[ -]?[aeu]l[ -]/g, 'abdul '],
+  [/\babd[ -]?[aeu]l/g, 'abdul'],
+  [/\bm[ou]ha?mm?[ae]d\b/g, 'muhammad'],
   [/(?<=\d)(?:st|nd|rd|th)\b/g, ''],
 ];
 

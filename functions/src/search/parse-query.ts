@@ -36,8 +36,9 @@ export interface ParsedQuery {
   isRespelled: boolean;
 }
 
-/** These two bound the cost of a query. */
-const MAX_WORD_COUNT = 14;
+/** These bound the cost of a query. */
+const MAX_WORD_COUNT = 12;
+const MAX_PHRASE_WORD_COUNT = 8;
 const MAX_PHRASE_COUNT = 5;
 const POSTCODE_WEIGHT = 0.6;
 const SEPARATE_TOWN_WEIGHT = 0.4;
@@ -97,7 +98,7 @@ export function parseQuery(table: TermTable, text: string): ParsedQuery {
     const { words, head } = parseName(tokens);
     if (words.length === 0) continue;
     query.isRespelled ||= isRespelled;
-    const phrase = createPhrase(words.slice(0, remainingCount).map(addWord), head);
+    const phrase = createPhrase(words.slice(0, Math.min(remainingCount, MAX_PHRASE_WORD_COUNT)).map(addWord), head);
     const townWords = findTownWords(phrase);
     const town = findTown(joinStems(townWords));
     if (town) query.towns.push({ town, mask: getMask(townWords) });

@@ -2,10 +2,10 @@ import type { Place } from '@darbak/core/api/search';
 import { CITIES, findNearestCity, type CityId, type RegionId } from '@darbak/core/cities';
 import type { LatLng } from '@darbak/core/geo';
 import type { PlaceKind } from '@darbak/core/place-kinds';
-import { memoize, once } from 'es-toolkit';
+import { memoize } from 'es-toolkit';
 import type { Dataset } from '../dataset/dataset';
-import { createAddressFinder } from '../dataset/place-address';
 import type { SearchTable } from '../dataset/place-search-table';
+import { getRegionFinders } from '../locations/get-address';
 import { NameMatcher } from './name-matcher';
 import { KIND_IDS } from './name-words';
 import { PlaceLocations } from './place-locations';
@@ -51,10 +51,11 @@ export function createPlaceIndex(table: SearchTable, findDistrict: PlaceIndex['f
 }
 
 const getIndexLoader = memoize((dataset: Dataset) =>
-  memoize((region: RegionId) => {
-    const getAddressFinder = once(() => createAddressFinder(dataset.readFile(region, 'addresses')));
-    return createPlaceIndex(dataset.readFile(region, 'search'), (point) => getAddressFinder().findDistrict(point));
-  }),
+  memoize((region: RegionId) =>
+    createPlaceIndex(dataset.readFile(region, 'search'), (point) =>
+      getRegionFinders(dataset)(region).findDistrict(point),
+    ),
+  ),
 );
 
 /** Regions are hundreds of kilometres apart, so only the one nearest to `point` can be within the search radius. */

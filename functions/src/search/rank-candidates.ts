@@ -34,7 +34,7 @@ const PROMINENCE_BONUS = 0.25;
 const STREET_PENALTY = 0.06;
 const BEYOND_RADIUS_PENALTY = 0.2;
 /** A longer query is not searched a second time, which bounds its cost. */
-const MAX_RELAXED_WORD_COUNT = 5;
+const MAX_RELAXED_WORD_COUNT = 4;
 
 /** Nonsense always resembles some name in part, so a partial match must be spelled exactly or be prominent. */
 function isPlausible(query: ParsedQuery, { subject, mask, looseMask }: AnchoredMatch): boolean {

@@ -34,7 +34,10 @@ export function createSearchHandler(dataset: Dataset): (request: SearchRequest) 
     const pastedPlaces = findPastedPlaces(dataset, query, request);
     if (pastedPlaces.length > 0) return describePastedPlaces(pastedPlaces, request);
     if (query.length > MAX_TEXT_QUERY_LENGTH) {
-      throw new Refusal('invalid_request', `query: text without a location exceeds ${MAX_TEXT_QUERY_LENGTH} characters`);
+      throw new Refusal(
+        'invalid_request',
+        `query: text without a location exceeds ${MAX_TEXT_QUERY_LENGTH} characters`,
+      );
     }
     return searchPlaces(getPlaceIndex(dataset, request), request);
   };

@@ -19,7 +19,7 @@ function createWordPattern(alternatives: string): RegExp {
 
 const IGNORED_TEXT = createWordPattern(
   'المملكه العربيه السعوديه|(?<=[,،] ?)السعوديه|(?:kingdom of )?saudi arabia|ksa|المنطقه الشرقيه|eastern province|' +
-    '24 ?(?:ساعه|hours?|h)|(?<=(?:قريب|قريبه|اقرب) .*)مني|(?<=قريبه? )مني|(?:near|around|close to) me|كيف (?:اروح|اوصل|اذهب)',
+    '24 ?(?:ساعه|hours?|h)|مني(?<=(?:قريبه?|اقرب) .*)|(?:near|around|close to) me|كيف (?:اروح|اوصل|اذهب)',
 );
 /** The parts of an address that the map lacks: a national short code, a flat or floor, and long numbers. */
 const ADDRESS_DETAILS = createWordPattern(
@@ -28,7 +28,9 @@ const ADDRESS_DETAILS = createWordPattern(
 );
 const ADDRESS_SIGNS = createWordPattern('شارع|طريق|حي|street|st|road|rd|district|dist|[a-z]{4}\\d{4}|\\d{5}');
 const POSTCODE = /(?<!\d)\d{5}(?!\d)/;
-const JUNCTION_WORDS = createWordPattern('تقاطع|تقاطعه|(?:اشاره|كوبري|كبري)(?=.* مع )|مع|intersection|junction|corner of|with|x');
+const JUNCTION_WORDS = createWordPattern(
+  'تقاطع|تقاطعه|(?:اشاره|كوبري|كبري)(?=.* مع )|مع|intersection|junction|corner of|with|x',
+);
 const PUNCTUATION = /[,،؛;()|/\n&×]|\s[-–]|[-–]\s/g;
 const PREPOSITIONS = createWordPattern(
   'في|فرع|قرب|بالقرب من|(?:ال)?قريبه? من|جنب|بجانب|جوار|بجوار|عند|مقابل|خلف|ورا|داخل|حول|بعد|قبل|علي(?= (?:شارع|طريق|الدايري))|' +

@@ -11,7 +11,7 @@ const WRONG_ADDRESS_KIND_FACTOR = 0.35;
 const MIN_WRONG_KIND_COVERAGE = 0.5;
 /** These two bound the number of matches that are measured against the anchors. */
 const MAX_PARTIAL_COUNT = 200;
-const MAX_PARTIAL_STREET_COUNT = 15;
+const MAX_PARTIAL_STREET_COUNT = 12;
 
 /**
  * Returns the words of which a subject must match one. In «صيدلية في العليا» and «النهدي شارع حراء» they are the first
@@ -83,5 +83,11 @@ export function listSubjects(index: PlaceIndex, query: ParsedQuery, matches: Mat
     dropAreaNamesakes(index, query, partial),
     ({ placeId }) => getKind(index, placeId) === 'street',
   );
-  return complete.concat(selectBest(streets, MAX_PARTIAL_STREET_COUNT), selectBest(places, MAX_PARTIAL_COUNT));
+  // The many namesakes of a later street must not displace the first, which is the subject of a junction.
+  const [firstStreets, laterStreets] = partition(streets, ({ phrase }) => phrase === query.phrases[0]);
+  return complete.concat(
+    selectBest(firstStreets, MAX_PARTIAL_STREET_COUNT),
+    selectBest(laterStreets, MAX_PARTIAL_STREET_COUNT),
+    selectBest(places, MAX_PARTIAL_COUNT),
+  );
 }

@@ -22,19 +22,24 @@ const ARTICLE_WITH_ONE_LETTER = /^(?:ال(?=.$)|al(?=..?$))/;
 /** An article with one wrong letter or with its letters swapped. */
 const MISTYPED_ARTICLE = /^(?:ا.|.ل|لا|ا.ل|.ال)(?=...)/;
 
-/** Bounds the cost of a word whose variants are common words. */
-const MAX_POSTING_COUNT = 2500;
+/** These two bound the cost of words whose variants are common words. */
+const MAX_WORD_POSTING_COUNT = 2500;
+const MAX_QUERY_POSTING_COUNT = 5000;
 /** A word that the index has is probably complete, so it covers less of the longer words that it begins. */
 const KNOWN_PREFIX_FACTOR = 0.6;
 
-/** Keeps the best variant of each term, the rarer terms first, until they exceed `MAX_POSTING_COUNT`. */
-function selectVariants({ termFirstPosting }: SearchTable, variants: WordVariant[]): WordVariant[] {
+/** Keeps the best variant of each term, the rarer terms first, until they exceed `maxPostingCount`. */
+function selectVariants(
+  { termFirstPosting }: SearchTable,
+  variants: WordVariant[],
+  maxPostingCount: number,
+): WordVariant[] {
   const countPostings = ({ termId }: WordVariant): number => termFirstPosting[termId + 1] - termFirstPosting[termId];
   variants.sort((first, second) => second.quality - first.quality || countPostings(first) - countPostings(second));
   const selected: WordVariant[] = [];
   let postingCount = 0;
   for (const variant of uniqBy(variants, ({ termId }) => termId)) {
-    if (postingCount > MAX_POSTING_COUNT && variant.quality < QUALITY.joined) break;
+    if (postingCount > maxPostingCount && variant.quality < QUALITY.joined) break;
     selected.push(variant);
     postingCount += countPostings(variant);
   }
@@ -80,5 +85,5 @@ export function listWordVariants(
     for (const termId of findTermsByTypo(table, stem, word.length)) addVariant(termId, QUALITY.typo);
     addVariant(findTerm(table, word.replace(MISTYPED_ARTICLE, '')), QUALITY.typo);
   }
-  return selectVariants(table, variants);
+  return selectVariants(table, variants, Math.min(MAX_WORD_POSTING_COUNT, MAX_QUERY_POSTING_COUNT / words.length));
 }

@@ -24,5 +24,5 @@ export const WEAK_STEMS = createStemSet(
 
 /** Names that a large share of streets and mosques contain. */
 export const COMMON_NAME_STEMS = createStemSet(
-  'محمد عبدالله عبدالعزيز عبدالرحمن mohammed muhammad abdullah abdulaziz abdulrahman',
+  'محمد عبدالله عبدالعزيز عبدالرحمن muhammad abdullah abdulaziz abdulrahman',
 );

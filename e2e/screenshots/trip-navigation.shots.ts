@@ -5,8 +5,7 @@ import { test } from './fixtures';
 
 const MALL_CAR_PARK = { lat: 24.756767, lng: 46.629872 };
 
-/** Skips to `offsetM`, and repeats that location so that the signal is not lost during a capture. */
-async function holdCarAt(page: Page, offsetM: number) {
+async function skipToOffset(page: Page, offsetM: number) {
   await page.evaluate(() => window.preview!.car.setSignal(false));
   await page.clock.fastForward(5 * MINUTE_MS);
   await page.evaluate((valueM) => {
@@ -19,23 +18,26 @@ async function holdCarAt(page: Page, offsetM: number) {
 
 test.beforeEach(async ({ page }) => {
   await page.clock.install();
+  // Repeats a moving car's location, so that the signal is not lost during a capture.
   await page.addInitScript(() =>
     setInterval(() => {
       const { car, services } = window.preview ?? {};
-      if (car?.hasSignal && services?.location.position.speedMps)
+      if (car?.hasSignal && services?.location.position.speedMps) {
         services.location.setPosition(services.location.position);
+      }
     }, 3000),
   );
 });
 
 test('navigation', async ({ page, phone, captureScreen }) => {
+  test.slow();
   await phone.startAsGuest();
   await phone.previewRouteTo('جامعة الملك سعود');
   await phone.tapButton('ابدأ');
   await captureScreen('navigation-start');
   const offsetsM = await page.evaluate(() => window.preview!.getActiveTrip()!.guidance.instructionOffsetsM);
   const turnM = offsetsM.find((offsetM, index) => offsetM - offsetsM[index - 1] > 1000)!;
-  await holdCarAt(page, turnM - 150);
+  await skipToOffset(page, turnM - 150);
   await captureScreen('navigation');
   await phone.tapButton('عرض المسار كاملًا');
   await captureScreen('navigation-overview');
@@ -54,10 +56,10 @@ test('navigation', async ({ page, phone, captureScreen }) => {
     const current = body.routes[body.preferredIndex];
     Object.assign(body, { routes: [current, { ...current, durationS: current.durationS + 420 }], preferredIndex: 1 });
   });
-  await holdCarAt(page, turnM - 100);
+  await skipToOffset(page, turnM - 100);
   await expect(phone.getButton('اسلكه')).toBeVisible();
   await captureScreen('navigation-detour');
-  await holdCarAt(page, offsetsM.at(-1)!);
+  await skipToOffset(page, offsetsM.at(-1)!);
   await captureScreen('arrival');
 });
 

@@ -13,7 +13,7 @@ export type LocationFix = z.infer<typeof locationFixSchema>;
 
 const MIN_SPEED_FOR_HEADING_MPS = 2;
 
-/** A phone that stands still reports an arbitrary heading, which is left out. */
+/** Returns undefined below `MIN_SPEED_FOR_HEADING_MPS`, where the reported heading is arbitrary. */
 export function getTravelHeadingDeg({ speedMps, headingDeg }: LocationFix): number | undefined {
   return (speedMps ?? 0) >= MIN_SPEED_FOR_HEADING_MPS ? (headingDeg ?? undefined) : undefined;
 }

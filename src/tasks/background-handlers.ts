@@ -12,14 +12,14 @@ import { usePreferences } from '@/store/settings/use-preferences';
 import { syncSmartAlerts } from '@/store/smart-alerts/smart-alert-sync';
 import { learnFromLocations } from '@/store/smart-alerts/use-smart-alerts';
 
-/** Locations wake the app every minute, which is too often to use the radio each time. */
+/** Locations wake the app every minute, which is too often for a network request each time. */
 const MIN_SYNC_INTERVAL_MS = 5 * MINUTE_MS;
 
 /** These run without any screen. One job that fails never stops the others, and is retried on the next wake. */
 export function createBackgroundHandlers(services: Services): BackgroundHandlers {
   let lastSync: ClockReading | null = null;
 
-  async function syncEverything(): Promise<void> {
+  async function runSyncJobs(): Promise<void> {
     lastSync = readClock(services.clock);
     await Promise.allSettled(
       [syncSmartAlerts, checkMonitoredRoutes, flushReportQueue, syncAccount].map((job) => job(services)),
@@ -30,11 +30,11 @@ export function createBackgroundHandlers(services: Services): BackgroundHandlers
     if (!usePreferences.getState().smartAlerts) return services.background.stopTracking('smartAlerts');
     learnFromLocations(services, fixes);
     const isSyncDue = !lastSync || getElapsedMs(services.clock, lastSync) >= MIN_SYNC_INTERVAL_MS;
-    await (isSyncDue ? syncEverything() : syncSmartAlerts(services));
+    await (isSyncDue ? runSyncJobs() : syncSmartAlerts(services));
   }
 
   return {
-    onWake: syncEverything,
+    onWake: runSyncJobs,
     isSignalLossExpected: isTripNearTunnel,
     onLocations: (purpose, fixes) =>
       purpose === 'smartAlerts' ? handleSmartAlertLocations(fixes) : handleNavigationLocations(fixes),

@@ -27,7 +27,7 @@ interface NavigationMapProps {
 const FOLLOW_ANIMATION_MS = 1000;
 const OVERVIEW_ANIMATION_MS = 500;
 /** Clears the destination's pin and the controls on each side. */
-const OVERVIEW_PADDING = { top: 52, bottom: 28, side: 100 };
+const OVERVIEW_PADDING = { top: 52, bottom: 28, side: 114 };
 const CAR_SIZE = 56;
 
 /** A marker would jump once a second. Fixed on the screen, the car moves as smoothly as the camera. */

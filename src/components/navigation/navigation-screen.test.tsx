@@ -62,7 +62,8 @@ it('keeps the report sheet usable on arrival', async () => {
 });
 
 it('shows the weak-signal notice when locations stop at a standstill', async () => {
-  await driveTo(900);
+  // renderApp replaced the timers that the first trip had started.
+  act(() => startNavigation(services, ROUTE, createPinnedPlace(WORK)));
   await advanceTime(5000);
   expect(screen.getByText(/إشارة الموقع ضعيفة/)).toBeOnTheScreen();
 });

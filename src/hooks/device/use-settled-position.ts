@@ -5,7 +5,7 @@ import { useDevice } from '@/store/device/use-device';
 
 const MIN_ORIGIN_MOVE_M = 150;
 
-/** The user's position, updated only after a real move, so that GPS jitter does not repeat requests. */
+/** The user's position, updated only after `MIN_ORIGIN_MOVE_M`, so that GPS jitter does not repeat requests. */
 export function useSettledPosition(): LocationFix | null {
   const [settled, setSettled] = useState(() => useDevice.getState().position);
   const current = useDevice(({ position }) =>

@@ -34,8 +34,8 @@ const SENTENCE_DURATION_S = 4;
 /** A maneuver that follows within this distance or time is spoken together with the one before it. */
 const MAX_CHAINED_DISTANCE_M = 100;
 const MAX_CHAINED_DELAY_S = 6;
-/** The first location can lie this far along the route, and so past a turn that is still to be made. */
-const MAX_START_ERROR_M = 50;
+/** A location, including the first, can lie this far beyond a turn that is still to be made. */
+const MAX_POSITION_ERROR_M = 50;
 
 function getStage(distanceM: number, speedMps: number): number {
   return STAGES.filter(({ leadS, minDistanceM }) => distanceM <= Math.max(minDistanceM, leadS * speedMps)).length - 1;
@@ -48,9 +48,10 @@ export function getAnnouncement(
 ): Announcement | null {
   const { announced, offsetM } = progress;
   const speedMps = progress.speedMps ?? 0;
-  const isDeparting = announced === null && offsetM <= MAX_START_ERROR_M;
+  const isDeparting = announced === null && offsetM <= MAX_POSITION_ERROR_M;
   const instructionIndex = isDeparting ? 1 : progress.instructionIndex;
   const distanceM = instructionOffsetsM[instructionIndex] - offsetM;
+  if (distanceM < -MAX_POSITION_ERROR_M) return null;
   const stage = getStage(distanceM, speedMps);
   if (announced) {
     const isNew = instructionIndex !== announced.instructionIndex;

@@ -17,6 +17,12 @@ const MIN_REPORTED_SPEED_MPS = 1.5;
 const MIN_DERIVED_SPEED_MPS = 5;
 /** Displacement divided by path length. A right angle gives 0.71. */
 const MIN_STRAIGHTNESS = 0.7;
+const MIN_JUMP_M = 200;
+
+/** True when the last of `fixes` is far from the one before, as when a phone stops repeating a stale position. */
+export function hasJumped(fixes: LocationFix[]): boolean {
+  return createPath(fixes.slice(-2)).lengthM >= MIN_JUMP_M;
+}
 
 /** `fixes` ends with the current location. */
 export function getMotion(fixes: LocationFix[]): Motion {

@@ -3,7 +3,7 @@ import { getPointAt, listProjections, type Path, type PathProjection } from '@da
 import { SECOND_MS } from '@darbak/core/time';
 import { clamp, minBy } from 'es-toolkit';
 import { getTravelHeadingDeg, type LocationFix } from '../location-fix';
-import type { Motion } from './motion';
+import { hasJumped, type Motion } from './motion';
 
 /** The last position on the route that a location gave. */
 export interface RouteMatch extends Motion {
@@ -34,11 +34,12 @@ export function createMatch(offsetM: number, timeMs: number): RouteMatch {
   return { offsetM, confirmedM: offsetM, timeMs, speedMps: null, isMoving: false };
 }
 
-/** Returns how far along `path` the location is, or null when it is off the route. */
-function projectLocation(path: Path, last: RouteMatch, fix: LocationFix, speedMps: number): number | null {
+/** Returns how far along `path` the last of `fixes` is, or null when it is off the route. */
+function projectLocation(path: Path, last: RouteMatch, fixes: LocationFix[], speedMps: number): number | null {
+  const fix = fixes[fixes.length - 1];
   const elapsedS = Math.max(0, fix.timeMs - last.timeMs) / SECOND_MS;
   const startM = last.confirmedM - WINDOW_BEHIND_M;
-  const endM = last.offsetM + WINDOW_AHEAD_M + MAX_SPEED_MPS * elapsedS;
+  const endM = hasJumped(fixes) ? path.lengthM : last.offsetM + WINDOW_AHEAD_M + MAX_SPEED_MPS * elapsedS;
   const expectedOffsetM = last.offsetM + speedMps * elapsedS;
   const headingDeg = getTravelHeadingDeg(fix);
 
@@ -73,9 +74,10 @@ function filterOffsetM(path: Path, last: RouteMatch, fix: LocationFix, projected
   return Math.min(path.lengthM, predictedM + gain * (projectedM - predictedM));
 }
 
-/** Returns the match that follows `last`, or null when the location is off the route. */
-export function matchLocation(path: Path, last: RouteMatch, fix: LocationFix, motion: Motion): RouteMatch | null {
-  const projectedM = projectLocation(path, last, fix, motion.speedMps ?? 0);
+/** Returns the match that follows `last`, or null when the last of `fixes` is off the route. */
+export function matchLocation(path: Path, last: RouteMatch, fixes: LocationFix[], motion: Motion): RouteMatch | null {
+  const fix = fixes[fixes.length - 1];
+  const projectedM = projectLocation(path, last, fixes, motion.speedMps ?? 0);
   if (projectedM === null) return null;
   const offsetM = filterOffsetM(path, last, fix, projectedM);
   const isConsecutive = fix.timeMs - last.timeMs < SIGNAL_LOSS_DELAY_MS;

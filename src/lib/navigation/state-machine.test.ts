@@ -1,6 +1,6 @@
 import type { RouteSpan } from '@darbak/core/api/route';
 import { movePoint, type LatLng } from '@darbak/core/geo';
-import { createPath } from '@darbak/core/path';
+import { createPath, getPointAt } from '@darbak/core/path';
 import { range } from 'es-toolkit';
 import { Random } from '@dev/random';
 import { HOME } from '@dev/simulators/commute';
@@ -82,6 +82,22 @@ it.each<[string, [number, number][]]>([
   const fixes = simulateDrive(guidance.path, { noiseM: 10 });
   const errorsM = runMachine(guidance, fixes).offsetsM.map((offsetM, index) => offsetM - fixes[index].trueOffsetM);
   expect(Math.max(...errorsM.map(Math.abs))).toBeLessThan(50);
+});
+
+it('catches up with the car after the phone has repeated a stale position', () => {
+  const fixes = simulateDrive(ROUTE.path, { endM: 3500 }).map((fix) =>
+    fix.trueOffsetM < 3200 ? { ...fix, ...HOME, speedMps: 0 } : fix,
+  );
+  expect(runMachine(ROUTE, fixes)).toMatchObject({ statusEvents: [], state: { instructionIndex: 2 } });
+});
+
+it('recovers from one location on a far part of the route', () => {
+  const fixes = simulateDrive(ROUTE.path, { endM: 600 });
+  Object.assign(fixes[20], getPointAt(ROUTE.path, 3500));
+  expect(runMachine(ROUTE, fixes)).toMatchObject({
+    turnAnnouncements: [{ index: 0 }],
+    state: { instructionIndex: 1, offsetM: expect.closeTo(600, -1) },
+  });
 });
 
 describe('from a car park', () => {

@@ -196,7 +196,7 @@ export function applyLocation(guidance: Guidance, previous: NavigationState, fix
   const recentFixes = [...previous.recentFixes, fix].slice(-MOTION_FIX_COUNT);
   const motion = getMotion(recentFixes);
   const state = { ...previous, recentFixes, locatedAtMs: fix.timeMs, speedMps: motion.speedMps };
-  const match = matchLocation(guidance.path, state.match, fix, motion);
+  const match = matchLocation(guidance.path, state.match, recentFixes, motion);
   const update = match ? followRoute(guidance, state, match, fix) : followDeviation(guidance, state, fix);
   if (!hasArrived(guidance, fix, match)) return update;
   const passEvents = update.events.filter(({ type }) => type === 'maneuverPassed');

@@ -19,7 +19,7 @@ const QUESTION_DISTANCE_M = 400;
 
 /** Follows the reports that lie on one trip's route. */
 export class ReportWatcher {
-  private located: { path: Path; reports: Report[]; routeReports: RouteReport[] } | null = null;
+  private locationCache: { path: Path; reports: Report[]; routeReports: RouteReport[] } | null = null;
   private readonly announcedIds = new Set<string>();
   private readonly seenClosureKeys = new Set<string>();
   private crossingClosureIds = new Set<string>();
@@ -73,14 +73,14 @@ export class ReportWatcher {
   /** Locating a report scans the whole route, so it is repeated only when the route or the reports change. */
   private getRouteReports({ guidance: { path } }: ActiveTrip): RouteReport[] {
     const { reports } = useReports.getState();
-    if (this.located?.path !== path || this.located.reports !== reports) {
+    if (this.locationCache?.path !== path || this.locationCache.reports !== reports) {
       const routeReports = reports.flatMap((report) => {
         const offsetM = findReportOffsetM(path, report);
         return offsetM === null ? [] : { report, offsetM };
       });
-      this.located = { path, reports, routeReports: sortBy(routeReports, ['offsetM']) };
+      this.locationCache = { path, reports, routeReports: sortBy(routeReports, ['offsetM']) };
     }
     const nowMs = this.services.api.getServerNowMs();
-    return this.located.routeReports.filter(({ report }) => Date.parse(report.expiresAt) > nowMs);
+    return this.locationCache.routeReports.filter(({ report }) => Date.parse(report.expiresAt) > nowMs);
   }
 }

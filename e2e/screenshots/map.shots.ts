@@ -1,3 +1,5 @@
+import { CITIES } from '@darbak/core/cities';
+import { HOUR_MS } from '@darbak/core/time';
 import { expect } from '@playwright/test';
 import { test } from './fixtures';
 
@@ -13,12 +15,13 @@ test('onboarding', async ({ phone, captureScreen }) => {
   await phone.tapButton('الدخول كضيف');
   await captureScreen('location-permission');
   await phone.tapButton('سأختار مدينتي بنفسي');
-  await phone.tapButton(/^تغيير المدينة/);
-  await captureScreen('city-picker');
-  await phone.page.getByRole('radio', { name: 'جدة' }).click();
+  await captureScreen('city-list');
+  await phone.tapButton('جدة');
   await expect(phone.getButton(/^الطقس المتوقع في جدة/)).toBeVisible();
   await expect(phone.getText('آخر تحديث')).toBeVisible();
   await captureScreen('map-location-off');
+  await phone.tapButton(/^تغيير المدينة/);
+  await captureScreen('city-picker');
 });
 
 test('map', async ({ page, phone, captureScreen }) => {
@@ -37,15 +40,44 @@ test('map', async ({ page, phone, captureScreen }) => {
   await captureScreen('weather');
   await phone.tapButton('إغلاق');
   await expect(phone.getButton('إغلاق')).toBeHidden();
+  await phone.getText('آخر تحديث').click();
+  await captureScreen('legend');
+  await phone.tapButton('إغلاق');
+  await expect(phone.getButton('إغلاق')).toBeHidden();
   const pin = pins.find(isInView)!;
   await page.mouse.click(pin.x, pin.y - 25);
   await captureScreen('report-details');
   await phone.tapButton('إغلاق');
   await phone.setOnline(false);
   await captureScreen('map-outdated');
-  await page.clock.setSystemTime(Date.now() + 6 * 60_000);
+  await page.evaluate(() => window.preview!.services.device.setForeground(false));
+  await page.clock.setSystemTime(Date.now() + 60 * HOUR_MS);
+  await page.evaluate(() => window.preview!.services.device.setForeground(true));
   await expect(phone.getText('حالة الطرق غير معروفة')).toBeVisible();
   await captureScreen('map-unknown');
+});
+
+test('outside the cities', async ({ phone, captureScreen }) => {
+  await phone.startAsGuest({ lat: 21.27, lng: 40.42 });
+  await captureScreen('map-outside-cities');
+});
+
+test('two reports at one spot', async ({ page, phone, captureScreen }) => {
+  await phone.startAsGuest(CITIES.dammam.centre);
+  await phone.panMap(CITIES.dammam.centre, 14);
+  await expect.poll(() => phone.countDrawnFeatures('traffic-green')).toBeGreaterThan(0);
+  const [segment] = await phone.listDrawnFeatures('traffic-green');
+  const point = await page.evaluate(({ x, y }) => ({ ...[...window.preview!.maps][0].unproject([x, y]) }), segment);
+  await phone.setPosition(point);
+  await phone.panMap(point, 15);
+  for (const type of ['إغلاق', 'حادث']) {
+    await phone.tapButton('إضافة بلاغ');
+    await phone.tapButton(`إرسال بلاغ: ${type}`);
+    await expect(phone.getButton(`إرسال بلاغ: ${type}`)).toBeHidden();
+  }
+  await captureScreen('map-pins');
+  await phone.tapMap(point, { x: 0, y: 19 });
+  await captureScreen('segment-reports');
 });
 
 test('report', async ({ phone, captureScreen }) => {

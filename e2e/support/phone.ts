@@ -127,7 +127,8 @@ export class Phone {
         .filter((ornament) => {
           const { left, right, top, bottom } = ornament.getBoundingClientRect();
           const isCoveredAt = (x: number, y: number) => !ornament.contains(document.elementFromPoint(x, y));
-          return [left + 1, right - 1].some((x) => isCoveredAt(x, top + 1) || isCoveredAt(x, bottom - 1));
+          const [x, y] = [(left + right) / 2, (top + bottom) / 2];
+          return isCoveredAt(left + 2, y) || isCoveredAt(right - 2, y) || isCoveredAt(x, top + 2) || isCoveredAt(x, bottom - 2);
         })
         .map(({ dataset }) => dataset.ornament);
     });

@@ -17,7 +17,7 @@ export interface TrafficPaint {
   changedIndexes: number[];
 }
 
-/** A feature state is one native call of about 80 bytes. Above this count, Riyadh's largest snapshot is smaller. */
+/** Each update is one call on the main thread. This many take about as many bytes as a snapshot of Riyadh. */
 const MAX_FEATURE_UPDATES = 500;
 
 export function listLevelIndexes(levels: TrafficLevel[], level: TrafficLevel): number[] {

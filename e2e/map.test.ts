@@ -94,7 +94,8 @@ test("dark mode keeps a refreshed segment's level", async ({ page, phone }) => {
   await advanceTime(page, MINUTE_MS);
   await expect.poll(listColors).toHaveLength(2);
   await page.emulateMedia({ colorScheme: 'dark' });
-  const listRedIndexes = async () => uniq((await phone.listDrawnFeatures('traffic-red')).map(({ properties }) => properties.index));
+  const listRedIndexes = async () =>
+    uniq((await phone.listDrawnFeatures('traffic-red')).map(({ properties }) => properties.index));
   await expect.poll(listRedIndexes).toEqual([jammedIndex]);
 });
 

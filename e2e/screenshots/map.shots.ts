@@ -76,7 +76,7 @@ test('two reports at one spot', async ({ page, phone, captureScreen }) => {
     await expect(phone.getButton(`إرسال بلاغ: ${type}`)).toBeHidden();
   }
   await captureScreen('map-pins');
-  await phone.tapMap(point, { x: 0, y: 19 });
+  await phone.tapMap(point, { x: 0, y: 14 });
   await captureScreen('segment-reports');
 });
 

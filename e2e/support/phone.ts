@@ -128,7 +128,12 @@ export class Phone {
           const { left, right, top, bottom } = ornament.getBoundingClientRect();
           const isCoveredAt = (x: number, y: number) => !ornament.contains(document.elementFromPoint(x, y));
           const [x, y] = [(left + right) / 2, (top + bottom) / 2];
-          return isCoveredAt(left + 2, y) || isCoveredAt(right - 2, y) || isCoveredAt(x, top + 2) || isCoveredAt(x, bottom - 2);
+          return (
+            isCoveredAt(left + 2, y) ||
+            isCoveredAt(right - 2, y) ||
+            isCoveredAt(x, top + 2) ||
+            isCoveredAt(x, bottom - 2)
+          );
         })
         .map(({ dataset }) => dataset.ornament);
     });

@@ -9,7 +9,7 @@ it("is at the day's minimum at dawn", () => {
   expect(getExpectedWeather('jeddah', Date.parse('2027-01-16T06:00+03:00')).tempC).toBe(19);
 });
 
-it('has night fall in Dammam before Jeddah', () => {
+it('ends isDay earlier in Dammam than in Jeddah', () => {
   const timeMs = Date.parse('2027-01-10T17:30+03:00');
   expect([getExpectedWeather('dammam', timeMs).isDay, getExpectedWeather('jeddah', timeMs).isDay]).toEqual([
     false,

@@ -27,6 +27,7 @@ export function BaseMap(props: BaseMapProps): ReactNode {
   const { MapView, Camera, Images, styleUrls } = useServices().map;
   const mapRef = useRef<MapHandle>(null);
   const [tapTargets] = useState(() => new Set<TapTarget>());
+  const [integerZoom, setIntegerZoom] = useState(Math.floor(initialCamera.zoomLevel ?? 0));
 
   const styleUrl = styleUrls[useThemeName()];
   const [style, setStyle] = useState({ url: styleUrl, isLoaded: false });
@@ -54,12 +55,15 @@ export function BaseMap(props: BaseMapProps): ReactNode {
       {...useOrnamentPositions(ornamentBottom)}
       onPress={handlePress}
       onLongPress={onLongPress && (({ geometry }) => onLongPress(fromPosition(geometry.coordinates)))}
-      onCameraChanged={handleCameraChange}
+      onCameraChanged={(state) => {
+        setIntegerZoom(Math.floor(state.properties.zoom));
+        handleCameraChange(state);
+      }}
       onDidFinishLoadingStyle={() => setStyle({ url: styleUrl, isLoaded: true })}
     >
       <Camera ref={nativeCameraRef} defaultSettings={initialCamera} />
       <Images images={MAP_IMAGES} />
-      <MapContext value={{ mapRef, isStyleLoaded: style.isLoaded, tapTargets }}>{children}</MapContext>
+      <MapContext value={{ mapRef, isStyleLoaded: style.isLoaded, integerZoom, tapTargets }}>{children}</MapContext>
     </MapView>
   );
 }

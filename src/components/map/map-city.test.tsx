@@ -143,6 +143,13 @@ describe('with location off', () => {
     expectCity('riyadh');
   });
 
+  it("leaves a picked city for the position's when location is turned on", async () => {
+    await pickCity('jeddah');
+    services.location.access.foreground = 'granted';
+    await advanceTime(11_000);
+    expectCity('riyadh');
+  });
+
   it('closes the banner when a city is picked', async () => {
     await pickCity('jeddah');
     expect(screen.queryByText(LOCATION_OFF)).toBeNull();

@@ -69,6 +69,15 @@ describe("a road's sheet", () => {
   });
 });
 
+it('draws two pins 23 m apart on their own points once the zoom separates them', async () => {
+  await receiveReports([HOME, movePoint(HOME, 90, 23)].map((point) => createReport(point)));
+  await panMap(HOME, 17);
+  const offsets = getSourceProps('reports').shape.features.map(({ properties }: any) =>
+    Math.hypot(...properties.offset),
+  );
+  expect(offsets).toEqual([0, 0]);
+});
+
 describe('a tap on a pin', () => {
   it('does not open the road beneath it', async () => {
     await receiveReports([createReport({ ...NORTHBOUND_POINT, note: 'ملاحظة' })]);

@@ -3,10 +3,10 @@ import type { SymbolLayerStyle } from '@rnmapbox/maps';
 import { minBy } from 'es-toolkit';
 import type { Feature, FeatureCollection } from 'geojson';
 import type { ReactNode } from 'react';
-import type { MapTap } from '@/hooks/map/map-context';
+import { useMapContext, type MapTap } from '@/hooks/map/map-context';
 import { useMapTap } from '@/hooks/map/use-map-tap';
 import { useServices } from '@/hooks/use-services';
-import { getPinHead, listPinPoses, type PinPose } from '@/lib/map/pin-layout';
+import { listPinOffsets, PIN_HEAD_HEIGHT, type ScreenPoint } from '@/lib/map/pin-layout';
 import { MAP_IMAGE_SCALE, type MAP_IMAGES } from './map-images';
 
 export interface Marker {
@@ -14,26 +14,24 @@ export interface Marker {
   image: keyof typeof MAP_IMAGES;
   /** Required by `onPress`. */
   id?: string;
-  /** Turns a disc. */
   rotationDeg?: number;
   opacity?: number;
 }
 
 interface MarkerLayerProps {
   id: string;
-  /** A pin stands on its point. A disc lies on the map and turns with it. */
+  /** A pin stands upright on its point. A disc lies on the map and turns with it. */
   shape: 'pin' | 'disc';
   markers: Marker[];
   onPress?: (markerId: string) => void;
 }
 
 type MarkerShape = MarkerLayerProps['shape'];
-type PosedMarker = Marker & PinPose;
+type ShiftedMarker = Marker & { offset: ScreenPoint };
 
 const BASE_STYLE: SymbolLayerStyle = {
   iconImage: ['get', 'image'],
   iconOpacity: ['get', 'opacity'],
-  iconRotate: ['get', 'rotationDeg'],
   iconSize: MAP_IMAGE_SCALE,
   iconAllowOverlap: true,
   iconIgnorePlacement: true,
@@ -41,42 +39,47 @@ const BASE_STYLE: SymbolLayerStyle = {
 
 const STYLES: Record<MarkerShape, SymbolLayerStyle> = {
   pin: { ...BASE_STYLE, iconAnchor: 'bottom', iconOffset: ['array', 'number', 2, ['get', 'offset']] },
-  disc: { ...BASE_STYLE, iconRotationAlignment: 'map', iconPitchAlignment: 'map' },
+  disc: { ...BASE_STYLE, iconRotate: ['get', 'rotationDeg'], iconRotationAlignment: 'map', iconPitchAlignment: 'map' },
 };
 
-function poseMarkers(markers: Marker[], shape: MarkerShape): PosedMarker[] {
-  const poses = shape === 'pin' ? listPinPoses(markers.map(({ point }) => point)) : [];
-  return markers.map((marker, index) => ({
-    ...marker,
-    ...(poses.at(index) ?? { rotationDeg: marker.rotationDeg ?? 0, tipOffset: 0 }),
-  }));
+function layOutMarkers(markers: Marker[], shape: MarkerShape, zoom: number): ShiftedMarker[] {
+  const points = markers.map(({ point }) => point);
+  const offsets = shape === 'pin' ? listPinOffsets(points, zoom) : points.map(() => ({ x: 0, y: 0 }));
+  return markers.map((marker, index) => ({ ...marker, offset: offsets[index] }));
 }
 
-function createMarkerFeatures(markers: PosedMarker[]): FeatureCollection {
+function createMarkerFeatures(markers: ShiftedMarker[]): FeatureCollection {
   return {
     type: 'FeatureCollection',
-    features: markers.map(({ point, tipOffset, opacity = 1, ...properties }) => ({
+    features: markers.map(({ point, offset, rotationDeg = 0, opacity = 1, ...properties }) => ({
       type: 'Feature',
-      properties: { ...properties, opacity, offset: [0, -tipOffset / MAP_IMAGE_SCALE] },
+      properties: {
+        ...properties,
+        rotationDeg,
+        opacity,
+        offset: [offset.x / MAP_IMAGE_SCALE, offset.y / MAP_IMAGE_SCALE],
+      },
       geometry: { type: 'Point', coordinates: toPosition(point) },
     })),
   };
 }
 
-async function getTapDistance(marker: PosedMarker, shape: MarkerShape, { map, screenPoint }: MapTap): Promise<number> {
-  const [x, y] = await map.getPointInView(toPosition(marker.point));
-  const centre = shape === 'pin' ? getPinHead({ x, y }, marker) : { x, y };
-  return Math.hypot(centre.x - screenPoint.x, centre.y - screenPoint.y);
+async function getTapDistance({ point, offset }: ShiftedMarker, shape: MarkerShape, tap: MapTap): Promise<number> {
+  const [x, y] = await tap.map.getPointInView(toPosition(point));
+  const centreY = y + offset.y - (shape === 'pin' ? PIN_HEAD_HEIGHT : 0);
+  return Math.hypot(x + offset.x - tap.screenPoint.x, centreY - tap.screenPoint.y);
 }
 
 /** Markers are symbols, because Mapbox's view annotations are misplaced in a right-to-left layout. */
 export function MarkerLayer({ id, shape, markers, onPress }: MarkerLayerProps): ReactNode {
   const { ShapeSource, SymbolLayer } = useServices().map;
   const layerId = `${id}-symbols`;
-  const posedMarkers = poseMarkers(markers, shape);
+  const shiftedMarkers = layOutMarkers(markers, shape, useMapContext().integerZoom);
 
   async function pressNearestMarker(features: Feature[], tap: MapTap): Promise<void> {
-    const candidates = posedMarkers.filter((marker) => features.some(({ properties }) => properties?.id === marker.id));
+    const candidates = shiftedMarkers.filter((marker) =>
+      features.some(({ properties }) => properties?.id === marker.id),
+    );
     const distances = await Promise.all(candidates.map((marker) => getTapDistance(marker, shape, tap)));
     const nearest = minBy(candidates, (_, index) => distances[index]);
     if (nearest?.id !== undefined) onPress?.(nearest.id);
@@ -85,7 +88,7 @@ export function MarkerLayer({ id, shape, markers, onPress }: MarkerLayerProps): 
 
   return (
     <>
-      <ShapeSource id={id} shape={createMarkerFeatures(posedMarkers)} />
+      <ShapeSource id={id} shape={createMarkerFeatures(shiftedMarkers)} />
       <SymbolLayer id={layerId} sourceID={id} style={STYLES[shape]} />
     </>
   );

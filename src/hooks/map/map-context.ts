@@ -21,6 +21,8 @@ interface MapContextValue {
   mapRef: RefObject<MapHandle | null>;
   /** False until the first style has loaded, and again while the other theme's style loads. */
   isStyleLoaded: boolean;
+  /** The zoom, rounded down so that a pinch causes few renders. */
+  integerZoom: number;
   tapTargets: Set<TapTarget>;
 }
 

@@ -1,60 +1,43 @@
 import { getDistanceM, type LatLng } from '@darbak/core/geo';
-import { range } from 'es-toolkit';
+import { chunk, range } from 'es-toolkit';
+import { getMetresPerPoint } from './map-scale';
 
 export interface ScreenPoint {
   x: number;
   y: number;
 }
 
-export interface PinPose {
-  /** Clockwise, around the pin's tip. */
-  rotationDeg: number;
-  /** How far the tip is from its point along the rotated axis, in screen points. */
-  tipOffset: number;
-}
+/** From a pin's tip to the centre of its head. Lengths without a unit are in screen points. */
+export const PIN_HEAD_HEIGHT = 29;
+/** A pin that is closer than this to another hides more than half of it. */
+const MIN_PIN_DISTANCE = 18;
+const COLUMN_WIDTH = 30;
+const ROW_HEIGHT = 36;
+/** Further out, a whole city's pins would form one block. */
+const MIN_GROUPING_ZOOM = 11;
 
-/** Upright pins that are closer than this hide each other at street zoom. */
-const GROUP_RADIUS_M = 60;
-const TIP_TO_HEAD_DISTANCE = 29;
-const HEAD_SPACING = 33;
-const RADIANS_PER_DEGREE = Math.PI / 180;
-
-/** Returns the indexes of `points` in groups, each ordered from west to east so that its pins lean away from each other. */
-function groupNearbyPoints(points: LatLng[]): number[][] {
+/** Returns the indexes of `points` in groups, each ordered from west to east so that its pins move away from each other. */
+function groupOverlappingPins(points: LatLng[], zoom: number): number[][] {
   const groups: number[][] = [];
   for (const index of range(points.length).sort((first, second) => points[first].lng - points[second].lng)) {
-    const group = groups.find(([firstIndex]) => getDistanceM(points[firstIndex], points[index]) <= GROUP_RADIUS_M);
+    const radiusM = MIN_PIN_DISTANCE * getMetresPerPoint(Math.max(zoom, MIN_GROUPING_ZOOM), points[index].lat);
+    const group = groups.find(([firstIndex]) => getDistanceM(points[firstIndex], points[index]) <= radiusM);
     if (group) group.push(index);
     else groups.push([index]);
   }
   return groups;
 }
 
-/** Fills arcs of 3, 5, 7 and more pins, from the innermost outwards. */
-function listFanPoses(pinCount: number): PinPose[] {
-  const poses: PinPose[] = [];
-  for (let arcIndex = 0; poses.length < pinCount; arcIndex++) {
-    const arcPinCount = Math.min(2 * arcIndex + 3, pinCount - poses.length);
-    const tipOffset = arcIndex * HEAD_SPACING;
-    const stepDeg = HEAD_SPACING / (TIP_TO_HEAD_DISTANCE + tipOffset) / RADIANS_PER_DEGREE;
-    poses.push(
-      ...range(arcPinCount).map((index) => ({ rotationDeg: (index - (arcPinCount - 1) / 2) * stepDeg, tipOffset })),
-    );
+/** Returns how far to shift the pin of each of `points`, so that pins that would overlap at `zoom` stand side by side. */
+export function listPinOffsets(points: LatLng[], zoom: number): ScreenPoint[] {
+  const offsets: ScreenPoint[] = [];
+  for (const group of groupOverlappingPins(points, zoom)) {
+    const columnCount = Math.max(3, Math.ceil(Math.sqrt(group.length)));
+    for (const [rowIndex, row] of chunk(group, columnCount).entries()) {
+      for (const [columnIndex, index] of row.entries()) {
+        offsets[index] = { x: (columnIndex - (row.length - 1) / 2) * COLUMN_WIDTH, y: -rowIndex * ROW_HEIGHT };
+      }
+    }
   }
-  return poses;
-}
-
-/** Returns a pose for each of `points`. A single pin is upright, and pins at one spot fan out around it. */
-export function listPinPoses(points: LatLng[]): PinPose[] {
-  const poses: PinPose[] = [];
-  for (const group of groupNearbyPoints(points)) {
-    listFanPoses(group.length).forEach((pose, indexInGroup) => (poses[group[indexInGroup]] = pose));
-  }
-  return poses;
-}
-
-export function getPinHead({ x, y }: ScreenPoint, { rotationDeg, tipOffset }: PinPose): ScreenPoint {
-  const distance = TIP_TO_HEAD_DISTANCE + tipOffset;
-  const rotationRad = rotationDeg * RADIANS_PER_DEGREE;
-  return { x: x + distance * Math.sin(rotationRad), y: y - distance * Math.cos(rotationRad) };
+  return offsets;
 }

@@ -1,4 +1,10 @@
-import { CLOSED_SPEED, SOURCE_CODES, type Traffic, type TrafficGeometry } from '@darbak/core/api/traffic';
+import {
+  CLOSED_SPEED,
+  FORECAST_CODE,
+  SOURCE_CODES,
+  type Traffic,
+  type TrafficGeometry,
+} from '@darbak/core/api/traffic';
 import { getBearingDeg, toPosition } from '@darbak/core/geo';
 import { decodePolyline } from '@darbak/core/polyline';
 import { getTrafficLevel, type SegmentSpeed, type TrafficLevel } from '@darbak/core/traffic-level';
@@ -6,7 +12,7 @@ import type { FeatureCollection } from 'geojson';
 
 /** From the most direct evidence to the least. */
 const TRAFFIC_SOURCES = ['live', 'forecast', 'reported', 'typical'] as const;
-const CODES_BY_SOURCE = { ...SOURCE_CODES, forecast: 'f' };
+const CODES_BY_SOURCE = { ...SOURCE_CODES, forecast: FORECAST_CODE };
 type TrafficSource = (typeof TRAFFIC_SOURCES)[number];
 
 export interface SegmentDetails extends SegmentSpeed {

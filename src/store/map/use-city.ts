@@ -50,15 +50,24 @@ export function locateUser(services: Services): void {
   else void requestLocation(services);
 }
 
-/** Switches to each city that the user enters, and to the default city when location is turned off. */
+/** Switches to each city that the user enters. */
 export function trackPositionCity(device: DeviceState, previous: DeviceState): void {
   const city = getPositionCity(device);
+  if (!device.position || !city || city === getPositionCity(previous)) return;
+  useMapPreferences.setState({ recentCity: city });
+  // The first location can take many seconds, and must not undo a pick that was made in the meantime.
   const { pickedCity } = useCity.getState();
-  if (device.position && city && city !== getPositionCity(previous)) {
-    useMapPreferences.setState({ recentCity: city });
-    // The first location can take many seconds, and must not undo a pick that was made in the meantime.
-    if (previous.position || !pickedCity || pickedCity === city) showPosition(device.position, ZOOMS.neighbourhood);
-  } else if (device.locationAccess && !canLocate(device) && useMapPreferences.getState().recentCity) {
+  if (previous.position || !pickedCity || pickedCity === city) showPosition(device.position, ZOOMS.neighbourhood);
+}
+
+/** Turning location on lets the position replace a pick. Turning it off returns to the default city. */
+export function trackLocationAccess(device: DeviceState, previous: DeviceState): void {
+  if (!device.locationAccess) return;
+  const { pickedCity } = useCity.getState();
+  if (canLocate(device) && previous.locationAccess && !canLocate(previous) && pickedCity) {
+    useMapPreferences.setState({ recentCity: pickedCity });
+    useCity.setState({ pickedCity: null });
+  } else if (!canLocate(device) && useMapPreferences.getState().recentCity) {
     useMapPreferences.setState({ recentCity: null });
     if (!pickedCity) showCityCentre(usePreferences.getState().defaultCity);
   }

@@ -27,10 +27,10 @@ export function evaluateExpression(value: unknown, zoom: number, feature: Featur
 
 export function getPinCentre(camera: NativeCamera, { feature, getStyleValue }: DrawnFeature) {
   const { x, y } = toScreenPoint(camera, fromPosition((feature.geometry as Point).coordinates));
-  const rotationRad = ((getStyleValue('iconRotate') ?? 0) * Math.PI) / 180;
-  const anchorDistance = getStyleValue('iconAnchor') === 'bottom' ? PIN_SIZE.height / 2 : 0;
-  const distance = anchorDistance - (getStyleValue('iconOffset')?.[1] ?? 0) * getStyleValue('iconSize');
-  return { x: x + distance * Math.sin(rotationRad), y: y - distance * Math.cos(rotationRad) };
+  const [offsetX, offsetY] = getStyleValue('iconOffset') ?? [0, 0];
+  const scale = getStyleValue('iconSize');
+  const anchorY = getStyleValue('iconAnchor') === 'bottom' ? PIN_SIZE.height / 2 : 0;
+  return { x: x + offsetX * scale, y: y + offsetY * scale - anchorY };
 }
 
 export function isInQueryRect(camera: NativeCamera, drawn: DrawnFeature, [top, left, bottom, right]: number[]) {

@@ -10,6 +10,8 @@ import { createClosure } from '@test/support/routing';
 import { sampleDataset } from '@test/support/sample-dataset';
 import { uniq } from 'es-toolkit';
 import { getPathEnd, getOverlapFraction } from '../../dataset/edge-path';
+import { UNLIMITED_REACH_S } from '../../dataset/road-graph';
+import { findEdgePositions } from '../../dataset/snapping';
 import { createItinerary } from '../itinerary';
 import { createFirstTrip } from '../plan-legs';
 import { createRegionState } from '../region-state';
@@ -50,6 +52,12 @@ it('labels about as many edges for a destination on a closed road as on an open 
     (state) => searchFastestPath(createTrip(request, state), createSearchBuffers(graph)).search.tree.labelCount,
   );
   expect(closedCount).toBeLessThan(2 * openCount);
+});
+
+it('searches every street within 500 m of a closure', () => {
+  const { edgeReachS } = createRegionState(sampleDataset, 'riyadh', RUSH_HOUR_MS, createClosure(graph, HOME)).getNetwork(RUSH_HOUR_MS);
+  const nearbyReachS = findEdgePositions(graph, HOME, 500).map(({ edge }) => edgeReachS[edge]);
+  expect(uniq(nearbyReachS)).toEqual([UNLIMITED_REACH_S]);
 });
 
 describe('alternatives', () => {

@@ -1,5 +1,5 @@
 import { getBearingDeg, getDistanceM, getTurnAngleDeg, type LatLng } from '@darbak/core/geo';
-import { sum } from 'es-toolkit';
+import { memoize, sum } from 'es-toolkit';
 import { getCoveredLengthsM, type EdgePath } from '../dataset/edge-path';
 import { getEdgeRoad, isHighway, listNextEdges, type Road, type RoadGraph } from '../dataset/road-graph';
 import { getCarriageway } from '../dataset/snapping-rules';
@@ -36,8 +36,10 @@ const END_MARGIN_M = 5;
 export const MAX_TURN_LANE_M = 300;
 const TURN_LANE_MIN_ANGLE_DEG = 70;
 
-/** Returns the bearing from one end of `link` into the link. */
-function getInwardBearingDeg(graph: RoadGraph, link: number, isFromLastPoint: boolean): number {
+/** Two bearings per link, each NaN until it is first needed. */
+const getBearingCache = memoize((graph: RoadGraph) => new Float32Array(2 * graph.linkRoad.length).fill(NaN));
+
+function measureInwardBearingDeg(graph: RoadGraph, link: number, isFromLastPoint: boolean): number {
   const getPoint = (index: number): LatLng => ({ lat: graph.pointLat[index], lng: graph.pointLng[index] });
   const firstIndex = graph.linkFirstPoint[link];
   const lastIndex = graph.linkFirstPoint[link + 1] - 1;
@@ -49,6 +51,14 @@ function getInwardBearingDeg(graph: RoadGraph, link: number, isFromLastPoint: bo
     index += step;
   }
   return getBearingDeg(endPoint, getPoint(index));
+}
+
+/** Returns the bearing from one end of `link` into the link. */
+function getInwardBearingDeg(graph: RoadGraph, link: number, isFromLastPoint: boolean): number {
+  const bearingsDeg = getBearingCache(graph);
+  const index = 2 * link + Number(isFromLastPoint);
+  if (Number.isNaN(bearingsDeg[index])) bearingsDeg[index] = measureInwardBearingDeg(graph, link, isFromLastPoint);
+  return bearingsDeg[index];
 }
 
 function getEndBearingDeg(graph: RoadGraph, edge: number): number {

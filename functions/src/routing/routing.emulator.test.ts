@@ -26,11 +26,17 @@ it('serves searchAlongRoute', async () => {
 
 it("passes the index of a refused stop to the app's client", async () => {
   const request = { origin: HOME, stops: [WORK, CITIES.medina.centre], destination: HOME };
-  await expect(callEndpoint(routeEndpoint, request)).rejects.toMatchObject({ code: 'unconnected_cities', stopIndex: 1 });
+  await expect(callEndpoint(routeEndpoint, request)).rejects.toMatchObject({
+    code: 'unconnected_cities',
+    stopIndex: 1,
+  });
 });
 
 it('answers a polyline that decodes to NaN with 400', async () => {
   const http = create({ baseURL: FUNCTIONS_URL, validateStatus: null });
   const polylines = ['kiuuCcf}{G' + ('~'.repeat(210) + '?').repeat(2)];
-  expect(await http.post('getRouteStatuses', { polylines })).toMatchObject({ status: 400, data: { code: 'invalid_request' } });
+  expect(await http.post('getRouteStatuses', { polylines })).toMatchObject({
+    status: 400,
+    data: { code: 'invalid_request' },
+  });
 });

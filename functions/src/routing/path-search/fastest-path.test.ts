@@ -55,7 +55,12 @@ it('labels about as many edges for a destination on a closed road as on an open 
 });
 
 it('searches every street within 500 m of a closure', () => {
-  const { edgeReachS } = createRegionState(sampleDataset, 'riyadh', RUSH_HOUR_MS, createClosure(graph, HOME)).getNetwork(RUSH_HOUR_MS);
+  const { edgeReachS } = createRegionState(
+    sampleDataset,
+    'riyadh',
+    RUSH_HOUR_MS,
+    createClosure(graph, HOME),
+  ).getNetwork(RUSH_HOUR_MS);
   const nearbyReachS = findEdgePositions(graph, HOME, 500).map(({ edge }) => edgeReachS[edge]);
   expect(uniq(nearbyReachS)).toEqual([UNLIMITED_REACH_S]);
 });

@@ -3,8 +3,10 @@ import { range } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '@/hooks/use-services';
+import type { SmartAlertTrip } from '@/lib/smart-alerts/patterns';
 import { getLearningProgress, VISITS_TO_LEARN } from '@/lib/smart-alerts/places';
-import { requestBackgroundLocation, requestNotifications, useDevice } from '@/store/device/use-device';
+import type { LocationAccess } from '@/services/location';
+import { requestBackgroundLocation, requestLocation, requestNotifications, useDevice } from '@/store/device/use-device';
 import { updatePreferences, usePreferences } from '@/store/settings/use-preferences';
 import { useSmartAlerts } from '@/store/smart-alerts/use-smart-alerts';
 import { Banner } from '../ui/banner';
@@ -40,14 +42,26 @@ function LearningProgress({ visitCount }: { visitCount: number }): ReactNode {
   );
 }
 
-export function LearningCard({ hasTrips }: { hasTrips: boolean }): ReactNode {
+/** Returns the first thing that the user must fix before learning can work. */
+function findLocationProblem(access: LocationAccess): 'servicesOff' | 'needsBackground' | 'approximate' | null {
+  if (!access.areServicesEnabled) return 'servicesOff';
+  if (access.foreground === 'granted' && !access.isPrecise) return 'approximate';
+  return access.background === 'granted' ? null : 'needsBackground';
+}
+
+export function LearningCard({ trips }: { trips: SmartAlertTrip[] }): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
   const isLearning = usePreferences((state) => state.smartAlerts);
-  const hasBackgroundAccess = useDevice((state) => state.locationAccess?.background === 'granted');
-  const isPrecise = useDevice((state) => state.locationAccess?.isPrecise === true);
+  const problem = useDevice(({ locationAccess }) => locationAccess && findLocationProblem(locationAccess));
   const visitCount = useSmartAlerts(({ visits }) => getLearningProgress(visits));
   const [isExplaining, setIsExplaining] = useState(false);
+
+  function describeStatus(): string {
+    if (isLearning) return t(problem ? 'smartAlerts.learningPaused' : 'smartAlerts.learningOn');
+    const hasLearnedTrips = trips.some(({ pattern }) => pattern.origin !== 'manual');
+    return t(hasLearnedTrips ? 'smartAlerts.learningOffWithTrips' : 'smartAlerts.learningOff');
+  }
 
   async function startLearning(): Promise<void> {
     updatePreferences({ smartAlerts: true });
@@ -61,19 +75,22 @@ export function LearningCard({ hasTrips }: { hasTrips: boolean }): ReactNode {
         <ToggleRow
           icon={Sparkles}
           title={t('smartAlerts.learning')}
-          subtitle={t(isLearning && hasBackgroundAccess ? 'smartAlerts.learningOn' : 'smartAlerts.learningOff')}
+          subtitle={describeStatus()}
           isOn={isLearning}
           onChange={(isOn) => (isOn ? setIsExplaining(true) : updatePreferences({ smartAlerts: false }))}
         />
-        {isLearning && hasBackgroundAccess && (!hasTrips || visitCount > 1) && (
+        {isLearning && !problem && (trips.length === 0 || visitCount > 1) && (
           <LearningProgress visitCount={visitCount} />
         )}
       </RowGroup>
-      {isLearning && !(hasBackgroundAccess && isPrecise) && (
+      {isLearning && problem && (
         <Banner
           icon={MapPinOff}
-          message={t('smartAlerts.needsBackground')}
-          action={{ label: t('common.allow'), onPress: () => requestBackgroundLocation(services) }}
+          message={t(`smartAlerts.locationProblems.${problem}.message`)}
+          action={{
+            label: t(`smartAlerts.locationProblems.${problem}.fix`),
+            onPress: () => (problem === 'needsBackground' ? requestBackgroundLocation : requestLocation)(services),
+          }}
         />
       )}
       <ConfirmSheet

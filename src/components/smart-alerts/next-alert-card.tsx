@@ -1,22 +1,37 @@
-import { formatDuration } from '@darbak/core/duration-text';
+import { View } from '@tamagui/core';
+import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useNowMs } from '@/hooks/device/use-now';
 import { openSmartAlertTrip } from '@/hooks/route/trip-links';
 import { formatClockTime, formatDay, joinFacts } from '@/i18n/format';
-import { describeAlternative, getTripName } from '@/i18n/smart-alert-text';
-import { findEstimate, isObserved } from '@/lib/smart-alerts/estimates';
+import {
+  describeAlternative,
+  describeComparison,
+  describeMargin,
+  formatTripDuration,
+  getTripName,
+} from '@/i18n/smart-alert-text';
 import type { UpcomingDeparture } from '@/lib/smart-alerts/upcoming-departures';
-import { useScheduledAlerts } from '@/store/smart-alerts/use-smart-alerts';
 import { StatusBadge } from '../ui/badge';
 import { Card, Row } from '../ui/layout';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
 
-export function NextAlertCard({ departure, nowMs }: { departure: UpcomingDeparture; nowMs: number }): ReactNode {
+export function NextAlertCard({ departure }: { departure: UpcomingDeparture }): ReactNode {
   const { t } = useTranslation();
-  const estimate = useScheduledAlerts(({ estimates }) => findEstimate(estimates, departure));
-  const source = estimate && isObserved(estimate, departure) ? estimate.source : 'typical';
-  const { departAtMs } = departure;
+  const nowMs = useNowMs();
+  const { departAtMs, arriveByMs, estimate, correction } = departure;
+  const isOverdue = departAtMs <= nowMs;
+  const hasMargin = arriveByMs !== null && !isOverdue;
+  const details = estimate
+    ? compact([
+        joinFacts(formatTripDuration(departure), correction && t('smartAlerts.personalSource')),
+        hasMargin && describeMargin(departure),
+        estimate.alternative && describeAlternative(estimate.alternative),
+      ])
+    : [t('smartAlerts.estimatePending')];
+
   return (
     <Touchable onPress={() => openSmartAlertTrip(departure, false)}>
       <Card flex={1} backgroundColor="$banner" padding={18} gap={2}>
@@ -25,17 +40,24 @@ export function NextAlertCard({ departure, nowMs }: { departure: UpcomingDepartu
           {estimate && <StatusBadge status={estimate.status} />}
         </Row>
         <Text variant="heading" color="$onBanner">
-          {t('smartAlerts.departureTime', { day: formatDay(departAtMs, nowMs), time: formatClockTime(departAtMs) })}
+          {isOverdue
+            ? t('smartAlerts.leaveNow')
+            : t('smartAlerts.departureTime', { day: formatDay(departAtMs, nowMs), time: formatClockTime(departAtMs) })}
         </Text>
         <Text variant="subtitle" color="$onBanner">
           {getTripName(departure)}
         </Text>
-        <Text color="$onBanner">
-          {estimate
-            ? joinFacts(formatDuration(estimate.durationS), t(`common.source.${source}`))
-            : t('smartAlerts.estimatePending')}
-        </Text>
-        {estimate?.alternative && <Text color="$onBanner">{describeAlternative(estimate.alternative)}</Text>}
+        <View height={1} marginVertical={8} backgroundColor="$onBanner" opacity={0.2} />
+        {details.map((detail) => (
+          <Text key={detail} color="$onBanner">
+            {detail}
+          </Text>
+        ))}
+        {estimate && (
+          <Text variant="caption" color="$onBanner">
+            {joinFacts(describeComparison(estimate), t(`common.source.${estimate.source}`))}
+          </Text>
+        )}
       </Card>
     </Touchable>
   );

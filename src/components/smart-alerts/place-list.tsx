@@ -9,7 +9,7 @@ import { Pencil, Trash } from '../ui/icons';
 import { SectionTitle } from '../ui/list';
 import { MenuSheet, type MenuItem } from '../ui/menu-sheet';
 import { NameForm } from '../ui/name-form';
-import { LearnedPlaceCard } from './entry-cards';
+import { LearnedPlaceCard } from './place-card';
 
 /** Each map is a native view with its own memory, so further places show theirs on a tap. */
 const INITIAL_MAP_COUNT = 3;
@@ -40,7 +40,13 @@ export function PlaceList({ places }: { places: LearnedPlace[] }): ReactNode {
       {
         icon: Pencil,
         title: t('common.rename'),
-        form: <NameForm initialName={getPlaceName(place)} suggestions={labelNames} onSave={saveName} />,
+        form: (
+          <NameForm
+            initialName={getPlaceName(place)}
+            suggestions={[t('smartAlerts.school'), ...labelNames]}
+            onSave={saveName}
+          />
+        ),
       },
       { icon: Trash, tone: 'danger', title: t('common.delete'), onPress: deletePlace },
     ];

@@ -2,12 +2,11 @@ import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useNowMs } from '@/hooks/device/use-now';
-import { listSmartAlertTrips } from '@/lib/smart-alerts/patterns';
-import { listUpcomingDepartures } from '@/lib/smart-alerts/upcoming-departures';
-import { getKnownPosition } from '@/lib/smart-alerts/visit-tracker';
+import { useNextDeparture } from '@/hooks/smart-alerts/use-next-departure';
+import { isReminder, listSmartAlertTrips } from '@/lib/smart-alerts/patterns';
+import { usePreferences } from '@/store/settings/use-preferences';
 import { useSmartAlerts, useVisitTracker } from '@/store/smart-alerts/use-smart-alerts';
-import { AlertBlockers } from '../alert-blockers';
+import { AlertBlockers, NotificationPermissionHint } from '../alert-blockers';
 import { Badge } from '../ui/badge';
 import { Button } from '../ui/button';
 import { EmptyState, LoadingState } from '../ui/empty-state';
@@ -16,33 +15,42 @@ import { BellRing, Lock, Plus, ShieldCheck } from '../ui/icons';
 import { Row } from '../ui/layout';
 import { Page } from '../ui/page';
 import { Text } from '../ui/text';
+import { ExactAlarmOffer } from './exact-alarm-offer';
 import { LearningCard } from './learning-card';
 import { NextAlertCard } from './next-alert-card';
 import { PlaceList } from './place-list';
+import { ReminderList } from './reminder-list';
 import { TripList } from './trip-list';
 
 function SmartAlerts(): ReactNode {
   const { t } = useTranslation();
-  const nowMs = useNowMs();
   const history = useSmartAlerts();
-  const position = useVisitTracker((tracker) => getKnownPosition(tracker, nowMs));
-  const trips = listSmartAlertTrips(history);
-  const nextDeparture = listUpcomingDepartures(trips, position, nowMs).at(0);
+  const isLearning = usePreferences((state) => state.smartAlerts);
+  const nextDeparture = useNextDeparture();
+  const allTrips = listSmartAlertTrips(history);
+  const trips = allTrips.filter(({ pattern }) => !isReminder(pattern));
+  const expectsAlerts = isLearning || trips.length > 0;
   return (
     <>
-      {trips.length === 0 && (
+      {expectsAlerts ? (
+        <AlertBlockers preference="notifySmartAlerts" />
+      ) : (
+        nextDeparture && <NotificationPermissionHint />
+      )}
+      {nextDeparture && <NextAlertCard departure={nextDeparture} />}
+      {!nextDeparture && trips.length === 0 && (
         <EmptyState icon={BellRing} title={t('smartAlerts.introTitle')} body={t('smartAlerts.introBody')} />
       )}
-      {nextDeparture && <NextAlertCard departure={nextDeparture} nowMs={nowMs} />}
-      {trips.length > 0 && <AlertBlockers preference="notifySmartAlerts" />}
-      <LearningCard hasTrips={trips.length > 0} />
-      <TripList trips={trips} position={position} />
+      <LearningCard trips={trips} />
+      <ReminderList trips={allTrips} />
+      <TripList trips={trips} />
       <Button tone="accent" icon={Plus} label={t('smartAlerts.addTrip')} onPress={() => router.push('/add-trip')} />
-      <PlaceList places={history.places.filter(({ isDeleted }) => !isDeleted)} />
+      <PlaceList places={history.places.filter(({ isDeleted, isPicked }) => !isDeleted && !isPicked)} />
       <Row alignItems="flex-start" padding={6}>
         <Icon icon={ShieldCheck} color="textMuted" size={18} />
         <Text variant="caption">{t('smartAlerts.privacy')}</Text>
       </Row>
+      <ExactAlarmOffer />
     </>
   );
 }
@@ -50,7 +58,7 @@ function SmartAlerts(): ReactNode {
 export function SmartAlertsScreen(): ReactNode {
   const { t } = useTranslation();
   const { status, refetch } = useQuery({
-    queryKey: ['learning-storage'],
+    queryKey: ['smart-alert-storage'],
     queryFn: () => Boolean(useSmartAlerts.getState() && useVisitTracker.getState()),
     networkMode: 'always',
   });

@@ -1,57 +1,77 @@
-import type { LatLng } from '@darbak/core/geo';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showDeletionToast } from '@/hooks/favourites/favourite-actions';
+import { openSmartAlertTrip } from '@/hooks/route/trip-links';
+import { useServices } from '@/hooks/use-services';
 import { getTripName } from '@/i18n/smart-alert-text';
 import type { SmartAlertTrip } from '@/lib/smart-alerts/patterns';
-import type { DeparturePattern } from '@/lib/smart-alerts/smart-alert-types';
-import { isOutOfTown } from '@/lib/smart-alerts/upcoming-departures';
-import { updatePattern } from '@/store/smart-alerts/use-smart-alerts';
-import { BellOff, BellRing, CalendarClock, Pencil, Trash } from '../ui/icons';
+import { isNearPlace } from '@/lib/smart-alerts/places';
+import { suggestReturnSchedule } from '@/lib/smart-alerts/schedule';
+import type { TripSchedule } from '@/lib/smart-alerts/smart-alert-types';
+import { addReturnTrip } from '@/store/smart-alerts/use-manual-trip';
+import { reschedulePattern, updatePattern } from '@/store/smart-alerts/use-smart-alerts';
+import { ArrowUpDown, BellOff, BellRing, CalendarClock, MapIcon, MoonStar, Pencil, Trash } from '../ui/icons';
 import { SectionTitle } from '../ui/list';
 import { MenuSheet, type MenuItem } from '../ui/menu-sheet';
 import { NameForm } from '../ui/name-form';
-import { DepartureForm } from './departure-form';
-import { TripCard } from './entry-cards';
+import { ScheduleForm } from './schedule-form';
+import { TripCard } from './trip-card';
 
-export function TripList({ trips, position }: { trips: SmartAlertTrip[]; position: LatLng | null }): ReactNode {
+export function TripList({ trips }: { trips: SmartAlertTrip[] }): ReactNode {
   const { t } = useTranslation();
+  const services = useServices();
   const [menuTrip, setMenuTrip] = useState<SmartAlertTrip>();
+  const closeMenu = (): void => setMenuTrip(undefined);
 
-  function listMenuItems(trip: SmartAlertTrip): MenuItem[] {
-    const { id, isMuted, origin } = trip.pattern;
+  function listMenuItems(trip: SmartAlertTrip): (MenuItem | false)[] {
+    const { pattern } = trip;
+    const { id, isMuted, skipsHolidays } = pattern;
+    const hasReturnTrip = trips.some(
+      ({ from, to }) => from.id !== trip.from.id && isNearPlace(trip.to, from) && isNearPlace(trip.from, to),
+    );
 
-    function saveChanges(changes: Partial<DeparturePattern>): void {
-      setMenuTrip(undefined);
-      updatePattern(id, changes);
+    function saveSchedule(schedule: TripSchedule): void {
+      closeMenu();
+      reschedulePattern(services, pattern, schedule);
+    }
+
+    function saveReturnTrip(schedule: TripSchedule): void {
+      closeMenu();
+      addReturnTrip(services, trip, schedule);
+    }
+
+    function saveName(name: string): void {
+      closeMenu();
+      updatePattern(id, { name });
     }
 
     function deleteTrip(): void {
-      saveChanges({ isDeleted: true });
+      updatePattern(id, { isDeleted: true });
       showDeletionToast(getTripName(trip), () => updatePattern(id, { isDeleted: false }));
     }
 
-    const editedOrigin = origin === 'manual' ? 'manual' : 'edited';
     return [
+      { icon: MapIcon, title: t('smartAlerts.showRoute'), onPress: () => openSmartAlertTrip(trip, false) },
       {
         icon: CalendarClock,
         title: t('smartAlerts.editSchedule'),
-        form: (
-          <DepartureForm
-            initialSchedule={trip.pattern}
-            onSave={(schedule) => saveChanges({ ...schedule, origin: editedOrigin })}
-          />
-        ),
+        form: <ScheduleForm initialSchedule={pattern} onSave={saveSchedule} />,
       },
+      !hasReturnTrip && {
+        icon: ArrowUpDown,
+        title: t('smartAlerts.addReturnTrip'),
+        form: <ScheduleForm initialSchedule={suggestReturnSchedule(pattern)} onSave={saveReturnTrip} />,
+      },
+      { icon: Pencil, title: t('common.rename'), form: <NameForm initialName={getTripName(trip)} onSave={saveName} /> },
       {
-        icon: Pencil,
-        title: t('common.rename'),
-        form: <NameForm initialName={getTripName(trip)} onSave={(name) => saveChanges({ name })} />,
+        icon: MoonStar,
+        title: t(skipsHolidays ? 'smartAlerts.alertOnHolidays' : 'smartAlerts.skipHolidays'),
+        onPress: () => updatePattern(id, { skipsHolidays: !skipsHolidays }),
       },
       {
         icon: isMuted ? BellRing : BellOff,
         title: t(isMuted ? 'smartAlerts.unmute' : 'smartAlerts.mute'),
-        onPress: () => saveChanges({ isMuted: !isMuted }),
+        onPress: () => updatePattern(id, { isMuted: !isMuted }),
       },
       { icon: Trash, tone: 'danger', title: t('common.delete'), onPress: deleteTrip },
     ];
@@ -61,17 +81,12 @@ export function TripList({ trips, position }: { trips: SmartAlertTrip[]; positio
     <>
       {trips.length > 0 && <SectionTitle title={t('smartAlerts.trips')} />}
       {trips.map((trip) => (
-        <TripCard
-          key={trip.pattern.id}
-          trip={trip}
-          isPaused={isOutOfTown(trip, position)}
-          onMenuPress={() => setMenuTrip(trip)}
-        />
+        <TripCard key={trip.pattern.id} trip={trip} onMenuPress={() => setMenuTrip(trip)} />
       ))}
       <MenuSheet
         title={menuTrip && getTripName(menuTrip)}
         items={menuTrip ? listMenuItems(menuTrip) : []}
-        onClose={() => setMenuTrip(undefined)}
+        onClose={closeMenu}
       />
     </>
   );

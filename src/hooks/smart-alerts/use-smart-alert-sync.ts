@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@darbak/core/time';
 import { useEffect } from 'react';
 import { useDevice } from '@/store/device/use-device';
 import { usePreferences } from '@/store/settings/use-preferences';
-import { syncSmartAlerts } from '@/store/smart-alerts/smart-alert-sync';
+import { renewExactAlarms, syncSmartAlerts } from '@/store/smart-alerts/smart-alert-sync';
 import { syncSmartAlertTracking } from '@/store/smart-alerts/tracking';
 import { useSmartAlerts } from '@/store/smart-alerts/use-smart-alerts';
 import { useInterval } from '../device/use-interval';
@@ -21,6 +21,10 @@ export function useSmartAlertSync(): void {
   useEffect(() => {
     if (isForeground) syncSmartAlertTracking(services).catch(console.warn);
   }, [isForeground, isLearning, locationAccess, services]);
+
+  useEffect(() => {
+    if (isForeground) renewExactAlarms(services).catch(console.warn);
+  }, [isForeground, services]);
 
   useInterval(() => void syncSmartAlerts(services).catch(console.warn), MINUTE_MS);
   useEffect(() => {

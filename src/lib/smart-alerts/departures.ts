@@ -1,35 +1,62 @@
-import { getDistanceM } from '@darbak/core/geo';
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@darbak/core/time';
-import type { Visit } from './smart-alert-types';
+import { getDistanceM, toLatLng } from '@darbak/core/geo';
+import { SECOND_MS } from '@darbak/core/time';
+import { maxBy, sumBy } from 'es-toolkit';
+import type { ObservedStop, Visit } from './smart-alert-types';
 
-/** One trip from a learned place to another. */
+/** One trip that the user made. */
 export interface Departure {
-  fromPlaceId: string;
-  toPlaceId: string;
-  timeMs: number;
-  /** True for a trip that was walked or is too short for traffic to matter. */
-  isLocal: boolean;
+  from: Visit;
+  to: Visit;
+  stops: ObservedStop[];
+  departAtMs: number;
+  /** Includes the stays at `stops`. */
+  durationS: number;
 }
 
-const MAX_TRIP_DURATION_MS = 3 * HOUR_MS;
-/** A shorter stop at a place that is not learned, as for fuel, is part of the trip. */
-const MAX_STOPOVER_MS = 25 * MINUTE_MS;
+const MAX_TRIP_DURATION_S = 3 * 3600;
+/** A visit up to this long, as at a school or a fuel station, is part of the trip. */
+const MAX_STOP_DURATION_S = 30 * 60;
 const MIN_DRIVE_DISTANCE_M = 2000;
 const MAX_WALKING_SPEED_MPS = 1.7;
 
-function isStopover({ placeId, arrivedAtMs, leftAtMs }: Visit): boolean {
-  return placeId === null && leftAtMs !== null && leftAtMs - arrivedAtMs <= MAX_STOPOVER_MS;
+function getStayS({ arrivedAtMs, leftAtMs }: Visit): number {
+  return ((leftAtMs ?? Infinity) - arrivedAtMs) / SECOND_MS;
+}
+
+/** Splits `visits` at each long one. A chain holds a trip's origin, the short visits on the way and its destination. */
+function listVisitChains(visits: Visit[]): Visit[][] {
+  const endIndexes = [...visits.keys()].filter((index) => index === 0 || getStayS(visits[index]) > MAX_STOP_DURATION_S);
+  return endIndexes.slice(1).map((endIndex, index) => visits.slice(endIndexes[index], endIndex + 1));
+}
+
+/** A chain that returns to its origin, such as a school run from home, is a trip to its farthest visit. */
+function removeReturnLeg(chain: Visit[]): Visit[] {
+  const [origin] = chain;
+  if (origin.placeId === null || origin.placeId !== chain[chain.length - 1].placeId) return chain;
+  const farthest = maxBy(chain.slice(1, -1), (visit) => getDistanceM(origin, visit));
+  return farthest ? chain.slice(0, chain.indexOf(farthest) + 1) : chain;
+}
+
+function toDeparture(chain: Visit[]): Departure {
+  const [from, to] = [chain[0], chain[chain.length - 1]];
+  const departAtMs = from.leftAtMs ?? to.arrivedAtMs;
+  const stops = chain
+    .slice(1, -1)
+    .flatMap((visit) => [...visit.stops, { ...toLatLng(visit), stayS: getStayS(visit), drift: visit.drift }]);
+  const durationS = Math.round((to.arrivedAtMs - departAtMs) / SECOND_MS);
+  return { from, to, stops: [...stops, ...to.stops], departAtMs, durationS };
 }
 
 export function listDepartures(visits: Visit[]): Departure[] {
-  const stops = visits.filter((visit) => !isStopover(visit));
-  return stops.slice(1).flatMap((to, index) => {
-    const from = stops[index];
-    if (!from.placeId || !to.placeId || from.placeId === to.placeId || from.leftAtMs === null) return [];
-    const durationMs = to.arrivedAtMs - from.leftAtMs;
-    if (durationMs < 0 || durationMs > MAX_TRIP_DURATION_MS) return [];
-    const distanceM = getDistanceM(from, to);
-    const isLocal = distanceM < MIN_DRIVE_DISTANCE_M || distanceM / (durationMs / SECOND_MS) <= MAX_WALKING_SPEED_MPS;
-    return { fromPlaceId: from.placeId, toPlaceId: to.placeId, timeMs: from.leftAtMs, isLocal };
-  });
+  return listVisitChains(visits)
+    .map((chain) => toDeparture(removeReturnLeg(chain)))
+    .filter(({ from, to }) => from.placeId === null || from.placeId !== to.placeId)
+    .filter(({ durationS }) => durationS > 0 && durationS <= MAX_TRIP_DURATION_S);
+}
+
+/** True for a trip that was walked or is too short for traffic to matter. */
+export function isLocalTrip({ from, to, stops, durationS }: Departure): boolean {
+  const distanceM = getDistanceM(from, to);
+  const movingS = durationS - sumBy(stops, ({ stayS }) => stayS);
+  return distanceM < MIN_DRIVE_DISTANCE_M || distanceM / movingS <= MAX_WALKING_SPEED_MPS;
 }

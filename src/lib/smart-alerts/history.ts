@@ -1,8 +1,7 @@
 import { getDistanceM } from '@darbak/core/geo';
-import { DAY_MS, MINUTE_MS } from '@darbak/core/time';
-import { round } from 'es-toolkit';
+import { DAY_MS, getLocalDay, MINUTE_MS } from '@darbak/core/time';
 import { suggestLabels } from './labels';
-import { updatePatterns } from './patterns';
+import { updatePatterns } from './pattern-learning';
 import { addVisit } from './places';
 import type { SmartAlertHistory, Visit } from './smart-alert-types';
 import type { VisitEvent } from './visit-tracker';
@@ -15,10 +14,20 @@ const MAX_VISIT_COUNT = 2000;
 /** A visit that resumes this soon and this near was interrupted by wrong locations, not by a trip. */
 const MAX_INTERRUPTION_MS = 10 * MINUTE_MS;
 const MAX_INTERRUPTION_DISTANCE_M = 200;
-const COORDINATE_DECIMALS = 5;
 
-export function removeOldVisits(visits: Visit[], nowMs: number): Visit[] {
+function removeOldVisits(visits: Visit[], nowMs: number): Visit[] {
   return visits.filter(({ arrivedAtMs }) => arrivedAtMs > nowMs - VISIT_RETENTION_MS).slice(-MAX_VISIT_COUNT);
+}
+
+/** Removes old visits, and past reminders with their places. Returns `history` itself when nothing has expired. */
+export function pruneHistory(history: SmartAlertHistory, nowMs: number): SmartAlertHistory {
+  const visits = removeOldVisits(history.visits, nowMs);
+  const patterns = history.patterns.filter(
+    ({ reminderDay }) => reminderDay === null || reminderDay >= getLocalDay(nowMs),
+  );
+  if (visits.length === history.visits.length && patterns.length === history.patterns.length) return history;
+  const usedIds = patterns.flatMap(({ fromPlaceId, toPlaceId }) => [fromPlaceId, toPlaceId]);
+  return { visits, patterns, places: history.places.filter(({ id, isPicked }) => !isPicked || usedIds.includes(id)) };
 }
 
 function continuesVisit(visit: Visit, event: VisitEvent): boolean {
@@ -27,20 +36,16 @@ function continuesVisit(visit: Visit, event: VisitEvent): boolean {
 }
 
 function recordVisit(history: SmartAlertHistory, event: VisitEvent, createId: () => string): SmartAlertHistory {
-  const { arrivedAtMs, leftAtMs, isApproximate, trail } = event;
+  const { trail, ...visit } = event;
+  const { arrivedAtMs, leftAtMs, drift } = visit;
   const lastVisit = history.visits.at(-1);
   if (lastVisit && continuesVisit(lastVisit, event)) {
-    return { ...history, visits: [...history.visits.slice(0, -1), { ...lastVisit, leftAtMs }] };
+    return { ...history, visits: [...history.visits.slice(0, -1), { ...lastVisit, leftAtMs, drift }] };
   }
 
-  const position = { lat: round(event.lat, COORDINATE_DECIMALS), lng: round(event.lng, COORDINATE_DECIMALS) };
   const recentTimesMs = history.visits.slice(-CORROBORATING_VISIT_COUNT).map((visit) => visit.arrivedAtMs);
   const visits = removeOldVisits(history.visits, Math.min(arrivedAtMs, ...recentTimesMs));
-  const updated = addVisit(
-    { ...history, visits },
-    { ...position, arrivedAtMs, leftAtMs, isApproximate, placeId: null },
-    createId,
-  );
+  const updated = addVisit({ ...history, visits }, { ...visit, placeId: null }, createId);
   return { ...updated, patterns: updatePatterns(updated, trail, createId) };
 }
 

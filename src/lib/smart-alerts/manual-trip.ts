@@ -1,48 +1,50 @@
 import type { Place } from '@darbak/core/api/search';
 import { getRoutingPoint } from '@darbak/core/places';
-import { createPattern, findSamePattern } from './patterns';
-import { findPlaceAt } from './places';
-import { NEW_ENTRY, type DeparturePattern, type LearnedPlace, type SmartAlertHistory } from './smart-alert-types';
-
-export interface ManualTrip extends Pick<DeparturePattern, 'weekdays' | 'minuteOfDay'> {
-  from: Place;
-  to: Place;
-}
+import { updateById } from '../update-by-id';
+import { updatePatterns } from './pattern-learning';
+import { createPattern } from './patterns';
+import {
+  NEW_ENTRY,
+  type DeparturePattern,
+  type LearnedPlace,
+  type SmartAlertHistory,
+  type TripSchedule,
+} from './smart-alert-types';
 
 /** Route requests round both ends to a 500 m grid, so nearer places could fall on one point. */
 export const MIN_TRIP_DISTANCE_M = 750;
 
-function toLearnedPlace(places: LearnedPlace[], place: Place, createId: () => string): LearnedPlace {
-  const position = getRoutingPoint(place);
-  const known = findPlaceAt(places, position);
-  if (known) return { ...known, isDeleted: false };
-  const label = place.kind === 'university' ? 'university' : 'other';
+export function createPickedPlace(id: string, place: Place): LearnedPlace {
   return {
     ...NEW_ENTRY,
-    ...position,
-    id: createId(),
+    ...getRoutingPoint(place),
+    id,
     name: place.name,
-    label,
+    label: 'other',
     visits: 0,
     isApproximate: false,
+    isPicked: true,
     confirmed: true,
   };
 }
 
-/** The trip takes the place of a learned pattern at the same time, so that one departure has one alert. */
-export function addManualTrip(history: SmartAlertHistory, trip: ManualTrip, createId: () => string): SmartAlertHistory {
-  const [from, to] = [trip.from, trip.to].map((place) => toLearnedPlace(history.places, place, createId));
-  const schedule = { fromPlaceId: from.id, toPlaceId: to.id, weekdays: trip.weekdays, minuteOfDay: trip.minuteOfDay };
-  const overlappingPatterns = history.patterns.filter(({ weekdays }) =>
-    weekdays.some((day) => trip.weekdays.includes(day)),
-  );
-  const id = findSamePattern(overlappingPatterns, schedule)?.id ?? createId();
+export function createManualPattern(id: string, [from, to]: LearnedPlace[], schedule: TripSchedule): DeparturePattern {
   return {
-    ...history,
-    places: [...history.places.filter((place) => place.id !== from.id && place.id !== to.id), from, to],
-    patterns: [
-      ...history.patterns.filter((pattern) => pattern.id !== id),
-      { ...createPattern(id, schedule), origin: 'manual', confirmed: true },
-    ],
+    ...createPattern({ id, fromPlaceId: from.id, toPlaceId: to.id }, schedule),
+    origin: 'manual',
+    confirmed: true,
   };
+}
+
+/** Returns the patterns with `pattern` added. It replaces a learned pattern of the same trip and takes its trails. */
+export function addManualPattern(
+  history: SmartAlertHistory,
+  pattern: DeparturePattern,
+  createId: () => string,
+): DeparturePattern[] {
+  const patterns = updatePatterns({ ...history, patterns: [...history.patterns, pattern] }, [], createId);
+  const inactiveIds = patterns.filter(({ isActive }) => !isActive).map(({ id }) => id);
+  const replaced = history.patterns.find(({ id, isActive }) => isActive && inactiveIds.includes(id));
+  const hasRoutine = patterns.some(({ id, samples }) => id === pattern.id && samples > 0);
+  return replaced && hasRoutine ? updateById(patterns, pattern.id, { trails: replaced.trails }) : patterns;
 }

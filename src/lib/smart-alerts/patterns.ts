@@ -1,29 +1,33 @@
-import type { LatLng } from '@darbak/core/geo';
-import { DAY_MS } from '@darbak/core/time';
-import { groupBy, minBy } from 'es-toolkit';
-import { listDepartures, type Departure } from './departures';
-import { findRoutines, getMinuteDifference, type Routine } from './routines';
-import { NEW_ENTRY, type DeparturePattern, type LearnedPlace, type SmartAlertHistory } from './smart-alert-types';
+import { sortBy } from 'es-toolkit';
+import { findPlaceAt } from './places';
+import {
+  NEW_ENTRY,
+  type DeparturePattern,
+  type LearnedPlace,
+  type SmartAlertHistory,
+  type TripSchedule,
+  type TripStop,
+} from './smart-alert-types';
 
-/** A pattern that the user sees, with its places. */
+/** A pattern with its places. */
 export interface SmartAlertTrip {
   pattern: DeparturePattern;
   from: LearnedPlace;
   to: LearnedPlace;
+  stops: TripStop[];
 }
 
-type PatternSchedule = Pick<DeparturePattern, 'fromPlaceId' | 'toPlaceId' | 'weekdays' | 'minuteOfDay'>;
-
-const LOOKBACK_MS = 56 * DAY_MS;
-/** A routine within this of a stored pattern is that pattern, with its time drifted. */
-const SAME_PATTERN_MINUTES = 30;
-const KEPT_TRAIL_COUNT = 3;
-
-export function createPattern(id: string, schedule: PatternSchedule): DeparturePattern {
+export function createPattern(
+  ids: Pick<DeparturePattern, 'id' | 'fromPlaceId' | 'toPlaceId'>,
+  schedule: TripSchedule,
+): DeparturePattern {
   return {
     ...NEW_ENTRY,
+    ...ids,
     ...schedule,
-    id,
+    skipsHolidays: true,
+    reminderDay: null,
+    stops: [],
     samples: 0,
     observedMinuteOfDay: schedule.minuteOfDay,
     origin: 'learned',
@@ -31,83 +35,41 @@ export function createPattern(id: string, schedule: PatternSchedule): DepartureP
     isMuted: false,
     trails: [],
     usualPolyline: null,
+    recentTrips: [],
+    lastTripAtMs: null,
+    resumedAtMs: 0,
   };
 }
 
-export function findSamePattern(patterns: DeparturePattern[], schedule: PatternSchedule): DeparturePattern | undefined {
-  const getGapMinutes = (pattern: DeparturePattern): number =>
-    Math.abs(getMinuteDifference(pattern.observedMinuteOfDay, schedule.minuteOfDay));
-  const candidates = patterns.filter(
-    (pattern) =>
-      pattern.fromPlaceId === schedule.fromPlaceId &&
-      pattern.toPlaceId === schedule.toPlaceId &&
-      getGapMinutes(pattern) <= SAME_PATTERN_MINUTES,
-  );
-  return minBy(candidates, getGapMinutes);
+export function isReminder({ reminderDay }: DeparturePattern): boolean {
+  return reminderDay !== null;
 }
 
-function listRoutines(history: SmartAlertHistory, departures: Departure[], nowMs: number): Routine[] {
-  const trips = Object.values(groupBy(departures, ({ fromPlaceId, toPlaceId }) => `${fromPlaceId}/${toPlaceId}`));
-  return trips.flatMap((tripDepartures) => {
-    const [{ fromPlaceId, toPlaceId }] = tripDepartures;
-    const visits = history.visits.filter(({ placeId }) => placeId === fromPlaceId || placeId === toPlaceId);
-    return findRoutines(tripDepartures, visits, nowMs);
+export function isUserScheduled({ origin }: DeparturePattern): boolean {
+  return origin !== 'learned';
+}
+
+/** A learned stop takes the name of the place that it lies at, and is omitted when the user has deleted that place. */
+function resolveStops(stops: TripStop[], places: LearnedPlace[]): TripStop[] {
+  return stops.flatMap((stop) => {
+    const place = stop.name === null ? findPlaceAt(places, stop) : undefined;
+    if (!place) return stop;
+    return place.isDeleted ? [] : { ...stop, name: place.name };
   });
 }
 
-/**
- * Brings the stored patterns in line with the visits, keeping everything that the user has set. `trail` outlines the
- * trip to the latest visit.
- */
-export function updatePatterns(
-  history: SmartAlertHistory,
-  trail: LatLng[],
-  createId: () => string,
-): DeparturePattern[] {
-  const latestVisit = history.visits[history.visits.length - 1];
-  const nowMs = latestVisit.arrivedAtMs;
-  const departures = listDepartures(history.visits).filter(({ timeMs }) => timeMs > nowMs - LOOKBACK_MS);
-  const latestDeparture = departures.find(({ timeMs }) => timeMs === history.visits.at(-2)?.leftAtMs);
-  const unmatchedPatterns = new Set(history.patterns);
-
-  const activePatterns = listRoutines(history, departures, nowMs).map((routine): DeparturePattern => {
-    const { weekdays, minuteOfDay } = routine;
-    const [{ fromPlaceId, toPlaceId }] = routine.departures;
-    const schedule = { fromPlaceId, toPlaceId, weekdays, minuteOfDay };
-    const isMuted = routine.departures.filter(({ isLocal }) => isLocal).length > routine.departures.length / 2;
-    const pattern = findSamePattern([...unmatchedPatterns], schedule) ?? {
-      ...createPattern(createId(), schedule),
-      isMuted,
-    };
-    unmatchedPatterns.delete(pattern);
-
-    const hasNewTrail = trail.length > 0 && routine.departures.some((departure) => departure === latestDeparture);
-    return {
-      ...pattern,
-      ...(pattern.origin === 'learned' && schedule),
-      samples: routine.departures.length,
-      observedMinuteOfDay: minuteOfDay,
-      isActive: true,
-      trails: hasNewTrail ? [...pattern.trails, trail].slice(-KEPT_TRAIL_COUNT) : pattern.trails,
-    };
+/** Returns no trip for a pattern whose place is missing from a damaged record. */
+export function resolveTrips(patterns: DeparturePattern[], places: LearnedPlace[]): SmartAlertTrip[] {
+  return patterns.flatMap((pattern) => {
+    const from = places.find(({ id }) => id === pattern.fromPlaceId);
+    const to = places.find(({ id }) => id === pattern.toPlaceId);
+    return from && to ? { pattern, from, to, stops: resolveStops(pattern.stops, places) } : [];
   });
-  const otherPatterns = [...unmatchedPatterns].map((pattern) => ({
-    ...pattern,
-    isActive: pattern.origin === 'manual',
-    trails: [],
-  }));
-  return [...activePatterns, ...otherPatterns];
 }
 
+/** Returns the trips and reminders that the user sees, by time of day. */
 export function listSmartAlertTrips({ places, patterns }: Omit<SmartAlertHistory, 'visits'>): SmartAlertTrip[] {
-  const findPlace = (id: string): LearnedPlace | undefined =>
-    places.find((place) => place.id === id && !place.isDeleted);
-  return patterns
-    .filter(({ isActive, isDeleted }) => isActive && !isDeleted)
-    .sort((first, second) => first.minuteOfDay - second.minuteOfDay)
-    .flatMap((pattern) => {
-      const from = findPlace(pattern.fromPlaceId);
-      const to = findPlace(pattern.toPlaceId);
-      return from && to ? { pattern, from, to } : [];
-    });
+  const currentPatterns = patterns.filter(({ isActive, isDeleted }) => isActive && !isDeleted);
+  const trips = resolveTrips(sortBy(currentPatterns, ['minuteOfDay']), places);
+  return trips.filter(({ from, to }) => !from.isDeleted && !to.isDeleted);
 }

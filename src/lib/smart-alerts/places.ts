@@ -1,14 +1,16 @@
 import { getDistanceM, interpolatePoint, type LatLng } from '@darbak/core/geo';
 import { minBy } from 'es-toolkit';
-import { getCentroid } from './crawl';
+import { getCentroid, isRecurringCrawl } from './crawl';
 import { NEW_ENTRY, type LearnedPlace, type SmartAlertHistory, type Visit } from './smart-alert-types';
 import { STAY_RADIUS_M } from './stay';
 
 export const VISITS_TO_LEARN = 3;
 /** Wider than a stay, because the user parks in a different spot each day. */
-const PLACE_RADIUS_M = 200;
+export const PLACE_RADIUS_M = 200;
 /** A car covers about this in the minute between two background locations. */
 const APPROXIMATE_RADIUS_M = 700;
+/** A place that was picked from the search, such as a campus, can be far from where the user parks. */
+const PICKED_RADIUS_M = 1500;
 const RECENT_VISIT_COUNT = 10;
 
 type Position = LatLng & { isApproximate?: boolean };
@@ -17,8 +19,14 @@ function isWithin(first: Position, second: Position, radiusM: number): boolean {
   return getDistanceM(first, second) <= (first.isApproximate || second.isApproximate ? APPROXIMATE_RADIUS_M : radiusM);
 }
 
+/** True when a trip that starts or ends at `position` counts as one from or to `place`. */
+export function isNearPlace(place: LearnedPlace, position: LatLng): boolean {
+  return getDistanceM(place, position) <= (place.isPicked ? PICKED_RADIUS_M : APPROXIMATE_RADIUS_M);
+}
+
 export function findPlaceAt(places: LearnedPlace[], position: Position): LearnedPlace | undefined {
-  const nearest = minBy(places, (place) => getDistanceM(place, position));
+  const learnedPlaces = places.filter(({ isPicked }) => !isPicked);
+  const nearest = minBy(learnedPlaces, (place) => getDistanceM(place, position));
   return nearest && isWithin(nearest, position, PLACE_RADIUS_M) ? nearest : undefined;
 }
 
@@ -45,7 +53,7 @@ function createPlace(id: string, visits: Visit[]): LearnedPlace {
   const exactVisits = visits.filter(({ isApproximate }) => !isApproximate);
   const isApproximate = exactVisits.length === 0;
   const position = getCentroid(isApproximate ? visits : exactVisits);
-  return { ...NEW_ENTRY, ...position, id, label: 'other', visits: visits.length, isApproximate };
+  return { ...NEW_ENTRY, ...position, id, label: 'other', visits: visits.length, isApproximate, isPicked: false };
 }
 
 /** Appends a visit, and counts it towards its place or learns a new place from it. */
@@ -61,7 +69,7 @@ export function addVisit(history: SmartAlertHistory, visit: Visit, createId: () 
 
   const visits = [...history.visits, visit];
   const visitsHere = listUnassignedVisitsAt(visits, visit);
-  if (visitsHere.length < VISITS_TO_LEARN) return { ...history, visits };
+  if (visitsHere.length < VISITS_TO_LEARN || isRecurringCrawl(visitsHere)) return { ...history, visits };
   const id = createId();
   return {
     ...history,
@@ -73,8 +81,9 @@ export function addVisit(history: SmartAlertHistory, visit: Visit, createId: () 
 /** Returns the visit count of the recently visited place that is closest to being learned. */
 export function getLearningProgress(visits: Visit[]): number {
   const recentVisits = visits.filter(({ placeId }) => placeId === null).slice(-RECENT_VISIT_COUNT);
-  return Math.min(
-    VISITS_TO_LEARN - 1,
-    Math.max(0, ...recentVisits.map((visit) => listUnassignedVisitsAt(visits, visit).length)),
-  );
+  const visitCounts = recentVisits
+    .map((visit) => listUnassignedVisitsAt(visits, visit))
+    .filter((visitsHere) => !isRecurringCrawl(visitsHere))
+    .map((visitsHere) => visitsHere.length);
+  return Math.min(VISITS_TO_LEARN - 1, Math.max(0, ...visitCounts));
 }

@@ -5,14 +5,25 @@ import { z } from 'zod';
 export const PLACE_LABELS = ['home', 'work', 'university', 'other'] as const;
 export type PlaceLabel = (typeof PLACE_LABELS)[number];
 
+/** The velocity at which the locations of a short stay moved. A parked car's is noise around zero. */
+const driftSchema = z.object({ northMps: z.number(), eastMps: z.number() });
+export type Drift = z.infer<typeof driftSchema>;
+
+/** A short stay during one trip. */
+export const observedStopSchema = latLngSchema.extend({ stayS: z.number(), drift: driftSchema.optional() });
+export type ObservedStop = z.infer<typeof observedStopSchema>;
+
 export const visitSchema = latLngSchema.extend({
   arrivedAtMs: z.number(),
   /** Null while the user is still there. */
   leftAtMs: z.number().nullable(),
   /** Null until the place has been learned. */
   placeId: z.string().nullable(),
-  /** True when the position is the last one seen on the road before the phone fell silent. */
+  /** True when the position is the last one seen on the road before location updates stopped. */
   isApproximate: z.boolean(),
+  drift: driftSchema.optional(),
+  /** The stays on the way here that were too short to be visits. */
+  stops: z.array(observedStopSchema).default([]),
 });
 export type Visit = z.infer<typeof visitSchema>;
 
@@ -21,7 +32,7 @@ const entrySchema = z.object({
   /** The user's own name for the entry. */
   name: z.string().nullable(),
   confirmed: z.boolean(),
-  /** A deleted entry is kept out of sight, so that it is not learned again. */
+  /** A deleted entry stays stored, so that it is not learned again. */
   isDeleted: z.boolean(),
 });
 
@@ -31,27 +42,51 @@ export const learnedPlaceSchema = entrySchema.extend({
   visits: z.int(),
   /** True while every visit has been approximate. */
   isApproximate: z.boolean(),
+  /** True for an end of a trip that the user picked. Learning never moves it or assigns a visit to it. */
+  isPicked: z.boolean(),
 });
 export type LearnedPlace = z.infer<typeof learnedPlaceSchema>;
+
+const tripStopSchema = latLngSchema.extend({ stayS: z.number(), name: z.string().nullable() });
+export type TripStop = z.infer<typeof tripStopSchema>;
+
+export const TIME_KINDS = ['depart', 'arrive'] as const;
+export type TimeKind = (typeof TIME_KINDS)[number];
 
 export const departurePatternSchema = entrySchema.extend({
   fromPlaceId: z.string(),
   toPlaceId: z.string(),
   weekdays: weekdaysSchema,
   minuteOfDay: minuteOfDaySchema,
+  /** The times that replace `minuteOfDay`, by weekday. */
+  minutesByWeekday: z.record(z.string(), minuteOfDaySchema).default({}),
+  /** Whether the scheduled times are those of the departure or of the arrival. */
+  timeKind: z.enum(TIME_KINDS).default('depart'),
+  skipsHolidays: z.boolean().default(true),
+  /** The only local day of a one-off reminder. Null for a trip that repeats. */
+  reminderDay: z.int().nullable().default(null),
+  stops: z.array(tripStopSchema).default([]),
   samples: z.int(),
   /** The time at which the user really leaves. It differs from `minuteOfDay` once the user has set that. */
   observedMinuteOfDay: minuteOfDaySchema,
-  /** `edited` and `manual` schedules are the user's, and learning leaves them alone. */
+  /** `edited` and `manual` schedules are the user's, and learning never changes them. */
   origin: z.enum(['learned', 'edited', 'manual']),
-  /** False once the user's routine has moved on. */
+  /** False once the routine has ended. */
   isActive: z.boolean(),
   isMuted: z.boolean(),
   /** Coarse outlines of the latest trips, by which the usual path is chosen. */
   trails: z.array(z.array(latLngSchema)),
   usualPolyline: z.string().nullable(),
+  /** The latest real trips. `durationS` includes the stays at stops. */
+  recentTrips: z.array(z.object({ departAtMs: z.number(), durationS: z.number() })).default([]),
+  /** The end of the latest trip between the two places, in either direction. */
+  lastTripAtMs: z.number().nullable().default(null),
+  /** When the user last resumed or rescheduled the trip. Days missed before that do not pause it. */
+  resumedAtMs: z.number().default(0),
 });
 export type DeparturePattern = z.infer<typeof departurePatternSchema>;
+
+export type TripSchedule = Pick<DeparturePattern, 'weekdays' | 'minuteOfDay' | 'minutesByWeekday' | 'timeKind'>;
 
 export interface SmartAlertHistory {
   /** Oldest first. */

@@ -2,7 +2,8 @@ import { getDistanceM, interpolatePoint, latLngSchema, toLatLng } from '@darbak/
 import { MINUTE_MS, SECOND_MS } from '@darbak/core/time';
 import { z } from 'zod';
 import { locationFixSchema, type LocationFix } from '../location-fix';
-import { isCrawl } from './crawl';
+import { isCrawl, measureDrift } from './crawl';
+import type { Drift } from './smart-alert-types';
 
 /** Consecutive locations within `STAY_RADIUS_M` of their mean, which is the stay's position. */
 export const staySchema = latLngSchema.extend({
@@ -10,9 +11,9 @@ export const staySchema = latLngSchema.extend({
   arrivedAtMs: z.number(),
   lastSeenAtMs: z.number(),
   isVisit: z.boolean(),
-  /** True while every location was taken on the move: the car stopped somewhere near, and the phone fell silent. */
+  /** True while every location was taken on the move: the car stopped somewhere near, and no further location arrived. */
   isApproximate: z.boolean(),
-  /** Kept only until the stay has become a visit. */
+  /** Kept only while the stay is short enough to be a crawl. */
   fixes: z.array(locationFixSchema),
 });
 export type Stay = z.infer<typeof staySchema>;
@@ -66,10 +67,15 @@ export function extendStay(stay: Stay, fix: LocationFix): Stay {
     isApproximate: stay.isApproximate && isDriving(fix),
     fixes: isDue ? [...stay.fixes, fix] : stay.fixes,
   };
-  return qualifiesAsVisit(extended, fix.timeMs) ? { ...extended, isVisit: true, fixes: [] } : extended;
+  const fixes = fix.timeMs - stay.arrivedAtMs > MAX_CRAWL_DURATION_MS ? [] : extended.fixes;
+  return { ...extended, isVisit: qualifiesAsVisit(extended, fix.timeMs), fixes };
 }
 
-/** A stationary phone is silent, so the user left about as long before the first location elsewhere as getting there takes. */
+export function getDrift({ fixes }: Stay): Drift | undefined {
+  return measureDrift(fixes.filter((fix) => !isDriving(fix)));
+}
+
+/** A stationary phone may send no location, so the travel time to `firstFixElsewhere` is subtracted from its time. */
 export function estimateDepartureMs(stay: Stay, firstFixElsewhere: LocationFix): number {
   const travelMs = (getDistanceM(stay, firstFixElsewhere) / DEPARTURE_SPEED_MPS) * SECOND_MS;
   return Math.round(Math.max(stay.lastSeenAtMs, firstFixElsewhere.timeMs - travelMs));

@@ -1,54 +1,111 @@
-import { getDistanceM, type LatLng } from '@darbak/core/geo';
-import { DAY_MS, getLocalDay, getTimeMs, getWeekday, HOUR_MS, MINUTE_MS } from '@darbak/core/time';
-import { range, sortBy } from 'es-toolkit';
-import type { SmartAlertTrip } from './patterns';
+import type { LatLng } from '@darbak/core/geo';
+import { createPath } from '@darbak/core/path';
+import { getTravelTimeS } from '@darbak/core/speed';
+import { DAY_MS, floorToMinute, getLocalDay, HOUR_MS, MINUTE_MS, SECOND_MS } from '@darbak/core/time';
+import { orderBy, partition, range, sortBy } from 'es-toolkit';
+import {
+  fitCorrection,
+  listDurationRatios,
+  predictDuration,
+  type Correction,
+  type PredictedDuration,
+} from './correction';
+import { findEstimate, type Estimate } from './estimates';
+import { isReminder, isUserScheduled, listSmartAlertTrips, type SmartAlertTrip } from './patterns';
+import { getPauseReason } from './pauses';
+import { isNearPlace } from './places';
+import { getScheduledTimeMs, isScheduledOn } from './schedule';
+import type { DeparturePattern, SmartAlertHistory } from './smart-alert-types';
+import { getKnownPosition, type TrackerState } from './visit-tracker';
 
-export interface UpcomingDeparture extends SmartAlertTrip {
-  /** The same for one pattern on one day, even when the pattern's time shifts. */
+export interface SmartAlertState extends SmartAlertHistory {
+  tracker: TrackerState;
+  estimates: Estimate[];
+}
+
+interface CorrectedTrip extends SmartAlertTrip {
+  /** Null until the phone has timed enough of the driver's trips. */
+  correction: Correction | null;
+}
+
+export interface UpcomingDeparture extends CorrectedTrip {
+  /** The same for one pattern on one day, even when the pattern's time shifts. It is the notification's id. */
   id: string;
+  /** The pattern's time on this day, of departure or of arrival. */
+  scheduledAtMs: number;
+  arriveByMs: number | null;
+  /** With `arriveByMs`, it follows from `duration.maxS` and may have passed. */
   departAtMs: number;
   alertAtMs: number;
+  estimate: Estimate | undefined;
+  /** Without `estimate`, it is derived from the straight-line distance. */
+  duration: PredictedDuration;
 }
 
-const ALERT_LEAD_MS = 15 * MINUTE_MS;
-const HORIZON_DAYS = 7;
+export const ALERT_LEAD_MS = 15 * MINUTE_MS;
+/** A phone that never wakes cannot notice a change of routine, so a learned trip is scheduled for one week only. */
+const LEARNED_HORIZON_DAYS = 7;
+const USER_HORIZON_DAYS = 84;
 /** iOS keeps 64 pending notifications and drops the rest. */
 const MAX_PENDING_ALERTS = 60;
-const OUT_OF_TOWN_DISTANCE_M = 120_000;
-const AT_LEARNED_PLACE_DISTANCE_M = 300;
-/** A place that was picked from the search, such as a campus, can be far from where the user parks. */
-const AT_PICKED_PLACE_DISTANCE_M = 1500;
 /** A user who is elsewhere this close to a departure has left already. Coming back schedules the alert again. */
 const PRESENCE_LEAD_MS = 4 * HOUR_MS;
+const DUPLICATE_WINDOW_MS = 30 * MINUTE_MS;
+const STRAIGHT_LINE_SPEED_KMH = 25;
 
-/** `position` is null when the phone does not know where the user is. */
-export function isOutOfTown({ from }: SmartAlertTrip, position: LatLng | null): boolean {
-  return position !== null && getDistanceM(position, from) > OUT_OF_TOWN_DISTANCE_M;
+function listScheduledDays(pattern: DeparturePattern, nowMs: number): number[] {
+  const endMs = nowMs + (isUserScheduled(pattern) ? USER_HORIZON_DAYS : LEARNED_HORIZON_DAYS) * DAY_MS;
+  return range(getLocalDay(nowMs), getLocalDay(endMs) + 1).filter((localDay) => {
+    const timeMs = getScheduledTimeMs(pattern, localDay);
+    return timeMs > nowMs && timeMs <= endMs && isScheduledOn(pattern, localDay);
+  });
 }
 
-function hasLeft({ from, departAtMs }: UpcomingDeparture, position: LatLng | null, nowMs: number): boolean {
-  if (position === null || departAtMs - nowMs > PRESENCE_LEAD_MS) return false;
-  return getDistanceM(position, from) > (from.visits > 0 ? AT_LEARNED_PLACE_DISTANCE_M : AT_PICKED_PLACE_DISTANCE_M);
+function guessDurationS({ from, stops, to }: SmartAlertTrip): number {
+  return getTravelTimeS(createPath([from, ...stops, to]).lengthM, STRAIGHT_LINE_SPEED_KMH);
 }
 
-/** Returns the departures of the next seven days that are due an alert, earliest first. */
-export function listUpcomingDepartures(
-  trips: SmartAlertTrip[],
-  position: LatLng | null,
-  nowMs: number,
-): UpcomingDeparture[] {
-  const days = range(getLocalDay(nowMs), getLocalDay(nowMs) + HORIZON_DAYS + 1);
-  const departures = trips
-    .filter((trip) => !trip.pattern.isMuted && !isOutOfTown(trip, position))
-    .flatMap((trip) =>
-      days
-        .filter((day) => trip.pattern.weekdays.includes(getWeekday(day)))
-        .map((day): UpcomingDeparture => {
-          const departAtMs = getTimeMs(day, trip.pattern.minuteOfDay);
-          return { ...trip, id: `${trip.pattern.id}/${day}`, departAtMs, alertAtMs: departAtMs - ALERT_LEAD_MS };
-        }),
-    )
-    .filter(({ departAtMs }) => departAtMs > nowMs && departAtMs <= nowMs + HORIZON_DAYS * DAY_MS)
+function planDeparture(trip: CorrectedTrip, localDay: number, estimates: Estimate[]): UpcomingDeparture {
+  const { pattern } = trip;
+  const scheduledAtMs = getScheduledTimeMs(pattern, localDay);
+  const estimate = findEstimate(estimates, pattern.id, scheduledAtMs);
+  const duration = predictDuration(estimate?.durationS ?? guessDurationS(trip), trip);
+  const arriveByMs = pattern.timeKind === 'arrive' ? scheduledAtMs : null;
+  const departAtMs = arriveByMs === null ? scheduledAtMs : floorToMinute(arriveByMs - duration.maxS * SECOND_MS);
+  const times = { scheduledAtMs, arriveByMs, departAtMs, alertAtMs: departAtMs - ALERT_LEAD_MS };
+  return { ...trip, ...times, id: `${pattern.id}/${localDay}`, estimate, duration };
+}
+
+function hasLeft({ pattern, from, departAtMs }: UpcomingDeparture, position: LatLng | null, nowMs: number): boolean {
+  if (position === null || isReminder(pattern)) return false;
+  return departAtMs - nowMs <= PRESENCE_LEAD_MS && !isNearPlace(from, position);
+}
+
+/** Removes each learned departure that coincides with one that the user scheduled or with a more frequent one. */
+function removeDuplicates(departures: UpcomingDeparture[]): UpcomingDeparture[] {
+  const [kept, learned] = partition(departures, ({ pattern }) => isUserScheduled(pattern));
+  for (const departure of orderBy(learned, [({ pattern }) => pattern.samples], ['desc'])) {
+    const isSameDeparture = ({ from, departAtMs }: UpcomingDeparture): boolean =>
+      Math.abs(departAtMs - departure.departAtMs) <= DUPLICATE_WINDOW_MS && isNearPlace(from, departure.from);
+    if (!kept.some(isSameDeparture)) kept.push(departure);
+  }
+  return kept;
+}
+
+/** A trip without enough history of its own takes the correction of the driver's other trips. */
+function addCorrections(trips: SmartAlertTrip[], estimates: Estimate[]): CorrectedTrip[] {
+  const ratiosByTrip = trips.map((trip) => listDurationRatios(trip, estimates));
+  const overallCorrection = fitCorrection(ratiosByTrip.flat());
+  return trips.map((trip, index) => ({ ...trip, correction: fitCorrection(ratiosByTrip[index]) ?? overallCorrection }));
+}
+
+/** Returns the next `MAX_PENDING_ALERTS` departures that are due an alert, earliest first. */
+export function listUpcomingDepartures(state: SmartAlertState, nowMs: number): UpcomingDeparture[] {
+  const { estimates, tracker } = state;
+  const position = getKnownPosition(tracker, nowMs);
+  const trips = listSmartAlertTrips(state).filter((trip) => getPauseReason(trip, state, nowMs) === null);
+  const departures = addCorrections(trips, estimates)
+    .flatMap((trip) => listScheduledDays(trip.pattern, nowMs).map((day) => planDeparture(trip, day, estimates)))
     .filter((departure) => !hasLeft(departure, position, nowMs));
-  return sortBy(departures, ['departAtMs']).slice(0, MAX_PENDING_ALERTS);
+  return sortBy(removeDuplicates(departures), ['departAtMs']).slice(0, MAX_PENDING_ALERTS);
 }

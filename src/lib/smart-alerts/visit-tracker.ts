@@ -1,12 +1,13 @@
-import { getDistanceM, latLngSchema, toLatLng, type LatLng } from '@darbak/core/geo';
-import { DAY_MS } from '@darbak/core/time';
+import { getDistanceM, latLngSchema, type LatLng } from '@darbak/core/geo';
+import { DAY_MS, SECOND_MS } from '@darbak/core/time';
 import { round, sortBy } from 'es-toolkit';
 import { z } from 'zod';
 import { locationFixSchema, type LocationFix } from '../location-fix';
-import type { Visit } from './smart-alert-types';
+import { observedStopSchema, type ObservedStop, type Visit } from './smart-alert-types';
 import {
   estimateDepartureMs,
   extendStay,
+  getDrift,
   MIN_VISIT_DURATION_MS,
   qualifiesAsVisit,
   startStay,
@@ -22,6 +23,8 @@ export const trackerStateSchema = z.object({
   outsideFixes: z.array(locationFixSchema),
   /** A coarse outline of the trip since the last visit. */
   trail: z.array(latLngSchema),
+  /** The stays since the last visit that were too short to be visits. */
+  stops: z.array(observedStopSchema),
 });
 export type TrackerState = z.infer<typeof trackerStateSchema>;
 
@@ -31,21 +34,31 @@ export interface VisitEvent extends Omit<Visit, 'placeId'> {
   trail: LatLng[];
 }
 
-export const INITIAL_TRACKER_STATE: TrackerState = { lastFixAtMs: 0, stay: null, outsideFixes: [], trail: [] };
+type TripProgress = Pick<TrackerState, 'trail' | 'stops'>;
+
+const NO_PROGRESS: TripProgress = { trail: [], stops: [] };
+export const INITIAL_TRACKER_STATE: TrackerState = { lastFixAtMs: 0, stay: null, outsideFixes: [], ...NO_PROGRESS };
 
 const MAX_ACCURACY_M = 100;
 /** One or two locations elsewhere can be a jump, whatever accuracy they claim. */
 const FIXES_TO_CONFIRM_DEPARTURE = 3;
-/** After a longer silence, tracking has more likely stopped than the phone stood still. */
-const MAX_SILENCE_MS = 2 * DAY_MS;
+/** After a longer time without a location, tracking has more likely stopped than the phone stood still. */
+const MAX_FIX_AGE_MS = 2 * DAY_MS;
 const TRAIL_SPACING_M = 1000;
 const MAX_TRAIL_LENGTH = 60;
 const TRAIL_DECIMALS = 3;
+const POSITION_DECIMALS = 5;
+/** Longer than a wait at a signal. */
+const MIN_STOP_DURATION_S = 300;
+const MAX_STOP_COUNT = 5;
 
-function extendTrail(trail: LatLng[], point: LatLng): LatLng[] {
+function roundPoint({ lat, lng }: LatLng, decimals: number): LatLng {
+  return { lat: round(lat, decimals), lng: round(lng, decimals) };
+}
+
+export function extendTrail(trail: LatLng[], point: LatLng): LatLng[] {
   if (trail.length > 0 && getDistanceM(trail[trail.length - 1], point) < TRAIL_SPACING_M) return trail;
-  const coarsePoint = { lat: round(point.lat, TRAIL_DECIMALS), lng: round(point.lng, TRAIL_DECIMALS) };
-  return [...trail, coarsePoint].slice(-MAX_TRAIL_LENGTH);
+  return [...trail, roundPoint(point, TRAIL_DECIMALS)].slice(-MAX_TRAIL_LENGTH);
 }
 
 /** Once a stay is a visit, a location ends it only when its whole accuracy circle lies outside. */
@@ -57,12 +70,22 @@ function hasStopped({ fixes }: Stay): boolean {
   return fixes.some(({ speedMps }) => speedMps === 0) || fixes.length > 2;
 }
 
-function createEvent(stay: Stay, leftAtMs: number | null, trail: LatLng[]): VisitEvent {
-  return { ...toLatLng(stay), arrivedAtMs: stay.arrivedAtMs, leftAtMs, isApproximate: stay.isApproximate, trail };
+/** Adds a stay that ended at `leftAtMs` without becoming a visit. */
+function extendProgress({ trail, stops }: TripProgress, stay: Stay, leftAtMs: number): TripProgress {
+  const stayS = Math.round((leftAtMs - stay.arrivedAtMs) / SECOND_MS);
+  if (stayS < MIN_STOP_DURATION_S || !hasStopped(stay)) return { trail: extendTrail(trail, stay), stops };
+  const stop: ObservedStop = { ...roundPoint(stay, POSITION_DECIMALS), stayS, drift: getDrift(stay) };
+  return { trail: extendTrail(trail, stay), stops: [...stops, stop].slice(-MAX_STOP_COUNT) };
+}
+
+function createEvent(stay: Stay, leftAtMs: number | null, { trail, stops }: TripProgress): VisitEvent {
+  const { arrivedAtMs, isApproximate } = stay;
+  const position = roundPoint(stay, POSITION_DECIMALS);
+  return { ...position, arrivedAtMs, leftAtMs, isApproximate, drift: getDrift(stay), stops, trail };
 }
 
 function applyFix(state: TrackerState, fix: LocationFix, events: VisitEvent[]): TrackerState {
-  const { stay, trail } = state;
+  const { stay } = state;
   if (!stay) return { ...state, stay: startStay(fix) };
 
   // Passing one spot on the way in and again on the way out does not make the silent hours between a visit to that spot.
@@ -72,8 +95,8 @@ function applyFix(state: TrackerState, fix: LocationFix, events: VisitEvent[]): 
   if (isInside(stay, fix) && !hasStayedOutside) {
     const extended = extendStay(stay, fix);
     const becameVisit = extended.isVisit && !stay.isVisit;
-    if (becameVisit) events.push(createEvent(extended, null, trail));
-    return { ...state, stay: extended, outsideFixes: [], trail: becameVisit ? [] : trail };
+    if (becameVisit) events.push(createEvent(extended, null, state));
+    return { ...state, stay: extended, outsideFixes: [], ...(becameVisit && NO_PROGRESS) };
   }
 
   const outsideFixes = [...state.outsideFixes, fix];
@@ -81,8 +104,9 @@ function applyFix(state: TrackerState, fix: LocationFix, events: VisitEvent[]): 
 
   const leftAtMs = estimateDepartureMs(stay, outsideFixes[0]);
   const wasVisit = qualifiesAsVisit(stay, leftAtMs);
-  if (wasVisit) events.push(createEvent(stay, leftAtMs, trail));
-  let next: TrackerState = { ...state, stay: null, outsideFixes: [], trail: wasVisit ? [] : extendTrail(trail, stay) };
+  if (wasVisit) events.push(createEvent(stay, leftAtMs, state));
+  const progress = wasVisit ? NO_PROGRESS : extendProgress(state, stay, leftAtMs);
+  let next: TrackerState = { ...state, stay: null, outsideFixes: [], ...progress };
   for (const outsideFix of outsideFixes) next = applyFix(next, outsideFix, events);
   return next;
 }
@@ -119,8 +143,8 @@ export function trackLocations(
   return { state: next, events };
 }
 
-/** Returns where the user is, as far as the phone knows. One location away from a visit is not yet believed. */
+/** Returns where the user is, as far as the phone knows. One location away from a visit may be an error, and is ignored. */
 export function getKnownPosition({ stay, outsideFixes, lastFixAtMs }: TrackerState, nowMs: number): LatLng | null {
-  if (Math.abs(nowMs - lastFixAtMs) > MAX_SILENCE_MS) return null;
+  if (Math.abs(nowMs - lastFixAtMs) > MAX_FIX_AGE_MS) return null;
   return (stay?.isVisit ? outsideFixes[1] : outsideFixes.at(-1)) ?? stay;
 }

@@ -1,13 +1,13 @@
 import { movePoint } from '@darbak/core/geo';
-import { createPinnedPlace } from '@darbak/core/places';
 import { decodePolyline } from '@darbak/core/polyline';
 import { ALL_WEEKDAYS, getLocalDay, getTimeMs, HOUR_MS, MINUTE_MS } from '@darbak/core/time';
 import { chunk, range } from 'es-toolkit';
 import type { LocationFix } from '@/lib/location-fix';
-import { addManualTrip } from '@/lib/smart-alerts/manual-trip';
+import { createSchedule } from '@/lib/smart-alerts/schedule';
 import { HOME, listWorkdays, planRoundTrips, simulateStay, simulateTrips, WORK } from '@dev/simulators/commute';
 import { NIGHT_MS } from '@dev/times';
 import { createJam, planCommute } from '@test/support/fixtures';
+import { addTrip } from '@test/support/smart-alerts';
 import { grantPermissions, installApp, restartApp, type TestServices } from '@test/support/test-services';
 import { updatePreferences } from '../settings/use-preferences';
 import { clearLearnedData } from './smart-alert-sync';
@@ -65,7 +65,6 @@ describe('the alert', () => {
 
   it('is not repeated by a later wake, even after a restart', async () => {
     services = restartApp(services);
-    services.api.observations = createJam(COMMUTE);
     await wakeAppAt(ALERT_MS + MINUTE_MS);
     expect(listMorningAlerts()).toHaveLength(1);
   });
@@ -108,10 +107,7 @@ describe('scheduling', () => {
   });
 
   it("stays under iOS's limit of 64 pending notifications", async () => {
-    const trip = { from: createPinnedPlace(HOME), to: createPinnedPlace(WORK), weekdays: ALL_WEEKDAYS };
-    for (const minuteOfDay of range(540, 1440, 60)) {
-      useSmartAlerts.setState((history) => addManualTrip(history, { ...trip, minuteOfDay }, services.device.createId));
-    }
+    for (const minuteOfDay of range(540, 1440, 60)) addTrip(services, createSchedule(ALL_WEEKDAYS, minuteOfDay));
     services.device.setOnline(false);
     await services.background.wakeApp();
     expect(services.notifications.listPending()).toHaveLength(60);
@@ -120,7 +116,7 @@ describe('scheduling', () => {
 
 describe('privacy', () => {
   it('sends only grid points and quarter hours, without an identity', () => {
-    expect(services.api.calls).toHaveLength(10);
+    expect(services.api.calls).toHaveLength(12);
     for (const { name, credentials, request } of services.api.calls) {
       const { origin, destination, departAt, preferredPolyline, ...otherFields } = request;
       const gridSteps = [origin, destination].flatMap(({ lat, lng }) => [lat / 0.0045, lng / 0.005]);

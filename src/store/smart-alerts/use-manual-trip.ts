@@ -1,7 +1,8 @@
 import type { Place } from '@darbak/core/api/search';
 import { create } from 'zustand';
-import { addManualTrip } from '@/lib/smart-alerts/manual-trip';
-import type { DeparturePattern } from '@/lib/smart-alerts/smart-alert-types';
+import { addManualPattern, createManualPattern, createPickedPlace } from '@/lib/smart-alerts/manual-trip';
+import type { SmartAlertTrip } from '@/lib/smart-alerts/patterns';
+import type { LearnedPlace, TripSchedule } from '@/lib/smart-alerts/smart-alert-types';
 import type { Services } from '@/services/services';
 import { useSmartAlerts } from './use-smart-alerts';
 
@@ -12,9 +13,25 @@ export function setManualTripEnd(end: 'from' | 'to', place: Place): void {
   useManualTrip.setState({ [end]: place });
 }
 
-export function saveManualTrip(services: Services, schedule: Pick<DeparturePattern, 'weekdays' | 'minuteOfDay'>): void {
-  const { from, to } = useManualTrip.getState();
-  if (!from || !to) return;
-  useSmartAlerts.setState((history) => addManualTrip(history, { ...schedule, from, to }, services.device.createId));
+function addTrip({ device }: Services, ends: LearnedPlace[], schedule: TripSchedule): void {
+  const pattern = createManualPattern(device.createId(), ends, schedule);
+  useSmartAlerts.setState((history) => ({ patterns: addManualPattern(history, pattern, device.createId) }));
+}
+
+export function addReturnTrip(
+  services: Services,
+  trip: Pick<SmartAlertTrip, 'from' | 'to'>,
+  schedule: TripSchedule,
+): void {
+  addTrip(services, [trip.to, trip.from], schedule);
+}
+
+export function saveManualTrip(services: Services, schedule: TripSchedule, returnSchedule?: TripSchedule): void {
+  const ends = useManualTrip.getState();
+  if (!ends.from || !ends.to) return;
+  const [from, to] = [ends.from, ends.to].map((place) => createPickedPlace(services.device.createId(), place));
+  useSmartAlerts.setState(({ places }) => ({ places: [...places, from, to] }));
+  addTrip(services, [from, to], schedule);
+  if (returnSchedule) addReturnTrip(services, { from, to }, returnSchedule);
   useManualTrip.setState({ from: null, to: null });
 }

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import type { LocationFix } from '@/lib/location-fix';
+import { scheduledAlertSchema } from '@/lib/smart-alerts/alert-updates';
 import { estimateSchema } from '@/lib/smart-alerts/estimates';
-import { recordVisits, removeOldVisits } from '@/lib/smart-alerts/history';
+import { pruneHistory, recordVisits } from '@/lib/smart-alerts/history';
 import {
   departurePatternSchema,
   EMPTY_HISTORY,
@@ -9,12 +10,14 @@ import {
   visitSchema,
   type DeparturePattern,
   type LearnedPlace,
+  type TripSchedule,
 } from '@/lib/smart-alerts/smart-alert-types';
 import { INITIAL_TRACKER_STATE, trackerStateSchema, trackLocations } from '@/lib/smart-alerts/visit-tracker';
 import { updateById } from '@/lib/update-by-id';
 import type { Services } from '@/services/services';
 import { createPersistedStore } from '../storage/persistence';
 import { createListSchema } from '../storage/record-format';
+import { migrateAlertsV1, migrateHistoryV1, migrateTrackerV1 } from './migrations';
 
 export const useSmartAlerts = createPersistedStore('history', {
   schemas: {
@@ -23,27 +26,29 @@ export const useSmartAlerts = createPersistedStore('history', {
     patterns: createListSchema(departurePatternSchema),
   },
   initialState: EMPTY_HISTORY,
+  migrations: [migrateHistoryV1],
 });
 
 /** Apart from the history, so that a batch of locations without a new visit writes only this small record. */
 export const useVisitTracker = createPersistedStore('tracker', {
   schemas: trackerStateSchema.shape,
   initialState: INITIAL_TRACKER_STATE,
+  migrations: [migrateTrackerV1],
 });
-
-const scheduledAlertSchema = z.object({
-  id: z.string(),
-  fireAtMs: z.number(),
-  text: z.string(),
-  /** True once the clock has been past `fireAtMs`, after which the system no longer holds the notification. */
-  hasFired: z.boolean().default(false),
-});
-export type ScheduledAlert = z.infer<typeof scheduledAlertSchema>;
 
 export const useScheduledAlerts = createPersistedStore('alerts', {
-  schemas: { estimates: createListSchema(estimateSchema), scheduledAlerts: createListSchema(scheduledAlertSchema) },
-  initialState: { estimates: [], scheduledAlerts: [] },
+  schemas: {
+    estimates: createListSchema(estimateSchema),
+    scheduledAlerts: createListSchema(scheduledAlertSchema),
+    hasSeenExactAlarmOffer: z.boolean(),
+  },
+  initialState: { estimates: [], scheduledAlerts: [], hasSeenExactAlarmOffer: false },
+  migrations: [migrateAlertsV1],
 });
+
+export function dismissExactAlarmOffer(): void {
+  useScheduledAlerts.setState({ hasSeenExactAlarmOffer: true });
+}
 
 /** The history is written first: if the app dies between the two writes, the visit is reported again and merges. */
 export function learnFromLocations({ clock, device }: Services, fixes: LocationFix[]): void {
@@ -61,11 +66,9 @@ export function resetVisitTracker(): void {
   useVisitTracker.setState(INITIAL_TRACKER_STATE);
 }
 
-/** A visit expires only when the server's clock agrees, because the phone's date can be wrong. */
-export function removeExpiredVisits({ api, clock }: Services): void {
-  const { visits } = useSmartAlerts.getState();
-  const keptVisits = removeOldVisits(visits, Math.min(clock.getNowMs(), api.getLatestReplyMs() ?? 0));
-  if (keptVisits.length < visits.length) useSmartAlerts.setState({ visits: keptVisits });
+/** An entry expires only when the server's clock agrees, because the phone's date can be wrong. */
+export function removeExpiredEntries({ api, clock }: Services): void {
+  useSmartAlerts.setState((history) => pruneHistory(history, Math.min(clock.getNowMs(), api.getLatestReplyMs() ?? 0)));
 }
 
 export function updateLearnedPlace(id: string, changes: Partial<LearnedPlace>): void {
@@ -74,4 +77,18 @@ export function updateLearnedPlace(id: string, changes: Partial<LearnedPlace>): 
 
 export function updatePattern(id: string, changes: Partial<DeparturePattern>): void {
   useSmartAlerts.setState(({ patterns }) => ({ patterns: updateById(patterns, id, changes) }));
+}
+
+export function resumePattern({ clock }: Services, id: string): void {
+  updatePattern(id, { resumedAtMs: clock.getNowMs() });
+}
+
+/** From now on the schedule is the user's, and learning never changes it. */
+export function reschedulePattern({ clock }: Services, { id, origin }: DeparturePattern, schedule: TripSchedule): void {
+  updatePattern(id, {
+    ...schedule,
+    origin: origin === 'manual' ? 'manual' : 'edited',
+    confirmed: true,
+    resumedAtMs: clock.getNowMs(),
+  });
 }

@@ -1,0 +1,42 @@
+import { routeEndpoint } from '@darbak/core/api/route';
+import { DAY_MS } from '@darbak/core/time';
+import {
+  createEstimate,
+  createEstimateRequest,
+  isEstimateFor,
+  selectUsualRoute,
+  type Estimate,
+} from '@/lib/smart-alerts/estimates';
+import type { UpcomingDeparture } from '@/lib/smart-alerts/upcoming-departures';
+import type { Services } from '@/services/services';
+import { updatePattern, useScheduledAlerts } from './use-smart-alerts';
+
+/** Past estimates are what the driver's real trip times are compared with. */
+const ESTIMATE_RETENTION_MS = 28 * DAY_MS;
+
+export function saveEstimate(estimate: Estimate): void {
+  const { patternId, scheduledAtMs, fetchedAtMs } = estimate;
+  const isKept = (other: Estimate): boolean =>
+    !isEstimateFor(other, patternId, scheduledAtMs) && other.departAtMs > fetchedAtMs - ESTIMATE_RETENTION_MS;
+  useScheduledAlerts.setState(({ estimates }) => ({ estimates: [...estimates.filter(isKept), estimate] }));
+}
+
+/** Today's routes may all avoid a jam, so an unknown usual path is taken from the typical traffic of a day later. */
+async function fetchUsualPolyline({ api, clock }: Services, departure: UpcomingDeparture): Promise<string | null> {
+  const { pattern, departAtMs } = departure;
+  if (pattern.usualPolyline !== null || departAtMs - clock.getNowMs() > DAY_MS) return pattern.usualPolyline;
+  const response = await api.call(routeEndpoint, createEstimateRequest(departure, departAtMs + DAY_MS));
+  return selectUsualRoute(response, pattern).polyline;
+}
+
+export async function fetchEstimate(services: Services, departure: UpcomingDeparture): Promise<void> {
+  const { api, clock } = services;
+  const pattern = { ...departure.pattern, usualPolyline: await fetchUsualPolyline(services, departure) };
+  const departAtMs = Math.max(departure.departAtMs, clock.getNowMs());
+  const response = await api.call(routeEndpoint, createEstimateRequest({ ...departure, pattern }, departAtMs));
+
+  const usual = selectUsualRoute(response, pattern);
+  if (usual.polyline !== departure.pattern.usualPolyline) updatePattern(pattern.id, { usualPolyline: usual.polyline });
+  const times = { scheduledAtMs: departure.scheduledAtMs, departAtMs, fetchedAtMs: clock.getNowMs() };
+  saveEstimate(createEstimate({ ...times, patternId: pattern.id }, response.routes, usual));
+}

@@ -1,5 +1,7 @@
 import '@rnmapbox/maps/setup-jest';
 import 'react-native-gesture-handler/jestSetup';
+import { setFlagsFromString } from 'node:v8';
+import { runInNewContext } from 'node:vm';
 import { NativeModules } from 'react-native';
 
 // The library's mock never reports a dismissal, which the app waits for before it unmounts a sheet.
@@ -24,3 +26,9 @@ NativeModules.RNMBXModule.setAccessToken.mockResolvedValue('');
 
 // The preset poses as Expo Go, which the app never runs in.
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+
+// Each screen test leaves about 300 MB of garbage, and Jest reports a leak when a worker takes over 500 ms to release it.
+afterAll(() => {
+  setFlagsFromString('--expose-gc');
+  runInNewContext('gc')();
+});

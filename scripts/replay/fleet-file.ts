@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { parseJsonFile, pointSchema } from './json-file';
 
-const pointsSchema = z.array(z.tuple([z.number(), z.number()]).transform(([lat, lng]) => ({ lat, lng }))).min(2);
+const pointsSchema = z.array(pointSchema).min(2);
 const fixSchema = z
   .tuple([z.number(), z.number(), z.number(), z.number().nullable(), z.number().nullable()])
   .transform(([timeS, lat, lng, speedMps, headingDeg]) => ({
@@ -21,7 +22,5 @@ const fleetSchema = z.object({
 export type Fleet = z.infer<typeof fleetSchema>;
 
 export function parseFleet(text: string): Fleet {
-  const result = fleetSchema.safeParse(JSON.parse(text));
-  if (result.success) return result.data;
-  throw new Error(`${result.error.issues[0].path.join('.')}: ${result.error.issues[0].message}`);
+  return parseJsonFile(fleetSchema, text);
 }

@@ -35,7 +35,7 @@ it.each([
 });
 
 /** These hold one bounded set of documents that is overwritten, or a user's own data, which the user deletes. */
-const PERMANENT_COLLECTIONS = ['users', 'trafficSnapshots'];
+const PERMANENT_COLLECTIONS = ['users', 'trafficSnapshots', 'speedProfiles', 'segmentKeys'];
 
 /** Returns the collection ids in every Firestore path that the server's source names. */
 function listServerCollections() {

@@ -13,8 +13,8 @@ import {
   type NavigationEvent,
   type NavigationUpdate,
 } from '@/lib/navigation/state-machine';
+import { parseJsonFile, pointSchema } from './json-file';
 
-const pointSchema = z.tuple([z.number(), z.number()]).transform(([lat, lng]) => ({ lat, lng }));
 /** A speed that is missing, null or negative is unknown. */
 const fixSchema = z
   .tuple([z.number(), z.number(), z.number(), z.number().nullish()])
@@ -53,9 +53,7 @@ const ASSUMED_ACCURACY_M = 10;
 const MAX_TICKED_GAP_MS = 60 * SECOND_MS;
 
 export function parseDrive(text: string): Drive {
-  const result = driveSchema.safeParse(JSON.parse(text));
-  if (result.success) return result.data;
-  throw new Error(`${result.error.issues[0].path.join('.')}: ${result.error.issues[0].message}`);
+  return parseJsonFile(driveSchema, text);
 }
 
 /** Returns a route along `points` without traffic, with a turn at each of `maneuverOffsetsM`. */

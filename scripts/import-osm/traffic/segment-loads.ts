@@ -1,6 +1,6 @@
 import { mean, meanBy, sumBy } from 'es-toolkit';
 import { listEquivalentEdges, type RoadClass, type RoadGraph, type TurnTable } from '@functions/dataset/road-graph';
-import { LOCAL_STREET_LOAD } from '@functions/speed-model/typical-congestion';
+import { CALIBRATION_CONGESTION, LOCAL_STREET_LOAD } from '@functions/speed-model/typical-congestion';
 import { buildShortestPathTree, createTreeBuffers } from '../roads/shortest-path-tree';
 import type { Segment } from './segments';
 import { getEdgeUsage, getHomeWeights, fillTripShares, sampleEdges, type EdgeWeights } from './trip-sampling';
@@ -15,8 +15,6 @@ interface Demand {
 const USAGE_HOME_COUNT = 64;
 const CALIBRATION_HOME_COUNT = 8;
 const CALIBRATION_ROUND_COUNT = 3;
-/** Loads are scaled so that sampled trips take this much longer when the city's congestion has this value. */
-const CALIBRATION_CONGESTION = 0.45;
 /** The load of a road that no sampled trip uses, relative to that of a road with average use. */
 const BASE_LOAD = 0.15;
 const USAGE_EXPONENT = 0.7;

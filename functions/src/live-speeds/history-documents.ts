@@ -9,7 +9,7 @@ import { getHashPeriod } from './speed-batches';
 
 type HistoryEntry = [segmentId: number, measurements: Measurement[]];
 
-/** A packed measurement takes about 22 bytes, so a document stays near half of Firestore's limit of 1 MiB. */
+/** A packed measurement takes about 25 bytes, so a document takes under 60% of Firestore's limit of 1 MiB. */
 const SEGMENTS_PER_DOCUMENT = 24_000 / KEPT_MEASUREMENT_COUNT;
 
 function getHistoryCollection({ firestore }: Context): CollectionReference {

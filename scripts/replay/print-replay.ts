@@ -11,7 +11,8 @@ export async function printReplay(usage: string, replay: (text: string) => unkno
     const text = new TextDecoder().decode(path.endsWith('.gz') ? gunzipSync(bytes) : bytes);
     console.log(JSON.stringify(await replay(text)));
   } catch (error) {
-    console.error((error as Error).message);
+    const { code, message } = error as NodeJS.ErrnoException;
+    console.error(code?.startsWith('Z_') ? `${path} is not a complete gzip file: ${message}` : message);
     process.exitCode = 1;
   }
 }

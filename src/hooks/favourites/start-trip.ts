@@ -49,6 +49,7 @@ export function useStartTrip(trip: KnownTrip): { startTrip: () => void; isStarti
     const { routes, preferredIndex } = await services.api.call(routeEndpoint, {
       origin: toLatLng(position),
       headingDeg: getTravelHeadingDeg(position),
+      speedMps: position.speedMps ?? undefined,
       destination: getRoutingPoint(destination),
       preferredPolyline,
     });

@@ -1,6 +1,6 @@
 import type { LatLng } from '@darbak/core/geo';
+import type { LineLayerSpecification } from '@maplibre/maplibre-gl-style-spec';
 import { expect, type Locator, type Page } from '@playwright/test';
-import type { LineLayerSpecification } from 'maplibre-gl';
 import type {} from '@dev/preview/preview-controls';
 
 /** One simulated phone: the app in a browser page, and the controls of the device around it. */

@@ -34,10 +34,3 @@ export function findPastedPlaces(dataset: Dataset, query: string, origin: LatLng
   if (refusedLine) throw new Refusal(refusedLine.reason, REFUSAL_MESSAGES[refusedLine.reason]);
   return message.locations.map(({ point }) => applyAddress(createPinnedPlace(point), getAddress(dataset, point)));
 }
-
-export function parsePastedLocation(query: string, origin: LatLng): LatLng | null {
-  const message = parseMessage(query, origin);
-  const refusedLine = findRefusedLine(message);
-  if (refusedLine) throw new Refusal(refusedLine.reason, REFUSAL_MESSAGES[refusedLine.reason]);
-  return message.locations[0]?.point ?? null;
-}

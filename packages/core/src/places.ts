@@ -1,6 +1,7 @@
 import type { Address } from './api/address';
 import type { Place } from './api/search';
 import { toLatLng, type LatLng } from './geo';
+import { addRoadWord } from './road-words';
 
 const PINNED_ID_PREFIX = 'point/';
 
@@ -30,7 +31,7 @@ export function isUnnamedPin(place: Place): boolean {
 
 function getAddressName({ street, district }: Address): string | null {
   if (street === null) return district && `موقع في ${district}`;
-  return district === null ? street : `${street}، ${district}`;
+  return district === null ? addRoadWord(street) : `${addRoadWord(street)}، ${district}`;
 }
 
 /** Names an unnamed pin by `address`. Any other place is returned unchanged. */

@@ -3,6 +3,7 @@ import { CITIES, findCity, findNearestCity } from '@darbak/core/cities';
 import type { LatLng } from '@darbak/core/geo';
 import { getDisplayKind, PLACE_KINDS } from '@darbak/core/place-kinds';
 import { isPinnedPlace, isUnnamedPin } from '@darbak/core/places';
+import { addRoadWord } from '@darbak/core/road-words';
 import { isolateBidi } from '@darbak/core/text';
 import { compact } from 'es-toolkit';
 import { t } from '@/i18n';
@@ -14,15 +15,18 @@ function formatOtherCity(place: Place, origin: LatLng): string | null {
   return city === findNearestCity(origin) ? null : CITIES[city].name;
 }
 
-/** Returns the line under a place's name: its kind, street and district where the name lacks them, and another city. */
-export function formatPlaceFacts(place: Place, origin: LatLng | undefined): string {
+/** Returns the kind, street and district that the name lacks. When it has them all, returns one general fact. */
+function listFacts(place: Place): string[] {
   const isPin = isPinnedPlace(place);
-  const kindLabel = isPin ? null : PLACE_KINDS[getDisplayKind(place)].label;
-  const facts = compact([kindLabel, place.street, place.district]).filter((fact) => !place.name.includes(fact));
-  const pinFact = isUnnamedPin(place) ? t('search.pin') : formatCoordinates(place);
-  return joinFacts(
-    isPin && facts.length === 0 && pinFact,
-    ...facts.map(isolateBidi),
-    origin && formatOtherCity(place, origin),
-  );
+  const kindLabel = PLACE_KINDS[getDisplayKind(place)].label;
+  const facts = compact([!isPin && kindLabel, place.street && addRoadWord(place.street), place.district]);
+  const newFacts = facts.filter((fact) => !place.name.includes(fact));
+  if (newFacts.length > 0) return newFacts.map(isolateBidi);
+  if (!isPin) return [kindLabel];
+  return [isUnnamedPin(place) ? t('search.pin') : formatCoordinates(place)];
+}
+
+/** Returns the line under a place's name, which ends with its city when that is not the city of `origin`. */
+export function formatPlaceFacts(place: Place, origin: LatLng | undefined): string {
+  return joinFacts(...listFacts(place), origin && formatOtherCity(place, origin));
 }

@@ -1,4 +1,4 @@
-import { foldText, hasArabicLetter } from '@darbak/core/text';
+import { addRoadWord, listOwnWords } from '@darbak/core/road-words';
 import { memoize } from 'es-toolkit';
 import { isHighway, type Road } from '../dataset/road-graph';
 
@@ -9,11 +9,6 @@ interface RoadName {
   key: string;
 }
 
-const ROAD_WORDS = new Set(
-  'شارع طريق طرق جسر كوبري كبري نفق دائري دوار ميدان جادة ممر مخرج كورنيش زقاق خط بولفار بوليفارد street st road rd tunnel'
-    .split(' ')
-    .flatMap((word) => [word, `ال${word}`].map(foldText)),
-);
 /** As in «طريق 15 - طريق الملك خالد». */
 const ROUTE_NUMBER_PREFIX = /^(نفق )?طريق \d+ ?- ?(?=\S)/;
 /** A description that a mapper entered as a name. */
@@ -29,11 +24,8 @@ export function getRouteNumberLabel({ ref }: Road): string | null {
 export const getRoadName = memoize((road: Road): RoadName | null => {
   const name = road.name?.replace(ROUTE_NUMBER_PREFIX, '').replace(GENERIC_NAME, '') || getRouteNumberLabel(road);
   if (!name) return null;
-  const words = foldText(name).split(/[^\p{L}\d]+/u);
-  const ownWords = words.filter((word) => !ROAD_WORDS.has(word));
-  const needsRoadWord = ownWords.length === words.length && (hasArabicLetter(name) || DIGITS.test(name));
   const roadWord = isHighway(road) || road.roadClass === 'primary' ? 'طريق' : 'شارع';
-  return { label: needsRoadWord ? `${roadWord} ${name}` : name, key: ownWords.join('') || name };
+  return { label: addRoadWord(name, roadWord), key: listOwnWords(name).join('') || name };
 });
 
 /** False when either road is unnamed. */

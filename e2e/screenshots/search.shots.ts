@@ -90,7 +90,7 @@ test('shared locations', async ({ phone, captureScreen }) => {
   await captureScreen('search-origin');
   await phone.tapButton(/^موقعي الحالي/);
   await phone.tapButton('ابدأ');
-  await phone.tapButton('لا، شكرًا');
+  await expect(phone.getButton('إنهاء')).toBeVisible();
   await phone.waitForMaps();
   await shareText(phone, 'المستودع geo:24.6905,46.6853');
   await captureScreen('search-during-trip');

@@ -8,6 +8,11 @@ import type { Dataset } from '../dataset/dataset';
 import { Refusal } from '../refusal';
 import { getAddress } from './get-address';
 
+export interface PastedPlace extends Place {
+  /** True when the point has a caveat, such as being only the centre of a link's view. */
+  isApproximate: boolean;
+}
+
 const REFUSAL_MESSAGES: Record<LocationProblem, string> = {
   shortened_link: 'query is a shortened link without coordinates',
   link_without_location: "query is a link without its place's or destination's coordinates",
@@ -17,20 +22,23 @@ const REFUSAL_MESSAGES: Record<LocationProblem, string> = {
 
 /** Every link, coordinate and code has one of these characters, and most typed queries have none. */
 const LOCATION_CHARACTER = /[\d+/:?]/;
-/** A link, or a separator inside a number or a plus code. The parser's work is proportional to their count. */
-const LOCATION_TOKEN = /:\/\/|geo:|\+|\d[^\w%!]\d/gi;
+/** A line break, a link, or a separator inside a number or a plus code. The parser's work is proportional to their count. */
+const LOCATION_TOKEN = /[\n\r\u2028]+|:\/\/|geo:|\+|\d[^\w%!]\d/gi;
 const MAX_LOCATION_TOKEN_COUNT = 200;
 
 /** Returns every location in `query`, or none for ordinary text. Throws a `Refusal` for a location that cannot be read. */
-export function findPastedPlaces(dataset: Dataset, query: string, origin: LatLng): Place[] {
+export function findPastedPlaces(dataset: Dataset, query: string, origin: LatLng): PastedPlace[] {
   const text = toWesternDigits(query);
   if (!LOCATION_CHARACTER.test(text)) return [];
   if ((text.match(LOCATION_TOKEN)?.length ?? 0) > MAX_LOCATION_TOKEN_COUNT) {
-    throw new Refusal('invalid_request', `query has over ${MAX_LOCATION_TOKEN_COUNT} links, numbers and codes`);
+    throw new Refusal('invalid_request', `query has over ${MAX_LOCATION_TOKEN_COUNT} lines, links, numbers and codes`);
   }
 
   const message = parseMessage(query, origin);
   const refusedLine = findRefusedLine(message);
   if (refusedLine) throw new Refusal(refusedLine.reason, REFUSAL_MESSAGES[refusedLine.reason]);
-  return message.locations.map(({ point }) => applyAddress(createPinnedPlace(point), getAddress(dataset, point)));
+  return message.locations.map(({ point, caveat }) => ({
+    ...applyAddress(createPinnedPlace(point), getAddress(dataset, point)),
+    isApproximate: caveat !== undefined,
+  }));
 }

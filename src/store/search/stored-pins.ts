@@ -1,6 +1,7 @@
 import type { Address } from '@darbak/core/api/address';
 import type { Place } from '@darbak/core/api/search';
 import { applyAddress, createPinnedPlace, isPinnedPlace, isUnnamedPin } from '@darbak/core/places';
+import { MAX_NAME_LENGTH } from '@darbak/core/route-alerts';
 import { compact, uniqBy } from 'es-toolkit';
 import { renameFavourite, updateFavouriteRoute, useFavourites } from '../favourites/use-favourites';
 import { setManualTripEnd, useManualTrip } from '../smart-alerts/use-manual-trip';
@@ -45,6 +46,7 @@ export function nameStoredPin(pin: Place, address: Address): void {
   for (const { id, name, origin, destination } of routes) {
     if (isCopy(origin)) updateFavouriteRoute(id, { origin: namedPin });
     if (!isCopy(destination)) continue;
-    updateFavouriteRoute(id, { destination: namedPin, name: name === destination.name ? namedPin.name : name });
+    const routeName = name === destination.name ? namedPin.name.slice(0, MAX_NAME_LENGTH) : name;
+    updateFavouriteRoute(id, { destination: namedPin, name: routeName });
   }
 }

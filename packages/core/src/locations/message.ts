@@ -52,20 +52,30 @@ function parseLine(text: string, origin: LatLng): Line {
   return { text, findings: findings.sort((first, second) => first.start - second.start || first.end - second.end) };
 }
 
-function hasUnpairedCoordinate({ findings }: Line): boolean {
+function isAmbiguous({ findings }: Line): boolean {
   return findings.some((finding) => 'problem' in finding && finding.problem === 'ambiguous_location');
 }
 
-/** A latitude and a longitude on consecutive lines count as one line. */
+function assumesCity({ findings }: Line): boolean {
+  return findings.some((finding) => 'point' in finding && finding.caveat === 'assumedCity');
+}
+
+/** Returns the two lines as one if `next` has what `previous` lacks: its other coordinate, or its plus code's town. */
+function joinContinuation(previous: Line, next: Line, origin: LatLng): Line | null {
+  const isIncomplete = [isAmbiguous, assumesCity].find((hasGap) => hasGap(previous));
+  const isSelfContained = next.findings.some((finding) => 'point' in finding || finding.url !== undefined);
+  if (!isIncomplete || isSelfContained) return null;
+  const joined = parseLine(`${previous.text} ${next.text}`, origin);
+  return isIncomplete(joined) ? null : joined;
+}
+
 function parseLines(message: string, origin: LatLng): Line[] {
   const lines: Line[] = [];
   const texts = message.split(/[\n\r\u2028]/).map(toPlainLine);
   for (const text of texts.filter(Boolean)) {
     const line = parseLine(text, origin);
-    const previous = lines[lines.length - 1];
-    const canJoin = previous && hasUnpairedCoordinate(previous) && hasUnpairedCoordinate(line);
-    const joined = canJoin ? parseLine(`${previous.text} ${text}`, origin) : null;
-    if (joined && !hasUnpairedCoordinate(joined)) lines[lines.length - 1] = joined;
+    const joined = lines.length > 0 ? joinContinuation(lines[lines.length - 1], line, origin) : null;
+    if (joined) lines[lines.length - 1] = joined;
     else lines.push(line);
   }
   return lines;

@@ -8,6 +8,7 @@ it.each([
   'h5j8+f5 jeddah',
   'H5J8+F5C جدة',
   'جدة H5J8+F5',
+  'H5J8+F5\nجدة',
   'H5J8+F5 طريق المدينة المنورة، الروضة، جدة 23435',
   'H5J8+F5 جدة، طريق مكة المكرمة',
   'H5J8+F5, Jeddah, Makkah Province',
@@ -21,7 +22,7 @@ it.each(['H5J8+F5', 'H5J8+F5 طريق المدينة المنورة'])("assumes 
   expect(locations).toMatchObject([{ point: JEDDAH_PIN, caveat: 'assumedCity' }]);
 });
 
-it.each(['H5J8+F5 الطائف', 'H5J8+F5 Abha', '35J8+F5'])('reports %s as ambiguous', (text) => {
+it.each(['H5J8+F5 الطائف', 'H5J8+F5\nAbha', '35J8+F5'])('reports %s as ambiguous', (text) => {
   expect(parseMessage(text, CITIES.jeddah.centre).unreadLines).toMatchObject([{ reason: 'ambiguous_location' }]);
 });
 

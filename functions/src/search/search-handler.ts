@@ -1,28 +1,28 @@
 import {
   MAX_TEXT_QUERY_LENGTH,
   SEARCH_RADIUS_M,
-  type Place,
   type SearchRequest,
   type SearchResponse,
 } from '@darbak/core/api/search';
 import type { LatLng } from '@darbak/core/geo';
 import { sortBy } from 'es-toolkit';
 import type { Dataset } from '../dataset/dataset';
-import { findPastedPlaces } from '../locations/pasted-location';
+import { findPastedPlaces, type PastedPlace } from '../locations/pasted-location';
 import { Refusal } from '../refusal';
 import { getPlaceIndex } from './place-index';
 import { addDistance, searchPlaces } from './search-places';
 
-/** A pasted location is an answer at any distance, but `results` holds only what is within the radius. */
-function describePastedPlaces(places: Place[], origin: LatLng): SearchResponse {
+/** A pasted location is an answer at any distance. A single one beyond the radius is `bestMatch`, as in version 1. */
+function describePastedPlaces(places: PastedPlace[], origin: LatLng): SearchResponse {
   const rows = sortBy(
-    places.map((place) => addDistance(place, origin)),
+    places.map(({ isApproximate, ...place }) => addDistance(place, origin)),
     ['distanceM'],
   );
+  const isSingleDistantRow = rows.length === 1 && rows[0].distanceM > SEARCH_RADIUS_M;
   return {
-    results: rows.filter(({ distanceM }) => distanceM <= SEARCH_RADIUS_M),
-    bestMatch: rows.find(({ distanceM }) => distanceM > SEARCH_RADIUS_M) ?? null,
-    isApproximate: false,
+    results: isSingleDistantRow ? [] : rows,
+    bestMatch: isSingleDistantRow ? rows[0] : null,
+    isApproximate: places.some(({ isApproximate }) => isApproximate),
     suggestedCity: null,
     nextOffset: null,
   };

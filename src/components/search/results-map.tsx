@@ -61,7 +61,9 @@ export function ResultsMap({ form, outcome, topInset, onSelect }: ResultsMapProp
   }, [west, south, east, north, hasRows, topInset]);
 
   const markers = rows.flatMap((row, index): Marker[] =>
-    row.type === 'place' ? [{ id: String(index), point: row.place, image: 'result', opacity: index === selectedIndex ? 0 : 1 }] : [],
+    row.type === 'place'
+      ? [{ id: String(index), point: row.place, image: 'result', opacity: index === selectedIndex ? 0 : 1 }]
+      : [],
   );
   const selectedMarkers = markers
     .filter(({ id }) => id === String(selectedIndex))

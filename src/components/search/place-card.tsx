@@ -51,8 +51,8 @@ export function PlaceCard(props: PlaceCardProps): ReactNode {
           aria-label={[place.name, note, facts, distance].filter(Boolean).join('، ')}
           flex={1}
           paddingVertical={9}
-          paddingInlineStart={6}
-          gap={6}
+          paddingInlineStart={8}
+          gap={8}
           onPress={() => onPress(place)}
         >
           <View minWidth={54} alignItems="center" gap={1}>

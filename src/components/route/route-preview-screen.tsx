@@ -19,7 +19,7 @@ import { RouteOptions } from './route-options';
 import { RouteSummary } from './route-summary';
 import { TripEndsCard } from './trip-ends-card';
 
-const TRIP_ENDS_HEIGHT = 106;
+const OVERLAY_MARGIN = 8;
 
 function PendingPlan({ plan }: { plan: RoutePlan }): ReactNode {
   const { t } = useTranslation();
@@ -35,7 +35,8 @@ function RoutePreview({ draft }: { draft: TripDraft }): ReactNode {
   const destination = useNamedPlace(draft.destination);
   const origin = useTripOrigin(draft);
   const plan = useRoutePlan(draft, origin);
-  const topInset = useSafeAreaInsets().top + TRIP_ENDS_HEIGHT;
+  const [overlayHeight, setOverlayHeight] = useState(0);
+  const topInset = useSafeAreaInsets().top + OVERLAY_MARGIN + overlayHeight;
   // The choice is kept as a path and not an index, because the minutely refresh can reorder the routes.
   const [selectedPolyline, setSelectedPolyline] = useState<string>();
 
@@ -53,7 +54,7 @@ function RoutePreview({ draft }: { draft: TripDraft }): ReactNode {
         topInset={topInset}
         onSelect={setSelectedPolyline}
       />
-      <TopOverlay>
+      <TopOverlay onLayout={({ nativeEvent }) => setOverlayHeight(nativeEvent.layout.height)}>
         <TripEndsCard origin={origin.place} destination={destination} />
       </TopOverlay>
       {plan.status === 'found' && selected ? (

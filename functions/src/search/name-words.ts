@@ -44,7 +44,7 @@ export const KIND_STEMS = new Set([...FILTERS_BY_KEY.keys()].flatMap((key) => ke
 export const KIND_IDS = Object.keys(PLACE_KINDS) as PlaceKind[];
 
 /** Returns the longest kind phrase at each position, without overlaps. */
-export function listKindPhrases(tokens: Token[]): KindPhrase[] {
+function listKindPhrases(tokens: Token[]): KindPhrase[] {
   const phrases: KindPhrase[] = [];
   for (let start = 0; start < tokens.length; start++) {
     if (!FIRST_KIND_STEMS.has(tokens[start].stem)) continue;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const PLACE_CATEGORIES = ['restaurant', 'hospital', 'mosque', 'fuel', 'other'] as const;
+const PLACE_CATEGORIES = ['restaurant', 'hospital', 'mosque', 'fuel', 'other'] as const;
 export const placeCategorySchema = z.enum(PLACE_CATEGORIES);
 export type PlaceCategory = z.infer<typeof placeCategorySchema>;
 

@@ -4,6 +4,7 @@ import { initReactI18next } from 'react-i18next';
 import { about } from './ar/about';
 import { account } from './ar/account';
 import { common } from './ar/common';
+import { commute } from './ar/commute';
 import { favourites } from './ar/favourites';
 import { map } from './ar/map';
 import { navigation } from './ar/navigation';
@@ -18,6 +19,7 @@ const translation = {
   about,
   account,
   common,
+  commute,
   favourites,
   map,
   navigation,

@@ -2,6 +2,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import type { Services } from '@/services/services';
 import { applySessionUser } from './account/account';
 import { useSession } from './account/use-session';
+import { useCommute } from './commute/use-commute';
 import { useDevice } from './device/use-device';
 import { useFavourites } from './favourites/use-favourites';
 import { connectMapStores } from './map/connect-map-stores';
@@ -17,6 +18,7 @@ import type { Persistence } from './storage/persistence';
 const USER_DATA_STORES: Persistence[] = [
   usePreferences,
   useFavourites,
+  useCommute,
   useRecentPlaces,
   useReportQueue,
   useSession,

@@ -1,11 +1,12 @@
-import { createPinnedPlace } from '@darbak/core/places';
 import { router } from 'expo-router';
-import { getPlaceName } from '@/i18n/smart-alert-text';
+import { getTripPlaces } from '@/i18n/smart-alert-text';
 import type { FavouriteRoute } from '@/lib/favourites/favourite-types';
+import { createStop } from '@/lib/route/planned-stop';
+import type { TripDraft, TripTiming } from '@/lib/route/trip-draft';
 import type { SmartAlertTrip } from '@/lib/smart-alerts/patterns';
-import { setTripDraft, type TripDraft } from '@/store/route/use-trip-draft';
+import { setTripDraft } from '@/store/route/use-trip-draft';
 
-function openRoutePreview(draft: TripDraft): void {
+export function openRoutePreview(draft: TripDraft): void {
   setTripDraft(draft);
   router.navigate('/route');
 }
@@ -18,7 +19,13 @@ export function openFavouriteRoute({ origin, destination, polyline }: FavouriteR
   openRoutePreview({ origin, destination, preferredPolyline: polyline });
 }
 
-export function openSmartAlertTrip({ pattern, from, to }: SmartAlertTrip, selectsRecommended: boolean): void {
-  const [origin, destination] = [from, to].map((place) => createPinnedPlace(place, getPlaceName(place)));
-  openRoutePreview({ origin, destination, preferredPolyline: pattern.usualPolyline ?? undefined, selectsRecommended });
+export function openSmartAlertTrip(trip: SmartAlertTrip, selectsRecommended: boolean, timing?: TripTiming): void {
+  const { stops, ...ends } = getTripPlaces(trip);
+  openRoutePreview({
+    ...ends,
+    stops: stops.map(({ stayS, ...place }) => createStop(place, { stayMinutes: Math.round(stayS / 60) })),
+    timing,
+    preferredPolyline: trip.pattern.usualPolyline ?? undefined,
+    selectsRecommended,
+  });
 }

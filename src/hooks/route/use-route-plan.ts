@@ -7,9 +7,10 @@ import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { getTravelHeadingDeg } from '@/lib/location-fix';
+import { toRequestStop } from '@/lib/route/planned-stop';
+import type { TripDraft } from '@/lib/route/trip-draft';
 import { getErrorCode } from '@/services/api-client';
 import { useDevice } from '@/store/device/use-device';
-import type { TripDraft } from '@/store/route/use-trip-draft';
 import { useSettledPosition } from '../device/use-settled-position';
 import { useServices } from '../use-services';
 
@@ -49,6 +50,7 @@ export function useRoutePlan(draft: TripDraft, { place, headingDeg }: TripOrigin
   const request: RouteRequest = {
     origin: getRoutingPoint(place),
     destination: getRoutingPoint(draft.destination),
+    stops: draft.stops?.map(toRequestStop),
     headingDeg,
     preferredPolyline: draft.preferredPolyline,
   };

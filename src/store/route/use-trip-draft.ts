@@ -1,16 +1,5 @@
-import type { Place } from '@darbak/core/api/search';
 import { create } from 'zustand';
-
-/** The trip that Route Preview shows. */
-export interface TripDraft {
-  /** Null for the user's current position. */
-  origin: Place | null;
-  destination: Place;
-  /** A known path to show among the routes. */
-  preferredPolyline?: string;
-  /** Selects the recommended route at first, although there is a preferred path. */
-  selectsRecommended?: boolean;
-}
+import type { TripDraft } from '@/lib/route/trip-draft';
 
 export const useTripDraft = create<{ draft: TripDraft | null }>(() => ({ draft: null }));
 
@@ -21,6 +10,6 @@ export function setTripDraft(draft: TripDraft): void {
 /** A known path belongs to the old ends, so it is dropped. */
 export function changeTripEnds(ends: Partial<Pick<TripDraft, 'origin' | 'destination'>>): void {
   useTripDraft.setState(({ draft }) => ({
-    draft: draft && { origin: draft.origin, destination: draft.destination, ...ends },
+    draft: draft && { ...draft, preferredPolyline: undefined, ...ends },
   }));
 }

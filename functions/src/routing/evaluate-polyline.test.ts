@@ -6,6 +6,7 @@ import { planSampleTrip } from '@test/support/routing';
 import { sampleDataset } from '@test/support/sample-dataset';
 import { range } from 'es-toolkit';
 import fc from 'fast-check';
+import { getEdgePoints } from '../dataset/road-graph';
 import { evaluatePolyline, evaluatePolylines } from './evaluate-polyline';
 import { MAX_MATCH_UNIT_COUNT } from './match-polyline';
 import { createRegionState } from './region-state';
@@ -30,6 +31,14 @@ const getEvaluation = (polyline: string) => evaluatePolyline(polyline, async () 
 it('gives a saved path the conditions of its route', async () => {
   const { status, durationS, usualDurationS, delayS } = route;
   expect(await getEvaluation(route.polyline)).toMatchObject({ status, durationS, usualDurationS, delayS });
+});
+
+it('adds no turn to a path that starts at a junction', async () => {
+  for (const edge of range(1000, 3000, 100)) {
+    const [fromJunction] = planSampleTrip({ origin: getEdgePoints(rushHour.graph, edge)[0], destination: WORK }).routes;
+    const evaluation = await getEvaluation(fromJunction.polyline);
+    expect(evaluation).toMatchObject({ durationS: expect.closeTo(fromJunction.durationS, -1) });
+  }
 });
 
 it('matches a path whose roads were redrawn 5 m away', async () => {

@@ -29,13 +29,15 @@ export const MAX_MATCH_UNIT_COUNT = 200_000;
 const SPATIAL_QUERY_UNIT_COUNT = 200;
 /** How far a redrawn road may lie from the saved line and still be the same road. */
 const TOLERANCE_M = 25;
-/** Polyline rounding moves a point by less than this, so it is no mismatch. */
+/** Polyline rounding moves a point by less than this. */
+const POINT_ROUNDING_M = 0.8;
+/** The mismatch, across and along the line, that rounding can cause. */
 const ROUNDING_ERROR_M = 3;
 const TURNAROUND_MIN_ANGLE_DEG = 150;
 /** Makes a U-turn at a junction one of the graph's turns, and not a turnaround at a stop. */
 const TURNAROUND_ERROR_M = 1;
-/** Of paths that fit the line equally well, selects the one with the quickest turns. */
-const ERROR_M_PER_TURN_SECOND = 0.0001;
+/** Of paths that fit the line equally well, selects the quickest. */
+const ERROR_M_PER_SECOND = 0.0001;
 
 function listTurnaroundIndexes(points: LatLng[]): number[] {
   const bearingsDeg = points.slice(1).map((point, index) => getBearingDeg(points[index], point));
@@ -79,7 +81,7 @@ class LineMatcher {
   findPaths(): EdgePath[] | null {
     const { graph, queue } = this;
     for (const { edge, fraction, distanceM } of this.findPositions(0)) {
-      this.startPath(edge, fraction, 0, distanceM, null);
+      this.startPath(edge, fraction, 0, Math.max(0, distanceM - POINT_ROUNDING_M), null);
     }
 
     // A line that loops visits an edge once per lap, so the key includes the offset.
@@ -90,9 +92,10 @@ class LineMatcher {
       const key = Math.round(state.endOffsetM / TOLERANCE_M) * graph.edgeLink.length + state.edge;
       if (visitedKeys.has(key)) continue;
       visitedKeys.add(key);
+      const drivingS = graph.edgeFreeFlowS[state.edge] * (1 - (state.startFraction ?? 0));
       for (const edge of listNextEdges(graph, state.edge)) {
         const endOffsetM = state.endOffsetM + graph.edgeLengthM[edge];
-        const errorM = state.errorM + getTurnDurationS(graph, state.edge, edge) * ERROR_M_PER_TURN_SECOND;
+        const errorM = state.errorM + (drivingS + getTurnDurationS(graph, state.edge, edge)) * ERROR_M_PER_SECOND;
         this.checkEnds({ edge, endOffsetM, errorM, previous: state, startFraction: null });
         this.followEdge(state, edge, errorM);
       }

@@ -1,16 +1,14 @@
+import { CITIES } from '@darbak/core/cities';
 import { expect } from '@playwright/test';
 import { test } from './fixtures';
 
-test('report states', async ({ page, phone, captureScreen }) => {
-  const { width, height } = page.viewportSize()!;
+test('report states', async ({ phone, captureScreen }) => {
   await phone.startAsGuest();
   await phone.tapButton('إضافة بلاغ');
   await phone.tapButton('إرسال بلاغ: إغلاق');
   await expect(phone.getText('وصل بلاغك')).toBeVisible();
   await expect(phone.getText('وصل بلاغك')).toBeHidden();
-  const pins = await phone.listDrawnFeatures('reports-symbols');
-  const pin = pins.find(({ x, y }) => Math.hypot(x - width / 2, y - height / 2) < 60)!;
-  await page.mouse.click(pin.x, pin.y - 25);
+  await phone.tapPin(CITIES.riyadh.centre);
   await captureScreen('report-own-closure');
   await phone.tapButton('سحب البلاغ');
   await expect(phone.getText('سُحب بلاغك')).toBeVisible();

@@ -34,8 +34,8 @@ function decideAlerts(
     const { state, shouldAlert } = applyAlertPolicy(previousState, evaluation.status, schedule, nowMs);
     states[routeId] = state;
     if (!shouldAlert || evaluation.status === 'unknown') continue;
-    const { status, durationS, usualDurationS, delayS, isExpected } = evaluation;
-    changes.push({ routeId, name, status, durationS, usualDurationS, delayS, isExpected });
+    const { status, durationS, usualDurationS, delayS, isExpected, isForecast = false } = evaluation;
+    changes.push({ routeId, name, status, durationS, usualDurationS, delayS, isExpected, isForecast });
   }
   return { states, changes };
 }

@@ -17,8 +17,8 @@ it('words a change as its status followed by describeConditions', () => {
   });
 });
 
-it('words a change of typical speeds as expected', () => {
-  expect(composeRouteAlert([{ ...CHANGE, isExpected: true }]).body).toContain('زحمة شديدة متوقعة');
+it.each(['isExpected', 'isForecast'])('words a change with %s as an estimate', (field) => {
+  expect(composeRouteAlert([{ ...CHANGE, [field]: true }]).body).toContain('زحمة شديدة متوقعة');
 });
 
 it('gives each route a line, with Latin names bidi-isolated', () => {

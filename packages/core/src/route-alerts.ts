@@ -38,6 +38,7 @@ const routeChangeSchema = z.object({
   usualDurationS: z.number().optional(),
   /** True when typical speeds alone explain the status. */
   isExpected: z.boolean(),
+  isForecast: z.boolean().optional(),
 });
 export type RouteChange = z.infer<typeof routeChangeSchema>;
 
@@ -50,9 +51,9 @@ export const pushMessageSchema = z.object({
 });
 export type PushMessage = z.infer<typeof pushMessageSchema>;
 
-function describeChange({ status, durationS, usualDurationS, delayS, isExpected }: RouteChange): string {
+function describeChange({ status, durationS, usualDurationS, delayS, isExpected, isForecast }: RouteChange): string {
   if (status === 'grey') return 'جزء من المسار مغلق';
-  const label = `${TRAFFIC_LEVEL_LABELS[status]} ${isExpected ? 'متوقعة' : 'الآن'}`;
+  const label = `${TRAFFIC_LEVEL_LABELS[status]} ${isExpected || isForecast ? 'متوقعة' : 'الآن'}`;
   if (durationS === undefined || usualDurationS === undefined) return label;
   return `${label}. ${formatDuration(durationS)}، ${describeConditions({ durationS, usualDurationS, delayS })}`;
 }

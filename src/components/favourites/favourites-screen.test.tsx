@@ -3,6 +3,7 @@ import { movePoint } from '@darbak/core/geo';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@darbak/core/time';
 import { act, screen } from 'expo-router/testing-library';
 import { openDestination } from '@/hooks/route/trip-links';
+import { t } from '@/i18n';
 import { formatClockTime } from '@/i18n/format';
 import type { FavouriteRoute } from '@/lib/favourites/favourite-types';
 import { setRouteNotify, useFavourites } from '@/store/favourites/use-favourites';
@@ -85,6 +86,13 @@ it('shows a two-day-old status as unknown', async () => {
   services.device.setOnline(false);
   await renderApp(services, '/favourites');
   expect(screen.getByText('غير معروف')).toBeOnTheScreen();
+});
+
+it('words a forecast as a forecast', async () => {
+  const statuses = [{ ...favourite.conditions, source: 'live', isForecast: true }];
+  services.api.handlers.getRouteStatuses = () => ({ statuses });
+  await renderApp(services, '/favourites');
+  expect(screen.getByText(t('map.sources.forecast'), { exact: false })).toBeOnTheScreen();
 });
 
 it('names the server when a check fails online', async () => {

@@ -9,6 +9,7 @@ import { useServerNowMs } from '@/hooks/device/use-now';
 import { useStartTrip } from '@/hooks/favourites/start-trip';
 import { openFavouriteRoute } from '@/hooks/route/trip-links';
 import { formatAge, formatClockTime, formatSchedule, formatVia, joinFacts } from '@/i18n/format';
+import { formatSource } from '@/i18n/source-text';
 import type { FavouriteRoute } from '@/lib/favourites/favourite-types';
 import { hasRecentStatus } from '@/lib/favourites/status-age';
 import { usePreferences } from '@/store/settings/use-preferences';
@@ -104,7 +105,7 @@ export function RouteCard(props: RouteCardProps): ReactNode {
           <Text variant="caption" numberOfLines={1}>
             {formatVia(route.via)}
           </Text>
-          <Text variant="caption">{joinFacts(conditions && t(`common.source.${conditions.source}`), checked)}</Text>
+          <Text variant="caption">{joinFacts(conditions && formatSource(conditions), checked)}</Text>
         </View>
         <Button
           minHeight={TOUCH_TARGET_SIZE}

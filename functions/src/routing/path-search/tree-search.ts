@@ -5,7 +5,7 @@ import { NO_EDGE, toRootMarker, type SearchTree } from './search-tree';
 import type { Network } from './trip';
 
 /** Each end of a trip has this many edges searched whatever their reach, which in open country covers a wide area. */
-export const UNPRUNED_EDGE_COUNT = 600;
+export const UNPRUNED_EDGE_COUNT = 1000;
 /** The last part of a trip, in free-flow time, whose streets are found from the destination. */
 export const APPROACH_S = 450;
 /** These two cover the error of the sampled reach. */

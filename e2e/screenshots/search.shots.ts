@@ -91,7 +91,8 @@ test('shared locations', async ({ phone, captureScreen }) => {
   await phone.tapButton(/^موقعي الحالي/);
   await phone.tapButton('ابدأ');
   await expect(phone.getButton('إنهاء')).toBeVisible();
-  await phone.waitForMaps();
+  // Each location update redraws the maps, and a capture waits for them to be idle.
+  await phone.page.evaluate(() => window.preview!.car.setSignal(false));
   await shareText(phone, 'المستودع geo:24.6905,46.6853');
   await captureScreen('search-during-trip');
 });

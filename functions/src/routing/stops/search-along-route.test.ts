@@ -29,6 +29,12 @@ it('gives each place the time that a stop there adds to the route', async () => 
   }
 });
 
+it('returns only the places from minOffsetM to maxOffsetM', async () => {
+  const results = await listResults({ category: 'mosque', minOffsetM: 3000, maxOffsetM: 9000 });
+  expect(results).not.toEqual([]);
+  expect(results.filter(({ offsetM }) => offsetM < 3000 || offsetM > 9000)).toEqual([]);
+});
+
 it('sorts by detourS', async () => {
   const detoursS = (await listResults({ category: 'mosque' })).map(({ detourS }) => detourS);
   expect(detoursS).toEqual(detoursS.toSorted((a, b) => a - b));

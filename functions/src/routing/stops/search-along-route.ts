@@ -26,10 +26,12 @@ function listCandidates(
   request: SearchAlongRouteRequest,
   corridor: Corridor,
 ): (PathProjection & { place: Place })[] {
+  const { minOffsetM = 0, maxOffsetM = Infinity } = request;
   const places = listPlacesInCorridor(index, request, (point) => corridor.projectPoint(point) !== null);
   const candidates = places.flatMap((place) => {
     const projection = corridor.projectPoint(place);
-    const isAhead = projection && (projection.offsetM > 0 || projection.distanceM <= MAX_BEHIND_DISTANCE_M);
+    if (!projection || projection.offsetM < minOffsetM || projection.offsetM > maxOffsetM) return [];
+    const isAhead = projection.offsetM > 0 || projection.distanceM <= MAX_BEHIND_DISTANCE_M;
     return isAhead ? [{ ...projection, place }] : [];
   });
   return sortBy(candidates, ['distanceM']).slice(0, MAX_CANDIDATE_COUNT);

@@ -40,6 +40,9 @@ const searchAlongRouteRequestSchema = z
     polyline: tripPolylineSchema,
     query: z.string().max(MAX_QUERY_LENGTH).trim().min(MIN_QUERY_LENGTH).optional(),
     category: placeCategorySchema.optional(),
+    /** Bounds on each result's `offsetM`. Unlike a shorter `polyline`, they let a detour rejoin the route anywhere. */
+    minOffsetM: z.number().min(0).optional(),
+    maxOffsetM: z.number().min(0).optional(),
     departAt: isoTimeSchema.optional(),
   })
   .refine(({ query, category }) => query !== undefined || category !== undefined, 'query or category is required');

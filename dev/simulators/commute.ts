@@ -1,8 +1,8 @@
 import type { LocationFix } from '@/lib/location-fix';
 import { movePoint, type LatLng } from '@darbak/core/geo';
-import { createPath } from '@darbak/core/path';
-import { getTimeMs, getWeekday, MINUTE_MS, WORKDAYS } from '@darbak/core/time';
-import { range } from 'es-toolkit';
+import { createPath, slicePath } from '@darbak/core/path';
+import { getTimeMs, getWeekday, MINUTE_MS, SECOND_MS, WORKDAYS } from '@darbak/core/time';
+import { inRange, range } from 'es-toolkit';
 import { Random } from '../random';
 import { simulateDrive } from './drive';
 
@@ -10,6 +10,10 @@ export interface PlannedTrip {
   departAtMs: number;
   points: LatLng[];
   speedMps?: number;
+  /** The offset at which the car crawls for `JAM_LENGTH_M`. */
+  jamStartM?: number;
+  /** The time between two locations on the move. */
+  intervalS?: number;
 }
 
 /** The ends of a commute across Riyadh. */
@@ -19,6 +23,9 @@ export const WORK = { lat: 24.6903, lng: 46.6853 };
 const STAY_INTERVAL_MS = 5 * MINUTE_MS;
 const STAY_ACCURACY_M = 30;
 const DRIVING_SPEED_MPS = 12;
+const JAM_SPEED_MPS = 0.2;
+const JAM_LENGTH_M = 180;
+const JAM_NOISE_M = 20;
 
 export function simulateStay(
   point: LatLng,
@@ -36,18 +43,25 @@ export function simulateStay(
   }));
 }
 
-/** Returns the background locations of a phone that makes `trips`, one a minute on the move, and stays put between. */
-export function simulateTrips(trips: PlannedTrip[], startMs: number, endMs: number): LocationFix[] {
-  const stays = simulateStay(trips[0].points[0], startMs, trips[0].departAtMs);
+function simulateTrip(trip: PlannedTrip): LocationFix[] {
+  const { departAtMs: startMs, speedMps = DRIVING_SPEED_MPS, jamStartM, intervalS = 60 } = trip;
+  const path = createPath(trip.points);
+  if (jamStartM === undefined) return simulateDrive(path, { startMs, getSpeedMps: () => speedMps, intervalS });
+  // A step of `intervalS` at driving speed would skip the jam.
+  const getSpeedMps = (offsetM: number): number => (inRange(offsetM - jamStartM, JAM_LENGTH_M) ? JAM_SPEED_MPS : speedMps);
+  return simulateDrive(path, { startMs, getSpeedMps, noiseM: JAM_NOISE_M }).filter((_, index) => index % intervalS === 0);
+}
+
+/** Returns the background locations of a phone that makes `trips`, and is stationary in between. */
+export function simulateTrips(trips: PlannedTrip[], startMs: number, endMs: number, stayIntervalMs = STAY_INTERVAL_MS): LocationFix[] {
+  const stays = simulateStay(trips[0].points[0], startMs, trips[0].departAtMs, stayIntervalMs);
   return stays.concat(
-    trips.flatMap(({ departAtMs, points, speedMps = DRIVING_SPEED_MPS }, index) => {
-      const drive = simulateDrive(createPath(points), {
-        startMs: departAtMs,
-        getSpeedMps: () => speedMps,
-        intervalS: 60,
-      });
+    trips.flatMap((trip, index) => {
+      const { points } = trip;
+      const drive = simulateTrip(trip);
       const arrivalMs = drive[drive.length - 1].timeMs + MINUTE_MS;
-      return [...drive, ...simulateStay(points[points.length - 1], arrivalMs, trips[index + 1]?.departAtMs ?? endMs)];
+      const stay = simulateStay(points[points.length - 1], arrivalMs, trips[index + 1]?.departAtMs ?? endMs, stayIntervalMs);
+      return [...drive, ...stay.map((fix) => (fix.timeMs === arrivalMs ? { ...fix, speedMps: 0 } : fix))];
     }),
   );
 }
@@ -67,4 +81,15 @@ export function planRoundTrips(
     { departAtMs: getTimeMs(day, outboundMinute), points },
     { departAtMs: getTimeMs(day, returnMinute), points: [...points].reverse() },
   ]);
+}
+
+/** Splits `trip` with a stop of `stayMinutes` after a quarter of its length. */
+export function addStop({ departAtMs, points }: PlannedTrip, stayMinutes: number): PlannedTrip[] {
+  const path = createPath(points);
+  const stopM = path.lengthM / 4;
+  const leaveStopMs = departAtMs + Math.round(stopM / DRIVING_SPEED_MPS) * SECOND_MS + stayMinutes * MINUTE_MS;
+  return [
+    { departAtMs, points: slicePath(path, 0, stopM) },
+    { departAtMs: leaveStopMs, points: slicePath(path, stopM, path.lengthM) },
+  ];
 }

@@ -11,6 +11,7 @@ const MIN_DRIFT_M = 40;
 /** How far the middle of a steady drift may lie from the straight line, as a ratio of path lengths. */
 const MAX_DETOUR_RATIO = 1.2;
 const MIN_LEG_SHARE = 0.3;
+const MIN_DRIFT_FIX_COUNT = 3;
 const MIN_RECURRING_DRIFT_MPS = 0.08;
 
 export function getCentroid(points: LatLng[]): LatLng {
@@ -34,6 +35,7 @@ export function isCrawl(fixes: LocationFix[]): boolean {
 
 /** Returns the Theil-Sen velocity of `fixes`, on which the locations of the approach and the exit have no effect. */
 export function measureDrift(fixes: LocationFix[]): Drift | undefined {
+  if (fixes.length < MIN_DRIFT_FIX_COUNT) return undefined;
   const drifts = fixes.flatMap((start) =>
     fixes
       .filter(({ timeMs }) => timeMs > start.timeMs)
@@ -45,7 +47,6 @@ export function measureDrift(fixes: LocationFix[]): Drift | undefined {
         };
       }),
   );
-  if (drifts.length === 0) return undefined;
   const getMedianMps = (axis: keyof Drift): number => medianBy(drifts, (drift) => drift[axis]);
   return { northMps: round(getMedianMps('northMps'), 2), eastMps: round(getMedianMps('eastMps'), 2) };
 }

@@ -1,7 +1,7 @@
 import { movePoint } from '@darbak/core/geo';
 import { DAY_MS, getLocalDay, HOUR_MS, WORKDAYS } from '@darbak/core/time';
 import { sortBy } from 'es-toolkit';
-import { HOME, listWorkdays, planRoundTrips, simulateTrips, WORK, type PlannedTrip } from '@dev/simulators/commute';
+import { addStop, HOME, listWorkdays, planRoundTrips, simulateTrips, WORK, type PlannedTrip } from '@dev/simulators/commute';
 import { NIGHT_MS } from '@dev/times';
 import { learnFromFixes } from '@scripts/replay/replay-trace';
 import { updateById } from '../update-by-id';
@@ -45,6 +45,48 @@ describe('places', () => {
   });
 });
 
+describe('labels', () => {
+  it.each([
+    ['evenings', 19, 23],
+    ['nights', 19, 29],
+  ])('gives %s with family no second work label', (_, leaveHour, returnHour) => {
+    const familyVisits = planDays([0, 2, 4], leaveHour, returnHour, movePoint(HOME, 90, 6000));
+    const { places } = learnTrips([...planDays(listWeekOffsets(0)), ...familyVisits]);
+    expect(places.map(({ label }) => label)).toEqual(['home', 'work', 'other']);
+  });
+});
+
+describe('stops', () => {
+  function planSchoolRuns(stayMinutes: number[], week = 0) {
+    return planDays(listWeekOffsets(week)).flatMap((trip, index) => (index % 2 ? trip : addStop(trip, stayMinutes[index / 2])));
+  }
+
+  it.each([
+    ['around the length of a visit', [7, 14, 12, 8, 13], 12],
+    ['always a visit', [14, 14, 14, 14, 14], 14],
+    ['never a visit', [8, 8, 8, 8, 8], 8],
+  ])('keeps one trip to work through a stop that is %s', (_, stayMinutes, medianMinutes) => {
+    const trips = listSmartAlertTrips(learnTrips(planSchoolRuns(stayMinutes)));
+    expect(trips).toMatchObject([
+      { from: { label: 'home' }, to: { label: 'work' }, stops: [{ stayS: expect.closeTo(medianMinutes * 60, -2.2) }] },
+      { from: { label: 'work' }, to: { label: 'home' }, stops: [] },
+    ]);
+  });
+
+  it('keeps the commute after the school is deleted', () => {
+    const history = learnTrips(planSchoolRuns([14, 14, 14, 14, 14]));
+    const school = history.places.find(({ label }) => label === 'other')!;
+    const places = updateById(history.places, school.id, { isDeleted: true });
+    const nextHistory = learnTrips(planSchoolRuns([14, 14, 14, 14, 14], 1), { ...history, places });
+    expect(listOutboundPatterns(nextHistory)).toMatchObject([{ minuteOfDay: 420, samples: 10 }]);
+  });
+
+  it('learns a school run that returns home as one trip to the school', () => {
+    const trips = listSmartAlertTrips(learnTrips(planDays([0, 1, 2, 3], 7, 7.35, movePoint(HOME, 0, 4000))));
+    expect(trips).toMatchObject([{ from: { label: 'home' }, to: { label: 'other' } }]);
+  });
+});
+
 describe('patterns', () => {
   it.each([
     ['do not form after two days', planDays([0, 1]), []],
@@ -56,6 +98,7 @@ describe('patterns', () => {
     ],
     ['work across midnight', [...planDays([0, 2, 4], 23.9, 32), ...planDays([1, 3], 24.1, 32)], [[WORKDAYS, 1434]]],
     ['survive one late day', [...planDays([0, 1, 2, 4]), ...planDays([3], 10)], [[WORKDAYS, 420]]],
+    ['leave out the observed workdays of a first week', planDays([1, 3, 4]), [[[1, 3, 4], 420]]],
     ['survive one day off', planDays([0, 1, 2, 4]), [[WORKDAYS, 420]]],
     [
       'stay after two departures at a new time',
@@ -99,6 +142,12 @@ describe('further learning', () => {
     const edits = { minuteOfDay: 500, weekdays: [1], origin: 'edited' as const };
     const patterns = updateById(history.patterns, pattern.id, edits);
     expect(listOutboundPatterns(learnNextWeek({ patterns }))).toMatchObject([edits]);
+  });
+
+  it("keeps a pattern's name when its routine moves to another time", () => {
+    const patterns = updateById(history.patterns, pattern.id, { name: 'الدوام' });
+    const nextHistory = learnTrips(planDays(listWeekOffsets(1), 9.5), { ...history, patterns });
+    expect(listOutboundPatterns(nextHistory)).toMatchObject([{ name: 'الدوام', minuteOfDay: 570 }]);
   });
 
   it('does not restore a deleted pattern', () => {

@@ -34,7 +34,7 @@ it.each([
   expect(detectVisits(fixes)).toEqual([]);
 });
 
-it('ends a visit after hours of silence when the user left, not at the last location', () => {
+it('ends a visit at the estimated departure after hours without a location', () => {
   const leftAtMs = NIGHT_MS + 8 * HOUR_MS;
   const { visits } = learnFromFixes([...createStay(1), ...createMovement(12, leftAtMs + MINUTE_MS, { startM: 500 })]);
   expect(visits.map((visit) => Math.round((visit.leftAtMs! - leftAtMs) / MINUTE_MS))).toEqual([expect.closeTo(0)]);

@@ -1,20 +1,19 @@
 import { movePoint } from '@darbak/core/geo';
 import { decodePolyline } from '@darbak/core/polyline';
-import { ALL_WEEKDAYS, getLocalDay, getTimeMs, HOUR_MS, MINUTE_MS } from '@darbak/core/time';
+import { ALL_WEEKDAYS, getTimeMs, HOUR_MS, MINUTE_MS } from '@darbak/core/time';
 import { chunk, range } from 'es-toolkit';
 import type { LocationFix } from '@/lib/location-fix';
 import { createSchedule } from '@/lib/smart-alerts/schedule';
-import { HOME, listWorkdays, planRoundTrips, simulateStay, simulateTrips, WORK } from '@dev/simulators/commute';
+import { addStop, HOME, listWorkdays, planRoundTrips, simulateStay, simulateTrips, WORK } from '@dev/simulators/commute';
 import { NIGHT_MS } from '@dev/times';
 import { createJam, planCommute } from '@test/support/fixtures';
-import { addTrip } from '@test/support/smart-alerts';
-import { grantPermissions, installApp, restartApp, type TestServices } from '@test/support/test-services';
+import { addTrip, installWithLearning, SUNDAY, wakeAppAt } from '@test/support/smart-alerts';
+import { restartApp, type TestServices } from '@test/support/test-services';
 import { updatePreferences } from '../settings/use-preferences';
 import { clearLearnedData } from './smart-alert-sync';
 import { syncSmartAlertTracking } from './tracking';
 import { updatePattern, useSmartAlerts } from './use-smart-alerts';
 
-const SUNDAY = getLocalDay(NIGHT_MS);
 const DEPARTURE_MINUTE = 7 * 60 + 10;
 const ALERT_MS = getTimeMs(SUNDAY, DEPARTURE_MINUTE - 15);
 const UUID_PATTERN = /[\da-f-]{36}/g;
@@ -24,24 +23,13 @@ const PAST_WEEK = simulateTrips(TRIPS, getTimeMs(SUNDAY - 7, 0), NIGHT_MS);
 
 let services: TestServices;
 
-function startLearning() {
-  services = installApp();
-  grantPermissions(services);
-  updatePreferences({ smartAlerts: true });
-}
-
-async function wakeAppAt(timeMs: number) {
-  jest.setSystemTime(timeMs);
-  await services.background.wakeApp();
-}
-
 function listMorningAlerts() {
   jest.setSystemTime(ALERT_MS + 2 * HOUR_MS);
   return services.notifications.listDelivered();
 }
 
 beforeEach(async () => {
-  startLearning();
+  services = installWithLearning();
   await services.background.deliverLocations('smartAlerts', PAST_WEEK);
 });
 
@@ -58,21 +46,28 @@ describe('the alert', () => {
 
   it('takes current conditions and an alternative from a wake shortly before', async () => {
     services.api.observations = createJam(COMMUTE);
-    await wakeAppAt(ALERT_MS - 5 * MINUTE_MS);
+    await wakeAppAt(services, ALERT_MS - 5 * MINUTE_MS);
     const body = expect.stringMatching(/^طريقك المعتاد عند 6:50 ص: زحمة شديدة.*البديل عبر .*طريق.* يوفّر/);
     expect(listMorningAlerts()).toMatchObject([{ body, target: { hasAlternative: true } }]);
   });
 
   it('is not repeated by a later wake, even after a restart', async () => {
     services = restartApp(services);
-    await wakeAppAt(ALERT_MS + MINUTE_MS);
+    await wakeAppAt(services, ALERT_MS + MINUTE_MS);
     expect(listMorningAlerts()).toHaveLength(1);
+  });
+
+  it('is updated once by a jam that is measured 15 minutes before departure', async () => {
+    services.api.observations = createJam(COMMUTE);
+    for (const minutes of [0, 1, 6]) await wakeAppAt(services, ALERT_MS + minutes * MINUTE_MS);
+    const [first, ...updates] = listMorningAlerts();
+    expect(updates).toMatchObject([{ id: first.id, body: expect.stringMatching(/زحمة شديدة.*البديل عبر/) }]);
   });
 
   it('keeps the last estimate offline', async () => {
     const [scheduled] = services.notifications.listPending();
     services.device.setOnline(false);
-    await wakeAppAt(ALERT_MS - 5 * MINUTE_MS);
+    await wakeAppAt(services, ALERT_MS - 5 * MINUTE_MS);
     expect(listMorningAlerts()).toEqual([scheduled]);
   });
 
@@ -115,11 +110,14 @@ describe('scheduling', () => {
 });
 
 describe('privacy', () => {
-  it('sends only grid points and quarter hours, without an identity', () => {
+  it('sends only grid points and quarter hours, without an identity', async () => {
+    services = installWithLearning();
+    const schoolRuns = TRIPS.flatMap((trip) => addStop(trip, 12));
+    await services.background.deliverLocations('smartAlerts', simulateTrips(schoolRuns, PAST_WEEK[0].timeMs, NIGHT_MS));
     expect(services.api.calls).toHaveLength(12);
     for (const { name, credentials, request } of services.api.calls) {
-      const { origin, destination, departAt, preferredPolyline, ...otherFields } = request;
-      const gridSteps = [origin, destination].flatMap(({ lat, lng }) => [lat / 0.0045, lng / 0.005]);
+      const { origin, destination, stops, departAt, preferredPolyline, ...otherFields } = request;
+      const gridSteps = [origin, ...stops, destination].flatMap(({ lat, lng }) => [lat / 0.0045, lng / 0.005]);
       const steps = [...gridSteps, Date.parse(departAt) / (15 * MINUTE_MS)];
       expect({ name, credentials, otherFields }).toEqual({ name: 'route', otherFields: {} });
       expect(steps).toEqual(steps.map((step) => expect.closeTo(Math.round(step), 6)));
@@ -151,7 +149,7 @@ describe('privacy', () => {
 
 it('learns the same when the app is killed between any two batches', async () => {
   async function learnOffline(batches: LocationFix[][]) {
-    startLearning();
+    services = installWithLearning();
     services.notifications.permission = 'blocked';
     services.device.setOnline(false);
     for (const batch of batches) await restartApp(services).background.deliverLocations('smartAlerts', batch);

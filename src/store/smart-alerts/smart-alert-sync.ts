@@ -1,3 +1,4 @@
+import { difference } from 'es-toolkit';
 import { needsEstimate } from '@/lib/smart-alerts/alert-updates';
 import { isReminder } from '@/lib/smart-alerts/patterns';
 import { listUpcomingDepartures, type UpcomingDeparture } from '@/lib/smart-alerts/upcoming-departures';
@@ -19,35 +20,29 @@ function listDueDepartures({ clock }: Services): UpcomingDeparture[] {
 }
 
 /**
- * Schedules before each request, because the system can suspend a background task at any time. An alert that would
- * show at once waits for its estimate.
+ * Updates the estimates and the notifications from the patterns. It schedules before each request, because the system
+ * can suspend a background task at any time. Only an alert that would show at once waits for its estimate.
  */
-async function refreshEstimates(services: Services): Promise<void> {
+export const syncSmartAlerts = serializeCalls(async (services: Services): Promise<void> => {
+  removeExpiredEntries(services);
   const requestedIds = new Set<string>();
   for (;;) {
     const nowMs = services.clock.getNowMs();
     const departures = listDueDepartures(services);
-    const outdated = departures.filter(
-      (departure) => !requestedIds.has(departure.id) && needsEstimate(departure, nowMs),
-    );
+    const outdated = departures.filter((departure) => !requestedIds.has(departure.id) && needsEstimate(departure, nowMs));
+    const deferred = outdated.filter(({ alertAtMs }) => alertAtMs <= nowMs);
+    await scheduleAlerts(services, departures, difference(departures, deferred));
     if (outdated.length === 0) return;
 
-    const ready = departures.filter((departure) => departure.alertAtMs > nowMs || !outdated.includes(departure));
-    await scheduleAlerts(services, departures, ready);
     requestedIds.add(outdated[0].id);
     try {
       await fetchEstimate(services, outdated[0]);
     } catch (error) {
-      if (isTransientError(error)) return;
+      if (!isTransientError(error)) continue;
+      if (deferred.length > 0) await scheduleAlerts(services, listDueDepartures(services));
+      return;
     }
   }
-}
-
-/** Updates the estimates and the scheduled notifications from the patterns. */
-export const syncSmartAlerts = serializeCalls(async (services: Services): Promise<void> => {
-  removeExpiredEntries(services);
-  await refreshEstimates(services);
-  await scheduleAlerts(services, listDueDepartures(services));
 });
 
 /** The user may have allowed exact alarms while the app was in the background. */

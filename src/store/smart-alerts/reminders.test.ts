@@ -1,0 +1,71 @@
+import { movePoint } from '@darbak/core/geo';
+import { createPinnedPlace } from '@darbak/core/places';
+import { DAY_MS, getTimeMs, MINUTE_MS } from '@darbak/core/time';
+import { HOME, WORK } from '@dev/simulators/commute';
+import { createJam, planCommute } from '@test/support/fixtures';
+import { SUNDAY, wakeAppAt } from '@test/support/smart-alerts';
+import { installApp, restartApp, type TestServices } from '@test/support/test-services';
+import { updatePreferences } from '../settings/use-preferences';
+import { addReminder, cancelReminder } from './reminders';
+import { useSmartAlerts } from './use-smart-alerts';
+
+const TRIP = {
+  origin: createPinnedPlace(HOME, 'الشقة'),
+  destination: createPinnedPlace(WORK, 'العيادة'),
+  stops: [],
+  timeKind: 'depart' as const,
+  timeMs: getTimeMs(SUNDAY + 2, 10 * 60),
+  route: planCommute(),
+};
+const ALERT_MS = TRIP.timeMs - 15 * MINUTE_MS;
+
+let services: TestServices;
+let reminderId: string;
+beforeEach(async () => {
+  services = installApp();
+  reminderId = await addReminder(services, TRIP);
+});
+
+it('schedules one notification, 15 minutes before the departure', () => {
+  expect(services.notifications.listPending()).toMatchObject([{ fireAtMs: ALERT_MS, title: 'خروجك 10:00 ص: من الشقة إلى العيادة' }]);
+});
+
+it('returns the existing reminder for the same trip', async () => {
+  expect(await addReminder(services, TRIP)).toBe(reminderId);
+});
+
+it('counts the stay at a stop towards an arrival time', async () => {
+  const stop = { ...createPinnedPlace(movePoint(HOME, 200, 3000)), stayS: 3600 };
+  await addReminder(services, { ...TRIP, timeKind: 'arrive', stops: [stop] });
+  expect(services.notifications.listPending()[0].fireAtMs).toBeLessThan(ALERT_MS - 75 * MINUTE_MS);
+});
+
+it('takes a jam from a wake after a restart', async () => {
+  services = restartApp(services);
+  services.api.observations = createJam(TRIP.route);
+  await wakeAppAt(services, ALERT_MS - MINUTE_MS);
+  expect(services.notifications.listPending()[0].body).toMatch(/زحمة شديدة.*البديل عبر/);
+});
+
+it('never sends the selected path, whose ends are exact', () => {
+  const polylines = services.api.calls.map(({ request }) => request.preferredPolyline);
+  expect(polylines).toEqual([undefined]);
+});
+
+it('stays scheduled with notifySmartAlerts off', async () => {
+  updatePreferences({ notifySmartAlerts: false });
+  await services.background.wakeApp();
+  expect(services.notifications.listPending()).toHaveLength(1);
+});
+
+it('removes the notification on cancelReminder', async () => {
+  cancelReminder(reminderId);
+  await services.background.wakeApp();
+  expect(services.notifications.listPending()).toEqual([]);
+});
+
+it('is erased with its places on the day after', async () => {
+  jest.spyOn(services.api, 'getLatestReplyMs').mockImplementation(Date.now);
+  await wakeAppAt(services, TRIP.timeMs + DAY_MS);
+  expect(useSmartAlerts.getState()).toMatchObject({ places: [], patterns: [] });
+});

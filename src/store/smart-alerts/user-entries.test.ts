@@ -1,0 +1,101 @@
+import { movePoint } from '@darbak/core/geo';
+import { createPinnedPlace } from '@darbak/core/places';
+import { DAY_MS, getMinuteOfDay, getTimeMs, WORKDAYS } from '@darbak/core/time';
+import { createSchedule } from '@/lib/smart-alerts/schedule';
+import { HOME, WORK } from '@dev/simulators/commute';
+import { NIGHT_MS } from '@dev/times';
+import { createJam, planCommute } from '@test/support/fixtures';
+import { addTrip, installWithLearning, learnTrips, listMorningTrips, planWeek, SUNDAY, wakeAppAt } from '@test/support/smart-alerts';
+import type { TestServices } from '@test/support/test-services';
+import { reschedulePattern, updateLearnedPlace, updatePattern } from './use-smart-alerts';
+
+const AT_SEVEN = createSchedule(WORKDAYS, 7 * 60);
+
+let services: TestServices;
+beforeEach(() => {
+  services = installWithLearning();
+  services.device.setOnline(false);
+});
+
+async function listMorningAlerts() {
+  await services.background.wakeApp();
+  return services.notifications
+    .listPending()
+    .filter(({ fireAtMs }) => getMinuteOfDay(fireAtMs) < 12 * 60 && fireAtMs < Date.now() + 7 * DAY_MS);
+}
+
+it('keeps the edits of a trip after a week of leaving at the edited time', () => {
+  learnTrips(services, planWeek(-1));
+  const [{ pattern }] = listMorningTrips();
+  updatePattern(pattern.id, { name: 'الدوام' });
+  reschedulePattern(services, pattern, createSchedule([0, 1, 2, 3], 8 * 60));
+  jest.setSystemTime(NIGHT_MS + 7 * DAY_MS);
+  learnTrips(services, planWeek(0, 8));
+  expect(listMorningTrips()).toMatchObject([{ pattern: { name: 'الدوام', weekdays: [0, 1, 2, 3], minuteOfDay: 480 } }]);
+});
+
+it('keeps a hand-added trip when another is added for one of its days', () => {
+  addTrip(services, AT_SEVEN);
+  addTrip(services, createSchedule([4], 7 * 60 + 30));
+  expect(listMorningTrips().map(({ pattern }) => pattern.weekdays)).toEqual([WORKDAYS, [4]]);
+});
+
+it('replaces only the Thursday alert of a learned trip with a trip added for Thursday', async () => {
+  learnTrips(services, planWeek(-1));
+  addTrip(services, createSchedule([4], 7 * 60 + 30));
+  expect((await listMorningAlerts()).map(({ fireAtMs }) => getMinuteOfDay(fireAtMs))).toEqual([405, 405, 405, 405, 435]);
+});
+
+it('keeps one trip when the user parks 290 m from the picked destination', () => {
+  addTrip(services, AT_SEVEN);
+  learnTrips(services, planWeek(-1, 7, [HOME, movePoint(WORK, 90, 290)]));
+  expect(listMorningTrips()).toMatchObject([{ to: WORK, pattern: { origin: 'manual' } }]);
+});
+
+it('keeps a picked destination that lies 150 m from a learned place', () => {
+  learnTrips(services, planWeek(-1));
+  const clinic = movePoint(WORK, 90, 150);
+  addTrip(services, createSchedule([6], 10 * 60), createPinnedPlace(clinic, 'العيادة'));
+  expect(listMorningTrips()[1].to).toMatchObject({ ...clinic, name: 'العيادة' });
+});
+
+it('restores no trip of a deleted place that is picked again', () => {
+  learnTrips(services, planWeek(-1));
+  updateLearnedPlace(listMorningTrips()[0].to.id, { isDeleted: true });
+  addTrip(services, createSchedule([6], 10 * 60));
+  expect(listMorningTrips()).toMatchObject([{ pattern: { weekdays: [6] } }]);
+});
+
+it("alerts again after today's trip is moved to a later time", async () => {
+  addTrip(services, AT_SEVEN);
+  await services.background.wakeApp();
+  await wakeAppAt(services, getTimeMs(SUNDAY, 6 * 60 + 50));
+  reschedulePattern(services, listMorningTrips()[0].pattern, createSchedule(WORKDAYS, 9 * 60));
+  expect((await listMorningAlerts())[0].fireAtMs).toBe(getTimeMs(SUNDAY, 8 * 60 + 45));
+});
+
+it.each([
+  ['before', true],
+  ['during', false],
+])('names the detour around a jam for a trip added %s the jam', async (_, hasEarlierWake) => {
+  services.device.setOnline(true);
+  addTrip(services, createSchedule([0], 7 * 60));
+  if (hasEarlierWake) await services.background.wakeApp();
+  services.api.observations = createJam(planCommute());
+  jest.setSystemTime(getTimeMs(SUNDAY, 6 * 60 + 44));
+  expect((await listMorningAlerts())[0].body).toMatch(/^طريقك المعتاد عند 6:44 ص: زحمة شديدة.*البديل عبر .*طريق.* يوفّر/);
+});
+
+it('alerts for a hand-added trip after five weeks without a wake', async () => {
+  addTrip(services, AT_SEVEN);
+  await services.background.wakeApp();
+  jest.setSystemTime(NIGHT_MS + 35 * DAY_MS);
+  expect(services.notifications.listDelivered()).toHaveLength(25);
+});
+
+it('asks the user to open the app in the last scheduled alert only', async () => {
+  addTrip(services, AT_SEVEN);
+  await services.background.wakeApp();
+  const alerts = services.notifications.listPending();
+  expect(alerts.filter(({ body }) => body.includes('آخر تنبيه مجدول'))).toEqual(alerts.slice(-1));
+});

@@ -8,6 +8,8 @@ const MAX_PRECISE_ACCURACY_M = 100;
 function isDue(lastKeptFix: LocationFix, fix: LocationFix): boolean {
   // The absolute value keeps a fix that is dated ahead from blocking those after it.
   if (Math.abs(fix.timeMs - lastKeptFix.timeMs) >= MIN_INTERVAL_MS) return true;
+  // A parked phone may send nothing more, so this can be the only location of a stop.
+  if (fix.speedMps === 0 && (lastKeptFix.speedMps ?? 0) > 0) return true;
   return lastKeptFix.accuracyM > MAX_PRECISE_ACCURACY_M && fix.accuracyM <= MAX_PRECISE_ACCURACY_M;
 }
 

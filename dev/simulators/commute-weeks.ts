@@ -1,5 +1,7 @@
 import type { LocationFix } from '@/lib/location-fix';
+import type { Route } from '@darbak/core/api/route';
 import { movePoint } from '@darbak/core/geo';
+import { decodePolyline } from '@darbak/core/polyline';
 import { getTimeMs, HOUR_MS, SECOND_MS } from '@darbak/core/time';
 import { Random } from '../random';
 import { addStop, HOME, planRoundTrips, simulateTrips, type PlannedTrip } from './commute';
@@ -13,6 +15,7 @@ interface CommuterOptions {
 }
 
 const DEPARTURE_DEVIATION_S = 240;
+const SCHOOL_RUN_MINUTES = { outbound: 7 * 60 + 15, return: 16 * 60 + 30 };
 const JAM_START_M = 3000;
 
 /** Simulates a commuter whose workplace, usual times and daily scatter depend on `seed`. */
@@ -36,4 +39,12 @@ export function simulateCommuter({ seed, days, morning }: CommuterOptions): { fi
     fixes: morning === 'jam' ? fixes.map((fix) => ({ ...fix, speedMps: null })) : fixes,
     departureTimesMs: trips.map(({ departAtMs }) => departAtMs),
   };
+}
+
+/** Plans round trips along `route`, a little slower than its estimate, with a stay at its first stop each morning. */
+export function planSchoolRuns({ polyline, legs, lengthM, durationS }: Route, days: number[]): PlannedTrip[] {
+  const random = new Random('school runs');
+  return planRoundTrips(days, decodePolyline(polyline), SCHOOL_RUN_MINUTES.outbound, SCHOOL_RUN_MINUTES.return)
+    .map((trip) => ({ ...trip, speedMps: lengthM / durationS / random.getUniform(1, 1.2) }))
+    .flatMap((trip, index) => (index % 2 === 0 ? addStop(trip, 12 + random.getIndex(3), legs[0].lengthM) : trip));
 }

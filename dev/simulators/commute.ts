@@ -19,10 +19,12 @@ export interface PlannedTrip {
 /** The ends of a commute across Riyadh. */
 export const HOME = { lat: 24.79, lng: 46.75 };
 export const WORK = { lat: 24.6903, lng: 46.6853 };
+export const SCHOOL = { lat: 24.777, lng: 46.74 };
 
 const STAY_INTERVAL_MS = 5 * MINUTE_MS;
 const STAY_ACCURACY_M = 30;
 const DRIVING_SPEED_MPS = 12;
+const DEFAULT_STOP_M = 3300;
 const JAM_SPEED_MPS = 0.2;
 const JAM_LENGTH_M = 180;
 const JAM_NOISE_M = 20;
@@ -83,13 +85,13 @@ export function planRoundTrips(
   ]);
 }
 
-/** Splits `trip` with a stop of `stayMinutes` after a quarter of its length. */
-export function addStop({ departAtMs, points }: PlannedTrip, stayMinutes: number): PlannedTrip[] {
+/** Splits `trip` with a stop of `stayMinutes` at `stopM`. */
+export function addStop(trip: PlannedTrip, stayMinutes: number, stopM = DEFAULT_STOP_M): PlannedTrip[] {
+  const { departAtMs, points, speedMps = DRIVING_SPEED_MPS } = trip;
   const path = createPath(points);
-  const stopM = path.lengthM / 4;
-  const leaveStopMs = departAtMs + Math.round(stopM / DRIVING_SPEED_MPS) * SECOND_MS + stayMinutes * MINUTE_MS;
+  const leaveStopMs = departAtMs + Math.round(stopM / speedMps) * SECOND_MS + stayMinutes * MINUTE_MS;
   return [
-    { departAtMs, points: slicePath(path, 0, stopM) },
-    { departAtMs: leaveStopMs, points: slicePath(path, stopM, path.lengthM) },
+    { departAtMs, speedMps, points: slicePath(path, 0, stopM) },
+    { departAtMs: leaveStopMs, speedMps, points: slicePath(path, stopM, path.lengthM) },
   ];
 }

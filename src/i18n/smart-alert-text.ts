@@ -82,7 +82,8 @@ function describeRoad(estimate: Estimate): string {
   const status = t(`common.status.${estimate.status}`);
   if (estimate.source === 'typical') return t('smartAlerts.alert.expected', { status });
   const conditions = compact([status, describeComparison(estimate)]).join('، ');
-  return t('smartAlerts.alert.observed', { checkedAt: formatClockTime(estimate.fetchedAtMs), conditions });
+  const checkedAt = formatClockTime(estimate.fetchedAtMs);
+  return t(`smartAlerts.alert.${estimate.isForecast ? 'forecast' : 'observed'}`, { checkedAt, conditions });
 }
 
 function describeArrival(departure: UpcomingDeparture, fireAtMs: number): string {

@@ -1,5 +1,6 @@
 import { createPinnedPlace } from '@darbak/core/places';
 import { getLocalDay, getTimeMs, HOUR_MS } from '@darbak/core/time';
+import { createEstimateRequest } from '@/lib/smart-alerts/estimates';
 import { listSmartAlertTrips } from '@/lib/smart-alerts/patterns';
 import type { TripSchedule } from '@/lib/smart-alerts/smart-alert-types';
 import { updatePreferences } from '@/store/settings/use-preferences';
@@ -7,6 +8,9 @@ import { saveManualTrip, setManualTripEnd } from '@/store/smart-alerts/use-manua
 import { learnFromLocations, useSmartAlerts } from '@/store/smart-alerts/use-smart-alerts';
 import { HOME, listWorkdays, planRoundTrips, simulateTrips, WORK, type PlannedTrip } from '@dev/simulators/commute';
 import { NIGHT_MS } from '@dev/times';
+import { planRoutes } from '@functions/routing/plan-routes';
+import { createRegionState } from '@functions/routing/region-state';
+import { sampleDataset } from './sample-dataset';
 import { grantPermissions, installApp, type TestServices } from './test-services';
 
 /** The local day on which `installApp` starts by default. */
@@ -39,6 +43,13 @@ export function learnTrips(services: TestServices, trips: PlannedTrip[]) {
 
 export function listMorningTrips() {
   return listSmartAlertTrips(useSmartAlerts.getState()).filter(({ pattern }) => pattern.minuteOfDay < 12 * 60);
+}
+
+/** Returns the first morning trip's route in the typical traffic of `departAtMs`. */
+export function planUsualRoute(departAtMs: number) {
+  const request = createEstimateRequest(listMorningTrips()[0], departAtMs);
+  const { routes, preferredIndex } = planRoutes(createRegionState(sampleDataset, 'riyadh', departAtMs), request);
+  return routes[preferredIndex ?? 0];
 }
 
 export async function wakeAppAt(services: TestServices, timeMs: number) {

@@ -12,6 +12,7 @@ import {
   formatTripDuration,
   getTripName,
 } from '@/i18n/smart-alert-text';
+import { formatSource } from '@/i18n/source-text';
 import type { UpcomingDeparture } from '@/lib/smart-alerts/upcoming-departures';
 import { StatusBadge } from '../ui/badge';
 import { Card, Row } from '../ui/layout';
@@ -21,7 +22,7 @@ import { Touchable } from '../ui/touchable';
 export function NextAlertCard({ departure }: { departure: UpcomingDeparture }): ReactNode {
   const { t } = useTranslation();
   const nowMs = useNowMs();
-  const { departAtMs, arriveByMs, estimate, correction } = departure;
+  const { pattern, scheduledAtMs, departAtMs, arriveByMs, estimate, correction } = departure;
   const isOverdue = departAtMs <= nowMs;
   const hasMargin = arriveByMs !== null && !isOverdue;
   const details = estimate
@@ -33,7 +34,7 @@ export function NextAlertCard({ departure }: { departure: UpcomingDeparture }): 
     : [t('smartAlerts.estimatePending')];
 
   return (
-    <Touchable onPress={() => openSmartAlertTrip(departure, false)}>
+    <Touchable onPress={() => openSmartAlertTrip(departure, false, { timeKind: pattern.timeKind, timeMs: scheduledAtMs })}>
       <Card flex={1} backgroundColor="$banner" padding={18} gap={2}>
         <Row justifyContent="space-between">
           <Text color="$onBanner">{t('smartAlerts.nextDeparture')}</Text>
@@ -55,7 +56,7 @@ export function NextAlertCard({ departure }: { departure: UpcomingDeparture }): 
         ))}
         {estimate && (
           <Text variant="caption" color="$onBanner">
-            {joinFacts(describeComparison(estimate), t(`common.source.${estimate.source}`))}
+            {joinFacts(describeComparison(estimate), formatSource(estimate))}
           </Text>
         )}
       </Card>

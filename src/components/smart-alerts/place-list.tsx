@@ -5,6 +5,7 @@ import { showDeletionToast } from '@/hooks/favourites/favourite-actions';
 import { getPlaceName } from '@/i18n/smart-alert-text';
 import { PLACE_LABELS, type LearnedPlace } from '@/lib/smart-alerts/smart-alert-types';
 import { updateLearnedPlace } from '@/store/smart-alerts/use-smart-alerts';
+import { listCommuteMenuItems } from '../commute/learned-place-items';
 import { Pencil, Trash } from '../ui/icons';
 import { SectionTitle } from '../ui/list';
 import { MenuSheet, type MenuItem } from '../ui/menu-sheet';
@@ -48,6 +49,7 @@ export function PlaceList({ places }: { places: LearnedPlace[] }): ReactNode {
           />
         ),
       },
+      ...listCommuteMenuItems(place),
       { icon: Trash, tone: 'danger', title: t('common.delete'), onPress: deletePlace },
     ];
   }

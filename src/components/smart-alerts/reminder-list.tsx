@@ -8,6 +8,7 @@ import { formatClockTime, formatDay, joinFacts } from '@/i18n/format';
 import { getTripName } from '@/i18n/smart-alert-text';
 import type { SmartAlertTrip } from '@/lib/smart-alerts/patterns';
 import { getScheduledTimeMs } from '@/lib/smart-alerts/schedule';
+import { getTripTiming } from '@/lib/smart-alerts/upcoming-departures';
 import { cancelReminder } from '@/store/smart-alerts/reminders';
 import { updatePattern } from '@/store/smart-alerts/use-smart-alerts';
 import { IconButton } from '../ui/button';
@@ -33,7 +34,7 @@ function ReminderRow({ reminder, nowMs }: { reminder: Reminder; nowMs: number })
 
   return (
     <Row gap={2}>
-      <Touchable flex={1} onPress={() => openSmartAlertTrip(reminder, false)}>
+      <Touchable flex={1} onPress={() => openSmartAlertTrip(reminder, false, getTripTiming(pattern, nowMs))}>
         <RowContent icon={CalendarClock} title={joinFacts(formatDay(scheduledAtMs, nowMs), time)} subtitle={name} />
       </Touchable>
       <IconButton

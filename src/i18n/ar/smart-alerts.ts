@@ -90,6 +90,7 @@ export const smartAlerts = {
     leaveNowTitle: 'اخرج الآن: {{trip}}',
     expected: 'المتوقع حسب المعتاد: {{status}}.',
     observed: 'طريقك المعتاد عند {{checkedAt}}: {{conditions}}.',
+    forecast: 'المتوقع على طريقك المعتاد، من قياسات حتى {{checkedAt}}: {{conditions}}.',
     arrival: 'المدة {{duration}}، والوصول نحو {{arrival}}.',
     arriveBy: 'المدة {{duration}}، {{margin}}.',
     last: 'هذا آخر تنبيه مجدول؛ افتح دربك لتستمر تنبيهاتك.',

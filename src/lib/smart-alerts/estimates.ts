@@ -11,7 +11,7 @@ import { getMinuteDifference, SCHEDULE_TOLERANCE_MINUTES } from './schedule';
 import type { DeparturePattern } from './smart-alert-types';
 
 /** The conditions on a pattern's usual path for one departure. */
-export const estimateSchema = routeConditionsSchema.pick({ status: true, source: true, durationS: true }).extend({
+export const estimateSchema = routeConditionsSchema.pick({ status: true, source: true, isForecast: true, durationS: true }).extend({
   patternId: z.string(),
   /** The pattern's scheduled time of departure or arrival. */
   scheduledAtMs: z.number(),
@@ -63,11 +63,11 @@ export function createEstimate(
   routes: Route[],
   usual: Route,
 ): Estimate {
-  const { status, source, durationS, usualDurationS, delayS } = usual;
+  const { status, source, isForecast, durationS, usualDurationS, delayS } = usual;
   const faster = status === 'green' ? null : findFasterRoute(routes, usual);
   const avoidsClosure = status === 'grey' && routes[0].status !== 'grey';
   const alternative = faster || avoidsClosure ? { via: routes[0].via, savingS: faster?.savingS ?? 0 } : null;
-  return { ...subject, status, source, durationS, comparison: { usualDurationS, delayS }, alternative };
+  return { ...subject, status, source, isForecast, durationS, comparison: { usualDurationS, delayS }, alternative };
 }
 
 export function isEstimateFor(estimate: Estimate, patternId: string, scheduledAtMs: number): boolean {

@@ -60,9 +60,11 @@ export function selectWeekdays(days: RoutineDay[]): number[] {
     WORKDAYS.filter((weekday) => countKept([weekday]) > 0).length >= MIN_WORKWEEK_WEEKDAY_COUNT &&
     countKept(WORKDAYS) / countDays(WORKDAYS) >= MIN_WORKWEEK_KEPT_SHARE;
 
-  return ALL_WEEKDAYS.filter((weekday) => {
+  const weekdays = ALL_WEEKDAYS.filter((weekday) => {
     const isWorkday = WORKDAYS.includes(weekday);
     if (isWorkday && isWorkweek && countDays([weekday]) < 2) return true;
     return countKept([weekday]) >= Math.max(isWorkday ? 1 : 2, countDays([weekday]) * MIN_WEEKDAY_KEPT_SHARE);
   });
+  // Departures that coincide by chance reach the minimum share on each weekday, and no more.
+  return countKept(weekdays) > countDays(weekdays) * MIN_WEEKDAY_KEPT_SHARE ? weekdays : [];
 }

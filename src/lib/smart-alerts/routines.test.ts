@@ -29,7 +29,7 @@ it.each([
   ['ignores one weekend departure', '77777.7', { 7: WORKDAYS }],
   ['finds a weekly trip', '.....9. .....9. .....9.', { 9: [5] }],
   ['survives three weeks of leave', '77777.. ....... ....... ....... 7', { 7: WORKDAYS }],
-  ['survives leave that starts in midweek', '77777.. 77..... ....... ...7', { 7: [0, 1, 2, 3, 4] }],
+  ['survives leave that starts in midweek', '77777.. 77777.. 77..... ....... ...7', { 7: WORKDAYS }],
   ['survives two days at another time', '77777.. 99', { 7: WORKDAYS }],
   ['moves after three days at another time', '77777.. 77999', { 9: WORKDAYS }],
   ['moves back after three days at the old time', '77777.. 99999.. 777', { 7: WORKDAYS }],

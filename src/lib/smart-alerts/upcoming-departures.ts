@@ -3,6 +3,7 @@ import { createPath } from '@darbak/core/path';
 import { getTravelTimeS } from '@darbak/core/speed';
 import { DAY_MS, floorToMinute, getLocalDay, HOUR_MS, MINUTE_MS, SECOND_MS } from '@darbak/core/time';
 import { orderBy, partition, range, sortBy } from 'es-toolkit';
+import type { TripTiming } from '../route/trip-draft';
 import {
   fitCorrection,
   listDurationRatios,
@@ -108,4 +109,13 @@ export function listUpcomingDepartures(state: SmartAlertState, nowMs: number): U
     .flatMap((trip) => listScheduledDays(trip.pattern, nowMs).map((day) => planDeparture(trip, day, estimates)))
     .filter((departure) => !hasLeft(departure, position, nowMs));
   return sortBy(removeDuplicates(departures), ['departAtMs']).slice(0, MAX_PENDING_ALERTS);
+}
+
+/** Returns the time of a reminder, or of today's trip, for Route Preview. Undefined means leaving now. */
+export function getTripTiming(pattern: DeparturePattern, nowMs: number): TripTiming | undefined {
+  const { timeKind, reminderDay } = pattern;
+  const localDay = reminderDay ?? getLocalDay(nowMs);
+  const timeMs = getScheduledTimeMs(pattern, localDay);
+  const isAhead = timeMs > nowMs + (timeKind === 'depart' ? ALERT_LEAD_MS : 0);
+  return isAhead && isScheduledOn(pattern, localDay) ? { timeKind, timeMs } : undefined;
 }

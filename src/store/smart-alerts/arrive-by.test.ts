@@ -3,11 +3,8 @@ import { getMinuteOfDay, getTimeMs, MINUTE_MS, SECOND_MS, WORKDAYS } from '@darb
 import { createSchedule } from '@/lib/smart-alerts/schedule';
 import { Random } from '@dev/random';
 import { HOME, listWorkdays, WORK } from '@dev/simulators/commute';
-import { planRoutes } from '@functions/routing/plan-routes';
-import { createRegionState } from '@functions/routing/region-state';
-import { createJam, planCommute } from '@test/support/fixtures';
-import { sampleDataset } from '@test/support/sample-dataset';
-import { addTrip, installWithLearning, learnTrips, SUNDAY, wakeAppAt } from '@test/support/smart-alerts';
+import { createJam } from '@test/support/fixtures';
+import { addTrip, installWithLearning, learnTrips, planUsualRoute, SUNDAY, wakeAppAt } from '@test/support/smart-alerts';
 import type { TestServices } from '@test/support/test-services';
 import { useScheduledAlerts } from './use-smart-alerts';
 
@@ -40,7 +37,7 @@ describe('a trip with an arrival time', () => {
 
   it('alerts earlier when a wake finds a jam', async () => {
     const { fireAtMs } = getNextAlert();
-    services.api.observations = createJam(planCommute());
+    services.api.observations = createJam(planUsualRoute(fireAtMs));
     await wakeAppAt(services, fireAtMs - 20 * MINUTE_MS);
     jest.setSystemTime(fireAtMs - 5 * MINUTE_MS);
     expect(services.notifications.listDelivered()).toMatchObject([{ body: expect.stringContaining('أطول من المعتاد') }]);
@@ -48,14 +45,14 @@ describe('a trip with an arrival time', () => {
 
   it('corrects a shown alert once when a jam appears after it', async () => {
     const { fireAtMs } = getNextAlert();
-    services.api.observations = createJam(planCommute());
+    services.api.observations = createJam(planUsualRoute(fireAtMs));
     for (const minutes of [5, 6, 10]) await wakeAppAt(services, fireAtMs + minutes * MINUTE_MS);
     expect(services.notifications.listDelivered()).toMatchObject([{ fireAtMs }, { title: expect.stringMatching(/^اخرج الآن/) }]);
   });
 
   it("keeps next week's alert as it was after today's jam", async () => {
     const [today, nextWeek] = services.notifications.listPending();
-    services.api.observations = createJam(planCommute());
+    services.api.observations = createJam(planUsualRoute(today.fireAtMs));
     await wakeAppAt(services, today.fireAtMs - MINUTE_MS);
     expect(services.notifications.listPending()).toContainEqual(nextWeek);
   });
@@ -76,9 +73,7 @@ describe("a commuter whose trips take 1.5 times the model's time", () => {
     for (const day of listWorkdays(SUNDAY, 42)) {
       await wakeAppAt(services, getTimeMs(day, 0));
       const { departAtMs } = getNextAlert();
-      const state = createRegionState(sampleDataset, 'riyadh', departAtMs);
-      const [route] = planRoutes(state, { origin: HOME, destination: WORK }).routes;
-      const durationS = 1.5 * route.durationS * Math.exp(random.getGaussian(0.1));
+      const durationS = 1.5 * planUsualRoute(departAtMs).durationS * Math.exp(random.getGaussian(0.1));
       const arrivalMs = departAtMs + durationS * SECOND_MS;
       if (day >= SUNDAY + 14) spareMinutes.push((getTimeMs(day, ARRIVAL_MINUTE) - arrivalMs) / MINUTE_MS);
 

@@ -1,0 +1,38 @@
+import { expect } from '@playwright/test';
+import { test } from './fixtures';
+
+test('smart alerts', async ({ page, phone, captureScreen }) => {
+  await phone.startAsGuest();
+  await phone.openTab('التنبيهات');
+  await captureScreen('smart-alerts-off');
+  await page.getByRole('switch').click();
+  await captureScreen('smart-alerts-consent');
+  await phone.tapButton('متابعة');
+  await captureScreen('smart-alerts-learning');
+
+  await phone.tapButton('إضافة رحلة');
+  await captureScreen('add-trip');
+  await page.getByRole('switch', { name: 'رحلة العودة' }).click();
+  await phone.getButton('حفظ').scrollIntoViewIfNeeded();
+  await captureScreen('add-trip-return');
+  await phone.tapButton('رجوع');
+
+  await page.evaluate(() => window.preview!.loadGeneratedWeek());
+  await expect(phone.getButton(/^خروجك القادم.*حسب المعتاد/)).toBeVisible();
+  await captureScreen('smart-alerts');
+  await phone.tapButton('خيارات من البيت إلى العمل');
+  await captureScreen('smart-alerts-menu');
+  await phone.tapButton('تعديل الوقت والأيام');
+  await phone.tapButton('أصل قبل');
+  await phone.tapButton('وقت الوصول: تأخير ساعة');
+  await page.getByRole('switch', { name: 'وقت مختلف لكل يوم' }).click();
+  await phone.tapButton('الأحد: تأخير ساعة');
+  await captureScreen('smart-alerts-schedule');
+  await phone.tapButton('حفظ');
+  await phone.getText('خروجك القادم').scrollIntoViewIfNeeded();
+  await captureScreen('smart-alerts-arrive-by');
+  await phone.getText('رحلاتك المتكررة').evaluate((element) => element.scrollIntoView());
+  await captureScreen('smart-alerts-trips');
+  await phone.getText('زياراتك وأماكنك').scrollIntoViewIfNeeded();
+  await captureScreen('smart-alerts-places');
+});

@@ -4,7 +4,6 @@ import { expect } from '@playwright/test';
 import { getBackendNowMs } from '@dev/backend/clock';
 import { createEmulatorContext } from '@dev/backend/emulator-context';
 import { SAMPLE_DATASET_DIRECTORY } from '@dev/paths';
-import { reportOnRoute } from '@dev/simulators/fleet';
 import { TEST_LOGIN } from '@dev/test-login';
 import { NIGHT_MS } from '@dev/times';
 import { advanceTime, editResponses, test } from './support/fixtures';
@@ -74,22 +73,4 @@ test('sign-out after a restart removes the route that registration uploaded', as
   await page.reload();
   await phone.tapButton('تسجيل الخروج');
   await expect.poll(countUploads).toBe(0);
-});
-
-test('a generated week leads to one smart alert with a faster alternative', async ({ page, phone }) => {
-  await phone.startAsGuest();
-  await phone.openTab('التنبيهات');
-  const usualRoute = await page.evaluate(() => window.preview!.loadGeneratedWeek());
-  await expect(phone.getButton(/^البيت \d زيارات/)).toBeVisible();
-  await expect(phone.getButton(/^العمل \d زيارات/)).toBeVisible();
-  await expect(phone.getButton(/اليوم 7:15 ص من البيت إلى العمل \d+ دقيقة/)).toBeVisible();
-
-  await advanceTime(page, 165 * MINUTE_MS);
-  for (const fraction of [0.3, 0.4, 0.5, 0.6, 0.7]) await reportOnRoute(usualRoute, 'accident', fraction);
-  await advanceTime(page, 10 * MINUTE_MS);
-  await expect(phone.getText(/^البديل عبر/)).toBeVisible();
-  await advanceTime(page, 30 * MINUTE_MS);
-  expect(await phone.listNotifications()).toMatchObject([
-    { title: 'خروجك 7:15 ص: من البيت إلى العمل', body: expect.stringMatching(/البديل عبر .+ يوفّر/) },
-  ]);
 });

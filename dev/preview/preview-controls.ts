@@ -3,10 +3,10 @@ import { getActiveTrip } from '@/store/navigation/use-navigation';
 import { queryClient } from '@/store/query-client';
 import { updatePreferences } from '@/store/settings/use-preferences';
 import { routeEndpoint, type Route } from '@darbak/core/api/route';
-import { decodePolyline } from '@darbak/core/polyline';
-import { getLocalDay, getTimeMs } from '@darbak/core/time';
+import { getLocalDay, getTimeMs, toIsoString } from '@darbak/core/time';
 import { mountedMaps } from '../map/map-view';
-import { HOME, listWorkdays, planRoundTrips, simulateTrips, WORK } from '../simulators/commute';
+import { HOME, listWorkdays, SCHOOL, simulateTrips, WORK } from '../simulators/commute';
+import { planSchoolRuns } from '../simulators/commute-weeks';
 import { PreviewCar } from './preview-car';
 import type { PreviewServices } from './preview-services';
 
@@ -32,7 +32,7 @@ export class PreviewControls {
     this.car.moveAlongRoute(offsetM, sidewaysM);
   }
 
-  /** Turns learning on and feeds it the past week of a commuter who takes the slowest of the suggested routes. */
+  /** Turns learning on and feeds it the past week of a commuter who stops at a school on the way to work. */
   async loadGeneratedWeek(): Promise<Route> {
     const { api, background, clock, location, notifications } = this.services;
     location.access = { ...location.access, foreground: 'granted', background: 'granted' };
@@ -41,12 +41,12 @@ export class PreviewControls {
     await refreshPermissions(this.services);
 
     const firstDay = getLocalDay(clock.getNowMs()) - 7;
-    const { routes } = await api.call(routeEndpoint, { origin: HOME, destination: WORK });
-    const usualRoute = routes[routes.length - 1];
-    const points = decodePolyline(usualRoute.polyline);
-    const trips = planRoundTrips(listWorkdays(firstDay, 7), points, 7 * 60 + 15, 16 * 60 + 30);
+    const departAt = toIsoString(getTimeMs(firstDay + 8, 7 * 60 + 15));
+    const { routes } = await api.call(routeEndpoint, { origin: HOME, stops: [SCHOOL], destination: WORK, departAt });
+    const [usualRoute] = routes;
+    const trips = planSchoolRuns(usualRoute, listWorkdays(firstDay, 7));
     await background.deliverLocations('smartAlerts', simulateTrips(trips, getTimeMs(firstDay, 0), clock.getNowMs()));
-    location.setPosition(points[0]);
+    location.setPosition(HOME);
     return usualRoute;
   }
 }

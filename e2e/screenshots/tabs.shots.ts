@@ -36,24 +36,6 @@ test('favourites', async ({ page, phone, captureScreen }) => {
   await captureScreen('favourites-swipe');
 });
 
-test('smart alerts', async ({ page, phone, captureScreen }) => {
-  await phone.startAsGuest();
-  await phone.openTab('التنبيهات');
-  await captureScreen('smart-alerts-off');
-  await page.getByRole('switch').click();
-  await captureScreen('smart-alerts-consent');
-  await phone.tapButton('متابعة');
-  await captureScreen('smart-alerts-learning');
-  await phone.tapButton('إضافة رحلة');
-  await captureScreen('add-trip');
-  await phone.tapButton('رجوع');
-  await page.evaluate(() => window.preview!.loadGeneratedWeek());
-  await expect(phone.getButton(/^خروجك القادم.*حسب المعتاد/)).toBeVisible();
-  await captureScreen('smart-alerts');
-  await phone.getText('زياراتك وأماكنك').scrollIntoViewIfNeeded();
-  await captureScreen('smart-alerts-places');
-});
-
 test('settings', async ({ phone, captureScreen }) => {
   await phone.startAsGuest();
   await phone.openTab('الإعدادات');

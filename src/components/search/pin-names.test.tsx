@@ -69,7 +69,7 @@ it('names both ends of a saved route', async () => {
   ]);
 });
 
-it("names a regular trip's end that was picked before its address arrived", async () => {
+it("names a smart alert trip's end that was picked before its address arrived", async () => {
   delayReplies(services, 'getAddress', 5000);
   await renderApp(services, '/add-trip');
   await pressControl(/^من/);

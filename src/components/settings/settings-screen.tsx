@@ -30,7 +30,7 @@ export function SettingsScreen(): ReactNode {
     if (isOn) void requestNotifications(services);
   }
 
-  function clearLearning(): void {
+  function clearSmartAlerts(): void {
     clearLearnedData(services).then(
       () => showToast(t('settings.learnedCleared')),
       () => showToast(t('smartAlerts.storageFailedTitle')),
@@ -68,7 +68,7 @@ export function SettingsScreen(): ReactNode {
         />
         <ToggleRow
           icon={BellRing}
-          title={t('settings.departureAlerts')}
+          title={t('smartAlerts.title')}
           isOn={preferences.notifySmartAlerts}
           onChange={(isOn) => setAlerts('notifySmartAlerts', isOn)}
         />
@@ -124,7 +124,7 @@ export function SettingsScreen(): ReactNode {
         isOpen={openSheet === 'clear'}
         title={t('settings.clearLearned')}
         body={t('settings.clearLearnedBody')}
-        action={{ label: t('settings.clearLearnedConfirm'), onPress: clearLearning }}
+        action={{ label: t('settings.clearLearnedConfirm'), onPress: clearSmartAlerts }}
         isDestructive
         onClose={closeSheet}
       />

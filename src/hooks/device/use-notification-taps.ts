@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 import type { NotificationTarget } from '@/lib/notification-target';
 import { listSmartAlertTrips } from '@/lib/smart-alerts/patterns';
+import { getTripTiming } from '@/lib/smart-alerts/upcoming-departures';
 import type { Services } from '@/services/services';
 import { useFavourites } from '@/store/favourites/use-favourites';
 import { getActiveTrip } from '@/store/navigation/use-navigation';
@@ -14,7 +15,8 @@ async function openTarget(services: Services, target: NotificationTarget): Promi
   if (getActiveTrip()) return;
   if (target.type === 'departure') {
     const trip = listSmartAlertTrips(useSmartAlerts.getState()).find(({ pattern }) => pattern.id === target.patternId);
-    return trip ? openSmartAlertTrip(trip, target.hasAlternative) : router.navigate('/smart-alerts');
+    if (!trip) return router.navigate('/smart-alerts');
+    return openSmartAlertTrip(trip, target.hasAlternative, getTripTiming(trip.pattern, services.clock.getNowMs()));
   }
   const routeId = target.type === 'favouriteRoute' ? target.routeId : null;
   const route = useFavourites.getState().routes.find(({ id }) => id === routeId);

@@ -34,7 +34,10 @@ test('a trip with an arrival time alerts with the time to leave', async ({ page,
   await phone.tapButton(/^موقعي الحالي/);
   await phone.tapButton(/^إلى اختر/);
   await phone.fillField('البحث عن مكان', 'جامعة الملك سعود');
-  await phone.getButton(/^جامعة الملك سعود/).first().click();
+  await phone
+    .getButton(/^جامعة الملك سعود/)
+    .first()
+    .click();
   await phone.tapButton('أصل قبل');
   await phone.tapButton('حفظ');
   await expect(phone.getText(/^لتصل قبل 7:00 ص، بهامش/)).toBeVisible();

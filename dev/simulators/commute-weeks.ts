@@ -19,13 +19,18 @@ const SCHOOL_RUN_MINUTES = { outbound: 7 * 60 + 15, return: 16 * 60 + 30 };
 const JAM_START_M = 3000;
 
 /** Simulates a commuter whose workplace, usual times and daily scatter depend on `seed`. */
-export function simulateCommuter({ seed, days, morning }: CommuterOptions): { fixes: LocationFix[]; departureTimesMs: number[] } {
+export function simulateCommuter({ seed, days, morning }: CommuterOptions): {
+  fixes: LocationFix[];
+  departureTimesMs: number[];
+} {
   const random = new Random(seed);
   const work = movePoint(HOME, random.getUniform(0, 360), random.getUniform(6000, 20_000));
-  const trips = planRoundTrips(days, [HOME, work], 360 + random.getIndex(120), 900 + random.getIndex(120)).map((trip) => ({
-    ...trip,
-    departAtMs: trip.departAtMs + Math.round(random.getGaussian(DEPARTURE_DEVIATION_S)) * SECOND_MS,
-  }));
+  const trips = planRoundTrips(days, [HOME, work], 360 + random.getIndex(120), 900 + random.getIndex(120)).map(
+    (trip) => ({
+      ...trip,
+      departAtMs: trip.departAtMs + Math.round(random.getGaussian(DEPARTURE_DEVIATION_S)) * SECOND_MS,
+    }),
+  );
 
   function planMorning(trip: PlannedTrip): PlannedTrip | PlannedTrip[] {
     if (morning === 'school') return addStop(trip, 7 + random.getIndex(8));

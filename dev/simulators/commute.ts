@@ -50,19 +50,32 @@ function simulateTrip(trip: PlannedTrip): LocationFix[] {
   const path = createPath(trip.points);
   if (jamStartM === undefined) return simulateDrive(path, { startMs, getSpeedMps: () => speedMps, intervalS });
   // A step of `intervalS` at driving speed would skip the jam.
-  const getSpeedMps = (offsetM: number): number => (inRange(offsetM - jamStartM, JAM_LENGTH_M) ? JAM_SPEED_MPS : speedMps);
-  return simulateDrive(path, { startMs, getSpeedMps, noiseM: JAM_NOISE_M }).filter((_, index) => index % intervalS === 0);
+  const getSpeedMps = (offsetM: number): number =>
+    inRange(offsetM - jamStartM, JAM_LENGTH_M) ? JAM_SPEED_MPS : speedMps;
+  return simulateDrive(path, { startMs, getSpeedMps, noiseM: JAM_NOISE_M }).filter(
+    (_, index) => index % intervalS === 0,
+  );
 }
 
 /** Returns the background locations of a phone that makes `trips`, and is stationary in between. */
-export function simulateTrips(trips: PlannedTrip[], startMs: number, endMs: number, stayIntervalMs = STAY_INTERVAL_MS): LocationFix[] {
+export function simulateTrips(
+  trips: PlannedTrip[],
+  startMs: number,
+  endMs: number,
+  stayIntervalMs = STAY_INTERVAL_MS,
+): LocationFix[] {
   const stays = simulateStay(trips[0].points[0], startMs, trips[0].departAtMs, stayIntervalMs);
   return stays.concat(
     trips.flatMap((trip, index) => {
       const { points } = trip;
       const drive = simulateTrip(trip);
       const arrivalMs = drive[drive.length - 1].timeMs + MINUTE_MS;
-      const stay = simulateStay(points[points.length - 1], arrivalMs, trips[index + 1]?.departAtMs ?? endMs, stayIntervalMs);
+      const stay = simulateStay(
+        points[points.length - 1],
+        arrivalMs,
+        trips[index + 1]?.departAtMs ?? endMs,
+        stayIntervalMs,
+      );
       return [...drive, ...stay.map((fix) => (fix.timeMs === arrivalMs ? { ...fix, speedMps: 0 } : fix))];
     }),
   );

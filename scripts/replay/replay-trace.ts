@@ -17,7 +17,12 @@ import { LocationThinner } from '@/services/location-thinner';
 import type { Services } from '@/services/services';
 import { usePreferences } from '@/store/settings/use-preferences';
 import { syncSmartAlerts } from '@/store/smart-alerts/smart-alert-sync';
-import { learnFromLocations, useScheduledAlerts, useSmartAlerts, useVisitTracker } from '@/store/smart-alerts/use-smart-alerts';
+import {
+  learnFromLocations,
+  useScheduledAlerts,
+  useSmartAlerts,
+  useVisitTracker,
+} from '@/store/smart-alerts/use-smart-alerts';
 import { createFakePhone } from '@dev/phone.fake';
 
 const BATCH_SIZE = 20;

@@ -11,7 +11,9 @@ export function matchAlerts(
   const falseAlertTimesMs = alerts.map(({ fireAt }) => Date.parse(fireAt));
   const missedTimesMs: number[] = [];
   for (const departAtMs of departureTimesMs) {
-    const index = falseAlertTimesMs.findIndex((timeMs) => timeMs <= departAtMs && timeMs >= departAtMs - ALERT_WINDOW_MS);
+    const index = falseAlertTimesMs.findIndex(
+      (timeMs) => timeMs <= departAtMs && timeMs >= departAtMs - ALERT_WINDOW_MS,
+    );
     if (index === -1) missedTimesMs.push(departAtMs);
     else falseAlertTimesMs.splice(index, 1);
   }

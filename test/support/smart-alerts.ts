@@ -24,7 +24,11 @@ export function installWithLearning(nowMs = NIGHT_MS) {
 }
 
 /** Adds a trip from `HOME` by hand. */
-export function addTrip(services: TestServices, schedule: TripSchedule, destination = createPinnedPlace(WORK, 'المكتب')) {
+export function addTrip(
+  services: TestServices,
+  schedule: TripSchedule,
+  destination = createPinnedPlace(WORK, 'المكتب'),
+) {
   setManualTripEnd('from', createPinnedPlace(HOME, 'الشقة'));
   setManualTripEnd('to', destination);
   saveManualTrip(services, schedule);

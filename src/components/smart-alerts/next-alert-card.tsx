@@ -34,7 +34,9 @@ export function NextAlertCard({ departure }: { departure: UpcomingDeparture }): 
     : [t('smartAlerts.estimatePending')];
 
   return (
-    <Touchable onPress={() => openSmartAlertTrip(departure, false, { timeKind: pattern.timeKind, timeMs: scheduledAtMs })}>
+    <Touchable
+      onPress={() => openSmartAlertTrip(departure, false, { timeKind: pattern.timeKind, timeMs: scheduledAtMs })}
+    >
       <Card flex={1} backgroundColor="$banner" padding={18} gap={2}>
         <Row justifyContent="space-between">
           <Text color="$onBanner">{t('smartAlerts.nextDeparture')}</Text>

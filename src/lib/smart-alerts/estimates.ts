@@ -11,17 +11,19 @@ import { getMinuteDifference, SCHEDULE_TOLERANCE_MINUTES } from './schedule';
 import type { DeparturePattern } from './smart-alert-types';
 
 /** The conditions on a pattern's usual path for one departure. */
-export const estimateSchema = routeConditionsSchema.pick({ status: true, source: true, isForecast: true, durationS: true }).extend({
-  patternId: z.string(),
-  /** The pattern's scheduled time of departure or arrival. */
-  scheduledAtMs: z.number(),
-  /** The departure that was evaluated. */
-  departAtMs: z.number(),
-  fetchedAtMs: z.number(),
-  /** Null in an estimate that version 1 stored. */
-  comparison: routeConditionsSchema.pick({ usualDurationS: true, delayS: true }).nullable(),
-  alternative: z.object({ via: z.string().nullable(), savingS: z.number() }).nullable(),
-});
+export const estimateSchema = routeConditionsSchema
+  .pick({ status: true, source: true, isForecast: true, durationS: true })
+  .extend({
+    patternId: z.string(),
+    /** The pattern's scheduled time of departure or arrival. */
+    scheduledAtMs: z.number(),
+    /** The departure that was evaluated. */
+    departAtMs: z.number(),
+    fetchedAtMs: z.number(),
+    /** Null in an estimate that version 1 stored. */
+    comparison: routeConditionsSchema.pick({ usualDurationS: true, delayS: true }).nullable(),
+    alternative: z.object({ via: z.string().nullable(), savingS: z.number() }).nullable(),
+  });
 export type Estimate = z.infer<typeof estimateSchema>;
 
 /** About 500 m, in both directions, at the latitudes of the five cities. */

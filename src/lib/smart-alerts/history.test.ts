@@ -1,7 +1,15 @@
 import { movePoint } from '@darbak/core/geo';
 import { DAY_MS, getLocalDay, HOUR_MS, WORKDAYS } from '@darbak/core/time';
 import { sortBy } from 'es-toolkit';
-import { addStop, HOME, listWorkdays, planRoundTrips, simulateTrips, WORK, type PlannedTrip } from '@dev/simulators/commute';
+import {
+  addStop,
+  HOME,
+  listWorkdays,
+  planRoundTrips,
+  simulateTrips,
+  WORK,
+  type PlannedTrip,
+} from '@dev/simulators/commute';
 import { NIGHT_MS } from '@dev/times';
 import { learnFromFixes } from '@scripts/replay/replay-trace';
 import { updateById } from '../update-by-id';
@@ -58,7 +66,9 @@ describe('labels', () => {
 
 describe('stops', () => {
   function planSchoolRuns(stayMinutes: number[], week = 0) {
-    return planDays(listWeekOffsets(week)).flatMap((trip, index) => (index % 2 ? trip : addStop(trip, stayMinutes[index / 2])));
+    return planDays(listWeekOffsets(week)).flatMap((trip, index) =>
+      index % 2 ? trip : addStop(trip, stayMinutes[index / 2]),
+    );
   }
 
   it.each([

@@ -12,7 +12,9 @@ function createDeparture(localDay: number, minuteOfDay: number) {
 /** `calendar` has one character a day from `sunday`: the hour of departure, `.` for no trip, or `?` when unobserved. */
 function findWeekdaysByHour(calendar: string, sunday = SUNDAY) {
   const days = [...calendar.replaceAll(' ', '')];
-  const departures = days.flatMap((day, index) => (Number(day) ? createDeparture(sunday + index, Number(day) * 60) : []));
+  const departures = days.flatMap((day, index) =>
+    Number(day) ? createDeparture(sunday + index, Number(day) * 60) : [],
+  );
   const routines = findRoutines(departures, (timeMs) => days[getLocalDay(timeMs) - sunday] === '.');
   return Object.fromEntries(routines.map(({ minuteOfDay, weekdays }) => [minuteOfDay / 60, weekdays]));
 }

@@ -4,7 +4,14 @@ import { createSchedule } from '@/lib/smart-alerts/schedule';
 import { Random } from '@dev/random';
 import { HOME, listWorkdays, WORK } from '@dev/simulators/commute';
 import { createJam } from '@test/support/fixtures';
-import { addTrip, installWithLearning, learnTrips, planUsualRoute, SUNDAY, wakeAppAt } from '@test/support/smart-alerts';
+import {
+  addTrip,
+  installWithLearning,
+  learnTrips,
+  planUsualRoute,
+  SUNDAY,
+  wakeAppAt,
+} from '@test/support/smart-alerts';
 import type { TestServices } from '@test/support/test-services';
 import { useScheduledAlerts } from './use-smart-alerts';
 
@@ -40,14 +47,19 @@ describe('a trip with an arrival time', () => {
     services.api.observations = createJam(planUsualRoute(fireAtMs));
     await wakeAppAt(services, fireAtMs - 20 * MINUTE_MS);
     jest.setSystemTime(fireAtMs - 5 * MINUTE_MS);
-    expect(services.notifications.listDelivered()).toMatchObject([{ body: expect.stringContaining('أطول من المعتاد') }]);
+    expect(services.notifications.listDelivered()).toMatchObject([
+      { body: expect.stringContaining('أطول من المعتاد') },
+    ]);
   });
 
   it('corrects a shown alert once when a jam appears after it', async () => {
     const { fireAtMs } = getNextAlert();
     services.api.observations = createJam(planUsualRoute(fireAtMs));
     for (const minutes of [5, 6, 10]) await wakeAppAt(services, fireAtMs + minutes * MINUTE_MS);
-    expect(services.notifications.listDelivered()).toMatchObject([{ fireAtMs }, { title: expect.stringMatching(/^اخرج الآن/) }]);
+    expect(services.notifications.listDelivered()).toMatchObject([
+      { fireAtMs },
+      { title: expect.stringMatching(/^اخرج الآن/) },
+    ]);
   });
 
   it("keeps next week's alert as it was after today's jam", async () => {
@@ -60,7 +72,9 @@ describe('a trip with an arrival time', () => {
 
 it("follows each weekday's own time", async () => {
   await addArrivalTrip([0, 1], { 1: 11 * 60 });
-  const alertHours = services.notifications.listPending().map(({ fireAtMs }) => Math.floor(getMinuteOfDay(fireAtMs) / 60));
+  const alertHours = services.notifications
+    .listPending()
+    .map(({ fireAtMs }) => Math.floor(getMinuteOfDay(fireAtMs) / 60));
   expect(alertHours.slice(0, 2)).toEqual([7, 10]);
 });
 

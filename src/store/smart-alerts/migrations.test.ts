@@ -18,7 +18,14 @@ async function upgradeApp(patternEdits = {}) {
   services.records['learning/alerts'] = JSON.stringify(version1Records['learning/alerts']);
   for (const { id, fireAtMs, text } of ALERTS) {
     const target = { type: 'departure' as const, patternId: pattern.id, hasAlternative: false };
-    await services.notifications.scheduleNotification({ id, fireAtMs, channel: 'departures', title: text, body: '', target });
+    await services.notifications.scheduleNotification({
+      id,
+      fireAtMs,
+      channel: 'departures',
+      title: text,
+      body: '',
+      target,
+    });
   }
   services = restartApp(services);
 }

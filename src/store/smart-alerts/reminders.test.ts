@@ -27,7 +27,9 @@ beforeEach(async () => {
 });
 
 it('schedules one notification, 15 minutes before the departure', () => {
-  expect(services.notifications.listPending()).toMatchObject([{ fireAtMs: ALERT_MS, title: 'خروجك 10:00 ص: من الشقة إلى العيادة' }]);
+  expect(services.notifications.listPending()).toMatchObject([
+    { fireAtMs: ALERT_MS, title: 'خروجك 10:00 ص: من الشقة إلى العيادة' },
+  ]);
 });
 
 it('returns the existing reminder for the same trip', async () => {

@@ -4,7 +4,15 @@ import { ALL_WEEKDAYS, getTimeMs, HOUR_MS, MINUTE_MS } from '@darbak/core/time';
 import { chunk, range } from 'es-toolkit';
 import type { LocationFix } from '@/lib/location-fix';
 import { createSchedule } from '@/lib/smart-alerts/schedule';
-import { addStop, HOME, listWorkdays, planRoundTrips, simulateStay, simulateTrips, WORK } from '@dev/simulators/commute';
+import {
+  addStop,
+  HOME,
+  listWorkdays,
+  planRoundTrips,
+  simulateStay,
+  simulateTrips,
+  WORK,
+} from '@dev/simulators/commute';
 import { NIGHT_MS } from '@dev/times';
 import { createJam, planCommute } from '@test/support/fixtures';
 import { addTrip, installWithLearning, SUNDAY, wakeAppAt } from '@test/support/smart-alerts';

@@ -29,7 +29,9 @@ export const syncSmartAlerts = serializeCalls(async (services: Services): Promis
   for (;;) {
     const nowMs = services.clock.getNowMs();
     const departures = listDueDepartures(services);
-    const outdated = departures.filter((departure) => !requestedIds.has(departure.id) && needsEstimate(departure, nowMs));
+    const outdated = departures.filter(
+      (departure) => !requestedIds.has(departure.id) && needsEstimate(departure, nowMs),
+    );
     const deferred = outdated.filter(({ alertAtMs }) => alertAtMs <= nowMs);
     await scheduleAlerts(services, departures, difference(departures, deferred));
     if (outdated.length === 0) return;

@@ -5,7 +5,16 @@ import { createSchedule } from '@/lib/smart-alerts/schedule';
 import { HOME, WORK } from '@dev/simulators/commute';
 import { NIGHT_MS } from '@dev/times';
 import { createJam } from '@test/support/fixtures';
-import { addTrip, installWithLearning, learnTrips, listMorningTrips, planUsualRoute, planWeek, SUNDAY, wakeAppAt } from '@test/support/smart-alerts';
+import {
+  addTrip,
+  installWithLearning,
+  learnTrips,
+  listMorningTrips,
+  planUsualRoute,
+  planWeek,
+  SUNDAY,
+  wakeAppAt,
+} from '@test/support/smart-alerts';
 import type { TestServices } from '@test/support/test-services';
 import { reschedulePattern, updateLearnedPlace, updatePattern } from './use-smart-alerts';
 
@@ -43,7 +52,9 @@ it('keeps a hand-added trip when another is added for one of its days', () => {
 it('replaces only the Thursday alert of a learned trip with a trip added for Thursday', async () => {
   learnTrips(services, planWeek(-1));
   addTrip(services, createSchedule([4], 7 * 60 + 30));
-  expect((await listMorningAlerts()).map(({ fireAtMs }) => getMinuteOfDay(fireAtMs))).toEqual([405, 405, 405, 405, 435]);
+  expect((await listMorningAlerts()).map(({ fireAtMs }) => getMinuteOfDay(fireAtMs))).toEqual([
+    405, 405, 405, 405, 435,
+  ]);
 });
 
 it('keeps one trip when the user parks 290 m from the picked destination', () => {

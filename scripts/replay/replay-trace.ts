@@ -78,7 +78,7 @@ export async function replayTrace(fixes: LocationFix[]): Promise<TraceResult> {
   let nowMs = 0;
   const phone = createFakePhone({ getNowMs: () => nowMs, getMonotonicMs: () => nowMs }, {}, 'ios');
   phone.notifications.permission = 'granted';
-  const services = { ...phone, api: OFFLINE_API } as Partial<Services> as Services;
+  const services = { ...phone, api: OFFLINE_API as ApiClient } as Partial<Services> as Services;
   for (const store of [usePreferences, useSmartAlerts, useVisitTracker, useScheduledAlerts]) {
     store.attachStorage(() => phone.storage.userData);
   }

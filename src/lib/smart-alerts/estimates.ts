@@ -79,11 +79,12 @@ export function isEstimateFor(estimate: Estimate, patternId: string, scheduledAt
 
 /** Without an estimate of its own, as when offline, a departure takes the pattern's most similar typical one. */
 export function findEstimate(estimates: Estimate[], patternId: string, scheduledAtMs: number): Estimate | undefined {
-  const ownEstimate = estimates.find((estimate) => isEstimateFor(estimate, patternId, scheduledAtMs));
+  const newestFirst = estimates.filter((estimate) => estimate.patternId === patternId).reverse();
+  const ownEstimate = newestFirst.find((estimate) => isEstimateFor(estimate, patternId, scheduledAtMs));
   if (ownEstimate) return ownEstimate;
 
-  const typicalEstimates = estimates.filter((other) => other.patternId === patternId && other.source === 'typical');
-  return minBy(typicalEstimates.reverse(), (other) => {
+  const typicalEstimates = newestFirst.filter(({ source }) => source === 'typical');
+  return minBy(typicalEstimates, (other) => {
     const gapMinutes = getMinuteDifference(getMinuteOfDay(other.scheduledAtMs), getMinuteOfDay(scheduledAtMs));
     const isSameWeekday = getWeekday(getLocalDay(other.scheduledAtMs)) === getWeekday(getLocalDay(scheduledAtMs));
     return Math.abs(gapMinutes) + (isSameWeekday ? 0 : OTHER_WEEKDAY_PENALTY_MINUTES);

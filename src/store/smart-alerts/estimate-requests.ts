@@ -14,10 +14,13 @@ import { updatePattern, useScheduledAlerts } from './use-smart-alerts';
 /** Past estimates are what the driver's real trip times are compared with. */
 const ESTIMATE_RETENTION_MS = 28 * DAY_MS;
 
+/** A typical estimate stays beside the observed one that follows it, because other days fall back on it. */
 export function saveEstimate(estimate: Estimate): void {
-  const { patternId, scheduledAtMs, fetchedAtMs } = estimate;
+  const { patternId, scheduledAtMs, fetchedAtMs, source } = estimate;
+  const isReplaced = (other: Estimate): boolean =>
+    isEstimateFor(other, patternId, scheduledAtMs) && (source === 'typical' || other.source !== 'typical');
   const isKept = (other: Estimate): boolean =>
-    !isEstimateFor(other, patternId, scheduledAtMs) && other.departAtMs > fetchedAtMs - ESTIMATE_RETENTION_MS;
+    !isReplaced(other) && other.departAtMs > fetchedAtMs - ESTIMATE_RETENTION_MS;
   useScheduledAlerts.setState(({ estimates }) => ({ estimates: [...estimates.filter(isKept), estimate] }));
 }
 

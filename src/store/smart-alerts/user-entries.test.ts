@@ -85,16 +85,29 @@ it("alerts again after today's trip is moved to a later time", async () => {
   expect((await listMorningAlerts())[0].fireAtMs).toBe(getTimeMs(SUNDAY, 8 * 60 + 45));
 });
 
-it.each([
-  ['before', true],
-  ['during', false],
-])('names the detour around a jam for a trip added %s the jam', async (_, hasEarlierWake) => {
-  services.device.setOnline(true);
-  addTrip(services, createSchedule([0], 7 * 60));
-  if (hasEarlierWake) await services.background.wakeApp();
-  services.api.observations = createJam(planUsualRoute(getTimeMs(SUNDAY, 7 * 60)));
-  jest.setSystemTime(getTimeMs(SUNDAY, 6 * 60 + 44));
-  expect((await listMorningAlerts())[0].body).toMatch(/طريقك المعتاد.* 6:44 ص: زحمة شديدة.*البديل عبر .*طريق.* يوفّر/);
+describe("a jam on a hand-added trip's road", () => {
+  const JAM_AND_DETOUR = /طريقك المعتاد.* 6:44 ص: زحمة شديدة.*البديل عبر .*طريق.* يوفّر/;
+
+  beforeEach(() => {
+    services.device.setOnline(true);
+    addTrip(services, createSchedule([0], 7 * 60));
+  });
+
+  async function jamUsualRouteOf(localDay: number) {
+    services.api.observations = createJam(planUsualRoute(getTimeMs(localDay, 7 * 60)));
+    await wakeAppAt(services, getTimeMs(SUNDAY, 6 * 60 + 44));
+  }
+
+  it('is named with its detour', async () => {
+    await services.background.wakeApp();
+    await jamUsualRouteOf(SUNDAY);
+    expect(services.notifications.listPending()[0].body).toMatch(JAM_AND_DETOUR);
+  });
+
+  it("is named when it precedes the trip's first request", async () => {
+    await jamUsualRouteOf(SUNDAY + 1);
+    expect(services.notifications.listPending()[0].body).toMatch(JAM_AND_DETOUR);
+  });
 });
 
 it('alerts for a hand-added trip after five weeks without a wake', async () => {

@@ -1,9 +1,16 @@
-import { getEdgeRoad, isMainRoad, UNLIMITED_REACH_S, type RoadGraph } from '@functions/dataset/road-graph';
+import { getEdgeRoad, isMainRoad, UNLIMITED_REACH_S, type Road, type RoadGraph } from '@functions/dataset/road-graph';
 import { addAccessPenalties, buildBaseCosts } from '@functions/routing/path-search/base-costs';
 import { sampleEdges } from '../traffic/trip-sampling';
 import { buildShortestPathTree, createTreeBuffers, type ShortestPathTree } from './shortest-path-tree';
 
 const TREE_COUNT = 128;
+/** The sample misses short local trips, for which a tertiary road is often the way through a district. */
+const MIN_TERTIARY_REACH_S = 200;
+
+function getMinReachS(road: Road): number {
+  if (isMainRoad(road)) return UNLIMITED_REACH_S;
+  return road.roadClass === 'tertiary' ? MIN_TERTIARY_REACH_S : 0;
+}
 
 /** Raises each edge's reach to the shorter of the free-flow times from the root to it and from it to a leaf. */
 function raiseReach(
@@ -43,7 +50,7 @@ export function estimateEdgeReach(graph: RoadGraph, durationScenarios: Float32Ar
   // A short cut that the sample used in one direction is one in the other too.
   for (let link = 0; link < graph.linkRoad.length; link++) {
     const linkReachS = reachS.subarray(linkFirstEdge[link], linkFirstEdge[link + 1]);
-    linkReachS.fill(isMainRoad(getEdgeRoad(graph, linkFirstEdge[link])) ? UNLIMITED_REACH_S : Math.max(...linkReachS));
+    linkReachS.fill(Math.max(getMinReachS(getEdgeRoad(graph, linkFirstEdge[link])), ...linkReachS));
   }
   return reachS;
 }

@@ -4,7 +4,7 @@ import type { LocationCaveat } from '@darbak/core/locations/reading';
 import { createPinnedPlace } from '@darbak/core/places';
 import { compact, differenceBy } from 'es-toolkit';
 
-export interface PlaceRow {
+interface PlaceRow {
   type: 'place';
   place: Place;
   /** The server's distance from the centre of the search, by which the list is ordered. */

@@ -7,7 +7,7 @@ import { findPlusCodes } from './plus-codes';
 import { maskSpans, normalizeSymbols, type Finding, type LocationProblem, type PointReading } from './reading';
 import { isShortAddress } from './short-address';
 
-export interface MessageLocation extends PointReading {
+interface MessageLocation extends PointReading {
   /** The line's other text, or else the name in the link, or else ''. */
   note: string;
 }

@@ -24,3 +24,7 @@ export function setCommutePlace(role: CommuteRole, place: CommutePlace | null): 
 export function setDismissedTrip(dismissedTripId: string | null): void {
   useCommute.setState({ dismissedTripId });
 }
+
+export function declineSuggestion(role: CommuteRole): void {
+  useCommute.setState(({ decidedRoles }) => ({ decidedRoles: union(decidedRoles, [role]) }));
+}

@@ -1,0 +1,1 @@
+export { CommutePinScreen as default } from '@/components/commute/commute-pin-screen';

@@ -1,0 +1,50 @@
+import { router, useIsFocused } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { deleteCommutePlace, requestCommutePlace } from '@/hooks/commute/commute-actions';
+import { openDestination } from '@/hooks/route/trip-links';
+import { COMMUTE_ROLES, type CommuteRole } from '@/lib/commute/commute-places';
+import { useCommute } from '@/store/commute/use-commute';
+import { MapPin, Search, Trash } from '../ui/icons';
+import { Row } from '../ui/layout';
+import { RowGroup } from '../ui/list';
+import { MenuButton, MenuSheet, type MenuItem } from '../ui/menu-sheet';
+import { CommutePlaceButton } from './commute-place-button';
+import { SuggestionBanner } from './suggestion-banner';
+
+/** Home and Work at the top of Favourites. */
+export function CommutePlaceList(): ReactNode {
+  const { t } = useTranslation();
+  const places = useCommute();
+  const [menuRole, setMenuRole] = useState<CommuteRole>();
+  // A sheet is drawn above every screen, including one that a notification opens.
+  if (!useIsFocused() && menuRole) setMenuRole(undefined);
+
+  function listMenuItems(role: CommuteRole): MenuItem[] {
+    const openPinScreen = (): void => router.push({ pathname: '/commute-pin', params: { role } });
+    return [
+      { icon: Search, title: t('commute.change'), onPress: () => requestCommutePlace(role) },
+      { icon: MapPin, title: t('commute.pickOnMap'), onPress: openPinScreen },
+      { icon: Trash, tone: 'danger', title: t('common.delete'), onPress: () => deleteCommutePlace(role) },
+    ];
+  }
+
+  return (
+    <>
+      <RowGroup>
+        {COMMUTE_ROLES.map((role) => (
+          <Row key={role} gap={0} marginInlineEnd={-10}>
+            <CommutePlaceButton role={role} invitation={t('commute.unsetHint')} onSelect={openDestination} />
+            {places[role] && <MenuButton name={t(`commute.${role}.address`)} onPress={() => setMenuRole(role)} />}
+          </Row>
+        ))}
+      </RowGroup>
+      <SuggestionBanner />
+      <MenuSheet
+        title={menuRole && t(`commute.${menuRole}.address`)}
+        items={menuRole ? listMenuItems(menuRole) : []}
+        onClose={() => setMenuRole(undefined)}
+      />
+    </>
+  );
+}

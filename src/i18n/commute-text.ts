@@ -1,0 +1,45 @@
+import { placeSchema, type Place } from '@darbak/core/api/search';
+import { foldText, toPlainLine } from '@darbak/core/text';
+import { getLocalDay, SECOND_MS } from '@darbak/core/time';
+import { COMMUTE_ROLES, type CommutePlaces, type CommuteRole } from '@/lib/commute/commute-places';
+import type { UpcomingDeparture } from '@/lib/smart-alerts/upcoming-departures';
+import { t } from '.';
+import { formatClockTime, formatDay, joinFacts } from './format';
+
+/** The role's own name comes first. */
+function listRoleNames(role: CommuteRole): string[] {
+  return [t(`commute.${role}.name`), ...t(`commute.${role}.aliases`, { returnObjects: true })];
+}
+
+export function findNamedRole(text: string): CommuteRole | undefined {
+  const foldedText = foldText(toPlainLine(text));
+  return COMMUTE_ROLES.find((role) => listRoleNames(role).some((name) => foldText(name) === foldedText));
+}
+
+/** Returns `place` as the end of a trip, under the name of `role`. */
+export function nameByRole(place: Place, role: CommuteRole): Place {
+  return { ...placeSchema.parse(place), name: t(`commute.${role}.name`) };
+}
+
+/** Returns Home and Work once under each name by which Search finds them. */
+export function listAliasedPlaces(places: CommutePlaces): Place[] {
+  return COMMUTE_ROLES.flatMap((role) => {
+    const place = places[role];
+    return place ? listRoleNames(role).map((name) => ({ ...nameByRole(place, role), name })) : [];
+  });
+}
+
+export function formatArrival(nowMs: number, durationS: number): string {
+  return t('favourites.arrival', { time: formatClockTime(nowMs + durationS * SECOND_MS) });
+}
+
+export function describeDepartureTime(departure: UpcomingDeparture, nowMs: number): string {
+  const { departAtMs, arriveByMs, estimate, duration } = departure;
+  if (departAtMs <= nowMs) {
+    return joinFacts(t('smartAlerts.leaveNow'), estimate && formatArrival(nowMs, duration.expectedS));
+  }
+  return joinFacts(
+    getLocalDay(departAtMs) !== getLocalDay(nowMs) && formatDay(departAtMs, nowMs),
+    t(`commute.card.${arriveByMs === null ? 'leaveAt' : 'leaveBy'}`, { time: formatClockTime(departAtMs) }),
+  );
+}

@@ -12,6 +12,7 @@ import { requestBackgroundLocation, requestNotifications, useDevice } from '@/st
 import { isFavouriteRoute, setRouteNotify, useFavourites, type Favourite } from '@/store/favourites/use-favourites';
 import { updatePreferences, usePreferences } from '@/store/settings/use-preferences';
 import { AlertBlockers } from '../alert-blockers';
+import { CommutePlaceList } from '../commute/commute-place-list';
 import { PlaceCard } from '../search/place-card';
 import { Banner } from '../ui/banner';
 import { ConfirmSheet } from '../ui/confirm-sheet';
@@ -96,32 +97,30 @@ export function FavouritesScreen(): ReactNode {
 
   return (
     <PageFrame isTab title={t('favourites.title')}>
-      {routes.length + places.length === 0 ? (
-        <View flex={1} justifyContent="center" style={contentStyle}>
+      <FlashList
+        data={[...routes, ...places]}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => renderRow(item)}
+        ListHeaderComponent={
+          <View gap={10}>
+            <CommutePlaceList />
+            {routes.length > 0 && <OutdatedBanner />}
+            {routes.some(({ notify }) => notify) && <AlertBlockers preference="notifyFavourites" />}
+          </View>
+        }
+        ListEmptyComponent={
           <EmptyState
             icon={Star}
             title={t('favourites.emptyTitle')}
             body={t('favourites.emptyBody')}
             action={{ label: t('favourites.findPlace'), onPress: () => router.push('/search') }}
           />
-        </View>
-      ) : (
-        <FlashList
-          data={[...routes, ...places]}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item }) => renderRow(item)}
-          ListHeaderComponent={
-            <View gap={10}>
-              {routes.length > 0 && <OutdatedBanner />}
-              {routes.some(({ notify }) => notify) && <AlertBlockers preference="notifyFavourites" />}
-            </View>
-          }
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={contentStyle}
-          refreshing={isRefreshing}
-          onRefresh={refreshStatuses}
-        />
-      )}
+        }
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={contentStyle}
+        refreshing={isRefreshing}
+        onRefresh={refreshStatuses}
+      />
       <FavouriteMenu
         target={menuTarget}
         onScheduleSave={(routeId) => setNotify(routeId, true)}

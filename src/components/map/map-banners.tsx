@@ -2,13 +2,13 @@ import { isolateBidi } from '@darbak/core/text';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServerNowMs } from '@/hooks/device/use-now';
+import { useResumableTrip } from '@/hooks/map/use-resumable-trip';
 import { useServices } from '@/hooks/use-services';
-import { canLocate, requestLocation, useDevice } from '@/store/device/use-device';
+import { requestLocation, useDevice } from '@/store/device/use-device';
 import { dismissLocationProblem, getLocationProblem } from '@/store/map/location-problem';
 import { useMapPreferences } from '@/store/map/use-map-preferences';
-import { MAX_RESUME_AGE_MS, resumeNavigation, endNavigation } from '@/store/navigation/navigation-session';
-import { useSavedTrip, type SavedTrip } from '@/store/navigation/use-navigation';
+import { resumeNavigation, endNavigation } from '@/store/navigation/navigation-session';
+import type { SavedTrip } from '@/store/navigation/use-navigation';
 import { SessionNoticeBanner } from '../account/session-notice-banner';
 import { ReportFailureBanner } from '../reports/report-failure-banner';
 import { Banner } from '../ui/banner';
@@ -37,10 +37,8 @@ function LocationBanner(): ReactNode {
 function ResumeTripBanner(): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
-  const savedTrip = useSavedTrip((state) => state.savedTrip);
-  const hasLocation = useDevice(canLocate);
-  const nowMs = useServerNowMs();
-  if (!savedTrip || !hasLocation || nowMs - savedTrip.savedAtMs > MAX_RESUME_AGE_MS) return null;
+  const savedTrip = useResumableTrip();
+  if (!savedTrip) return null;
 
   function resumeTrip(trip: SavedTrip): void {
     resumeNavigation(services, trip);

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { openDestination } from '@/hooks/route/trip-links';
 import { useFavourites } from '@/store/favourites/use-favourites';
 import { FLOATING_SHADOW } from '@/tamagui.config';
+import { CommuteChips } from '../commute/commute-chips';
 import { Chip, ChipRow } from '../ui/chip';
 import { Icon } from '../ui/icon';
 import { Search, Star } from '../ui/icons';
@@ -35,6 +36,7 @@ export function MapHeader(): ReactNode {
       </Touchable>
       <ChipRow inset={12}>
         <CityChip />
+        <CommuteChips />
         {places.map((place) => (
           <Chip key={place.id} label={place.name} icon={Star} isFloating onPress={() => openDestination(place)} />
         ))}

@@ -6,6 +6,7 @@ import { useMapCamera } from '@/hooks/map/use-map-camera';
 import { useTraffic } from '@/hooks/map/use-traffic';
 import { openDestination } from '@/hooks/route/trip-links';
 import { getSegmentDetails } from '@/lib/map/traffic-features';
+import { LikelyTripCard } from '../commute/likely-trip-card';
 import { ReportDetailsSheet } from '../reports/report-details-sheet';
 import { ReportPins } from '../reports/report-pins';
 import { BaseMap } from './base-map';
@@ -48,7 +49,9 @@ export function MapScreen(): ReactNode {
         <ReportPins onPress={setReportId} />
       </BaseMap>
       <MapHeader />
-      <MapFooter traffic={traffic} layout={footerLayout} />
+      <MapFooter traffic={traffic} layout={footerLayout}>
+        <LikelyTripCard />
+      </MapFooter>
 
       <SegmentSheet segment={segment} isUnknown={freshness === 'unknown'} onClose={() => setSegmentIndex(null)} />
       <ReportDetailsSheet reportId={reportId} onClose={() => setReportId(null)} />

@@ -7,6 +7,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNamedPlace } from '@/hooks/search/use-pin-names';
 import { formatDistance } from '@/i18n/format';
+import { findCommuteRole } from '@/lib/commute/commute-places';
+import { useCommute } from '@/store/commute/use-commute';
+import { ROLE_ICONS } from '../commute/role-icons';
 import { StarButton } from '../favourites/star-button';
 import { Banner } from '../ui/banner';
 import { Chip } from '../ui/chip';
@@ -36,6 +39,7 @@ export function PlaceCard(props: PlaceCardProps): ReactNode {
   const { origin, distanceM, isHighlighted, note, caveat, accessory, onPress } = props;
   const { t } = useTranslation();
   const place = useNamedPlace(props.place);
+  const role = useCommute((places) => findCommuteRole(places, place));
   const facts = formatPlaceFacts(place, origin);
   const distance = origin && formatDistance(distanceM ?? getDistanceM(origin, place));
 
@@ -57,7 +61,7 @@ export function PlaceCard(props: PlaceCardProps): ReactNode {
         >
           <View minWidth={54} alignItems="center" gap={1}>
             <IconBadge
-              icon={PLACE_ICONS[getDisplayKind(place)]}
+              icon={role ? ROLE_ICONS[role] : PLACE_ICONS[getDisplayKind(place)]}
               tone={isHighlighted ? 'primary' : 'accent'}
               size={distance === undefined ? 40 : 34}
             />

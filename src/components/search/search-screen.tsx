@@ -9,6 +9,8 @@ import { openDestination } from '@/hooks/route/trip-links';
 import { useOpeningRequest } from '@/hooks/search/request-place';
 import { useSearchForm } from '@/hooks/search/use-search-form';
 import { useSearchOutcome } from '@/hooks/search/use-search-outcome';
+import { findCommuteRole } from '@/lib/commute/commute-places';
+import { useCommute } from '@/store/commute/use-commute';
 import { addRecentPlace } from '@/store/search/use-recent-places';
 import { FLOATING_SHADOW, PAGE_PADDING } from '@/tamagui.config';
 import { PANEL_OVERLAP } from '../ui/layout';
@@ -41,13 +43,14 @@ export function SearchScreen(): ReactNode {
   const { input, search, rows } = outcome;
   const canShowMap = rows.length > 0 || search.status === 'loading';
   const isMapShown = canShowMap && form.isMapRequested;
+  const placeholderKey = request?.role === 'origin' ? 'search.originPlaceholder' : 'search.placeholder';
 
   function selectPlace(place: Place): void {
     Keyboard.dismiss();
-    addRecentPlace(place);
-    if (!request) return openDestination(place);
-    request.onSelect(place);
-    router.back();
+    request?.onSelect(place);
+    if (!findCommuteRole(useCommute.getState(), place)) addRecentPlace(place);
+    if (request) router.back();
+    else openDestination(place);
   }
 
   function selectPosition(place: Place): void {
@@ -88,7 +91,7 @@ export function SearchScreen(): ReactNode {
         >
           <SearchField
             form={form}
-            placeholder={t(request?.role === 'origin' ? 'search.originPlaceholder' : 'search.placeholder')}
+            placeholder={t(request?.commuteRole ? `commute.${request.commuteRole}.question` : placeholderKey)}
             isBusy={search.isStale}
             isFloating={isMapShown}
           />

@@ -7,6 +7,7 @@ import { ActivityIndicator } from 'react-native';
 import type { SearchForm } from '@/hooks/search/use-search-form';
 import type { SearchOutcome } from '@/hooks/search/use-search-outcome';
 import { useColors } from '@/hooks/ui/use-colors';
+import { TypedRoleInvitation } from '../commute/search-shortcuts';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
@@ -67,6 +68,7 @@ export function SearchNotices({ form, outcome }: { form: SearchForm; outcome: Se
   const { isApproximate, suggestedCity } = outcome.search.response ?? {};
   return (
     <>
+      <TypedRoleInvitation text={form.text} />
       {isApproximate && (
         <View marginBottom={8}>
           <Banner message={t('search.approximate')} />

@@ -10,6 +10,7 @@ import type { SearchForm } from '@/hooks/search/use-search-form';
 import { useDevice } from '@/store/device/use-device';
 import { useFavourites } from '@/store/favourites/use-favourites';
 import { clearRecentPlaces, useRecentPlaces } from '@/store/search/use-recent-places';
+import { SearchShortcuts } from '../commute/search-shortcuts';
 import { Banner } from '../ui/banner';
 import { EmptyState } from '../ui/empty-state';
 import { Search, WifiOff } from '../ui/icons';
@@ -74,6 +75,7 @@ export function SearchSuggestions({ form, onSelect, onSelectPosition }: SearchSu
       contentContainerStyle={{ ...contentStyle, paddingTop: 2, gap: 8 }}
     >
       {!isOnline && <Banner icon={WifiOff} message={t('search.offline.body')} />}
+      <SearchShortcuts onSelect={onSelect} />
       {position && onSelectPosition && <PositionRow settledPosition={position} onSelect={onSelectPosition} />}
       {sections.flatMap(({ places, ...heading }) => [
         <SectionTitle key={heading.title} {...heading} />,

@@ -3,7 +3,7 @@ import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BrandMark } from '../onboarding/brand-mark';
-import { BellRing, CarFront, Gauge, MapIcon, Megaphone, Search, Sun, UserRound } from '../ui/icons';
+import { BellRing, CarFront, Gauge, House, MapIcon, Megaphone, Search, Sun, UserRound } from '../ui/icons';
 import { Row } from '../ui/layout';
 import { RowContent, RowGroup, SectionTitle } from '../ui/list';
 import { Page } from '../ui/page';
@@ -14,6 +14,7 @@ const TOPIC_ICONS = {
   roads: MapIcon,
   weather: Sun,
   requests: Search,
+  commute: House,
   reports: Megaphone,
   speeds: Gauge,
   account: UserRound,
@@ -47,7 +48,7 @@ export function AboutScreen(): ReactNode {
       <SectionTitle title={t('about.sourcesTitle')} />
       <TopicList topics={['traffic', 'roads', 'weather']} />
       <SectionTitle title={t('about.privacyTitle')} />
-      <TopicList topics={['requests', 'reports', 'speeds', 'account', 'smartAlerts']} />
+      <TopicList topics={['requests', 'commute', 'reports', 'speeds', 'account', 'smartAlerts']} />
     </Page>
   );
 }

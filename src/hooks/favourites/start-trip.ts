@@ -7,6 +7,7 @@ import { useMutation } from '@tanstack/react-query';
 import { router, useNavigation } from 'expo-router';
 import { t } from '@/i18n';
 import { getTravelHeadingDeg, type LocationFix } from '@/lib/location-fix';
+import { toRequestStop, type PlannedStop } from '@/lib/route/planned-stop';
 import { getErrorCode } from '@/services/api-client';
 import type { Services } from '@/services/services';
 import { canLocate, requestLocation, useDevice } from '@/store/device/use-device';
@@ -20,6 +21,7 @@ type StartBlocker = 'needsLocation' | 'locating' | 'inAnotherCity';
 
 interface KnownTrip {
   destination: Place;
+  stops?: PlannedStop[];
   /** The path to follow. Without it, the trip takes the fastest route. */
   preferredPolyline?: string;
 }
@@ -41,7 +43,7 @@ export function openNavigation(services: Services, route: Route, destination: Pl
 
 /** Starts guidance from the driver's position in one tap. A path that is closed or gone opens Route Preview instead. */
 export function useStartTrip(trip: KnownTrip): { startTrip: () => void; isStarting: boolean } {
-  const { destination, preferredPolyline } = trip;
+  const { destination, stops, preferredPolyline } = trip;
   const services = useServices();
   const screen = useNavigation();
 
@@ -51,12 +53,13 @@ export function useStartTrip(trip: KnownTrip): { startTrip: () => void; isStarti
       headingDeg: getTravelHeadingDeg(position),
       speedMps: position.speedMps ?? undefined,
       destination: getRoutingPoint(destination),
+      stops: stops?.map(toRequestStop),
       preferredPolyline,
     });
     if (!screen.isFocused()) return;
     const index = preferredPolyline ? preferredIndex : 0;
     if (index !== null && routes[index].status !== 'grey') return openNavigation(services, routes[index], destination);
-    setTripDraft({ origin: null, destination, preferredPolyline, selectsRecommended: true });
+    setTripDraft({ origin: null, destination, stops, preferredPolyline, selectsRecommended: true });
     router.navigate('/route');
   }
 

@@ -19,11 +19,17 @@ export function openFavouriteRoute({ origin, destination, polyline }: FavouriteR
   openRoutePreview({ origin, destination, preferredPolyline: polyline });
 }
 
-export function openSmartAlertTrip(trip: SmartAlertTrip, selectsRecommended: boolean, timing?: TripTiming): void {
+export function createRegularTripDraft(trip: SmartAlertTrip): TripDraft {
   const { stops, ...ends } = getTripPlaces(trip);
-  openRoutePreview({
+  return {
     ...ends,
     stops: stops.map(({ stayS, ...place }) => createStop(place, { stayMinutes: Math.round(stayS / 60) })),
+  };
+}
+
+export function openSmartAlertTrip(trip: SmartAlertTrip, selectsRecommended: boolean, timing?: TripTiming): void {
+  openRoutePreview({
+    ...createRegularTripDraft(trip),
     timing,
     preferredPolyline: trip.pattern.usualPolyline ?? undefined,
     selectsRecommended,

@@ -2,11 +2,14 @@ import { listUpcomingDepartures, type UpcomingDeparture } from '@/lib/smart-aler
 import { useScheduledAlerts, useSmartAlerts, useVisitTracker } from '@/store/smart-alerts/use-smart-alerts';
 import { useNowMs } from '../device/use-now';
 
-/** Returns the next trip or reminder that is due an alert, which can be days away. */
-export function useNextDeparture(): UpcomingDeparture | undefined {
-  const nowMs = useNowMs();
+export function useUpcomingDepartures(fromMs: number): UpcomingDeparture[] {
   const history = useSmartAlerts();
   const tracker = useVisitTracker();
   const estimates = useScheduledAlerts((state) => state.estimates);
-  return listUpcomingDepartures({ ...history, tracker, estimates }, nowMs).at(0);
+  return listUpcomingDepartures({ ...history, tracker, estimates }, fromMs);
+}
+
+/** Returns the next trip or reminder that is due an alert, which can be days away. */
+export function useNextDeparture(): UpcomingDeparture | undefined {
+  return useUpcomingDepartures(useNowMs()).at(0);
 }

@@ -34,7 +34,7 @@ const MAX_TRAIL_DISTANCE_M = 1000;
 /** Another weekday's traffic is taken to differ as much as that of a time this far away. */
 const OTHER_WEEKDAY_PENALTY_MINUTES = 30;
 
-function roundToGrid({ lat, lng }: LatLng): LatLng {
+export function roundToGrid({ lat, lng }: LatLng): LatLng {
   const roundToStep = (value: number, step: number): number => round(Math.round(value / step) * step, 4);
   return { lat: roundToStep(lat, GRID_STEP_DEG.lat), lng: roundToStep(lng, GRID_STEP_DEG.lng) };
 }

@@ -3,6 +3,8 @@ import type { Place } from '@darbak/core/api/search';
 import { applyAddress, createPinnedPlace, isPinnedPlace, isUnnamedPin } from '@darbak/core/places';
 import { MAX_NAME_LENGTH } from '@darbak/core/route-alerts';
 import { compact, uniqBy } from 'es-toolkit';
+import { COMMUTE_ROLES } from '@/lib/commute/commute-places';
+import { setCommutePlace, useCommute } from '../commute/use-commute';
 import { renameFavourite, updateFavouriteRoute, useFavourites } from '../favourites/use-favourites';
 import { setManualTripEnd, useManualTrip } from '../smart-alerts/use-manual-trip';
 import { updateRecentPlaces, useRecentPlaces } from './use-recent-places';
@@ -18,13 +20,14 @@ function needsName(place: Place, savedPlaces: Place[]): boolean {
   return isUnnamedPin(place) || (isPinnedPlace(place) && VERSION_1_PIN_NAMES.includes(place.name) && !isNamedByUser);
 }
 
-/** Returns the unnamed pins among the saved and recent places, and the ends of the saved routes and of a new trip. */
+/** Returns the unnamed pins among the user's own places, and the ends of the saved routes and of a new trip. */
 export function useUnnamedPins(): Place[] {
   const { places, routes } = useFavourites();
   const recentPlaces = useRecentPlaces((state) => state.places);
   const { from, to } = useManualTrip();
+  const { home, work } = useCommute();
   const routeEnds = routes.flatMap(({ origin, destination }) => [origin, destination]);
-  const pins = compact([...places, ...routeEnds, ...recentPlaces, from, to]).filter((place) =>
+  const pins = compact([home, work, ...places, ...routeEnds, ...recentPlaces, from, to]).filter((place) =>
     needsName(place, places),
   );
   return uniqBy(pins, ({ providerId }) => providerId);
@@ -41,6 +44,10 @@ export function nameStoredPin(pin: Place, address: Address): void {
   for (const end of ['from', 'to'] as const) {
     const place = useManualTrip.getState()[end];
     if (place && isCopy(place)) setManualTripEnd(end, namedPin);
+  }
+  for (const role of COMMUTE_ROLES) {
+    const place = useCommute.getState()[role];
+    if (place && isCopy(place)) setCommutePlace(role, { ...place, ...namedPin });
   }
   for (const { id } of places.filter(isCopy)) renameFavourite(id, namedPin.name);
   for (const { id, name, origin, destination } of routes) {

@@ -1,9 +1,12 @@
 import type { Place } from '@darbak/core/api/search';
 import { create } from 'zustand';
+import type { CommuteRole } from '@/lib/commute/commute-places';
 
 /** Another screen's request for Search to return a place. */
 export interface PlaceRequest {
   role: 'origin' | 'destination';
+  /** Set when the place becomes Home or Work. */
+  commuteRole?: CommuteRole;
   onSelect: (place: Place) => void;
   /** Called when the user picks their current position. Without it, `onSelect` receives that point. */
   onSelectPosition?: () => void;

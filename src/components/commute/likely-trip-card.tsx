@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useLikelyTrip } from '@/hooks/commute/use-likely-trip';
 import { useNowMs } from '@/hooks/device/use-now';
 import { usePolledQuery } from '@/hooks/map/use-polled-query';
-import { openRoutePreview, openSmartAlertTrip } from '@/hooks/route/trip-links';
+import { createRegularTripDraft, openRoutePreview, openSmartAlertTrip } from '@/hooks/route/trip-links';
 import { useServices } from '@/hooks/use-services';
 import { describeDepartureTime, formatArrival, nameByRole } from '@/i18n/commute-text';
 import { joinFacts } from '@/i18n/format';
@@ -14,7 +14,6 @@ import {
   describeComparison,
   describeStops,
   formatTripDuration,
-  getTripPlaces,
 } from '@/i18n/smart-alert-text';
 import type { CommuteTrip, RegularTrip } from '@/lib/commute/likely-trip';
 import { getFreshness } from '@/lib/map/freshness';
@@ -37,7 +36,7 @@ function RegularTripCard({ trip }: { trip: RegularTrip }): ReactNode {
   return (
     <TripCard
       tripId={trip.id}
-      target={{ destination: getTripPlaces(departure).destination }}
+      target={createRegularTripDraft(departure)}
       figures={figures}
       timing={describeDepartureTime(departure, nowMs)}
       note={joinFacts(stops.length > 0 && describeStops(stops), alternative && describeAlternative(alternative))}

@@ -9,7 +9,10 @@ test.beforeEach(async ({ page, phone }) => {
   await phone.tapButton('البحث عن مكان');
   await phone.tapButton('أضف عنوان العمل');
   await page.getByPlaceholder('أين عملك؟').fill('جامعة الملك سعود');
-  await phone.getButton(/^جامعة الملك سعود/).first().click();
+  await phone
+    .getButton(/^جامعة الملك سعود/)
+    .first()
+    .click();
   await expect(phone.getButton(/^العمل،/)).toBeVisible();
   await page.goto('/');
   await expect(page.getByTestId('trip-card')).toContainText('الوصول');

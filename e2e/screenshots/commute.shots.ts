@@ -26,7 +26,10 @@ test('Home and Work', async ({ page, phone, captureScreen }) => {
   await captureScreen('commute-search');
   await phone.tapButton('أضف عنوان العمل');
   await page.getByPlaceholder('أين عملك؟').fill('المتحف الوطني');
-  await phone.getButton(/^المتحف الوطني/).first().click();
+  await phone
+    .getButton(/^المتحف الوطني/)
+    .first()
+    .click();
   await expect(phone.getButton(/^العمل،/)).toBeVisible();
   await phone.fillField('البحث عن مكان', 'الدوام');
   await captureScreen('commute-typed');

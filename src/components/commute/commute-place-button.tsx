@@ -1,8 +1,8 @@
+import type { Place } from '@darbak/core/api/search';
 import { View } from '@tamagui/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { requestCommutePlace } from '@/hooks/commute/commute-actions';
-import type { Place } from '@darbak/core/api/search';
 import { nameByRole } from '@/i18n/commute-text';
 import type { CommuteRole } from '@/lib/commute/commute-places';
 import { useCommute } from '@/store/commute/use-commute';

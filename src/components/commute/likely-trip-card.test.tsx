@@ -1,3 +1,4 @@
+import { routeEndpoint } from '@darbak/core/api/route';
 import { formatDuration } from '@darbak/core/duration-text';
 import { interpolatePoint, toLatLng } from '@darbak/core/geo';
 import { createPinnedPlace } from '@darbak/core/places';
@@ -14,7 +15,6 @@ import { advanceTime, installAsGuest, pressControl, relaunchApp, renderApp } fro
 import { delayReplies, movePhone, setOnline } from '@test/support/search-screen';
 import { addTrip } from '@test/support/smart-alerts';
 import { grantPermissions, type TestServices } from '@test/support/test-services';
-import { routeEndpoint } from '@darbak/core/api/route';
 
 let services: TestServices;
 beforeEach(() => void (services = installAsGuest(MORNING_MS)));

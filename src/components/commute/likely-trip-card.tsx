@@ -9,12 +9,7 @@ import { createRegularTripDraft, openRoutePreview, openSmartAlertTrip } from '@/
 import { useServices } from '@/hooks/use-services';
 import { describeDepartureTime, formatArrival, nameByRole } from '@/i18n/commute-text';
 import { joinFacts } from '@/i18n/format';
-import {
-  describeAlternative,
-  describeComparison,
-  describeStops,
-  formatTripDuration,
-} from '@/i18n/smart-alert-text';
+import { describeAlternative, describeComparison, describeStops, formatTripDuration } from '@/i18n/smart-alert-text';
 import type { CommuteTrip, RegularTrip } from '@/lib/commute/likely-trip';
 import { getFreshness } from '@/lib/map/freshness';
 import { getCommuteQuery, getEstimateQuery } from '@/store/commute/trip-queries';

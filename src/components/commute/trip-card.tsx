@@ -67,7 +67,14 @@ export function TripCard(props: TripCardProps): ReactNode {
   return (
     <Card isFloating testID="trip-card" padding={0} paddingVertical={8} paddingInlineStart={14} gap={2}>
       <Row gap={0}>
-        <Touchable flex={1} flexDirection="column" alignItems="stretch" justifyContent="center" gap={0} onPress={onOpen}>
+        <Touchable
+          flex={1}
+          flexDirection="column"
+          alignItems="stretch"
+          justifyContent="center"
+          gap={0}
+          onPress={onOpen}
+        >
           <Row flexWrap="wrap" columnGap={5} rowGap={0} paddingInlineEnd={6}>
             <CardText variant="subtitle" numberOfLines={1}>
               {name}

@@ -5,7 +5,13 @@ import { getLocalDay, getMinuteOfDay, getWeekday, HOUR_MS, MINUTE_MS, WORKDAYS }
 import { inRange, minBy } from 'es-toolkit';
 import { isNearPlace } from '../smart-alerts/places';
 import type { UpcomingDeparture } from '../smart-alerts/upcoming-departures';
-import { isAtPlace, type CommutePlace, type CommutePlaces, type CommuteRole, type UserPosition } from './commute-places';
+import {
+  isAtPlace,
+  type CommutePlace,
+  type CommutePlaces,
+  type CommuteRole,
+  type UserPosition,
+} from './commute-places';
 import { getPlaceEnd, getPositionEnd, type RequestEnd } from './request-ends';
 
 export interface TripContext {

@@ -42,6 +42,19 @@ describe('from o to a stop at x and back', () => {
   });
 });
 
+it('reaches a stop the longer way when that saves turning around after it', () => {
+  const map = createAsciiMap(
+    `
+      A---B-------------C
+
+          E---x---------D
+
+          F`,
+    { AB: {}, BCD: { oneway: 'yes' }, BEF: {}, DE: {} },
+  );
+  expect(map.planTrip('A', 'F', { stops: [map.points.x] }).legs).toMatchObject([{ lengthM: 320 }, { lengthM: 80 }]);
+});
+
 it('does not go around the block for a stop 10 m behind the previous one', () => {
   const map = createAsciiMap('A---o---------yx---------B', { AB: { oneway: 'yes' } });
   const { legs } = map.planTrip('o', 'B', { stops: [map.points.x, map.points.y] });

@@ -8,6 +8,7 @@ import type { Arrival, Departure, Network } from './trip';
 
 export interface CostedPath extends EdgePath {
   costS: number;
+  departureIndex: number;
 }
 
 /** The tree grows by this much between checks for an arrival, which keeps that check out of the inner loop. */
@@ -30,20 +31,20 @@ export class ForwardSearch extends TreeSearch {
     const { turns } = getBaseCosts(network.graph);
     super(network, forwardTree, { turns, openZones, unprunedEdgeCount, unprunedFlags, maxFreeFlowS: Infinity, bound });
     // A departure's edges get no label, so an arrival behind the car is reached by going around the block.
-    departures.forEach(({ edges, startFraction, turnDurationS }, index) => {
-      const costS = turnDurationS + getPathCostS(network, { edges, startFraction, endFraction: 1 });
+    departures.forEach(({ edges, startFraction, turnDurationS, priorCostS = 0 }, index) => {
+      const costS = priorCostS + turnDurationS + getPathCostS(network, { edges, startFraction, endFraction: 1 });
       this.addRoot(edges[edges.length - 1], index, costS);
     });
   }
 
-  /** Returns the cheapest path to any of `arrivals`, or null when pruning has left none. */
-  findPath(arrivals: Arrival[]): CostedPath | null {
+  /** Returns the cheapest path to any of `arrivals`, or null when pruning has left none below `maxCostS`. */
+  findPath(arrivals: Arrival[], maxCostS = Infinity): CostedPath | null {
     const { tree, network } = this;
     const getCostS = ({ edge, fraction }: Arrival): number =>
       tree.costsS[edge] + fraction * network.edgeCosts.getCostS(edge);
     const paths = this.listSingleEdgePaths(arrivals);
     const singleEdgeCostS = Math.min(...paths.map(({ costS }) => costS));
-    while (tree.getMinPriorityS() < Math.min(singleEdgeCostS, ...arrivals.map(getCostS))) {
+    while (tree.getMinPriorityS() < Math.min(maxCostS, singleEdgeCostS, ...arrivals.map(getCostS))) {
       this.extendTree(tree.getMinPriorityS() + EXTENSION_STEP_S);
     }
 
@@ -51,21 +52,26 @@ export class ForwardSearch extends TreeSearch {
     if (arrival && getCostS(arrival) < Infinity) {
       paths.push({ ...this.getPathTo(arrival.edge), endFraction: arrival.fraction, costS: getCostS(arrival) });
     }
-    return minBy(paths, ({ costS }) => costS) ?? null;
+    const cheapest = minBy(paths, ({ costS }) => costS);
+    return cheapest && cheapest.costS < maxCostS ? cheapest : null;
   }
 
-  getPathTo(edge: number): Omit<EdgePath, 'endFraction'> {
+  getPathTo(edge: number): Omit<CostedPath, 'endFraction' | 'costS'> {
     const { edges, rootIndex } = this.tree.traceToRoot(edge);
     const departure = this.departures[rootIndex];
-    return { edges: departure.edges.concat(edges.reverse()), startFraction: departure.startFraction };
+    return {
+      edges: departure.edges.concat(edges.reverse()),
+      startFraction: departure.startFraction,
+      departureIndex: rootIndex,
+    };
   }
 
   private listSingleEdgePaths(arrivals: Arrival[]): CostedPath[] {
-    return this.departures.flatMap(({ edges, startFraction, turnDurationS }) =>
+    return this.departures.flatMap(({ edges, startFraction, turnDurationS, priorCostS = 0 }, departureIndex) =>
       arrivals
         .filter(({ edge, fraction }) => edge === edges[0] && fraction >= startFraction)
-        .map(({ edge, fraction }) => ({ edges: [edge], startFraction, endFraction: fraction }))
-        .map((path) => ({ ...path, costS: turnDurationS + getPathCostS(this.network, path) })),
+        .map(({ edge, fraction }) => ({ edges: [edge], startFraction, endFraction: fraction, departureIndex }))
+        .map((path) => ({ ...path, costS: priorCostS + turnDurationS + getPathCostS(this.network, path) })),
     );
   }
 }

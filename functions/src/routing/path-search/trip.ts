@@ -17,6 +17,8 @@ export interface Departure {
   startFraction: number;
   /** The time that turning around takes before the car enters the first edge. */
   turnDurationS: number;
+  /** How much more the earlier legs cost with this departure than with the cheapest. */
+  priorCostS?: number;
 }
 
 export type Arrival = Pick<EdgePosition, 'edge' | 'fraction'>;

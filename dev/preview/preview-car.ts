@@ -1,4 +1,7 @@
-import { getActiveTrip } from '@/store/navigation/use-navigation';
+import { createGuidance, getEndPoint } from '@/lib/navigation/guidance';
+import type { Leg } from '@/lib/navigation/legs';
+import { isNextAtSameAddress } from '@/lib/navigation/trip-stops';
+import { getActiveTrip, type ActiveTrip } from '@/store/navigation/use-navigation';
 import { movePoint, toLatLng } from '@darbak/core/geo';
 import { getBearingAt, getPointAt } from '@darbak/core/path';
 import { SECOND_MS } from '@darbak/core/time';
@@ -6,6 +9,12 @@ import type { FakeLocation } from '../location.fake';
 
 const DRIVING_SPEED_MPS = 17;
 const OFF_ROUTE_DISTANCE_M = 70;
+/** In real time, whatever the speed factor. */
+const STOP_PAUSE_S = 4;
+
+function getDrivenLeg({ route, state }: ActiveTrip): Leg {
+  return (state.visit && state.stops.find((stop) => !isNextAtSameAddress(stop))?.onwardLeg) ?? route;
+}
 
 /** Moves the simulated phone along the active trip's route. */
 export class PreviewCar {
@@ -24,27 +33,35 @@ export class PreviewCar {
     this.hasSignal = hasSignal;
   }
 
-  /** Puts the car `offsetM` along the active route, and `sidewaysM` to the right of it. */
+  /** Puts the car `offsetM` along the leg that it drives next, and `sidewaysM` to the right of it. */
   moveAlongRoute(offsetM: number, sidewaysM: number): void {
-    const path = getActiveTrip()?.guidance.path;
-    if (!path) return;
+    const trip = getActiveTrip();
+    if (!trip) return;
+    const { path } = createGuidance(getDrivenLeg(trip));
     const headingDeg = getBearingAt(path, offsetM);
     const point = movePoint(getPointAt(path, offsetM), headingDeg + 90, sidewaysM);
     this.sendPosition({ ...point, headingDeg, speedMps: DRIVING_SPEED_MPS });
   }
 
-  /** With `leavesRoute`, the car drives beside the route until a new one arrives. */
+  /** With `leavesRoute`, the car drives beside the route until a new one arrives. It pauses at each stop. */
   startDriving(speedFactor: number, leavesRoute = false): void {
     const routeToLeave = leavesRoute ? getActiveTrip()?.route : undefined;
-    let drivenRoute: typeof routeToLeave;
+    let drivenLeg: Leg | undefined;
     let offsetM = 0;
+    let pausedS = 0;
     clearInterval(this.driveTimer);
     this.driveTimer = setInterval(() => {
       const trip = getActiveTrip();
       if (!trip || trip.state.status === 'arrived') return this.stopDriving();
-      offsetM = (trip.route === drivenRoute ? offsetM : trip.state.offsetM) + DRIVING_SPEED_MPS;
-      drivenRoute = trip.route;
-      this.moveAlongRoute(offsetM, trip.route === routeToLeave ? OFF_ROUTE_DISTANCE_M : 0);
+      const isAtStop = trip.state.status === 'atStop';
+      pausedS = isAtStop ? pausedS + 1 / speedFactor : 0;
+      if (isAtStop && pausedS <= STOP_PAUSE_S) return this.sendPosition(getEndPoint(trip.guidance));
+
+      const leg = getDrivenLeg(trip);
+      if (leg !== drivenLeg) offsetM = isAtStop ? 0 : trip.state.offsetM;
+      offsetM += DRIVING_SPEED_MPS;
+      drivenLeg = leg;
+      this.moveAlongRoute(offsetM, leg === routeToLeave ? OFF_ROUTE_DISTANCE_M : 0);
     }, SECOND_MS / speedFactor);
   }
 

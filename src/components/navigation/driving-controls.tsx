@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '@/hooks/use-services';
 import { getSpanAt } from '@/lib/navigation/guidance';
+import { isGuiding } from '@/lib/navigation/navigation-state';
 import type { ActiveTrip } from '@/store/navigation/use-navigation';
 import { setVoiceEnabled } from '@/store/navigation/voice';
 import { usePreferences } from '@/store/settings/use-preferences';
@@ -70,14 +71,14 @@ function VoiceButton(): ReactNode {
 
 /** The report button stays mounted after arrival, so that a report in progress can be finished. */
 export function DrivingControls({ trip, isMinimal, ...cameraControl }: DrivingControlsProps): ReactNode {
-  const { status, isEstimated, speedMps, deviatedAtMs, offsetM } = trip.state;
+  const { isEstimated, speedMps, deviatedAtMs, offsetM } = trip.state;
   const limitKmh = deviatedAtMs === null ? getSpanAt(trip.guidance, offsetM).speedLimitKmh : null;
   return (
     <View position="absolute" left={12} right={12} bottom={CONTROLS_BOTTOM} gap={8} pointerEvents="box-none">
       <Row alignItems="flex-end" pointerEvents="box-none">
-        {status !== 'arrived' && <Speedometer speedMps={isEstimated ? null : speedMps} limitKmh={limitKmh} />}
+        {isGuiding(trip.state) && <Speedometer speedMps={isEstimated ? null : speedMps} limitKmh={limitKmh} />}
         <View flex={1} alignItems="flex-end" gap={8} pointerEvents="box-none">
-          {!isMinimal && <CameraButton {...cameraControl} />}
+          {(!isMinimal || cameraControl.cameraMode !== 'follow') && <CameraButton {...cameraControl} />}
           {!isMinimal && <VoiceButton />}
           <ReportButton isDriving />
         </View>

@@ -1,11 +1,13 @@
 import { toPosition, type LatLng } from '@darbak/core/geo';
 import type { Path } from '@darbak/core/path';
+import { decodePolyline } from '@darbak/core/polyline';
 import type { LineLayerStyle } from '@rnmapbox/maps';
 import type { FeatureCollection } from 'geojson';
 import { memo, type ReactNode } from 'react';
 import { useColors } from '@/hooks/ui/use-colors';
 import { useServices } from '@/hooks/use-services';
 import { getMetresPerPoint } from '@/lib/navigation/camera';
+import type { RemainingStop } from '@/lib/navigation/trip-stops';
 import { createTurnArrow } from '@/lib/navigation/turn-arrow';
 
 interface TurnArrowProps {
@@ -20,11 +22,13 @@ const ROUND_LINE: LineLayerStyle = { lineCap: 'round', lineJoin: 'round' };
 function toLineFeatures(lines: LatLng[][]): FeatureCollection {
   return {
     type: 'FeatureCollection',
-    features: lines.map((points) => ({
-      type: 'Feature',
-      properties: {},
-      geometry: { type: 'LineString', coordinates: points.map(toPosition) },
-    })),
+    features: lines
+      .filter((points) => points.length > 1)
+      .map((points) => ({
+        type: 'Feature',
+        properties: {},
+        geometry: { type: 'LineString', coordinates: points.map(toPosition) },
+      })),
   };
 }
 
@@ -46,6 +50,21 @@ export const TurnArrow = memo(function TurnArrow({ path, offsetM, zoomLevel }: T
         sourceID="turn-arrow"
         style={{ ...ROUND_LINE, lineColor: colors.onBanner, lineWidth: 8 }}
       />
+    </>
+  );
+});
+
+/** The legs after each of `stops`, fainter than the leg being driven. Memoized like `TurnArrow`. */
+export const OnwardLines = memo(function OnwardLines({ stops }: { stops: RemainingStop[] }): ReactNode {
+  const { LineLayer, ShapeSource, labelLayerId } = useServices().map;
+  const style = { ...ROUND_LINE, lineColor: useColors().accent, lineWidth: 6, lineOpacity: 0.45 };
+  return (
+    <>
+      <ShapeSource
+        id="onward"
+        shape={toLineFeatures(stops.map(({ onwardLeg }) => decodePolyline(onwardLeg.polyline)))}
+      />
+      <LineLayer id="onward-lines" sourceID="onward" belowLayerID={labelLayerId} style={style} />
     </>
   );
 });

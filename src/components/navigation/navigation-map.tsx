@@ -1,5 +1,6 @@
 import { getBounds, toPosition } from '@darbak/core/geo';
 import { slicePath } from '@darbak/core/path';
+import { decodePolyline } from '@darbak/core/polyline';
 import { View } from '@tamagui/core';
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { Image } from 'react-native';
@@ -11,7 +12,7 @@ import { MAP_IMAGES } from '../map/map-images';
 import { MarkerLayer } from '../map/marker-layer';
 import { ReportPins } from '../reports/report-pins';
 import { RouteLine } from '../route/route-line';
-import { ApproachLine, TurnArrow } from './guidance-layers';
+import { ApproachLine, OnwardLines, TurnArrow } from './guidance-layers';
 
 /** `free`: the driver has moved the map. */
 export type CameraMode = 'follow' | 'overview' | 'free';
@@ -29,6 +30,8 @@ const OVERVIEW_ANIMATION_MS = 500;
 /** Clears the destination's pin and the controls on each side. */
 const OVERVIEW_PADDING = { top: 52, bottom: 28, side: 114 };
 const CAR_SIZE = 56;
+/** A shorter leg, between two stops in one building, can round to a single point. */
+const MIN_LINE_LENGTH_M = 5;
 
 /** A marker would jump once a second. Fixed on the screen, the car moves as smoothly as the camera. */
 function FixedCar({ centreY }: { centreY: number }): ReactNode {
@@ -43,10 +46,22 @@ function FixedCar({ centreY }: { centreY: number }): ReactNode {
   );
 }
 
+/** At a stop, it shows the way out. */
+function CurrentLegLine({ trip: { route, guidance, state } }: { trip: ActiveTrip }): ReactNode {
+  const isLeaving = state.visit?.hasReached ?? false;
+  const { polyline, spans, lengthM } = isLeaving ? state.stops[0].onwardLeg : { ...route, spans: guidance.spans };
+  const travelledFraction = isLeaving ? 0 : Math.min(1, state.offsetM / guidance.path.lengthM);
+  return (
+    lengthM >= MIN_LINE_LENGTH_M && (
+      <RouteLine polyline={polyline} spans={spans} travelledFraction={travelledFraction} />
+    )
+  );
+}
+
 export function NavigationMap({ trip, viewport, cameraMode, onUserMove }: NavigationMapProps): ReactNode {
-  const { route, guidance, destination } = trip;
+  const { guidance, destination } = trip;
   const { path, instructions, instructionOffsetsM } = guidance;
-  const { status, instructionIndex, position, headingDeg, speedMps, offsetM } = trip.state;
+  const { status, instructionIndex, position, headingDeg, speedMps, offsetM, stops } = trip.state;
   const cameraRef = useRef<CameraHandle>(null);
   const { height, topInset, bottomInset } = viewport;
   const { lat, lng } = position;
@@ -73,7 +88,9 @@ export function NavigationMap({ trip, viewport, cameraMode, onUserMove }: Naviga
   }, [lat, lng, headingDeg, zoomLevel, carY, height, isFollowing]);
 
   const fitRemainingRoute = useEffectEvent(() => {
-    const { west, south, east, north } = getBounds([position, destination, ...slicePath(path, offsetM, path.lengthM)]);
+    const onwardPoints = stops.flatMap(({ place, onwardLeg }) => [place, ...decodePolyline(onwardLeg.polyline)]);
+    const points = [position, destination, ...slicePath(path, offsetM, path.lengthM), ...onwardPoints];
+    const { west, south, east, north } = getBounds(points);
     const { top, bottom, side } = OVERVIEW_PADDING;
     cameraRef.current?.setCamera({
       bounds: { ne: [east, north], sw: [west, south] },
@@ -104,11 +121,8 @@ export function NavigationMap({ trip, viewport, cameraMode, onUserMove }: Naviga
         }}
         onCameraMove={(_centre, isByUser) => isByUser && onUserMove()}
       >
-        <RouteLine
-          polyline={route.polyline}
-          spans={guidance.spans}
-          travelledFraction={Math.min(1, offsetM / Math.max(1, path.lengthM))}
-        />
+        <OnwardLines stops={stops} />
+        <CurrentLegLine trip={trip} />
         {status === 'approaching' && <ApproachLine points={[path.points[0], position]} />}
         <TurnArrow
           path={path}

@@ -4,18 +4,22 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View as NativeView } from 'react-native';
 import { useServices } from '@/hooks/use-services';
+import { isGuiding } from '@/lib/navigation/navigation-state';
 import { endNavigation } from '@/store/navigation/navigation-session';
-import { useNavigation, type ActiveTrip } from '@/store/navigation/use-navigation';
+import { hasStops, useNavigation, type ActiveTrip } from '@/store/navigation/use-navigation';
 import { Banner } from '../ui/banner';
 import { ConfirmSheet } from '../ui/confirm-sheet';
 import { TopOverlay } from '../ui/layout';
 import { SheetTopContext } from '../ui/sheet';
 import { Touchable } from '../ui/touchable';
+import { ArrivalPanel } from './arrival-panel';
 import { DrivingControls, getControlsInset } from './driving-controls';
 import { ManeuverBanner } from './maneuver-banner';
 import { NavigationMap, type CameraMode } from './navigation-map';
+import { ProgressPanel } from './progress-panel';
 import { StepsSheet } from './steps-sheet';
-import { ArrivalPanel, ProgressPanel } from './trip-panels';
+import { StopPanel } from './stop-panel';
+import { StopsSheet } from './stops-sheet';
 import { QuestionPanel, findTripQuestion } from './trip-questions';
 import { useTripNotice } from './use-trip-notice';
 
@@ -24,16 +28,25 @@ function TripView({ trip }: { trip: ActiveTrip }): ReactNode {
   const services = useServices();
   const isFocused = useIsFocused();
   const notice = useTripNotice(trip);
-  const question = findTripQuestion(trip);
+  const hasGuidance = isGuiding(trip.state);
+  const question = hasGuidance ? findTripQuestion(trip) : null;
   const [cameraMode, setCameraMode] = useState<CameraMode>('follow');
   const [mapHeight, setMapHeight] = useState(0);
   const [reportSheetTop, setReportSheetTop] = useState(Infinity);
   const [bannerBottom, setBannerBottom] = useState(0);
-  const [openSheet, setOpenSheet] = useState<'steps' | 'end' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'steps' | 'stops' | 'end' | null>(null);
+  const [hadGuidance, setHadGuidance] = useState(hasGuidance);
   const hasArrived = trip.state.status === 'arrived';
-  const hasTallPanel = hasArrived || question !== null;
+  const hasTallPanel = !hasGuidance || question !== null;
   const endTrip = (): void => endNavigation(services);
   const closeSheet = (): void => setOpenSheet(null);
+  const requestEnd = (): void => (hasStops(trip.state) ? setOpenSheet('end') : endTrip());
+
+  if (hasGuidance !== hadGuidance) {
+    setHadGuidance(hasGuidance);
+    setCameraMode('follow');
+    closeSheet();
+  }
 
   useEffect(() => {
     if (!isFocused) return;
@@ -48,7 +61,7 @@ function TripView({ trip }: { trip: ActiveTrip }): ReactNode {
           cameraMode={cameraMode}
           viewport={{
             height: mapHeight,
-            topInset: hasArrived ? 0 : bannerBottom,
+            topInset: hasGuidance ? bannerBottom : 0,
             bottomInset: Math.max(getControlsInset(hasTallPanel), mapHeight - reportSheetTop),
           }}
           onUserMove={() => setCameraMode('free')}
@@ -61,7 +74,7 @@ function TripView({ trip }: { trip: ActiveTrip }): ReactNode {
             onCameraModeChange={setCameraMode}
           />
         </SheetTopContext>
-        {!hasArrived && (
+        {hasGuidance && (
           <TopOverlay onLayout={({ nativeEvent: { layout } }) => setBannerBottom(layout.y + layout.height)}>
             <Touchable
               testID="maneuver-banner"
@@ -77,13 +90,15 @@ function TripView({ trip }: { trip: ActiveTrip }): ReactNode {
         )}
       </NativeView>
       {hasArrived && <ArrivalPanel trip={trip} onEnd={endTrip} />}
+      {trip.state.status === 'atStop' && <StopPanel trip={trip} onEnd={requestEnd} />}
       {question && <QuestionPanel trip={trip} question={question} />}
-      {!hasTallPanel && <ProgressPanel trip={trip} onEnd={endTrip} />}
-      <StepsSheet trip={trip} isOpen={openSheet === 'steps' && !hasArrived} onClose={closeSheet} />
+      {!hasTallPanel && <ProgressPanel trip={trip} onEnd={requestEnd} onStopsPress={() => setOpenSheet('stops')} />}
+      <StepsSheet trip={trip} isOpen={openSheet === 'steps'} onClose={closeSheet} />
+      <StopsSheet trip={trip} isOpen={openSheet === 'stops'} onClose={closeSheet} />
       <ConfirmSheet
-        isOpen={openSheet === 'end' && !hasArrived}
+        isOpen={openSheet === 'end'}
         title={t('navigation.endTitle')}
-        body={t('navigation.endBody')}
+        body={t(trip.state.stops.length > 0 ? 'navigation.stops.endBody' : 'navigation.endBody')}
         action={{ label: t('navigation.end'), onPress: endTrip }}
         isDestructive
         onClose={closeSheet}

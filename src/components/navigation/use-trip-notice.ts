@@ -7,8 +7,9 @@ import { REPORT_APPEARANCE } from '../reports/report-appearance';
 import { SatelliteDish, WifiOff } from '../ui/icons';
 
 /** Returns the notice with the highest priority. */
-export function useTripNotice({ reportNotice, state }: ActiveTrip): { icon: LucideIcon; message: string } | null {
+export function useTripNotice(trip: ActiveTrip): { icon: LucideIcon; message: string } | null {
   const { t } = useTranslation();
+  const { reportNotice, state, needsDirectRoute } = trip;
   const isOnline = useDevice((device) => device.isOnline);
   if (state.isEstimated) return { icon: SatelliteDish, message: t('navigation.estimatedPosition') };
   if (reportNotice && !reportNotice.isPassed) {
@@ -16,5 +17,6 @@ export function useTripNotice({ reportNotice, state }: ActiveTrip): { icon: Luci
     const distance = formatDistance(Math.max(0, reportNotice.offsetM - state.offsetM));
     return { icon: REPORT_APPEARANCE[type].icon, message: t(`navigation.reportAhead.${type}`, { distance }) };
   }
-  return !isOnline && state.status === 'onRoute' ? { icon: WifiOff, message: t('navigation.offline') } : null;
+  if (isOnline || state.status !== 'onRoute') return null;
+  return { icon: WifiOff, message: t(needsDirectRoute ? 'navigation.stops.indirectRoute' : 'navigation.offline') };
 }

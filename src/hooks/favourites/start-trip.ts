@@ -7,21 +7,20 @@ import { useMutation } from '@tanstack/react-query';
 import { router, useNavigation } from 'expo-router';
 import { t } from '@/i18n';
 import { getTravelHeadingDeg, type LocationFix } from '@/lib/location-fix';
-import { toRequestStop, type PlannedStop } from '@/lib/route/planned-stop';
+import { toRequestStop } from '@/lib/route/planned-stop';
 import { getErrorCode } from '@/services/api-client';
 import type { Services } from '@/services/services';
 import { canLocate, requestLocation, useDevice } from '@/store/device/use-device';
-import { startNavigation } from '@/store/navigation/navigation-session';
-import { setTripDraft } from '@/store/route/use-trip-draft';
+import { startNavigation, type TripStops } from '@/store/navigation/navigation-session';
 import { showToast } from '@/store/ui/use-toast';
+import { openRoutePreview } from '../route/trip-links';
 import { useServices } from '../use-services';
 
 type DeviceState = ReturnType<typeof useDevice.getState>;
 type StartBlocker = 'needsLocation' | 'locating' | 'inAnotherCity';
 
-interface KnownTrip {
+interface KnownTrip extends TripStops {
   destination: Place;
-  stops?: PlannedStop[];
   /** The path to follow. Without it, the trip takes the fastest route. */
   preferredPolyline?: string;
 }
@@ -35,32 +34,35 @@ export function getStartBlocker(device: DeviceState, destination: Place): StartB
   return areConnected(device.position, destination) ? null : 'inAnotherCity';
 }
 
-export function openNavigation(services: Services, route: Route, destination: Place): void {
-  startNavigation(services, route, destination);
+export function openNavigation(services: Services, route: Route, destination: Place, tripStops?: TripStops): void {
+  startNavigation(services, route, destination, tripStops);
   router.dismissTo('/');
   router.push('/navigation');
 }
 
 /** Starts guidance from the driver's position in one tap. A path that is closed or gone opens Route Preview instead. */
 export function useStartTrip(trip: KnownTrip): { startTrip: () => void; isStarting: boolean } {
-  const { destination, stops, preferredPolyline } = trip;
+  const { destination, stops, finalStop, preferredPolyline } = trip;
   const services = useServices();
   const screen = useNavigation();
+
+  function previewTrip(): void {
+    openRoutePreview({ origin: null, stops, destination, finalStop, preferredPolyline, selectsRecommended: true });
+  }
 
   async function planAndStart(position: LocationFix): Promise<void> {
     const { routes, preferredIndex } = await services.api.call(routeEndpoint, {
       origin: toLatLng(position),
       headingDeg: getTravelHeadingDeg(position),
       speedMps: position.speedMps ?? undefined,
-      destination: getRoutingPoint(destination),
       stops: stops?.map(toRequestStop),
+      destination: getRoutingPoint(destination),
       preferredPolyline,
     });
     if (!screen.isFocused()) return;
     const index = preferredPolyline ? preferredIndex : 0;
-    if (index !== null && routes[index].status !== 'grey') return openNavigation(services, routes[index], destination);
-    setTripDraft({ origin: null, destination, stops, preferredPolyline, selectsRecommended: true });
-    router.navigate('/route');
+    if (index === null || routes[index].status === 'grey') previewTrip();
+    else openNavigation(services, routes[index], destination, trip);
   }
 
   const { mutate, isPending } = useMutation({

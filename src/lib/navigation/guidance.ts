@@ -53,6 +53,10 @@ export function updateRemainingSpans(guidance: Guidance, startM: number, spans: 
   return { ...guidance, ...indexSpans([travelledSpan, ...fitSpans(spans, startM, guidance.path.lengthM)]) };
 }
 
+export function getEndPoint({ path: { points } }: Guidance): LatLng {
+  return points[points.length - 1];
+}
+
 export function getSpanAt(guidance: Guidance, offsetM: number): RouteSpan {
   return guidance.spans[findFloorIndex(guidance.spanStartsM, offsetM)];
 }

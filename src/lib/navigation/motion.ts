@@ -18,6 +18,10 @@ const MIN_DERIVED_SPEED_MPS = 5;
 /** Displacement divided by path length. A right angle gives 0.71. */
 const MIN_STRAIGHTNESS = 0.7;
 const MIN_JUMP_M = 200;
+/** Faster than a courier who jogs to a door. */
+const MIN_DRIVING_SPEED_MPS = 4;
+/** An outlier affects the speeds of two consecutive locations, so one more is required. */
+export const DRIVING_FIX_COUNT = 3;
 
 /** True when the last of `fixes` is far from the one before, as when a phone stops repeating a stale position. */
 export function hasJumped(fixes: LocationFix[]): boolean {
@@ -36,4 +40,11 @@ export function getMotion(fixes: LocationFix[]): Motion {
   const speedMps = displacementM / elapsedS;
   const isStraight = displacementM >= MIN_STRAIGHTNESS * createPath(recentFixes).lengthM;
   return { speedMps, isMoving: isStraight && speedMps >= MIN_DERIVED_SPEED_MPS };
+}
+
+/** True when each of the last `DRIVING_FIX_COUNT` of `fixes` is too fast for a phone that is carried on foot. */
+export function isDriving(fixes: LocationFix[]): boolean {
+  const speedsMps = fixes.map((_, index) => getMotion(fixes.slice(Math.max(0, index - 1), index + 1)).speedMps ?? 0);
+  const drivingSpeedsMps = speedsMps.slice(-DRIVING_FIX_COUNT).filter((speedMps) => speedMps >= MIN_DRIVING_SPEED_MPS);
+  return drivingSpeedsMps.length === DRIVING_FIX_COUNT && getMotion(fixes).isMoving;
 }

@@ -4,7 +4,7 @@ import { getSpeedKmh } from '@darbak/core/speed';
 import { MINUTE_MS, SECOND_MS, toIsoString } from '@darbak/core/time';
 import { round } from 'es-toolkit';
 import type { Guidance } from './guidance';
-import type { NavigationState } from './state-machine';
+import type { NavigationState } from './navigation-state';
 
 type Progress = Pick<NavigationState, 'match' | 'recentFixes' | 'speedMps' | 'travelledM' | 'deviatedAtMs'>;
 

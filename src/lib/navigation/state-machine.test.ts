@@ -9,7 +9,8 @@ import { simulateDriveWithWait } from '@dev/simulators/drive-with-wait';
 import { createPlainRoute } from '@scripts/replay/replay-drive';
 import type { LocationFix } from '../location-fix';
 import { createGuidance, getRemainingDurationS, type Guidance } from './guidance';
-import { applyLocation, applyTick, createNavigationState, type NavigationEvent } from './state-machine';
+import type { NavigationEvent } from './navigation-state';
+import { applyLocation, applyTick, createNavigationState } from './state-machine';
 
 const TURN = 'انعطف';
 

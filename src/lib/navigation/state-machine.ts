@@ -1,52 +1,25 @@
-import { getBearingDeg, getDistanceM, toLatLng, type LatLng } from '@darbak/core/geo';
+import { getBearingDeg, getDistanceM, toLatLng } from '@darbak/core/geo';
 import { getBearingAt, getPointAt } from '@darbak/core/path';
 import { HOUR_MS, SECOND_MS } from '@darbak/core/time';
 import { range } from 'es-toolkit';
 import { getTravelHeadingDeg, type LocationFix } from '../location-fix';
-import { getAnnouncement, type AnnouncedStage, type Announcement } from './announcements';
+import { getAnnouncement } from './announcements';
 import { estimateOffsetM } from './dead-reckoning';
-import { getNextInstructionIndex, getSpanAt, type Guidance } from './guidance';
+import { getEndPoint, getNextInstructionIndex, getSpanAt, type Guidance } from './guidance';
 import { updateInstructionIndex } from './maneuver-progress';
-import { getMotion, MOTION_FIX_COUNT } from './motion';
+import { getMotion, isDriving, MOTION_FIX_COUNT } from './motion';
+import {
+  DEPARTURE_ANNOUNCED,
+  isGuiding,
+  type NavigationEvent,
+  type NavigationState,
+  type NavigationUpdate,
+} from './navigation-state';
 import { createMatch, matchLocation, SIGNAL_LOSS_DELAY_MS, type RouteMatch } from './route-matching';
+import { followVisit, hasParkedNearStop, isParked } from './stop-visit';
+import type { RemainingStop } from './trip-stops';
 
-/** Every time is on one monotonic clock, including the `timeMs` of each location that is applied. */
-export interface NavigationState {
-  /** `approaching`: the car has not reached the route yet, as in a car park. */
-  status: 'approaching' | 'onRoute' | 'offRoute' | 'arrived';
-  /** The next maneuver. It stays until the car has clearly passed it, so it can lie just behind `offsetM`. */
-  instructionIndex: number;
-  /** Progress along the route. It runs ahead of `match` while `isEstimated`. */
-  offsetM: number;
-  /** True while no usable location arrives. */
-  isEstimated: boolean;
-  match: RouteMatch;
-  position: LatLng;
-  headingDeg: number;
-  speedMps: number | null;
-  /** The distance driven on this trip, over all its routes. */
-  travelledM: number;
-  recentFixes: LocationFix[];
-  /** The time of the last usable location, or of the start before the first. */
-  locatedAtMs: number;
-  /** The least distance to the route's start so far. Null once the car has been on the route. */
-  approachDistanceM: number | null;
-  /** When the delay before a recalculation began. Null while the last location is on the route. */
-  deviatedAtMs: number | null;
-  announced: (AnnouncedStage & { isEstimated: boolean }) | null;
-}
-
-export type NavigationEvent =
-  | ({ type: 'announcement' } & Announcement)
-  | { type: 'maneuverPassed'; instructionIndex: number }
-  | { type: 'approaching' | 'offRoute' | 'rejoined' | 'arrived' };
-
-export interface NavigationUpdate {
-  state: NavigationState;
-  events: NavigationEvent[];
-}
-
-type Progress = Pick<NavigationState, 'offsetM' | 'travelledM'>;
+type Progress = Pick<NavigationState, 'offsetM' | 'travelledM' | 'stops' | 'pastStops' | 'visit'>;
 
 export const TICK_INTERVAL_MS = SECOND_MS;
 const MAX_ACCURACY_M = 50;
@@ -61,7 +34,6 @@ const MAX_REMAINING_AT_ARRIVAL_M = 200;
 const MIN_MOVE_FOR_HEADING_M = 5;
 /** A match of this age lets the next location match anywhere on the rest of a route. */
 const RESUMED_MATCH_AGE_MS = 2 * HOUR_MS;
-const DEPARTURE_ANNOUNCED = { instructionIndex: 0, stage: 0, isEstimated: false };
 
 function getRoutePose(
   { path }: Guidance,
@@ -70,22 +42,40 @@ function getRoutePose(
   return { offsetM, position: getPointAt(path, offsetM), headingDeg: getBearingAt(path, offsetM) };
 }
 
-/** `progress` is that of an earlier process, for a trip that is resumed. */
-export function createNavigationState(guidance: Guidance, nowMs: number, progress?: Progress): NavigationState {
-  const offsetM = progress?.offsetM ?? 0;
+export function createNavigationState(guidance: Guidance, nowMs: number, stops: RemainingStop[] = []): NavigationState {
   return {
     status: 'onRoute',
-    instructionIndex: getNextInstructionIndex(guidance, offsetM),
-    ...getRoutePose(guidance, offsetM),
+    instructionIndex: getNextInstructionIndex(guidance, 0),
+    ...getRoutePose(guidance, 0),
     isEstimated: false,
-    match: createMatch(offsetM, progress ? nowMs - RESUMED_MATCH_AGE_MS : nowMs),
+    match: createMatch(0, nowMs),
     speedMps: null,
-    travelledM: progress?.travelledM ?? 0,
+    travelledM: 0,
     recentFixes: [],
     locatedAtMs: nowMs,
-    approachDistanceM: offsetM === 0 ? Infinity : null,
+    approachDistanceM: Infinity,
     deviatedAtMs: null,
     announced: null,
+    drivenAtMs: null,
+    stops,
+    pastStops: [],
+    visit: null,
+  };
+}
+
+/** `progress` is that of an earlier process. */
+export function restoreNavigationState(guidance: Guidance, nowMs: number, progress: Progress): NavigationState {
+  const { offsetM, travelledM, stops, pastStops, visit } = progress;
+  return {
+    ...createNavigationState(guidance, nowMs, stops),
+    status: visit ? 'atStop' : 'onRoute',
+    instructionIndex: getNextInstructionIndex(guidance, offsetM),
+    ...getRoutePose(guidance, offsetM),
+    match: createMatch(offsetM, nowMs - RESUMED_MATCH_AGE_MS),
+    travelledM,
+    approachDistanceM: offsetM === 0 && pastStops.length === 0 ? Infinity : null,
+    pastStops,
+    visit,
   };
 }
 
@@ -148,7 +138,8 @@ function getDeviation(
   state: NavigationState,
   fix: LocationFix,
 ): Pick<NavigationState, 'status' | 'approachDistanceM' | 'deviatedAtMs'> {
-  const { approachDistanceM } = state;
+  // A driver on foot may walk in any direction.
+  const approachDistanceM = isParked(state) ? Infinity : state.approachDistanceM;
   const distanceM = getDistanceM(fix, path.points[0]);
   if (approachDistanceM !== null && distanceM <= approachDistanceM + MAX_APPROACH_DETOUR_M) {
     return {
@@ -175,17 +166,29 @@ function followDeviation(guidance: Guidance, state: NavigationState, fix: Locati
       ...state,
       ...deviation,
       isEstimated: false,
+      // A walk that touched the route was not progress along it.
+      match: isParked(state) ? createMatch(0, fix.timeMs) : state.match,
       position: toLatLng(fix),
       headingDeg: getTravelHeadingDeg(fix) ?? derivedHeadingDeg,
       travelledM: state.travelledM + movedM,
     },
-    events: status === state.status || status === 'onRoute' ? [] : [{ type: status }],
+    events: status !== state.status && (status === 'approaching' || status === 'offRoute') ? [{ type: status }] : [],
   };
 }
 
-function hasArrived({ path, destination }: Guidance, fix: LocationFix, match: RouteMatch | null): boolean {
-  if (match && path.lengthM - match.offsetM > MAX_REMAINING_AT_ARRIVAL_M) return false;
-  return [destination, getPointAt(path, path.lengthM)].some((point) => getDistanceM(fix, point) <= ARRIVAL_RADIUS_M);
+function hasArrived(guidance: Guidance, fix: LocationFix, match: RouteMatch | null): boolean {
+  if (match && guidance.path.lengthM - match.offsetM > MAX_REMAINING_AT_ARRIVAL_M) return false;
+  return [guidance.destination, getEndPoint(guidance)].some((point) => getDistanceM(fix, point) <= ARRIVAL_RADIUS_M);
+}
+
+/** Ends the leg at its stop, or the trip at its destination. */
+function finishLeg({ state, events }: NavigationUpdate, hasReached: boolean): NavigationUpdate {
+  const passEvents = events.filter(({ type }) => type === 'maneuverPassed');
+  if (state.stops.length === 0) {
+    return { state: { ...state, status: 'arrived' }, events: [...passEvents, { type: 'arrived' }] };
+  }
+  const visit = { hasReached, hasHalted: !isDriving(state.recentFixes) };
+  return { state: { ...state, status: 'atStop', visit }, events: [...passEvents, { type: 'stopReached' }] };
 }
 
 /** Ignores a location that is inaccurate or out of order. */
@@ -195,18 +198,20 @@ export function applyLocation(guidance: Guidance, previous: NavigationState, fix
 
   const recentFixes = [...previous.recentFixes, fix].slice(-MOTION_FIX_COUNT);
   const motion = getMotion(recentFixes);
-  const state = { ...previous, recentFixes, locatedAtMs: fix.timeMs, speedMps: motion.speedMps };
+  const drivenAtMs = isDriving(recentFixes) ? fix.timeMs : previous.drivenAtMs;
+  const state = { ...previous, recentFixes, locatedAtMs: fix.timeMs, speedMps: motion.speedMps, drivenAtMs };
+  if (state.visit) return followVisit(guidance, state, state.visit, fix);
+
   const match = matchLocation(guidance.path, state.match, recentFixes, motion);
   const update = match ? followRoute(guidance, state, match, fix) : followDeviation(guidance, state, fix);
-  if (!hasArrived(guidance, fix, match)) return update;
-  const passEvents = update.events.filter(({ type }) => type === 'maneuverPassed');
-  return { state: { ...update.state, status: 'arrived' }, events: [...passEvents, { type: 'arrived' }] };
+  const hasReached = hasArrived(guidance, fix, match);
+  return hasReached || hasParkedNearStop(guidance, update.state, fix) ? finishLeg(update, hasReached) : update;
 }
 
 /** Runs at `TICK_INTERVAL_MS`. Without locations, it moves a car that was on the route at its last speed. */
 export function applyTick(guidance: Guidance, previous: NavigationState, nowMs: number): NavigationUpdate {
   const { status, match, locatedAtMs, deviatedAtMs } = previous;
-  if (status === 'arrived' || nowMs - locatedAtMs < SIGNAL_LOSS_DELAY_MS) return { state: previous, events: [] };
+  if (!isGuiding(previous) || nowMs - locatedAtMs < SIGNAL_LOSS_DELAY_MS) return { state: previous, events: [] };
 
   const state = previous.isEstimated ? previous : { ...previous, isEstimated: true };
   const wasOnRoute = status === 'onRoute' && locatedAtMs - (deviatedAtMs ?? locatedAtMs) <= MAX_OUTLIER_DURATION_MS;

@@ -1,19 +1,22 @@
 import type { Carriageway, Route } from '@darbak/core/api/route';
 import { placeSchema, type Place } from '@darbak/core/api/search';
-import { HOUR_MS, SECOND_MS } from '@darbak/core/time';
+import { SECOND_MS } from '@darbak/core/time';
 import { isEqual } from 'es-toolkit';
 import { create } from 'zustand';
 import { t } from '@/i18n';
 import type { LocationFix } from '@/lib/location-fix';
-import { createGuidance } from '@/lib/navigation/guidance';
+import type { NavigationEvent, NavigationUpdate } from '@/lib/navigation/navigation-state';
 import {
   applyLocation,
   applyTick,
   createNavigationState,
+  restoreNavigationState,
   TICK_INTERVAL_MS,
-  type NavigationEvent,
-  type NavigationUpdate,
 } from '@/lib/navigation/state-machine';
+import { createLegGuidance, leaveStop, type StopDeparture } from '@/lib/navigation/stop-departure';
+import { assignLegs, type NumberedStop } from '@/lib/navigation/trip-stops';
+import { createStop, plannedStopSchema } from '@/lib/route/planned-stop';
+import type { TripPlaces } from '@/lib/route/trip-draft';
 import type { Unsubscribe } from '@/services/device';
 import type { Services } from '@/services/services';
 import { useDevice } from '../device/use-device';
@@ -29,9 +32,11 @@ import {
   type ActiveTrip,
   type SavedTrip,
 } from './use-navigation';
-import { getApproachText, speakText, warnAboutMissingVoice } from './voice';
+import { getApproachText, getStopArrivalText, getStopPassedText, speakText, warnAboutMissingVoice } from './voice';
 
-export const MAX_RESUME_AGE_MS = 2 * HOUR_MS;
+export type TripStops = Pick<TripPlaces, 'stops' | 'finalStop'>;
+type TripStart = Pick<ActiveTrip, 'destination' | 'finalStop' | 'route' | 'guidance' | 'state' | 'needsDirectRoute'>;
+
 /** After this long without a location from the watcher, the task's locations are used. */
 const WATCHER_TIMEOUT_MS = 1.5 * SECOND_MS;
 
@@ -81,6 +86,19 @@ class NavigationSession {
     this.advanceTrip(({ guidance, state }) => applyLocation(guidance, state, { ...fix, timeMs }));
   }
 
+  leaveStop(previous: ActiveTrip, departure: StopDeparture): void {
+    const trip: ActiveTrip = {
+      ...previous,
+      ...leaveStop(previous, departure, this.services.clock.getMonotonicMs()),
+      needsDirectRoute: previous.state.status !== 'atStop',
+      detour: null,
+    };
+    updateTrip(trip);
+    if (trip.state.status === 'arrived') return this.finishTrip(trip);
+    this.recorder.saveTrip(trip);
+    if (trip.needsDirectRoute) void this.routeUpdater.recalculateRoute(trip);
+  }
+
   releaseResources(): void {
     for (const cleanup of this.cleanups.splice(0)) cleanup();
   }
@@ -89,10 +107,10 @@ class NavigationSession {
     const previous = getActiveTrip();
     if (!previous || previous.state.status === 'arrived') return;
     const { state, events } = getUpdate(previous);
-    const trip = { ...previous, state };
     if (state !== previous.state) updateTrip({ state });
-    for (const event of events) this.handleEvent(trip, event);
-    if (state.status === 'arrived') return;
+    for (const event of events) this.handleEvent({ ...previous, state }, event);
+    const trip = getActiveTrip();
+    if (!trip || trip.state.status === 'arrived') return;
 
     this.reportWatcher.updateNotice(trip);
     this.speedSharing.recordProgress(trip);
@@ -113,6 +131,13 @@ class NavigationSession {
         return void this.routeUpdater.recalculateRoute(trip);
       case 'rejoined':
         return updateTrip({ hasRerouteFailed: false });
+      case 'stopReached':
+        updateTrip({ detour: null, hasRerouteFailed: false, needsDirectRoute: false });
+        this.services.device.signalSuccess();
+        return void speakText(this.services, getStopArrivalText(trip.state.stops), 'turn');
+      case 'stopLeft':
+        if (event.isSkipped) void speakText(this.services, getStopPassedText(trip.state.stops[0]), 'notice');
+        return this.leaveStop(trip, { isSkipped: event.isSkipped, hasDrivenOn: true });
       case 'arrived':
         return this.finishTrip(trip);
     }
@@ -137,14 +162,10 @@ export function endNavigation({ speech }: Services): void {
   void speech.stopSpeaking();
 }
 
-function startSession(services: Services, route: Route, destination: Place, resumedTrip?: SavedTrip): void {
+function startSession(services: Services, start: TripStart, resumedTrip?: SavedTrip): void {
   endNavigation(services);
-  const guidance = createGuidance(route, destination);
   const trip: ActiveTrip = {
-    destination,
-    route,
-    guidance,
-    state: createNavigationState(guidance, services.clock.getMonotonicMs(), resumedTrip),
+    ...start,
     hasRerouteFailed: false,
     detour: null,
     reportNotice: null,
@@ -162,12 +183,39 @@ function startSession(services: Services, route: Route, destination: Place, resu
   warnAboutMissingVoice(services).catch(console.warn);
 }
 
-export function startNavigation(services: Services, route: Route, destination: Place): void {
-  startSession(services, route, placeSchema.parse(destination));
+/** `route` has one leg to each of `tripStops.stops`, then one to `place`. */
+export function startNavigation(services: Services, route: Route, place: Place, tripStops: TripStops = {}): void {
+  const { finalStop, stops: plannedStops = [] } = tripStops;
+  const destination = placeSchema.parse(place);
+  const numberedStops = plannedStops.map((stop, index) => ({ ...plannedStopSchema.parse(stop), number: index + 1 }));
+  const { firstLeg, stops } = assignLegs(route, numberedStops);
+  const guidance = createLegGuidance(firstLeg, { stops }, destination);
+  const state = createNavigationState(guidance, services.clock.getMonotonicMs(), stops);
+  startSession(services, { destination, finalStop, route: firstLeg, guidance, state, needsDirectRoute: false });
 }
 
 export function resumeNavigation(services: Services, savedTrip: SavedTrip): void {
-  startSession(services, savedTrip.route, savedTrip.destination, savedTrip);
+  const { destination, finalStop, route, needsDirectRoute } = savedTrip;
+  const guidance = createLegGuidance(route, savedTrip, destination);
+  const state = restoreNavigationState(guidance, services.clock.getMonotonicMs(), savedTrip);
+  startSession(services, { destination, finalStop, route, guidance, state, needsDirectRoute }, savedTrip);
+}
+
+/** Continues past the first of the remaining stops, whether or not the car has reached it. */
+export function finishNextStop(outcome: 'done' | 'skipped'): void {
+  const trip = getActiveTrip();
+  if (!trip || trip.state.stops.length === 0) return;
+  useSession.getState().session?.leaveStop(trip, { isSkipped: outcome === 'skipped', hasDrivenOn: false });
+}
+
+/** Routes through `stop`, which may be a skipped one, before the remaining stops. Rejects with the trip unchanged. */
+export async function insertNextStop(stop: NumberedStop): Promise<void> {
+  const trip = getActiveTrip();
+  if (trip) await useSession.getState().session?.routeUpdater.insertNextStop(trip, stop);
+}
+
+export function addNextStop(place: Place): Promise<void> {
+  return insertNextStop({ ...createStop(placeSchema.parse(place)), number: null });
 }
 
 /** Recalculates from `carriageway`, which GPS cannot tell from the one beside it. */

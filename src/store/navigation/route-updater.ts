@@ -7,12 +7,17 @@ import {
 } from '@darbak/core/api/route';
 import { slicePath } from '@darbak/core/path';
 import { getRoutingPoint } from '@darbak/core/places';
-import { encodePolyline } from '@darbak/core/polyline';
+import { decodePolyline, encodePolyline } from '@darbak/core/polyline';
 import { MINUTE_MS, SECOND_MS } from '@darbak/core/time';
 import { t } from '@/i18n';
-import { createGuidance, updateRemainingSpans } from '@/lib/navigation/guidance';
+import { updateRemainingSpans } from '@/lib/navigation/guidance';
+import { isGuiding } from '@/lib/navigation/navigation-state';
 import { switchRoute } from '@/lib/navigation/state-machine';
+import { createLegGuidance } from '@/lib/navigation/stop-departure';
+import { isParked } from '@/lib/navigation/stop-visit';
+import { assignLegs, type NumberedStop, type RemainingStop } from '@/lib/navigation/trip-stops';
 import { findFasterRoute } from '@/lib/route/faster-route';
+import { toRequestStop } from '@/lib/route/planned-stop';
 import type { Services } from '@/services/services';
 import { showToast } from '../ui/use-toast';
 import type { ReportWatcher } from './report-watcher';
@@ -28,22 +33,52 @@ interface RouteReply {
 
 const REROUTE_RETRY_MS = 10 * SECOND_MS;
 const REVIEW_INTERVAL_MS = MINUTE_MS;
-/** Nearer to the destination than this, no other route can save anything. */
+/** Nearer to the end of a leg than this, no other route can save anything. */
 const MIN_REMAINING_M = 300;
+/** A review ends at the stop after this many, so that a long round is not sent and planned again each minute. */
+const MAX_REVIEWED_STOP_COUNT = 3;
 
-/** `plannedAtMs` is the monotonic time at which the driver was at the start of `route`. */
-export function adoptRoute({ destination, state }: ActiveTrip, route: Route, plannedAtMs: number): void {
-  const guidance = createGuidance(route, destination);
-  updateTrip({ route, guidance, state: switchRoute(state, plannedAtMs), detour: null, hasRerouteFailed: false });
+/** A reviewed route can end before the destination. The stops beyond it keep their legs. */
+function mergeStops({ state }: ActiveTrip, updatedStops: RemainingStop[]): RemainingStop[] {
+  return [...updatedStops, ...state.stops.slice(updatedStops.length)];
 }
 
-function createRequest({ destination, state }: ActiveTrip): RouteRequest {
+/** `plannedAtMs` is the monotonic time at which the driver was at the start of `route`, which leads through `stops`. */
+export function adoptRoute(
+  trip: ActiveTrip,
+  route: Route,
+  plannedAtMs: number,
+  stops: NumberedStop[] = trip.state.stops,
+): void {
+  const { firstLeg, stops: updatedStops } = assignLegs(route, stops);
+  const state = { ...switchRoute(trip.state, plannedAtMs), stops: mergeStops(trip, updatedStops) };
+  const guidance = createLegGuidance(firstLeg, state, trip.destination);
+  updateTrip({ route: firstLeg, guidance, state, detour: null, hasRerouteFailed: false, needsDirectRoute: false });
+}
+
+function createRequest({ destination, state }: ActiveTrip, stops: NumberedStop[] = state.stops): RouteRequest {
   return {
     origin: state.position,
     headingDeg: state.headingDeg,
     speedMps: state.speedMps ?? undefined,
+    stops: stops.map(toRequestStop),
     destination: getRoutingPoint(destination),
   };
+}
+
+function getReviewFields({ guidance: { path }, state, destination }: ActiveTrip): Partial<RouteRequest> {
+  const stops = state.stops.slice(0, MAX_REVIEWED_STOP_COUNT);
+  const onwardPoints = stops.flatMap(({ onwardLeg }) => decodePolyline(onwardLeg.polyline).slice(1));
+  return {
+    stops: stops.map(toRequestStop),
+    destination: getRoutingPoint(state.stops.at(stops.length)?.place ?? destination),
+    preferredPolyline: encodePolyline([...slicePath(path, state.offsetM, path.lengthM), ...onwardPoints]),
+  };
+}
+
+function isOnSameLeg(earlier: ActiveTrip, { destination, state }: ActiveTrip): boolean {
+  const hasSameStops = state.pastStops === earlier.state.pastStops && state.stops.length === earlier.state.stops.length;
+  return destination === earlier.destination && hasSameStops && isGuiding(state);
 }
 
 /** Makes one trip's route requests. Guidance continues on the loaded route when one fails. */
@@ -61,14 +96,15 @@ export class RouteUpdater {
 
   /** Retries a failed recalculation, and reviews the rest of the route each minute and after each new closure. */
   async updateWhenDue(trip: ActiveTrip): Promise<void> {
-    if (this.pendingRequest) return;
     const { guidance, state } = trip;
+    if (this.pendingRequest || state.status === 'atStop') return;
     const elapsedMs = this.services.clock.getMonotonicMs() - this.requestedAtMs;
-    if (state.status === 'offRoute') {
+    if (state.status === 'offRoute' || trip.needsDirectRoute) {
       if (elapsedMs >= REROUTE_RETRY_MS) await this.recalculateRoute(trip);
     } else if (
       state.deviatedAtMs === null &&
       !state.isEstimated &&
+      !isParked(state) &&
       guidance.path.lengthM - state.offsetM > MIN_REMAINING_M
     ) {
       const hasNewReports = this.reportWatcher.takeNewClosure(trip);
@@ -76,12 +112,12 @@ export class RouteUpdater {
     }
   }
 
-  /** Only the first of consecutive failures is spoken. */
+  /** A failure is spoken only off the route, and only the first of consecutive ones. */
   async recalculateRoute(earlier: ActiveTrip): Promise<void> {
     const reply = await this.requestRoutes(earlier);
     if (reply?.response) {
       adoptRoute(reply.trip, reply.response.routes[0], this.requestedAtMs);
-    } else if (reply && !reply.trip.hasRerouteFailed) {
+    } else if (reply?.trip.state.status === 'offRoute' && !reply.trip.hasRerouteFailed) {
       updateTrip({ hasRerouteFailed: true });
       void speakText(this.services, t('navigation.rerouteFailed'), 'turn');
     }
@@ -91,6 +127,17 @@ export class RouteUpdater {
     const reply = await this.requestRoutes(earlier, { originRoad });
     if (reply?.response) adoptRoute(reply.trip, reply.response.routes[0], this.requestedAtMs);
     else if (reply) showToast(t('navigation.switchFailed'));
+  }
+
+  /** Unlike the automatic requests, this one stays valid through a recalculation, and its failure is thrown. */
+  async insertNextStop(earlier: ActiveTrip, stop: NumberedStop): Promise<void> {
+    const stops = [stop, ...earlier.state.stops];
+    const plannedAtMs = this.services.clock.getMonotonicMs();
+    const { routes } = await this.services.api.call(routeEndpoint, createRequest(earlier, stops));
+    const trip = getActiveTrip();
+    if (!trip || !isOnSameLeg(earlier, trip)) throw new Error('The leg ended while the route was being requested');
+    const pastStops = trip.state.pastStops.filter((pastStop) => pastStop.stop !== stop);
+    adoptRoute({ ...trip, state: { ...trip.state, pastStops } }, routes[0], plannedAtMs, stops);
   }
 
   /** Returns null when the reply is obsolete: a later request was made, or the trip's route or status has changed. */
@@ -106,10 +153,8 @@ export class RouteUpdater {
   }
 
   private async reviewRoute(earlier: ActiveTrip, hasNewReports: boolean): Promise<void> {
-    const { path } = earlier.guidance;
     const closures = this.reportWatcher.listClosuresAhead(earlier);
-    const preferredPolyline = encodePolyline(slicePath(path, earlier.state.offsetM, path.lengthM));
-    const reply = await this.requestRoutes(earlier, { preferredPolyline, hasNewReports });
+    const reply = await this.requestRoutes(earlier, { ...getReviewFields(earlier), hasNewReports });
     if (!reply?.response || reply.response.preferredIndex === null) return;
 
     const { trip } = reply;
@@ -125,8 +170,10 @@ export class RouteUpdater {
 
     const faster = findFasterRoute(routes, current);
     if (faster && !trip.detour) void speakText(this.services, t('navigation.detourFound'), 'notice');
+    const { firstLeg, stops } = assignLegs(current, trip.state.stops);
     updateTrip({
-      guidance: updateRemainingSpans(trip.guidance, earlier.state.offsetM, current.spans),
+      guidance: updateRemainingSpans(trip.guidance, earlier.state.offsetM, firstLeg.spans),
+      state: { ...trip.state, stops: mergeStops(trip, stops) },
       detour: faster && { ...faster, plannedAtMs: this.requestedAtMs, isDeclined: trip.detour?.isDeclined ?? false },
     });
   }

@@ -1,4 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from '@darbak/core/time';
+import { isEqual, pick } from 'es-toolkit';
 import type { Services } from '@/services/services';
 import { useSavedTrip, type ActiveTrip, type SavedTrip } from './use-navigation';
 
@@ -29,17 +30,24 @@ export class TripRecorder {
   }
 
   saveWhenDue(trip: ActiveTrip): void {
-    const hasNewRoute = useSavedTrip.getState().savedTrip?.route !== trip.route;
-    if (hasNewRoute || this.services.clock.getMonotonicMs() - this.savedAtMs >= SAVE_INTERVAL_MS) this.saveTrip(trip);
+    const { savedTrip } = useSavedTrip.getState();
+    const hasChanged = savedTrip?.route !== trip.route || !isEqual(savedTrip.visit, trip.state.visit);
+    if (hasChanged || this.services.clock.getMonotonicMs() - this.savedAtMs >= SAVE_INTERVAL_MS) this.saveTrip(trip);
   }
 
-  saveTrip({ destination, route, state: { match, travelledM } }: ActiveTrip): void {
+  saveTrip(trip: ActiveTrip): void {
     this.savedAtMs = this.services.clock.getMonotonicMs();
     const savedAtMs = this.services.api.getServerNowMs();
     const durationMs = this.getDurationMs();
     const startedAtMs = durationMs === null ? null : savedAtMs - durationMs;
     useSavedTrip.setState({
-      savedTrip: { destination, route, startedAtMs, offsetM: match.offsetM, travelledM, savedAtMs },
+      savedTrip: {
+        ...pick(trip, ['destination', 'finalStop', 'route', 'needsDirectRoute']),
+        ...pick(trip.state, ['travelledM', 'stops', 'pastStops', 'visit']),
+        offsetM: trip.state.match.offsetM,
+        startedAtMs,
+        savedAtMs,
+      },
     });
   }
 

@@ -2,17 +2,26 @@ import { instructionV1Schema, migrateInstructionV1 } from '@darbak/core/api/inst
 import type { Report } from '@darbak/core/api/reports';
 import { routeSchema, upgradeRouteV1, type Route } from '@darbak/core/api/route';
 import { placeSchema, type Place } from '@darbak/core/api/search';
+import { HOUR_MS } from '@darbak/core/time';
 import { z } from 'zod';
 import { create } from 'zustand';
 import { hasTunnelBetween, type Guidance } from '@/lib/navigation/guidance';
-import type { NavigationState } from '@/lib/navigation/state-machine';
+import { legSchema, type Leg } from '@/lib/navigation/legs';
+import { stopVisitSchema, type NavigationState } from '@/lib/navigation/navigation-state';
+import { pastStopSchema, remainingStopSchema } from '@/lib/navigation/trip-stops';
+import { stopDetailsSchema, type StopDetails } from '@/lib/route/planned-stop';
 import { createPersistedStore } from '../storage/persistence';
 
 export interface ActiveTrip {
   destination: Place;
-  route: Route;
+  /** Present when `destination` is itself the last stop of a round. */
+  finalStop?: StopDetails;
+  /** The leg being driven. Each later leg is in `state.stops`. */
+  route: Leg;
   guidance: Guidance;
   state: NavigationState;
+  /** True while `route` still leads through a stop that was removed before it was reached. */
+  needsDirectRoute: boolean;
   /** True while the driver is off the route and no new one could be fetched. */
   hasRerouteFailed: boolean;
   /** `plannedAtMs` is on the monotonic clock. */
@@ -38,7 +47,13 @@ export const useSavedTrip = createPersistedStore('saved-trip', {
     savedTrip: z
       .object({
         destination: placeSchema,
-        route: routeSchema,
+        finalStop: stopDetailsSchema.optional(),
+        // A trip without stops keeps its whole route, as version 1 did.
+        route: legSchema.loose(),
+        stops: z.array(remainingStopSchema).default([]),
+        pastStops: z.array(pastStopSchema).default([]),
+        visit: stopVisitSchema.nullable().default(null),
+        needsDirectRoute: z.boolean().default(false),
         /** `savedAtMs` minus the trip's duration so far, or null when that is unknown. */
         startedAtMs: z.number().nullable(),
         offsetM: z.number(),
@@ -52,6 +67,18 @@ export const useSavedTrip = createPersistedStore('saved-trip', {
   migrations: [(record) => recordV1Schema.parse(record)],
 });
 export type SavedTrip = NonNullable<ReturnType<typeof useSavedTrip.getState>['savedTrip']>;
+
+const MAX_RESUME_AGE_MS = 2 * HOUR_MS;
+const MAX_ROUND_RESUME_AGE_MS = 18 * HOUR_MS;
+
+/** True for a trip that has stops, or had any. */
+export function hasStops({ stops, pastStops }: Pick<NavigationState, 'stops' | 'pastStops'>): boolean {
+  return stops.length + pastStops.length > 0;
+}
+
+export function canResumeTrip(savedTrip: SavedTrip, serverNowMs: number): boolean {
+  return serverNowMs - savedTrip.savedAtMs <= (hasStops(savedTrip) ? MAX_ROUND_RESUME_AGE_MS : MAX_RESUME_AGE_MS);
+}
 
 export function getActiveTrip(): ActiveTrip | null {
   return useNavigation.getState().trip;

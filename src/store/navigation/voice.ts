@@ -1,5 +1,8 @@
-import type { Route } from '@darbak/core/api/route';
+import { spellDigits } from '@darbak/core/arabic-numbers';
+import { formatStopTitle } from '@darbak/core/arrival-text';
 import { t } from '@/i18n';
+import type { Leg } from '@/lib/navigation/legs';
+import { listSameAddressStops, type RemainingStop } from '@/lib/navigation/trip-stops';
 import { serializeCalls } from '@/services/serialize-calls';
 import type { Services } from '@/services/services';
 import { updatePreferences, usePreferences } from '../settings/use-preferences';
@@ -14,8 +17,21 @@ export const speakText = serializeCalls(
   },
 );
 
-export function getApproachText({ instructions: [{ roadName }] }: Route): string {
+export function getApproachText({ instructions: [{ roadName }] }: Leg): string {
   return roadName ? t('navigation.headToNamedRoad', { roadName }) : t('navigation.headToRoad');
+}
+
+function phraseStop(key: 'reached' | 'alsoHere' | 'passed', { number }: RemainingStop): string {
+  return spellDigits(t(`navigation.stops.${key}`, { title: formatStopTitle(number) }));
+}
+
+export function getStopArrivalText(stops: RemainingStop[]): string {
+  const otherTexts = listSameAddressStops(stops).map((stop) => phraseStop('alsoHere', stop));
+  return [phraseStop('reached', stops[0]), ...otherTexts].join('. ');
+}
+
+export function getStopPassedText(stop: RemainingStop): string {
+  return phraseStop('passed', stop);
 }
 
 export function setVoiceEnabled({ speech }: Services, isVoiceEnabled: boolean): void {

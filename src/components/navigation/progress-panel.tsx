@@ -1,0 +1,82 @@
+import { formatDuration } from '@darbak/core/duration-text';
+import { SECOND_MS } from '@darbak/core/time';
+import { View } from '@tamagui/core';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useNowMs } from '@/hooks/device/use-now';
+import { useServices } from '@/hooks/use-services';
+import { formatClockTime, formatDistance, joinFacts } from '@/i18n/format';
+import { listArrivalDelaysS } from '@/lib/navigation/trip-stops';
+import { hasStops, type ActiveTrip } from '@/store/navigation/use-navigation';
+import { Button, IconButton } from '../ui/button';
+import { Icon, IconBadge } from '../ui/icon';
+import { Flag, Share2 } from '../ui/icons';
+import { BottomPanel, Row } from '../ui/layout';
+import { Text } from '../ui/text';
+import { Touchable } from '../ui/touchable';
+import { shareArrival } from './share-arrival';
+import { StopNumber } from './stop-details';
+import type { TripPanelProps } from './trip-panels';
+
+interface ProgressPanelProps extends TripPanelProps {
+  onStopsPress: () => void;
+  children?: ReactNode;
+}
+
+interface NextStopRowProps {
+  trip: ActiveTrip;
+  /** The arrival at the destination. */
+  arriveAtMs: number;
+  onPress: () => void;
+}
+
+function NextStopRow({ trip: { state, destination }, arriveAtMs, onPress }: NextStopRowProps): ReactNode {
+  const { t } = useTranslation();
+  const stop = state.stops.at(0);
+  return (
+    <Touchable testID="next-stop" accessibilityHint={t('navigation.stops.show')} marginVertical={-6} onPress={onPress}>
+      {stop ? <StopNumber number={stop.number} /> : <IconBadge icon={Flag} size={30} />}
+      <Row flex={1}>
+        <Text variant="label" numberOfLines={1}>
+          {(stop?.place ?? destination).name}
+        </Text>
+      </Row>
+      {stop && <Text variant="caption">{t('navigation.stops.endsAt', { time: formatClockTime(arriveAtMs) })}</Text>}
+      <Icon icon={ChevronUp} color="textMuted" />
+    </Touchable>
+  );
+}
+
+/** Its large figures are those of the next stop, or of the destination when no stop remains. */
+export function ProgressPanel({ trip, onEnd, onStopsPress, children }: ProgressPanelProps): ReactNode {
+  const { t } = useTranslation();
+  const services = useServices();
+  const { guidance, state, destination } = trip;
+  const nowMs = useNowMs();
+  const delaysS = listArrivalDelaysS(guidance, state);
+  const time = formatClockTime(nowMs + delaysS[0] * SECOND_MS);
+  const arriveAtMs = nowMs + delaysS[delaysS.length - 1] * SECOND_MS;
+  return (
+    <BottomPanel paddingTop={14} paddingHorizontal={14}>
+      {hasStops(state) && <NextStopRow trip={trip} arriveAtMs={arriveAtMs} onPress={onStopsPress} />}
+      <Row gap={0}>
+        <View flex={1}>
+          <Text variant="heading" color="$accent">
+            {formatDuration(delaysS[0])}
+          </Text>
+          <Text variant="label">
+            {joinFacts(formatDistance(guidance.path.lengthM - state.offsetM), t('route.arrivalAt', { time }))}
+          </Text>
+        </View>
+        <IconButton
+          icon={Share2}
+          label={t('navigation.share')}
+          onPress={() => shareArrival(services, { destination, arriveAtMs })}
+        />
+        <Button label={t('navigation.end')} tone="danger" onPress={onEnd} />
+      </Row>
+      {children}
+    </BottomPanel>
+  );
+}

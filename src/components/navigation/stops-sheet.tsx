@@ -1,0 +1,116 @@
+import { isolateBidi } from '@darbak/core/text';
+import { SECOND_MS } from '@darbak/core/time';
+import { View } from '@tamagui/core';
+import { useMutation } from '@tanstack/react-query';
+import { Fragment, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useNowMs } from '@/hooks/device/use-now';
+import { formatClockTime } from '@/i18n/format';
+import { listArrivalDelaysS, listSkippedStops, type NumberedStop } from '@/lib/navigation/trip-stops';
+import { finishNextStop, insertNextStop } from '@/store/navigation/navigation-session';
+import type { ActiveTrip } from '@/store/navigation/use-navigation';
+import { TOUCH_TARGET_SIZE } from '@/tamagui.config';
+import { Banner } from '../ui/banner';
+import { Button } from '../ui/button';
+import { IconBadge } from '../ui/icon';
+import { Check, Flag } from '../ui/icons';
+import { Divider, Row } from '../ui/layout';
+import { SectionTitle } from '../ui/list';
+import { Sheet, type SheetControl } from '../ui/sheet';
+import { Text } from '../ui/text';
+import { StopNumber } from './stop-details';
+
+interface StopRowProps extends Pick<NumberedStop, 'place' | 'note'> {
+  badge: ReactNode;
+  children: ReactNode;
+}
+
+function StopRow({ place, note, badge, children }: StopRowProps): ReactNode {
+  return (
+    <Row role="listitem" gap={12}>
+      {badge}
+      <View flex={1} alignItems="flex-start">
+        <Text variant="label" numberOfLines={2}>
+          {place.name}
+        </Text>
+        {note !== '' && (
+          <Text variant="muted" userSelect="text" maxWidth="100%">
+            {isolateBidi(note)}
+          </Text>
+        )}
+      </View>
+      {children}
+    </Row>
+  );
+}
+
+function NextStopButtons({ onClose }: Pick<SheetControl, 'onClose'>): ReactNode {
+  const { t } = useTranslation();
+
+  function finishStop(outcome: 'done' | 'skipped'): void {
+    onClose();
+    finishNextStop(outcome);
+  }
+
+  return (
+    <Row>
+      <Button flex={1} tone="accent" label={t('navigation.stops.skip')} onPress={() => finishStop('skipped')} />
+      <Button
+        flex={1}
+        tone="neutral"
+        icon={Check}
+        label={t('navigation.stops.markDone')}
+        onPress={() => finishStop('done')}
+      />
+    </Row>
+  );
+}
+
+function SkippedStops({ stops, onClose }: Pick<SheetControl, 'onClose'> & { stops: NumberedStop[] }): ReactNode {
+  const { t } = useTranslation();
+  const { mutate, variables, isPending, isError } = useMutation({ mutationFn: insertNextStop, onSuccess: onClose });
+  if (stops.length === 0) return null;
+  return (
+    <>
+      <SectionTitle title={t('navigation.stops.skipped')} />
+      {stops.map((stop, index) => (
+        <StopRow key={index} {...stop} badge={<StopNumber number={stop.number} tone="neutral" />}>
+          <Button
+            tone="accent"
+            minHeight={TOUCH_TARGET_SIZE}
+            label={t('navigation.stops.return')}
+            aria-label={t('navigation.stops.returnTo', { name: stop.place.name })}
+            disabled={isPending}
+            isBusy={isPending && variables === stop}
+            onPress={() => mutate(stop)}
+          />
+        </StopRow>
+      ))}
+      {isError && <Banner tone="danger" message={t('navigation.switchFailed')} />}
+    </>
+  );
+}
+
+export function StopsSheet({ trip, ...control }: SheetControl & { trip: ActiveTrip }): ReactNode {
+  const { t } = useTranslation();
+  const { guidance, state, destination, finalStop } = trip;
+  const nowMs = useNowMs();
+  const times = listArrivalDelaysS(guidance, state).map((delayS) => formatClockTime(nowMs + delayS * SECOND_MS));
+  return (
+    <Sheet title={t('navigation.stops.title')} {...control}>
+      {state.stops.map((stop, index) => (
+        <Fragment key={index}>
+          <StopRow {...stop} badge={<StopNumber number={stop.number} tone={index === 0 ? 'primary' : 'accent'} />}>
+            <Text>{times[index]}</Text>
+          </StopRow>
+          {index === 0 && <NextStopButtons onClose={control.onClose} />}
+          <Divider />
+        </Fragment>
+      ))}
+      <StopRow place={destination} note={finalStop?.note ?? ''} badge={<IconBadge icon={Flag} size={30} />}>
+        <Text>{times.at(-1)}</Text>
+      </StopRow>
+      <SkippedStops stops={listSkippedStops(state.pastStops)} onClose={control.onClose} />
+    </Sheet>
+  );
+}

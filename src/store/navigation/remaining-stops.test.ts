@@ -1,0 +1,214 @@
+import { createPinnedPlace } from '@darbak/core/places';
+import { HOUR_MS } from '@darbak/core/time';
+import { range } from 'es-toolkit';
+import { listArrivalDelaysS, listSkippedStops } from '@/lib/navigation/trip-stops';
+import { WORK } from '@dev/simulators/commute';
+import { createJam } from '@test/support/fixtures';
+import { getKerbPoint, planRound } from '@test/support/round';
+import { restartApp } from '@test/support/test-services';
+import { TripDriver } from '@test/support/trip-driver';
+import { updatePreferences } from '../settings/use-preferences';
+import { addNextStop, finishNextStop, insertNextStop, resumeNavigation } from './navigation-session';
+import { adoptRoute } from './route-updater';
+import { canResumeTrip, getActiveTrip, useSavedTrip } from './use-navigation';
+
+const POINTS = [2000, 4500, 6000, 7500, 9000].map(getKerbPoint);
+const ROUND = planRound(POINTS);
+const STATION = createPinnedPlace(getKerbPoint(1500), 'محطة');
+let driver: TripDriver;
+
+const getState = () => getActiveTrip()!.state;
+const listStopNumbers = () => getState().stops.map(({ number }) => number);
+const getTripDelayS = () => listArrivalDelaysS(getActiveTrip()!.guidance, getState()).at(-1)!;
+
+async function startRound({ route, ...places } = ROUND) {
+  driver = new TripDriver(route, places);
+  await driver.startTrip();
+}
+
+beforeEach(() => startRound());
+
+it("counts the stays in the trip's arrival", () => {
+  expect(getTripDelayS()).toBeCloseTo(ROUND.route.durationS + 25 * 60, -1);
+});
+
+it('recalculates through the remaining stops', async () => {
+  await driver.driveRoute(0, 3000);
+  await driver.driveRoute(3000, 3180, 120);
+  expect(driver.listRerouteRequests()).toMatchObject([{ stops: POINTS.slice(1), destination: WORK }]);
+});
+
+describe('the review', () => {
+  it('covers the next four legs', async () => {
+    await driver.driveRoute(0, 1000);
+    expect(driver.services.api.listRequests('route')).toMatchObject([
+      { stops: POINTS.slice(0, 3), destination: POINTS[3] },
+    ]);
+  });
+
+  it("adds a jam on a later leg to the trip's arrival", async () => {
+    const plannedDelayS = getTripDelayS();
+    driver.services.api.observations = createJam(ROUND.route);
+    await driver.driveRoute(0, 1000);
+    expect(getTripDelayS()).toBeGreaterThan(plannedDelayS);
+  });
+
+  it('keeps the stops beyond a detour that the driver takes', () => {
+    adoptRoute(getActiveTrip()!, planRound(POINTS.slice(0, 3), POINTS[3]).route, 0);
+    expect(getState().stops.map(({ onwardLeg }) => onwardLeg.instructions.at(-1)!.text)).toEqual(
+      ['الثاني', 'الثالث', 'الرابع', 'الخامس', 'وجهتك'].map((word) => expect.stringContaining(word)),
+    );
+  });
+});
+
+describe('skipping a stop before reaching it', () => {
+  beforeEach(() => driver.driveRoute(0, 600));
+
+  it('requests a route without it', () => {
+    finishNextStop('skipped');
+    expect(driver.listRerouteRequests()).toMatchObject([{ stops: POINTS.slice(1) }]);
+  });
+
+  it("keeps the next stop's number in the new route", async () => {
+    finishNextStop('skipped');
+    await jest.advanceTimersByTimeAsync(0);
+    expect(getActiveTrip()!.route.instructions.at(-1)!.text).toContain('التوقف الثاني');
+  });
+
+  it('can be undone', async () => {
+    finishNextStop('skipped');
+    await insertNextStop(listSkippedStops(getState().pastStops)[0]);
+    expect([listStopNumbers(), getState().pastStops]).toEqual([[1, 2, 3, 4, 5], []]);
+  });
+
+  describe('while offline', () => {
+    beforeEach(() => {
+      driver.services.device.setOnline(false);
+      driver.services.speech.spokenTexts.length = 0;
+      finishNextStop('skipped');
+    });
+
+    it('guides along the loaded route to the stop after it', async () => {
+      await driver.driveRoute(615, getActiveTrip()!.guidance.path.lengthM);
+      expect([getState().status, listStopNumbers()[0]]).toEqual(['atStop', 2]);
+    });
+
+    it('does not speak of the skipped stop', async () => {
+      await driver.driveRoute(615, 3000);
+      expect(driver.services.speech.spokenTexts.join()).not.toMatch(/التوقف الأول|خرجت/);
+    });
+
+    it('adopts a direct route on reconnection', async () => {
+      await driver.driveRoute(615, 900);
+      driver.services.device.setOnline(true);
+      await driver.driveRoute(915, 1200);
+      expect(getActiveTrip()!.needsDirectRoute).toBe(false);
+    });
+  });
+});
+
+describe('addNextStop', () => {
+  beforeEach(() => driver.driveRoute(0, 600));
+
+  it('keeps the numbers of the planned stops', async () => {
+    await addNextStop(STATION);
+    expect(listStopNumbers()).toEqual([null, 1, 2, 3, 4, 5]);
+  });
+
+  it('guides to the added stop', async () => {
+    await addNextStop(STATION);
+    await driver.driveLeg();
+    expect(driver.services.speech.spokenTexts.at(-1)).toBe('وصلت إلى التوقف الإضافي');
+  });
+
+  it('leaves the trip unchanged when it rejects offline', async () => {
+    const trip = getActiveTrip();
+    driver.services.device.setOnline(false);
+    await expect(addNextStop(STATION)).rejects.toThrow();
+    expect(getActiveTrip()).toBe(trip);
+  });
+
+  it('rejects when a stop is skipped before the reply', async () => {
+    const request = addNextStop(STATION);
+    finishNextStop('skipped');
+    await expect(request).rejects.toThrow('The leg ended');
+  });
+});
+
+describe('after a kill', () => {
+  const getSavedTrip = () => useSavedTrip.getState().savedTrip!;
+
+  async function resumeAfter(delayMs: number) {
+    driver.services = restartApp(driver.services);
+    jest.advanceTimersByTime(delayMs);
+    driver.services.device.setForeground(true);
+    resumeNavigation(driver.services, getSavedTrip());
+    await jest.advanceTimersByTimeAsync(0);
+  }
+
+  it('resumes at the stop where the car stands', async () => {
+    await driver.driveLeg();
+    await driver.waitInPlace(2);
+    await resumeAfter(5 * HOUR_MS);
+    expect([getState().status, getState().stops[0].note]).toEqual(['atStop', 'طرد 1']);
+  });
+
+  it('does not repeat a stop that was just finished', async () => {
+    await driver.driveLeg();
+    finishNextStop('done');
+    await resumeAfter(0);
+    expect(listStopNumbers()).toEqual([2, 3, 4, 5]);
+  });
+
+  it('guides through the remaining stops offline', async () => {
+    await driver.driveRoute(0, 3000);
+    await resumeAfter(5 * HOUR_MS);
+    driver.services.device.setOnline(false);
+    await driver.driveRoute(3000);
+    expect([getState().status, getState().pastStops.length]).toEqual(['arrived', 5]);
+  });
+
+  it.each([
+    [5, 14, true],
+    [5, 19, false],
+    [0, 3, false],
+  ])('with %i stops, %i hours later, canResumeTrip is %s', async (stopCount, hourCount, expected) => {
+    await startRound(planRound(POINTS.slice(0, stopCount)));
+    expect(canResumeTrip(getSavedTrip(), Date.now() + hourCount * HOUR_MS)).toBe(expected);
+  });
+});
+
+describe('speed sharing', () => {
+  const SPAN_LENGTH_M = 50;
+
+  /** Drives a route that has a traffic segment every 50 m. Returns the offset of each shared one from the stop. */
+  async function listSharedOffsetsM() {
+    const round = planRound(POINTS.slice(0, 1));
+    const stopM = round.route.legs[0].lengthM;
+    const endsM = [
+      ...range(stopM % SPAN_LENGTH_M || SPAN_LENGTH_M, round.route.lengthM, SPAN_LENGTH_M),
+      round.route.lengthM,
+    ];
+    const spans = endsM.map((endM) => ({ ...round.route.spans[0], endM, segmentId: endM }));
+    await startRound({ ...round, route: { ...round.route, spans } });
+    driver.services.api.handlers.route = () => new Promise(() => {});
+    updatePreferences({ sharesSpeeds: true });
+    // The waits flush the batch of samples that is pending before the stop.
+    await driver.driveRoute(0, stopM - 300);
+    await driver.waitInPlace(70);
+    await driver.driveRoute(stopM - 300, stopM);
+    finishNextStop('done');
+    await driver.waitInPlace(300);
+    await driver.driveRoute(stopM, stopM + 2000);
+    const samples = driver.services.api.listRequests('submitSpeedSamples').flatMap((request) => request.samples);
+    return samples.flatMap(({ segmentId }) => [segmentId - SPAN_LENGTH_M - stopM, segmentId - stopM]);
+  }
+
+  it('leaves out 500 m on each side of a stop', async () => {
+    expect(Math.min(...(await listSharedOffsetsM()).map(Math.abs))).toBeGreaterThanOrEqual(500);
+  });
+
+  it('resumes after a stop', async () => {
+    expect(Math.max(...(await listSharedOffsetsM()))).toBeGreaterThan(500);
+  });
+});

@@ -5,14 +5,8 @@ import { encodePolyline } from '@darbak/core/polyline';
 import { SECOND_MS } from '@darbak/core/time';
 import { z } from 'zod';
 import { createGuidance, type Guidance, type GuidedRoute } from '@/lib/navigation/guidance';
-import {
-  applyLocation,
-  applyTick,
-  createNavigationState,
-  TICK_INTERVAL_MS,
-  type NavigationEvent,
-  type NavigationUpdate,
-} from '@/lib/navigation/state-machine';
+import type { NavigationEvent, NavigationUpdate } from '@/lib/navigation/navigation-state';
+import { applyLocation, applyTick, createNavigationState, TICK_INTERVAL_MS } from '@/lib/navigation/state-machine';
 import { parseJsonFile, pointSchema } from './json-file';
 
 /** A speed that is missing, null or negative is unknown. */

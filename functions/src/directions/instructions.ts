@@ -1,5 +1,6 @@
 import type { Instruction } from '@darbak/core/api/instructions';
 import { spellDigits } from '@darbak/core/arabic-numbers';
+import { FAR_FROM_ROAD_M, formatStopTitle, phraseArrival } from '@darbak/core/arrival-text';
 import { getBearingDeg, getDistanceM, getTurnAngleDeg, type LatLng } from '@darbak/core/geo';
 import { encodeManeuver, type Maneuver } from '@darbak/core/maneuver';
 import { createPath, getPointAt, type Path } from '@darbak/core/path';
@@ -10,7 +11,7 @@ import { getSide } from './classify-junction';
 import { joinCloseSteps } from './join-steps';
 import { listJunctions } from './junctions';
 import { listSteps } from './list-steps';
-import { phraseArrival, phraseDeparture, phraseStep, phraseStopDeparture, type Medium } from './phrases';
+import { phraseDeparture, phraseStep, phraseStopDeparture, type Medium } from './phrases';
 import { getRoadNames, listStretches } from './road-stretches';
 import type { Step } from './step';
 import { addTargets } from './step-targets';
@@ -37,7 +38,6 @@ interface PendingInstruction extends Maneuver {
 const ONLY_LEG: Leg = { index: 0, isLast: true, startOffsetM: 0 };
 const BEARING_BASELINE_M = 10;
 const MIN_SIDE_OFFSET_M = 5;
-const FAR_FROM_ROAD_M = 250;
 
 function isReversal({ edgeLink, edgeIsReversed }: RoadGraph, fromEdge: number, toEdge: number): boolean {
   return edgeLink[fromEdge] === edgeLink[toEdge] && edgeIsReversed[fromEdge] !== edgeIsReversed[toEdge];
@@ -65,7 +65,7 @@ function createArrival(line: Path, destination: LatLng, leg: Leg): PendingInstru
   // A leg without length has no heading.
   const hasSide = line.lengthM > 0 && sideOffsetM >= Math.max(MIN_SIDE_OFFSET_M, gapM / 2) && gapM <= FAR_FROM_ROAD_M;
   const modifier = hasSide ? getSide(angleDeg) : null;
-  const text = phraseArrival(leg.isLast ? null : leg.index + 1, modifier, gapM > FAR_FROM_ROAD_M);
+  const text = phraseArrival(leg.isLast ? 'وجهتك' : formatStopTitle(leg.index + 1), modifier, gapM);
   const type = leg.isLast ? 'arrive' : 'stop';
   return { type, modifier, startM: line.lengthM, endM: line.lengthM, getText: () => text };
 }

@@ -1,4 +1,5 @@
 import { spellOrdinal } from '@darbak/core/arabic-numbers';
+import { SIDE_NOUNS } from '@darbak/core/arrival-text';
 import type { Side } from '@darbak/core/maneuver';
 import { hasArabicLetter, isolateBidi } from '@darbak/core/text';
 import { compact } from 'es-toolkit';
@@ -9,7 +10,6 @@ import type { Step } from './step';
 /** An Arabic voice cannot read Latin letters, so speech leaves out a name that the screen shows. */
 export type Medium = 'screen' | 'speech';
 
-const SIDE_NOUNS: Record<Side, string> = { left: 'اليسار', right: 'اليمين' };
 const SIDE_ADVERBS: Record<Side, string> = { left: 'يسارًا', right: 'يمينًا' };
 const UNNAMED_HIGHWAY = 'الطريق السريع';
 
@@ -87,11 +87,4 @@ export function phraseDeparture(road: Road, bearingDeg: number, medium: Medium):
 export function phraseStopDeparture(road: Road, isTurningBack: boolean, medium: Medium): string {
   const label = getRoadLabel(road, medium);
   return joinWords(isTurningBack ? 'ارجع بالاتجاه المعاكس' : 'واصل السير', label && `في ${label}`);
-}
-
-/** `stopNumber` counts from 1, and is null for the trip's destination. */
-export function phraseArrival(stopNumber: number | null, side: Side | null, isFarFromRoad: boolean): string {
-  const goal = stopNumber === null ? 'وجهتك' : `التوقف ${spellOrdinal(stopNumber)}`;
-  if (isFarFromRoad) return `تصل إلى أقرب نقطة من ${goal}`;
-  return side ? `تجد ${goal} على ${SIDE_NOUNS[side]}` : `تصل إلى ${goal}`;
 }

@@ -6,6 +6,7 @@ import { PHONE_PLATFORMS, type PhonePlatform } from '../device.fake';
 import { TEST_LOGIN } from '../test-login';
 import type { PreviewControls } from './preview-controls';
 import { SharingSection } from './sharing-section';
+import { SpecialDaysSection } from './special-days-section';
 
 export interface PanelState {
   controls: PreviewControls;
@@ -22,6 +23,8 @@ const DESERT = { lat: 23.5, lng: 45 };
 const clockFormat = new Intl.DateTimeFormat('en-GB', {
   timeZone: 'Asia/Riyadh',
   weekday: 'long',
+  day: 'numeric',
+  month: 'short',
   hour: 'numeric',
   minute: 'numeric',
 });
@@ -103,6 +106,7 @@ export function ControlPanel({
           ...(nextAlertAtMs && { 'next smart alert': () => controls.jumpToTime(nextAlertAtMs) }),
         }}
       />
+      <SpecialDaysSection controls={controls} />
       <Section
         title="Phone"
         actions={{

@@ -14,7 +14,7 @@ import { NotificationPermissionHint } from '../alert-blockers';
 import { CitySheet } from '../map/city-picker';
 import { ChoiceSheet } from '../ui/choice-sheet';
 import { ConfirmSheet } from '../ui/confirm-sheet';
-import { BellRing, Building, Clock, Eraser, Gauge, Info, Star, SunMoon, Volume2 } from '../ui/icons';
+import { BellRing, Building, Clock, Eraser, Gauge, Info, Mosque, Star, SunMoon, Volume2 } from '../ui/icons';
 import { LinkRow, RowGroup, SectionTitle, ToggleRow } from '../ui/list';
 import { Page } from '../ui/page';
 
@@ -54,6 +54,13 @@ export function SettingsScreen(): ReactNode {
           title={t('settings.theme')}
           value={t(`settings.themes.${preferences.theme}`)}
           onPress={() => setOpenSheet('theme')}
+        />
+        <ToggleRow
+          icon={Mosque}
+          title={t('prayer.setting')}
+          subtitle={t('prayer.settingBody')}
+          isOn={preferences.showsPrayerTimes}
+          onChange={(showsPrayerTimes) => updatePreferences({ showsPrayerTimes })}
         />
       </RowGroup>
 

@@ -7,6 +7,7 @@ import { useServices } from '@/hooks/use-services';
 import { joinFacts } from '@/i18n/format';
 import { getWeatherQuery, WEATHER_REFRESH_INTERVAL_MS } from '@/store/weather/weather-query';
 import { OutdatedBanner } from '../map/outdated-banner';
+import { NextPrayer } from '../prayer/next-prayer';
 import { Icon } from '../ui/icon';
 import { MoonStar, Sun } from '../ui/icons';
 import { Sheet } from '../ui/sheet';
@@ -40,6 +41,7 @@ export function WeatherButton({ city }: { city: CityId }): ReactNode {
       <Sheet isOpen={isOpen} title={t('map.weather.title', values)} onClose={() => setIsOpen(false)}>
         {isOutdated && <OutdatedBanner updatedAt={weather.fetchedAt} ageMs={ageMs} />}
         <WeatherDetails weather={weather} />
+        <NextPrayer city={city} />
       </Sheet>
     </>
   );

@@ -13,6 +13,7 @@ export const usePreferences = createPersistedStore('preferences', {
     /** True while learning is on. */
     smartAlerts: z.boolean(),
     isVoiceEnabled: z.boolean(),
+    showsPrayerTimes: z.boolean(),
     /** Null until the user has been asked. */
     sharesSpeeds: z.boolean().nullable(),
     hasSeenVoiceNotice: z.boolean(),
@@ -30,6 +31,7 @@ export const usePreferences = createPersistedStore('preferences', {
     notifySmartAlerts: true,
     smartAlerts: false,
     isVoiceEnabled: true,
+    showsPrayerTimes: true,
     sharesSpeeds: null,
     hasSeenVoiceNotice: false,
     hasSeenBackgroundOffer: false,

@@ -1,8 +1,8 @@
 import type { AlertSchedule } from '@darbak/core/alert-policy';
-import { formatDuration } from '@darbak/core/duration-text';
+import { formatDuration, toWholeMinutes } from '@darbak/core/duration-text';
 import type { LatLng } from '@darbak/core/geo';
 import { isolateBidi } from '@darbak/core/text';
-import { ALL_WEEKDAYS, getLocalDay, getMinuteOfDay, getWeekday, WORKDAYS } from '@darbak/core/time';
+import { ALL_WEEKDAYS, getLocalDay, getMinuteOfDay, getWeekday, MINUTE_MS, WORKDAYS } from '@darbak/core/time';
 import dayjs from 'dayjs';
 import { compact, isEqual, round } from 'es-toolkit';
 import { t } from '.';
@@ -30,6 +30,11 @@ export function formatClockTime(timeMs: number): string {
 
 export function formatHour(timeMs: number): string {
   return formatClockTime(timeMs).replace(':00', '');
+}
+
+/** Adds whole minutes, so that the time agrees with the clock plus the duration that is shown beside it. */
+export function formatArrivalTime(departAtMs: number, durationS: number): string {
+  return formatClockTime(departAtMs + toWholeMinutes(durationS) * MINUTE_MS);
 }
 
 export function formatAge(time: number | string, nowMs: number): string {

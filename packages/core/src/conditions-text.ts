@@ -14,7 +14,7 @@ function formatDifference(minutes: number): string {
 }
 
 /** Subtracts whole minutes, so that the difference agrees with the two durations wherever they are shown. */
-function describeUsualDifference({ durationS, usualDurationS }: Durations): string {
+export function describeUsualDifference({ durationS, usualDurationS }: Durations): string {
   const extraMinutes = toWholeMinutes(durationS) - toWholeMinutes(usualDurationS);
   if (Math.abs(extraMinutes) < MIN_STATED_DIFFERENCE_MINUTES) return 'كالمعتاد في هذا الوقت';
   return `${extraMinutes > 0 ? 'أطول' : 'أسرع'} من المعتاد ${formatDifference(Math.abs(extraMinutes))}`;

@@ -1,14 +1,13 @@
 import type { LevelSpan } from '@darbak/core/api/route';
 import { describeConditions } from '@darbak/core/conditions-text';
 import { formatDuration } from '@darbak/core/duration-text';
-import { SECOND_MS } from '@darbak/core/time';
 import { View } from '@tamagui/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServerNowMs } from '@/hooks/device/use-now';
 import { useStartTrip } from '@/hooks/favourites/start-trip';
 import { openFavouriteRoute } from '@/hooks/route/trip-links';
-import { formatAge, formatClockTime, formatSchedule, formatVia, joinFacts } from '@/i18n/format';
+import { formatAge, formatArrivalTime, formatSchedule, formatVia, joinFacts } from '@/i18n/format';
 import { formatSource } from '@/i18n/source-text';
 import type { FavouriteRoute } from '@/lib/favourites/favourite-types';
 import { hasRecentStatus } from '@/lib/favourites/status-age';
@@ -54,7 +53,7 @@ function RouteConditions({ route, nowMs }: { route: FavouriteRoute; nowMs: numbe
         <View marginBottom={4}>
           <Row alignItems="baseline" flexWrap="wrap" rowGap={0}>
             <Text variant="heading">{duration}</Text>
-            <Text>{t('favourites.arrival', { time: formatClockTime(nowMs + conditions.durationS * SECOND_MS) })}</Text>
+            <Text>{t('favourites.arrival', { time: formatArrivalTime(nowMs, conditions.durationS) })}</Text>
           </Row>
           <Text variant="muted">{describeConditions(conditions)}</Text>
         </View>

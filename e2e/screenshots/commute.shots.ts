@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { noop } from 'es-toolkit';
 import { FUNCTIONS_URL } from '@dev/addresses';
 import { setBackendNowMs } from '@dev/backend/clock';
 import { RUSH_HOUR_MS } from '@dev/times';
@@ -36,8 +37,11 @@ test('Home and Work', async ({ page, phone, captureScreen }) => {
   await phone.tapButton('رجوع');
   await expect(phone.getText('حُفظ عنوان')).toBeHidden();
 
-  await page.route(`${FUNCTIONS_URL}/route`, (route) => route.abort());
-  await phone.jumpToTime(parseMondayTime('07:05'));
+  await page.route(`${FUNCTIONS_URL}/route`, noop);
+  const jump = phone.jumpToTime(parseMondayTime('07:05'));
+  await expect(card).toBeVisible();
+  await captureScreen('commute-card-loading');
+  await jump;
   await expect(card).toContainText('تعذّر');
   await captureScreen('commute-card-failed');
   await page.unrouteAll();

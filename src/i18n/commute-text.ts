@@ -1,10 +1,10 @@
 import { placeSchema, type Place } from '@darbak/core/api/search';
 import { foldText, toPlainLine } from '@darbak/core/text';
-import { getLocalDay, SECOND_MS } from '@darbak/core/time';
+import { getLocalDay } from '@darbak/core/time';
 import { COMMUTE_ROLES, type CommutePlaces, type CommuteRole } from '@/lib/commute/commute-places';
 import type { UpcomingDeparture } from '@/lib/smart-alerts/upcoming-departures';
 import { t } from '.';
-import { formatClockTime, formatDay, joinFacts } from './format';
+import { formatArrivalTime, formatClockTime, formatDay, joinFacts } from './format';
 
 /** The role's own name comes first. */
 function listRoleNames(role: CommuteRole): string[] {
@@ -30,7 +30,7 @@ export function listAliasedPlaces(places: CommutePlaces): Place[] {
 }
 
 export function formatArrival(nowMs: number, durationS: number): string {
-  return t('favourites.arrival', { time: formatClockTime(nowMs + durationS * SECOND_MS) });
+  return t('favourites.arrival', { time: formatArrivalTime(nowMs, durationS) });
 }
 
 export function describeDepartureTime(departure: UpcomingDeparture, nowMs: number): string {

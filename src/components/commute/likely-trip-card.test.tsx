@@ -99,6 +99,12 @@ describe('with Home and Work', () => {
     });
   });
 
+  it('adds the minutes that it shows to the time', async () => {
+    services.api.handlers.route = () => ({ routes: [{ ...planCommute(), durationS: 14.6 * 60 }], preferredIndex: null });
+    await renderApp(services);
+    expectCardText('15 دقيقةالوصول 7:20');
+  });
+
   it('repeats a failed request on a tap', async () => {
     const { route } = services.api.handlers;
     services.api.handlers.route = jest.fn(route).mockImplementationOnce(() => Promise.reject(new Error('timeout')));

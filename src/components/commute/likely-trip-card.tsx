@@ -1,4 +1,4 @@
-import { describeConditions } from '@darbak/core/conditions-text';
+import { describeUsualDifference } from '@darbak/core/conditions-text';
 import { formatDuration } from '@darbak/core/duration-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +9,8 @@ import { createRegularTripDraft, openRoutePreview, openSmartAlertTrip } from '@/
 import { useServices } from '@/hooks/use-services';
 import { describeDepartureTime, formatArrival, nameByRole } from '@/i18n/commute-text';
 import { joinFacts } from '@/i18n/format';
-import { describeAlternative, describeComparison, describeStops, formatTripDuration } from '@/i18n/smart-alert-text';
+import { describeAlternative, describeStops, formatTripDuration } from '@/i18n/smart-alert-text';
+import { formatSource } from '@/i18n/source-text';
 import type { CommuteTrip, RegularTrip } from '@/lib/commute/likely-trip';
 import { getFreshness } from '@/lib/map/freshness';
 import { getCommuteQuery, getEstimateQuery } from '@/store/commute/trip-queries';
@@ -17,16 +18,16 @@ import { useCommute } from '@/store/commute/use-commute';
 import { TripCard } from './trip-card';
 
 function RegularTripCard({ trip }: { trip: RegularTrip }): ReactNode {
-  const { t } = useTranslation();
   const nowMs = useNowMs();
   const { isFailing } = usePolledQuery(getEstimateQuery(useServices(), trip));
   const { departure } = trip;
-  const { estimate, pattern, scheduledAtMs, stops } = departure;
+  const { estimate, pattern, scheduledAtMs, departAtMs, stops } = departure;
   const alternative = estimate?.alternative ?? null;
+  const previewTiming = departAtMs > nowMs ? { timeKind: pattern.timeKind, timeMs: scheduledAtMs } : undefined;
   const figures = estimate && {
     duration: formatTripDuration(departure),
     status: estimate.status,
-    comparison: joinFacts(describeComparison(estimate), t(`common.source.${estimate.source}`)),
+    comparison: joinFacts(estimate.comparison && describeUsualDifference({ ...estimate, ...estimate.comparison }), formatSource(estimate)),
   };
   return (
     <TripCard
@@ -34,11 +35,11 @@ function RegularTripCard({ trip }: { trip: RegularTrip }): ReactNode {
       target={createRegularTripDraft(departure)}
       figures={figures}
       timing={describeDepartureTime(departure, nowMs)}
-      note={joinFacts(stops.length > 0 && describeStops(stops), alternative && describeAlternative(alternative))}
+      note={joinFacts(alternative && describeAlternative(alternative), stops.length > 0 && describeStops(stops))}
       isFailing={isFailing}
       canStart={trip.isDue}
       onOpen={() =>
-        openSmartAlertTrip(departure, alternative !== null, { timeKind: pattern.timeKind, timeMs: scheduledAtMs })
+        openSmartAlertTrip(departure, alternative !== null, previewTiming)
       }
     />
   );
@@ -59,7 +60,7 @@ function CommuteTripCard({ trip }: { trip: CommuteTrip }): ReactNode {
       ? t('commute.card.about', { duration: formatDuration(conditions.durationS, 'genitive') })
       : formatDuration(conditions.durationS),
     status: conditions.status,
-    comparison: joinFacts(describeConditions(conditions), t(`common.source.${conditions.source}`)),
+    comparison: joinFacts(describeUsualDifference(conditions), formatSource(conditions)),
   };
   return (
     <TripCard

@@ -26,7 +26,7 @@ interface TripCardProps {
   /** Undefined while no duration is known. */
   figures: TripFigures | undefined;
   timing: string;
-  /** The stops, or a faster road. */
+  /** A faster road and the stops. */
   note?: string;
   isFailing: boolean;
   canStart: boolean;

@@ -100,7 +100,10 @@ describe('with Home and Work', () => {
   });
 
   it('adds the minutes that it shows to the time', async () => {
-    services.api.handlers.route = () => ({ routes: [{ ...planCommute(), durationS: 14.6 * 60 }], preferredIndex: null });
+    services.api.handlers.route = () => ({
+      routes: [{ ...planCommute(), durationS: 14.6 * 60 }],
+      preferredIndex: null,
+    });
     await renderApp(services);
     expectCardText('15 دقيقةالوصول 7:20');
   });

@@ -27,7 +27,10 @@ function RegularTripCard({ trip }: { trip: RegularTrip }): ReactNode {
   const figures = estimate && {
     duration: formatTripDuration(departure),
     status: estimate.status,
-    comparison: joinFacts(estimate.comparison && describeUsualDifference({ ...estimate, ...estimate.comparison }), formatSource(estimate)),
+    comparison: joinFacts(
+      estimate.comparison && describeUsualDifference({ ...estimate, ...estimate.comparison }),
+      formatSource(estimate),
+    ),
   };
   return (
     <TripCard
@@ -38,9 +41,7 @@ function RegularTripCard({ trip }: { trip: RegularTrip }): ReactNode {
       note={joinFacts(alternative && describeAlternative(alternative), stops.length > 0 && describeStops(stops))}
       isFailing={isFailing}
       canStart={trip.isDue}
-      onOpen={() =>
-        openSmartAlertTrip(departure, alternative !== null, previewTiming)
-      }
+      onOpen={() => openSmartAlertTrip(departure, alternative !== null, previewTiming)}
     />
   );
 }

@@ -1,44 +1,47 @@
-import { getDistanceM } from '@darbak/core/geo';
-import { getRoutingPoint } from '@darbak/core/places';
+import { createPinnedPlace } from '@darbak/core/places';
+import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getStartBlocker, openNavigation } from '@/hooks/favourites/start-trip';
+import type { FoundPreview } from '@/hooks/route/use-route-preview';
+import { useNamedPlace } from '@/hooks/search/use-pin-names';
 import { useServices } from '@/hooks/use-services';
+import type { PreviewedTrip } from '@/lib/route/previewed-trip';
+import type { TripTiming } from '@/lib/route/trip-draft';
+import { isAtPlace } from '@/lib/route/trip-ends';
+import { ALERT_LEAD_MS } from '@/lib/smart-alerts/upcoming-departures';
 import { requestLocation, useDevice } from '@/store/device/use-device';
-import { setTripDraft } from '@/store/route/use-trip-draft';
-import { SaveRouteButton, type PreviewedRoute } from '../favourites/save-route-button';
-import { Banner } from '../ui/banner';
+import { planFromPosition } from '@/store/route/use-trip-draft';
+import { addReminder, cancelReminder, useReminderId } from '@/store/smart-alerts/reminders';
+import { showToast } from '@/store/ui/use-toast';
+import { NotificationPermissionHint } from '../alert-blockers';
+import { SaveRouteButton } from '../favourites/save-route-button';
 import { Button } from '../ui/button';
-import { LocateFixed, MapPinOff, Navigation } from '../ui/icons';
+import { BellOff, BellRing, LocateFixed, MapPinOff, Navigation } from '../ui/icons';
 import { Row } from '../ui/layout';
+import { NoticeLine } from './notice-line';
 
-/** From farther than this from the route's origin, the trip is planned again from where the user is. */
-const MAX_START_DISTANCE_M = 250;
+interface ActionsProps {
+  trip: PreviewedTrip;
+  /** True while `trip.route` is that of another time. */
+  isStale: boolean;
+  /** Shown beside the main button. */
+  children: ReactNode;
+}
 
-export function RouteActions(props: PreviewedRoute): ReactNode {
-  const { route, origin, destination } = props;
+function StartActions({ trip, isStale, children }: ActionsProps): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
-  const blocker = useDevice((device) => getStartBlocker(device, destination));
-  const isElsewhere = useDevice(
-    ({ position }) => position !== null && getDistanceM(position, getRoutingPoint(origin.place)) > MAX_START_DISTANCE_M,
-  );
-
-  function planFromPosition(): void {
-    setTripDraft({ origin: null, destination, preferredPolyline: route.polyline });
-  }
-
+  const blocker = useDevice((device) => getStartBlocker(device, trip.destination));
+  const isElsewhere = useDevice(({ position }) => position !== null && !isAtPlace(position, trip.origin.place));
+  const locationAction = { label: t('common.turnOn'), onPress: () => requestLocation(services) };
   return (
     <>
       {blocker && (
-        <Banner
+        <NoticeLine
           icon={MapPinOff}
           message={t(`route.${blocker}`)}
-          action={
-            blocker === 'needsLocation'
-              ? { label: t('common.turnOn'), onPress: () => requestLocation(services) }
-              : undefined
-          }
+          action={blocker === 'needsLocation' ? locationAction : undefined}
         />
       )}
       <Row>
@@ -49,13 +52,67 @@ export function RouteActions(props: PreviewedRoute): ReactNode {
             flex={1}
             icon={Navigation}
             label={t('route.start')}
-            disabled={blocker !== null}
-            onPress={() => openNavigation(services, route, destination)}
+            disabled={blocker !== null || isStale}
+            onPress={() => openNavigation(services, trip.route, trip.destination)}
           />
         )}
-        {/* The key closes its sheet when a notification replaces the previewed trip. */}
-        <SaveRouteButton key={destination.providerId} {...props} />
+        {children}
       </Row>
     </>
+  );
+}
+
+function ReminderActions({ trip, timing, isStale, children }: ActionsProps & { timing: TripTiming }): ReactNode {
+  const { t } = useTranslation();
+  const services = useServices();
+  const { route, destination } = trip;
+  const origin = useNamedPlace(
+    trip.origin.isCurrentPosition ? createPinnedPlace(trip.origin.place) : trip.origin.place,
+  );
+  const stops = trip.stops.map(({ place, stayMinutes }) => ({ ...place, stayS: stayMinutes * 60 }));
+  const reminderId = useReminderId({ destination, ...timing });
+  const canNotify = useDevice((state) => state.notificationPermission === 'granted');
+  const { mutate } = useMutation({
+    mutationFn: () => addReminder(services, { origin, destination, stops, route, ...timing }),
+    onError: () => showToast(t('route.reminder.failed')),
+  });
+
+  if (reminderId === undefined) {
+    return (
+      <Row>
+        <Button flex={1} icon={BellRing} label={t('route.reminder.add')} disabled={isStale} onPress={() => mutate()} />
+        {children}
+      </Row>
+    );
+  }
+  return (
+    <>
+      {canNotify ? <NoticeLine icon={BellRing} message={t('route.reminder.added')} /> : <NotificationPermissionHint />}
+      <Row>
+        <Button
+          flex={1}
+          tone="neutral"
+          icon={BellOff}
+          label={t('route.reminder.cancel')}
+          onPress={() => cancelReminder(reminderId)}
+        />
+        {children}
+      </Row>
+    </>
+  );
+}
+
+/** A reminder replaces Start while the departure is further away than the reminder's lead. */
+export function RouteActions({ preview: { draft, plan, trip, nowMs } }: { preview: FoundPreview }): ReactNode {
+  // The key closes its sheet when a notification replaces the previewed trip.
+  const saveButton = <SaveRouteButton key={trip.destination.providerId} {...trip} />;
+  return draft.timing && trip.departAtMs - nowMs > ALERT_LEAD_MS ? (
+    <ReminderActions trip={trip} timing={draft.timing} isStale={plan.isRetiming}>
+      {saveButton}
+    </ReminderActions>
+  ) : (
+    <StartActions trip={trip} isStale={plan.isRetiming}>
+      {saveButton}
+    </StartActions>
   );
 }

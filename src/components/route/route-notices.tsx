@@ -1,52 +1,50 @@
 import { findCity } from '@darbak/core/cities';
+import { describeConditions } from '@darbak/core/conditions-text';
 import { formatDuration } from '@darbak/core/duration-text';
-import type { LatLng } from '@darbak/core/geo';
+import { View } from '@tamagui/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { FoundPreview } from '@/hooks/route/use-route-preview';
 import { formatDistance } from '@/i18n/format';
-import { Banner } from '../ui/banner';
-import { Construction, Footprints, WifiOff, Zap } from '../ui/icons';
-import type { RouteChoice } from './route-options';
-
-interface RouteNoticesProps extends RouteChoice {
-  origin: LatLng;
-  destination: LatLng;
-  isOutdated: boolean;
-}
+import { chooseRoute } from '@/store/route/use-trip-draft';
+import { Construction, Footprints, Gauge, RouteOff, WifiOff, Zap } from '../ui/icons';
+import { ArrivalNotice } from './arrival-notice';
+import { NoticeLine } from './notice-line';
+import { StopNotices } from './stop-notices';
 
 const MIN_NOTED_GAP_M = 150;
 const MIN_NOTED_SAVING_S = 60;
 
-export function RouteNotices({
-  routes,
-  preferredIndex,
-  selected,
-  onSelect,
-  origin,
-  destination,
-  isOutdated,
-}: RouteNoticesProps): ReactNode {
+/** The most important notice comes first, because a small screen shows only the first one or two without scrolling. */
+export function RouteNotices({ preview }: { preview: FoundPreview }): ReactNode {
   const { t } = useTranslation();
-  const savingS = routes.indexOf(selected) === preferredIndex ? selected.durationS - routes[0].durationS : 0;
-  const entersMecca = findCity(destination) === 'mecca' && findCity(origin) !== 'mecca';
+  const { plan, trip, isChoiceLost } = preview;
+  const { route, origin, destination } = trip;
+  const [recommended] = plan.routes;
+  const savingS = plan.routes.indexOf(route) === plan.preferredIndex ? route.durationS - recommended.durationS : 0;
+  const entersMecca = findCity(destination) === 'mecca' && findCity(origin.place) !== 'mecca';
   return (
-    <>
-      {isOutdated && <Banner icon={WifiOff} message={t('common.outdated')} />}
+    <View>
+      {plan.isOutdated && <NoticeLine icon={WifiOff} message={t('common.outdated')} />}
+      {isChoiceLost && <NoticeLine icon={RouteOff} isWarning message={t('route.choiceLost')} />}
+      {route.status === 'grey' && <NoticeLine icon={Construction} isWarning message={t('route.closedNotice')} />}
+      <StopNotices preview={preview} />
+      {!plan.isRetiming && <ArrivalNotice trip={trip} />}
       {savingS >= MIN_NOTED_SAVING_S && (
-        <Banner
+        <NoticeLine
           icon={Zap}
           message={t('route.fasterAvailable', { duration: formatDuration(savingS, 'genitive') })}
-          action={{ label: t('route.showFaster'), onPress: () => onSelect(routes[0].polyline) }}
+          action={{ label: t('route.showFaster'), onPress: () => chooseRoute(recommended.polyline) }}
         />
       )}
-      {selected.status === 'grey' && <Banner icon={Construction} message={t('route.closedNotice')} />}
-      {selected.destinationGapM >= MIN_NOTED_GAP_M && (
-        <Banner
+      {entersMecca && <NoticeLine message={t('route.meccaNotice')} />}
+      {route.destinationGapM >= MIN_NOTED_GAP_M && (
+        <NoticeLine
           icon={Footprints}
-          message={t('route.destinationGap', { distance: formatDistance(selected.destinationGapM) })}
+          message={t('route.destinationGap', { distance: formatDistance(route.destinationGapM) })}
         />
       )}
-      {entersMecca && <Banner message={t('route.meccaNotice')} />}
-    </>
+      <NoticeLine icon={Gauge} message={describeConditions(route)} />
+    </View>
   );
 }

@@ -1,62 +1,65 @@
 import type { Route, RouteResponse } from '@darbak/core/api/route';
 import { formatDuration, toWholeMinutes } from '@darbak/core/duration-text';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { joinFacts, formatVia } from '@/i18n/format';
-import { PAGE_PADDING } from '@/tamagui.config';
-import { ChipRow } from '../ui/chip';
+import { t } from '@/i18n';
+import { formatDistance, formatVia, joinFacts } from '@/i18n/format';
+import { getTotalDurationS } from '@/lib/route/trip-times';
+import { chooseRoute } from '@/store/route/use-trip-draft';
+import { Row } from '../ui/layout';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
 
-export interface RouteChoice extends RouteResponse {
-  selected: Route;
-  onSelect: (polyline: string) => void;
+export function formatRouteMinutes(route: Route): string {
+  return t('route.shortMinutes', { minutes: toWholeMinutes(getTotalDurationS(route)) });
 }
 
-export function RouteOptions({ routes, preferredIndex, selected, onSelect }: RouteChoice): ReactNode {
-  const { t } = useTranslation();
-  const getExtraMinutes = (route: Route): number =>
-    toWholeMinutes(route.durationS) - toWholeMinutes(routes[0].durationS);
+/** The first route is not the fastest when it avoids a reported closure. */
+function getRouteTag({ routes, preferredIndex }: RouteResponse, index: number): string | undefined {
+  if (index === preferredIndex) return t('route.yourRoute');
+  if (index > 0) return undefined;
+  const minutes = routes.map(({ durationS }) => toWholeMinutes(durationS));
+  return t(minutes[0] === Math.min(...minutes) ? 'route.fastest' : 'route.recommended');
+}
 
-  /** The first route is not the fastest when it avoids a reported closure. */
-  function describeRoute(route: Route): string {
-    if (route === routes[0]) {
-      return t(routes.some((other) => getExtraMinutes(other) < 0) ? 'route.recommended' : 'route.fastest');
-    }
-    const extraMinutes = getExtraMinutes(route);
-    if (extraMinutes === 0) return t('route.sameDuration');
-    return t(extraMinutes > 0 ? 'route.slowerBy' : 'route.fasterBy', {
-      duration: formatDuration(Math.abs(extraMinutes) * 60, 'genitive'),
-    });
-  }
-
+function RouteOption({ route, tag, isSelected }: { route: Route; tag?: string; isSelected: boolean }): ReactNode {
+  const distance = formatDistance(route.lengthM);
   return (
-    <ChipRow inset={PAGE_PADDING}>
-      {routes.map((route, index) => (
-        <Touchable
-          key={index}
-          role="radio"
-          aria-checked={route === selected}
-          flexDirection="column"
-          alignItems="stretch"
-          gap={0}
-          maxWidth={200}
-          paddingHorizontal={12}
-          paddingVertical={6}
-          borderRadius="$control"
-          borderWidth={1.5}
-          borderColor={route === selected ? '$accent' : '$border'}
-          backgroundColor={route === selected ? '$accentSoft' : '$surface'}
-          onPress={() => onSelect(route.polyline)}
-        >
-          <Text variant="label" color={route === selected ? '$accent' : '$text'}>
-            {joinFacts(index === preferredIndex && t('route.yourRoute'), describeRoute(route))}
-          </Text>
-          <Text variant="caption" numberOfLines={1}>
-            {formatVia(route.via)}
-          </Text>
-        </Touchable>
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={joinFacts(tag, formatDuration(getTotalDurationS(route)), distance, formatVia(route.via))}
+      flex={1}
+      flexDirection="column"
+      alignItems="stretch"
+      gap={0}
+      paddingHorizontal={8}
+      paddingVertical={2}
+      borderRadius="$control"
+      borderWidth={1.5}
+      borderColor={isSelected ? '$accent' : '$border'}
+      backgroundColor={isSelected ? '$accentSoft' : '$surface'}
+      onPress={() => chooseRoute(route.polyline)}
+    >
+      <Row justifyContent="space-between" gap={2}>
+        <Text variant="label" color={isSelected ? '$accent' : '$text'} flexShrink={0}>
+          {formatRouteMinutes(route)}
+        </Text>
+        <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.1}>
+          {tag}
+        </Text>
+      </Row>
+      <Text variant="caption">{distance}</Text>
+    </Touchable>
+  );
+}
+
+export function RouteOptions({ plan, selected }: { plan: RouteResponse; selected: Route }): ReactNode {
+  if (plan.routes.length === 1) return null;
+  return (
+    <Row role="radiogroup" alignItems="stretch" gap={6} paddingVertical={2}>
+      {plan.routes.map((route, index) => (
+        <RouteOption key={index} route={route} tag={getRouteTag(plan, index)} isSelected={route === selected} />
       ))}
-    </ChipRow>
+    </Row>
   );
 }

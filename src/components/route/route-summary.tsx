@@ -1,32 +1,38 @@
-import type { Route } from '@darbak/core/api/route';
-import { describeConditions } from '@darbak/core/conditions-text';
 import { formatDuration } from '@darbak/core/duration-text';
-import { SECOND_MS } from '@darbak/core/time';
 import { View } from '@tamagui/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useNowMs } from '@/hooks/device/use-now';
-import { formatClockTime, formatDistance, joinFacts } from '@/i18n/format';
+import { formatClockTime, formatDistance, formatVia, joinFacts } from '@/i18n/format';
+import { formatSource } from '@/i18n/source-text';
+import type { PreviewedTrip } from '@/lib/route/previewed-trip';
+import { getTotalDurationS, getTotalStayS } from '@/lib/route/trip-times';
 import { StatusBadge } from '../ui/badge';
 import { Row } from '../ui/layout';
 import { Text } from '../ui/text';
 
-export function RouteSummary({ route }: { route: Route }): ReactNode {
+export function RouteSummary({ trip, isStale }: { trip: PreviewedTrip; isStale: boolean }): ReactNode {
   const { t } = useTranslation();
-  const arrival = t('route.arrivalAt', { time: formatClockTime(useNowMs() + route.durationS * SECOND_MS) });
+  const { route, outlook, departAtMs, arriveAtMs } = trip;
+  const stayS = getTotalStayS(route);
+  const time =
+    outlook?.status === 'onTime'
+      ? t('route.timing.leaveBy', { time: formatClockTime(departAtMs) })
+      : t('route.arrivalAt', { time: formatClockTime(arriveAtMs) });
   return (
-    <View>
-      <Row justifyContent="space-between" flexWrap="wrap" rowGap={0}>
-        <Text role="heading" variant="heading">
-          {formatDuration(route.durationS)}
+    <View opacity={isStale ? 0.4 : 1}>
+      <Row justifyContent="space-between">
+        <Text role="heading" variant="heading" maxFontSizeMultiplier={1.3}>
+          {formatDuration(getTotalDurationS(route))}
         </Text>
         <StatusBadge status={route.status} />
       </Row>
       <Row justifyContent="space-between" flexWrap="wrap" rowGap={0}>
-        <Text variant="label">{joinFacts(formatDistance(route.lengthM), arrival)}</Text>
-        <Text variant="caption">{t(`map.sources.${route.isForecast ? 'forecast' : route.source}`)}</Text>
+        <Text variant="label">{joinFacts(formatDistance(route.lengthM), time)}</Text>
+        <Text variant="caption">{formatSource(route)}</Text>
       </Row>
-      <Text variant="caption">{describeConditions(route)}</Text>
+      <Text variant="caption" numberOfLines={1}>
+        {stayS > 0 ? t('route.stops.totalStay', { duration: formatDuration(stayS) }) : formatVia(route.via)}
+      </Text>
     </View>
   );
 }

@@ -1,12 +1,12 @@
 import type { Place } from '@darbak/core/api/search';
-import { createPinnedPlace } from '@darbak/core/places';
 import { View } from '@tamagui/core';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { RoutePreview } from '@/hooks/route/use-route-preview';
 import { requestPlace } from '@/hooks/search/request-place';
 import { useNamedPlace } from '@/hooks/search/use-pin-names';
-import { changeTripEnds } from '@/store/route/use-trip-draft';
+import { changeTripEnds, endTripAt, planFromPosition, swapTripEnds } from '@/store/route/use-trip-draft';
 import type { PlaceRequest } from '@/store/search/use-place-request';
 import { StarButton } from '../favourites/star-button';
 import { ShareButton } from '../search/share-button';
@@ -23,9 +23,9 @@ const PLACE_REQUESTS: Record<'origin' | 'destination', PlaceRequest> = {
   origin: {
     role: 'origin',
     onSelect: (origin) => changeTripEnds({ origin }),
-    onSelectPosition: () => changeTripEnds({ origin: null }),
+    onSelectPosition: planFromPosition,
   },
-  destination: { role: 'destination', onSelect: (destination) => changeTripEnds({ destination }) },
+  destination: { role: 'destination', onSelect: endTripAt },
 };
 
 function TripEnd({
@@ -71,24 +71,25 @@ function TerminalChips({ destination: { providerId, terminals } }: { destination
   );
 }
 
-export function TripEndsCard({ destination, ...props }: { origin: Place; destination: Place }): ReactNode {
+export function TripEndsCard({ preview: { origin, waypoints } }: { preview: RoutePreview }): ReactNode {
   const { t } = useTranslation();
-  const origin = useNamedPlace(props.origin);
-
-  /** A destination does not follow the user, so the current position becomes an ordinary pin. */
-  function swapEnds(): void {
-    const isCurrentPosition = origin.name === t('common.currentLocation');
-    changeTripEnds({ origin: destination, destination: isCurrentPosition ? createPinnedPlace(origin) : origin });
-  }
-
+  const originPlace = useNamedPlace(origin.place);
+  const { place: destination, isStop: endsAtStop } = waypoints[waypoints.length - 1];
   return (
     <>
       <Card isFloating flexDirection="row" alignItems="flex-start" padding={4} gap={2}>
         <BackButton />
         <View flex={1}>
           <Row>
-            <TripEnd field="origin" icon={CircleDot} place={origin} />
-            <IconButton icon={ArrowUpDown} color="textMuted" label={t('route.swap')} onPress={swapEnds} />
+            <TripEnd field="origin" icon={CircleDot} place={originPlace} />
+            {!endsAtStop && (
+              <IconButton
+                icon={ArrowUpDown}
+                color="textMuted"
+                label={t('route.swap')}
+                onPress={() => swapTripEnds(origin)}
+              />
+            )}
           </Row>
           <Divider marginInlineEnd={12} />
           <Row gap={0}>

@@ -1,10 +1,12 @@
+import type { UnreadLine } from '@darbak/core/locations/message';
 import { router } from 'expo-router';
 import { getTripPlaces } from '@/i18n/smart-alert-text';
 import type { FavouriteRoute } from '@/lib/favourites/favourite-types';
-import { createStop } from '@/lib/route/planned-stop';
+import { createStop, type PlannedStop } from '@/lib/route/planned-stop';
 import type { TripDraft, TripTiming } from '@/lib/route/trip-draft';
+import { createRound } from '@/lib/route/waypoints';
 import type { SmartAlertTrip } from '@/lib/smart-alerts/patterns';
-import { setTripDraft } from '@/store/route/use-trip-draft';
+import { setTripDraft, syncSavedRound } from '@/store/route/use-trip-draft';
 
 export function openRoutePreview(draft: TripDraft): void {
   setTripDraft(draft);
@@ -13,6 +15,10 @@ export function openRoutePreview(draft: TripDraft): void {
 
 export function openDestination(destination: TripDraft['destination']): void {
   openRoutePreview({ origin: null, destination });
+}
+
+export function openNewRound(stops: PlannedStop[], unreadLines?: UnreadLine[]): void {
+  openRoutePreview(syncSavedRound({ ...createRound(stops), unreadLines }));
 }
 
 export function openFavouriteRoute({ origin, destination, polyline }: FavouriteRoute): void {

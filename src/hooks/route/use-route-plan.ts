@@ -1,71 +1,89 @@
-import { routeEndpoint, type RouteRequest, type RouteResponse } from '@darbak/core/api/route';
 import type { Place } from '@darbak/core/api/search';
-import { areConnected, CITIES, findNearestCity } from '@darbak/core/cities';
+import { areConnected, CITIES, findCity, findNearestCity, type CityId } from '@darbak/core/cities';
 import { createPinnedPlace, getRoutingPoint } from '@darbak/core/places';
 import { MINUTE_MS } from '@darbak/core/time';
 import { useQuery } from '@tanstack/react-query';
+import { compact, isEqual } from 'es-toolkit';
 import { useIsFocused } from 'expo-router';
-import { useTranslation } from 'react-i18next';
+import { t } from '@/i18n';
 import { getTravelHeadingDeg } from '@/lib/location-fix';
 import { toRequestStop } from '@/lib/route/planned-stop';
+import type { TripOrigin } from '@/lib/route/previewed-trip';
 import type { TripDraft } from '@/lib/route/trip-draft';
+import { listWaypoints } from '@/lib/route/waypoints';
 import { getErrorCode } from '@/services/api-client';
 import { useDevice } from '@/store/device/use-device';
+import { planTrip, STOP_PROBLEMS, type TripPlan } from '@/store/route/plan-trip';
 import { useSettledPosition } from '../device/use-settled-position';
 import { useServices } from '../use-services';
 
-const TRIP_ERRORS = ['outside_cities', 'unconnected_cities', 'no_road_nearby', 'already_there'] as const;
+const TRIP_ERRORS = [...STOP_PROBLEMS, 'already_there', 'trip_too_long'] as const;
 
-export interface TripOrigin {
-  place: Place;
-  isCurrentPosition: boolean;
-  headingDeg?: number;
+export type PendingPlan =
+  | { status: 'loading' }
+  | { status: 'offline' }
+  | { status: 'unconnected'; originCity: CityId | null; destinationCity: CityId }
+  | { status: 'failed'; reason: (typeof TRIP_ERRORS)[number] | 'unreachable'; retryRequest: () => void };
+
+export interface FoundPlan extends TripPlan {
+  status: 'found';
+  isOutdated: boolean;
+  /** True while the routes on screen are still those of the previous time of departure or arrival. */
+  isRetiming: boolean;
 }
 
-export type RoutePlan =
-  | { status: 'loading' | 'offline' }
-  | { status: 'failed'; reason: (typeof TRIP_ERRORS)[number] | 'unreachable'; retryRequest: () => void }
-  | ({ status: 'found'; isOutdated: boolean } & RouteResponse);
+export type RoutePlan = PendingPlan | FoundPlan;
 
-/** Without a position from which the destination can be reached, the trip starts at the centre of its city. */
+export function createCityCentre(cityId: CityId): Place {
+  const { centre, name } = CITIES[cityId];
+  return createPinnedPlace(centre, t('common.cityCentre', { city: name }));
+}
+
+/** While the user's position is unknown, the trip starts at the centre of its city. */
 export function useTripOrigin({ origin, destination }: TripDraft): TripOrigin {
-  const { t } = useTranslation();
   const position = useSettledPosition();
-  if (origin) return { place: origin, isCurrentPosition: false };
-
-  const city = CITIES[findNearestCity(destination)];
-  if (position && areConnected(position, city.centre)) {
-    const place = createPinnedPlace(position, t('common.currentLocation'));
-    return { place, isCurrentPosition: true, headingDeg: getTravelHeadingDeg(position) };
+  if (origin || !position) {
+    return { place: origin ?? createCityCentre(findNearestCity(destination)), isCurrentPosition: false };
   }
   return {
-    place: createPinnedPlace(city.centre, t('common.cityCentre', { city: city.name })),
-    isCurrentPosition: false,
+    place: createPinnedPlace(position, t('common.currentLocation')),
+    isCurrentPosition: true,
+    headingDeg: getTravelHeadingDeg(position),
+    speedMps: position.speedMps ?? undefined,
   };
 }
 
-export function useRoutePlan(draft: TripDraft, { place, headingDeg }: TripOrigin): RoutePlan {
+/** Returns the trip's city when no roads lead there from `origin`. A round needs only one stop that they lead to. */
+function findUnconnectedCity(draft: TripDraft, origin: Place): CityId | undefined {
+  const places = draft.finalStop ? listWaypoints(draft).map(({ place }) => place) : [draft.destination];
+  return places.some((place) => areConnected(origin, place)) ? undefined : compact(places.map(findCity)).at(0);
+}
+
+export function useRoutePlan(draft: TripDraft, { place, headingDeg, speedMps }: TripOrigin): RoutePlan {
   const { api } = useServices();
   const isOnline = useDevice((state) => state.isOnline);
-  const request: RouteRequest = {
-    origin: getRoutingPoint(place),
-    destination: getRoutingPoint(draft.destination),
-    stops: draft.stops?.map(toRequestStop),
-    headingDeg,
-    preferredPolyline: draft.preferredPolyline,
-  };
+  const isFocused = useIsFocused();
+  const destinationCity = findUnconnectedCity(draft, place);
+  const { timing, preferredPolyline } = draft;
+  const points = { waypoints: listWaypoints(draft).map(toRequestStop), endsAtStop: draft.finalStop !== undefined };
+  const query = { ...points, origin: getRoutingPoint(place), headingDeg, speedMps, timing, preferredPolyline };
+  const tripKey = [draft.origin, points, preferredPolyline];
   const { data, error, isFetching, refetch } = useQuery({
-    queryKey: ['route', draft, request],
-    queryFn: ({ signal }) => api.call(routeEndpoint, request, { signal }),
-    // The routes stay on screen while the car moves, but never once the trip has changed.
-    placeholderData: (previous, previousQuery) => (previousQuery?.queryKey[1] === draft ? previous : undefined),
-    enabled: useIsFocused(),
+    queryKey: ['route', tripKey, query],
+    queryFn: async ({ signal }) => ({ plan: await planTrip(api, query, signal), timing }),
+    // The routes stay on screen while the car moves or the time changes, but never once the places have changed.
+    placeholderData: (previous, previousQuery) => (isEqual(previousQuery?.queryKey[1], tripKey) ? previous : undefined),
+    enabled: isFocused && !destinationCity,
     staleTime: MINUTE_MS,
     refetchInterval: MINUTE_MS,
     gcTime: 0,
   });
 
-  if (data) return { status: 'found', ...data, isOutdated: !isOnline || error !== null };
+  if (destinationCity) return { status: 'unconnected', originCity: findCity(place), destinationCity };
+  const isRetiming = !isEqual(data?.timing, timing);
+  if (data && (isOnline || !isRetiming)) {
+    return { status: 'found', ...data.plan, isOutdated: !isOnline || error !== null, isRetiming };
+  }
   if (!isOnline) return { status: 'offline' };
   if (!error || isFetching) return { status: 'loading' };
   const reason = TRIP_ERRORS.find((code) => code === getErrorCode(error)) ?? 'unreachable';

@@ -1,7 +1,10 @@
-import type { Stop } from '@darbak/core/api/route';
+import { MAX_STAY_S, type Stop } from '@darbak/core/api/route';
 import { placeSchema, type Place } from '@darbak/core/api/search';
-import { getRoutingPoint } from '@darbak/core/places';
+import { getRoutingPoint, isPinnedPlace } from '@darbak/core/places';
+import { isolateBidi, toPlainLine, toWesternDigits } from '@darbak/core/text';
 import { z } from 'zod';
+
+export const MAX_STAY_MINUTES = MAX_STAY_S / 60;
 
 export const stopDetailsSchema = z.object({
   /** The user's own text, or ''. */
@@ -20,4 +23,15 @@ export function createStop(place: Place, details?: Partial<StopDetails>): Planne
 
 export function toRequestStop({ place, stayMinutes }: PlannedStop): Stop {
   return { ...getRoutingPoint(place), stayS: stayMinutes * 60 };
+}
+
+/** Reads whole minutes in any digit system. Empty text is no stay, and anything else is null. */
+export function parseStayMinutes(text: string): number | null {
+  const digits = toWesternDigits(toPlainLine(text));
+  return /^\d*$/.test(digits) && Number(digits) <= MAX_STAY_MINUTES ? Number(digits) : null;
+}
+
+/** A pasted location is known by its note, such as a customer's name, better than by its address. */
+export function joinStopNames(stops: PlannedStop[]): string {
+  return stops.map(({ place, note }) => isolateBidi(isPinnedPlace(place) && note ? note : place.name)).join('، ');
 }

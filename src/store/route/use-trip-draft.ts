@@ -1,15 +1,81 @@
+import { MAX_STOP_COUNT } from '@darbak/core/api/route';
+import type { Place } from '@darbak/core/api/search';
 import { create } from 'zustand';
-import type { TripDraft } from '@/lib/route/trip-draft';
+import { createStop } from '@/lib/route/planned-stop';
+import type { TripOrigin } from '@/lib/route/previewed-trip';
+import type { TripDraft, TripTiming } from '@/lib/route/trip-draft';
+import { startFromPosition, swapEnds } from '@/lib/route/trip-ends';
+import { countStops, listWaypoints, toWaypointFields, type WaypointFields } from '@/lib/route/waypoints';
+import { useDevice } from '../device/use-device';
+import { createRoundId, deleteRound, saveRound } from './use-saved-rounds';
 
-export const useTripDraft = create<{ draft: TripDraft | null }>(() => ({ draft: null }));
-
-export function setTripDraft(draft: TripDraft): void {
-  useTripDraft.setState({ draft });
+interface TripDraftState {
+  draft: TripDraft | null;
+  /** The route that the user picked. It is a path and not an index, because a refresh can reorder the routes. */
+  chosenPolyline: string | null;
+  /** The outcome of the best order, until the next edit. */
+  reordering: { savingS: number; previous: WaypointFields } | null;
 }
 
-/** A known path belongs to the old ends, so it is dropped. */
+const INITIAL_STATE: TripDraftState = { draft: null, chosenPolyline: null, reordering: null };
+
+export const useTripDraft = create<TripDraftState>(() => INITIAL_STATE);
+
+export function setTripDraft(draft: TripDraft): void {
+  useTripDraft.setState({ ...INITIAL_STATE, draft });
+}
+
+export function requireDraft(): TripDraft {
+  const { draft } = useTripDraft.getState();
+  if (!draft) throw new Error('The trip draft was edited before setTripDraft');
+  return draft;
+}
+
+/** Saves a draft that has stops, and returns it with its `roundId`. A round whose stops are gone is deleted. */
+export function syncSavedRound(draft: TripDraft): TripDraft {
+  if (countStops(draft) === 0 && !draft.extraStops?.length) {
+    if (draft.roundId !== undefined) deleteRound(draft.roundId);
+    return draft;
+  }
+  const round = { ...draft, roundId: draft.roundId ?? createRoundId() };
+  saveRound(round);
+  return round;
+}
+
+/** For an edit after which the known path and the chosen route still apply. */
+export function amendTrip(changes: Partial<TripDraft>): void {
+  useTripDraft.setState({ draft: syncSavedRound({ ...requireDraft(), ...changes }), reordering: null });
+}
+
+/** For an edit that makes it another trip, to which neither the known path nor the chosen route belongs. */
+export function replanTrip(changes: Partial<TripDraft>): void {
+  amendTrip({ preferredPolyline: undefined, ...changes });
+  useTripDraft.setState({ chosenPolyline: null });
+}
+
+export function chooseRoute(chosenPolyline: string): void {
+  useTripDraft.setState({ chosenPolyline });
+}
+
+export function setTripTiming(timing: TripTiming | undefined): void {
+  useTripDraft.setState({ draft: { ...requireDraft(), timing } });
+}
+
 export function changeTripEnds(ends: Partial<Pick<TripDraft, 'origin' | 'destination'>>): void {
-  useTripDraft.setState(({ draft }) => ({
-    draft: draft && { ...draft, preferredPolyline: undefined, ...ends },
-  }));
+  replanTrip(ends);
+}
+
+/** A round keeps its last stop, and continues from there to `destination`. */
+export function endTripAt(destination: Place): void {
+  const stops = listWaypoints(requireDraft()).filter(({ isStop }) => isStop);
+  replanTrip(toWaypointFields([...stops.slice(0, MAX_STOP_COUNT), { ...createStop(destination), isStop: false }]));
+}
+
+export function swapTripEnds(origin: TripOrigin): void {
+  replanTrip(swapEnds(requireDraft(), origin));
+}
+
+/** A saved path is kept, because the user can join it. */
+export function planFromPosition(): void {
+  replanTrip(startFromPosition(requireDraft(), useDevice.getState().position));
 }

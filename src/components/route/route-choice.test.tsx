@@ -1,0 +1,74 @@
+import { CITIES } from '@darbak/core/cities';
+import { fromPosition } from '@darbak/core/geo';
+import { createPath, getPointAt, projectOntoPath } from '@darbak/core/path';
+import { createPinnedPlace } from '@darbak/core/places';
+import { decodePolyline } from '@darbak/core/polyline';
+import { screen } from 'expo-router/testing-library';
+import { useNavigation } from '@/store/navigation/use-navigation';
+import { HOME, WORK } from '@dev/simulators/commute';
+import { getSourceProps, installAsGuest, pressControl, pressFeature } from '@test/support/render-app';
+import { getLastTripRequest, renderPreview } from '@test/support/route-preview';
+import { movePhone } from '@test/support/search-screen';
+import type { TestServices } from '@test/support/test-services';
+
+const SWAP_BUTTON = 'تبديل نقطة الانطلاق والوجهة';
+
+let services: TestServices;
+beforeEach(() => void (services = installAsGuest()));
+
+function getDrawnPath() {
+  return createPath(getSourceProps('route').shape.geometry.coordinates.map(fromPosition));
+}
+
+it('starts on the chosen alternative after the car has moved', async () => {
+  await renderPreview(services);
+  await pressFeature('alternatives');
+  const chosenPath = getDrawnPath();
+  await movePhone(services, getPointAt(chosenPath, 300));
+  await pressControl('ابدأ');
+  const points = decodePolyline(useNavigation.getState().trip!.route.polyline);
+  expect(Math.max(...points.map((point) => projectOntoPath(chosenPath, point).distanceM))).toBeLessThan(30);
+});
+
+describe('a destination in an unconnected city', () => {
+  beforeEach(async () => {
+    services.location.setPosition(CITIES.mecca.centre);
+    await renderPreview(services, { destination: createPinnedPlace({ lat: 24.4393, lng: 39.6173 }, 'مسجد قباء') });
+  });
+
+  it('names the two cities', () => {
+    expect(screen.getByText('لا يتوفر مسار من مكة المكرمة إلى المدينة المنورة')).toBeOnTheScreen();
+  });
+
+  it('shows no arrival time', () => {
+    expect(screen.queryByText(/الوصول \d/)).toBeNull();
+  });
+
+  it("is previewed from its city's centre on request", async () => {
+    await pressControl('اعرضه من وسط المدينة المنورة');
+    expect(getLastTripRequest(services).origin).toEqual(CITIES.medina.centre);
+  });
+});
+
+describe('planning from the current position', () => {
+  it('selects the fastest route after a changed origin', async () => {
+    await renderPreview(services, { origin: createPinnedPlace({ lat: 24.78, lng: 46.62 }) });
+    await pressControl('من موقعي');
+    expect(screen.getByRole('radio', { name: /^الأسرع/ })).toBeChecked();
+  });
+
+  it('restores the destination after a swap', async () => {
+    await renderPreview(services);
+    await pressControl(SWAP_BUTTON);
+    await pressControl('من موقعي');
+    expect(getLastTripRequest(services)).toMatchObject({ origin: HOME, destination: WORK });
+  });
+
+  it('restores the destination after a swap in a car that has moved since', async () => {
+    await renderPreview(services);
+    await pressControl(SWAP_BUTTON);
+    await movePhone(services, { lat: 24.78, lng: 46.74 });
+    await pressControl('من موقعي');
+    expect(getLastTripRequest(services).destination).toEqual(WORK);
+  });
+});

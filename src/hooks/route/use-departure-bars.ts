@@ -1,0 +1,41 @@
+import { routeEndpoint, type ForecastEntry, type RouteRequest } from '@darbak/core/api/route';
+import { MINUTE_MS, toIsoString } from '@darbak/core/time';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { getChartPage, ROUND_BAR_COUNT } from '@/lib/route/departure-chart';
+import { useServices } from '../use-services';
+import type { FoundPreview } from './use-route-preview';
+
+export interface DepartureBar extends ForecastEntry {
+  isNow: boolean;
+}
+
+const STALE_AFTER_MS = 5 * MINUTE_MS;
+
+function usePathForecast(request: RouteRequest, enabled: boolean): UseQueryResult<ForecastEntry[]> {
+  const { api } = useServices();
+  return useQuery({
+    queryKey: ['forecast', request],
+    async queryFn({ signal }) {
+      const { routes, preferredIndex } = await api.call(routeEndpoint, request, { signal });
+      return routes[preferredIndex ?? 0].forecast;
+    },
+    enabled,
+    staleTime: STALE_AFTER_MS,
+    refetchInterval: STALE_AFTER_MS,
+  });
+}
+
+/** A route's own forecast counts half hours from its departure, so the round times take a request of their own. */
+export function useDepartureBars({ plan, trip, nowMs }: FoundPreview): DepartureBar[] | 'loading' | 'failed' {
+  const { startMs, includesNow } = getChartPage(trip.departAtMs, nowMs);
+  const { departAt, arriveBy, ...places } = plan.request;
+  const request = { ...places, preferredPolyline: trip.route.polyline };
+  const isPlannedForNow = !departAt && !arriveBy;
+  const roundQuery = usePathForecast({ ...request, departAt: toIsoString(startMs) }, true);
+  const nowQuery = usePathForecast(request, includesNow && !isPlannedForNow);
+
+  if (!roundQuery.data) return roundQuery.isFetching ? 'loading' : 'failed';
+  const roundBars = roundQuery.data.slice(0, ROUND_BAR_COUNT).map((entry) => ({ ...entry, isNow: false }));
+  const nowEntry = isPlannedForNow ? trip.route.forecast[0] : nowQuery.data?.[0];
+  return includesNow && nowEntry ? [{ ...nowEntry, isNow: true }, ...roundBars] : roundBars;
+}

@@ -1,0 +1,84 @@
+import type { Route } from '@darbak/core/api/route';
+import { applyAddress, isUnnamedPin } from '@darbak/core/places';
+import { useQueries } from '@tanstack/react-query';
+import { range, uniqBy } from 'es-toolkit';
+import type { PreviewedTrip, TripOrigin } from '@/lib/route/previewed-trip';
+import type { TripDraft } from '@/lib/route/trip-draft';
+import { getTripTimes } from '@/lib/route/trip-times';
+import { listWaypoints, toWaypointFields, type Waypoint } from '@/lib/route/waypoints';
+import { fitCorrection, listDurationRatios, type Correction } from '@/lib/smart-alerts/correction';
+import { listSmartAlertTrips } from '@/lib/smart-alerts/patterns';
+import { useTripDraft } from '@/store/route/use-trip-draft';
+import { getAddressQuery } from '@/store/search/address-query';
+import { useScheduledAlerts, useSmartAlerts } from '@/store/smart-alerts/use-smart-alerts';
+import { useServerNowMs } from '../device/use-now';
+import { useServices } from '../use-services';
+import { useRoutePlan, useTripOrigin, type FoundPlan, type PendingPlan } from './use-route-plan';
+
+interface PreviewBase {
+  draft: TripDraft;
+  origin: TripOrigin;
+  /** Those of `draft`, with each pin named by its address. */
+  waypoints: Waypoint[];
+  problems: FoundPlan['problems'];
+  /** The index in `waypoints` of the end of each leg. It skips those that have a problem. */
+  waypointIndexes: number[];
+  nowMs: number;
+}
+
+export interface FoundPreview extends PreviewBase {
+  plan: FoundPlan;
+  trip: PreviewedTrip;
+  /** True when the route that the user picked no longer fits the roads. */
+  isChoiceLost: boolean;
+}
+
+export type RoutePreview = FoundPreview | (PreviewBase & { plan: PendingPlan; trip: null });
+
+function useNamedWaypoints(draft: TripDraft): Waypoint[] {
+  const { api } = useServices();
+  const waypoints = listWaypoints(draft);
+  const pins = uniqBy(waypoints.map(({ place }) => place).filter(isUnnamedPin), ({ providerId }) => providerId);
+  const addresses = useQueries({
+    queries: pins.map((pin) => getAddressQuery(api, pin)),
+    combine: (results) => results.map(({ data }) => data),
+  });
+  return waypoints.map((waypoint) => {
+    const address = addresses[pins.findIndex(({ providerId }) => providerId === waypoint.place.providerId)];
+    return address ? { ...waypoint, place: applyAddress(waypoint.place, address) } : waypoint;
+  });
+}
+
+function useDriverCorrection(): Correction | null {
+  const history = useSmartAlerts();
+  const estimates = useScheduledAlerts((state) => state.estimates);
+  return fitCorrection(listSmartAlertTrips(history).flatMap((trip) => listDurationRatios(trip, estimates)));
+}
+
+function findChosenRoute({ routes, followed }: FoundPlan, chosenPolyline: string | null): Route | undefined {
+  if (followed?.chosenPolyline === chosenPolyline) return routes[followed.index];
+  return routes.find(({ polyline }) => polyline === chosenPolyline);
+}
+
+export function useRoutePreview(draft: TripDraft): RoutePreview {
+  const origin = useTripOrigin(draft);
+  const plan = useRoutePlan(draft, origin);
+  const waypoints = useNamedWaypoints(draft);
+  const chosenPolyline = useTripDraft((state) => state.chosenPolyline);
+  const correction = useDriverCorrection();
+  const nowMs = useServerNowMs();
+  const problems = plan.status === 'found' ? plan.problems : {};
+  const waypointIndexes = range(waypoints.length).filter((index) => !problems[index]);
+  const base = { draft, origin, waypoints, problems, waypointIndexes, nowMs };
+  if (plan.status !== 'found') return { ...base, plan, trip: null };
+
+  const chosenRoute = findChosenRoute(plan, chosenPolyline);
+  const route = chosenRoute ?? plan.routes[draft.selectsRecommended ? 0 : (plan.preferredIndex ?? 0)];
+  const trip: PreviewedTrip = {
+    route,
+    origin,
+    ...toWaypointFields(waypointIndexes.map((index) => waypoints[index])),
+    ...getTripTimes(route, draft.timing, nowMs, correction),
+  };
+  return { ...base, plan, trip, waypointIndexes, isChoiceLost: chosenPolyline !== null && !chosenRoute };
+}

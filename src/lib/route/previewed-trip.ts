@@ -1,0 +1,21 @@
+import type { Route } from '@darbak/core/api/route';
+import type { Place } from '@darbak/core/api/search';
+import type { PlannedStop, StopDetails } from './planned-stop';
+import type { TripTimes } from './trip-times';
+
+export interface TripOrigin {
+  place: Place;
+  isCurrentPosition: boolean;
+  headingDeg?: number;
+  speedMps?: number;
+}
+
+/** A draft with its selected route. It leaves out the stops that cannot be reached. */
+export interface PreviewedTrip extends TripTimes {
+  route: Route;
+  origin: TripOrigin;
+  /** `stops[index]` is the end of `route.legs[index]`. */
+  stops: PlannedStop[];
+  destination: Place;
+  finalStop?: StopDetails;
+}

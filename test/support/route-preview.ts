@@ -1,0 +1,17 @@
+import { createPinnedPlace } from '@darbak/core/places';
+import type { TripDraft } from '@/lib/route/trip-draft';
+import { setTripDraft } from '@/store/route/use-trip-draft';
+import { WORK } from '@dev/simulators/commute';
+import { renderApp } from './render-app';
+import type { TestServices } from './test-services';
+
+/** Opens Route Preview from the user's position to `WORK`, unless `draft` says otherwise. */
+export function renderPreview(services: TestServices, draft?: Partial<TripDraft>) {
+  setTripDraft({ origin: null, destination: createPinnedPlace(WORK), ...draft });
+  return renderApp(services, '/route');
+}
+
+/** Returns the latest request for the previewed trip, leaving out those of the departure chart. */
+export function getLastTripRequest({ api }: TestServices) {
+  return api.listRequests('route').findLast(({ departAt, preferredPolyline }) => !departAt || !preferredPolyline);
+}

@@ -2,7 +2,7 @@ import 'maplibre-gl/dist/maplibre-gl.css';
 import type { MapService } from '@/services/map';
 import { setWorkerUrl } from 'maplibre-gl';
 import { PREVIEW_SERVER_URL } from './addresses';
-import { LABEL_LAYER_ID } from './map/basemap-style';
+import { FONT_NAME, LABEL_LAYER_ID } from './map/basemap-style';
 import { Camera } from './map/camera';
 import { LineLayer, SymbolLayer } from './map/layers';
 import { MapView } from './map/map-view';
@@ -12,5 +12,6 @@ import { Images, ShapeSource } from './map/sources';
 export function createFakeMap(): MapService {
   setWorkerUrl(`${PREVIEW_SERVER_URL}/maplibre/maplibre-gl-worker.mjs`);
   const styleUrls = { light: 'light', dark: 'dark' };
-  return { MapView, Camera, ShapeSource, LineLayer, SymbolLayer, Images, styleUrls, labelLayerId: LABEL_LAYER_ID };
+  const styleNames = { styleUrls, labelLayerId: LABEL_LAYER_ID, textFont: [FONT_NAME] };
+  return { MapView, Camera, ShapeSource, LineLayer, SymbolLayer, Images, ...styleNames };
 }

@@ -34,6 +34,11 @@ function drawDisc(centre: number, radius: number, fill: string, stroke: string):
   return `<circle cx="${centre}" cy="${centre}" r="${radius}" fill="${fill}" stroke="${stroke}" stroke-width="3.5" filter="url(#shadow)"/>`;
 }
 
+function drawLabel(fill: string, stroke: string): Buffer {
+  const outline = `<rect x="4" y="4" width="44" height="24" rx="12" fill="${fill}" stroke="${stroke}" stroke-width="1.5" filter="url(#shadow)"/>`;
+  return createSvg(52, 32, outline);
+}
+
 const POSITION_DOT = `<circle cx="36" cy="36" r="19" fill="${ACCENT}" opacity="0.2"/>${drawDisc(36, 9, ACCENT, '#fff')}`;
 
 const APP_IMAGES = {
@@ -51,6 +56,9 @@ const MAP_IMAGES = {
   destination: drawPin(ACCENT, 'circle-dot'),
   result: createSvg(28, 28, `${drawDisc(14, 9, ACCENT, '#fff')}<circle cx="14" cy="14" r="2.5" fill="#fff"/>`),
   origin: createSvg(24, 24, drawDisc(12, 6.5, '#fff', ACCENT)),
+  stop: createSvg(34, 34, `${drawDisc(17, 11, '#fff', '#fff')}<circle cx="17" cy="17" r="11" fill="${ACCENT}"/>`),
+  label: drawLabel('#fff', ACCENT),
+  'label-selected': drawLabel(ACCENT, '#fff'),
   position: createSvg(72, 72, POSITION_DOT),
   heading: createSvg(
     72,

@@ -7,7 +7,7 @@ const PALETTES = {
   light: { land: '#ECEBE8', sea: '#C5D8E8', street: '#FFFFFF', label: '#6B6A78', district: '#55546A' },
   dark: { land: '#15151C', sea: '#0C1A2A', street: '#2E2E3B', label: '#9695A8', district: '#B9B8CC' },
 };
-const FONT_NAME = 'IBM Plex Sans Arabic';
+export const FONT_NAME = 'IBM Plex Sans Arabic';
 
 function getStreetWidth(width: number): ExpressionSpecification {
   return ['*', width, ['step', ['get', 'rank'], 1.8, 2, 1.5, 4, 1.1, 5, 0.6, 6, 0.35]];

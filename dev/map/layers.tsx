@@ -8,7 +8,7 @@ import { mountedMaps } from './map-view';
 
 type LayerProps = Omit<ComponentProps<MapService['LineLayer']>, 'style'> & { style?: object };
 
-const PAINT_PROPERTY = /^(line-(?!cap|join)|icon-opacity)/;
+const PAINT_PROPERTY = /^(line-(?!cap|join)|icon-opacity|text-color)/;
 
 function setStyleProperty(map: MapLibreMap, layerId: string, name: string, value: unknown): void {
   if (PAINT_PROPERTY.test(name)) map.setPaintProperty(layerId, name as never, value as never);

@@ -31,4 +31,6 @@ export interface MapService {
   styleUrls: { light: string; dark: string };
   /** The lowest label layer of both styles. Lines go below it, so that names stay readable. */
   labelLayerId: string;
+  /** A font stack that both styles can load, with Arabic letters. */
+  textFont: string[];
 }

@@ -10,6 +10,7 @@ import { useMapPreferences } from './map/use-map-preferences';
 import { useSavedTrip } from './navigation/use-navigation';
 import { useReportQueue } from './reports/use-report-queue';
 import { useReports } from './reports/use-reports';
+import { useSavedRounds } from './route/use-saved-rounds';
 import { useRecentPlaces } from './search/use-recent-places';
 import { updatePreferences, usePreferences } from './settings/use-preferences';
 import { useScheduledAlerts, useSmartAlerts, useVisitTracker } from './smart-alerts/use-smart-alerts';
@@ -23,6 +24,7 @@ const USER_DATA_STORES: Persistence[] = [
   useReportQueue,
   useSession,
   useSavedTrip,
+  useSavedRounds,
   useMapPreferences,
 ];
 const CACHE_STORES: Persistence[] = [useReports];

@@ -8,6 +8,7 @@ import type { SearchForm } from '@/hooks/search/use-search-form';
 import type { SearchOutcome } from '@/hooks/search/use-search-outcome';
 import { useColors } from '@/hooks/ui/use-colors';
 import { TypedRoleInvitation } from '../commute/search-shortcuts';
+import { StopsOffer } from '../route/stops-offer';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
@@ -62,13 +63,14 @@ export function SearchStatus({ outcome }: { outcome: SearchOutcome }): ReactNode
   return <EmptyState icon={SearchX} title={t('search.noResultsTitle')} body={t('search.noResultsBody')} />;
 }
 
-/** The start of the list: that the results are approximate, and another city that the text names. */
+/** The start of the list: an offer of stops, that the results are approximate, and another city that the text names. */
 export function SearchNotices({ form, outcome }: { form: SearchForm; outcome: SearchOutcome }): ReactNode {
   const { t } = useTranslation();
   const { isApproximate, suggestedCity } = outcome.search.response ?? {};
   return (
     <>
       <TypedRoleInvitation text={form.text} />
+      {outcome.input.type === 'locations' && <StopsOffer message={outcome.input.message} />}
       {isApproximate && (
         <View marginBottom={8}>
           <Banner message={t('search.approximate')} />

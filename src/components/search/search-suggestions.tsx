@@ -11,6 +11,7 @@ import { useDevice } from '@/store/device/use-device';
 import { useFavourites } from '@/store/favourites/use-favourites';
 import { clearRecentPlaces, useRecentPlaces } from '@/store/search/use-recent-places';
 import { SearchShortcuts } from '../commute/search-shortcuts';
+import { SavedRounds } from '../route/saved-rounds';
 import { Banner } from '../ui/banner';
 import { EmptyState } from '../ui/empty-state';
 import { Search, WifiOff } from '../ui/icons';
@@ -77,6 +78,7 @@ export function SearchSuggestions({ form, onSelect, onSelectPosition }: SearchSu
       {!isOnline && <Banner icon={WifiOff} message={t('search.offline.body')} />}
       <SearchShortcuts onSelect={onSelect} />
       {position && onSelectPosition && <PositionRow settledPosition={position} onSelect={onSelectPosition} />}
+      <SavedRounds />
       {sections.flatMap(({ places, ...heading }) => [
         <SectionTitle key={heading.title} {...heading} />,
         ...places.map((place) => (

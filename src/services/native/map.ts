@@ -22,5 +22,6 @@ export function createMapService(accessToken: string): MapService {
     Images,
     styleUrls: { light: 'mapbox://styles/mapbox/light-v11', dark: 'mapbox://styles/mapbox/dark-v11' },
     labelLayerId: 'road-label-simple',
+    textFont: ['DIN Pro Bold', 'Arial Unicode MS Bold'],
   };
 }

@@ -4,7 +4,7 @@ import type { CommuteRole } from '@/lib/commute/commute-places';
 
 /** Another screen's request for Search to return a place. */
 export interface PlaceRequest {
-  role: 'origin' | 'destination';
+  role: 'origin' | 'stop' | 'destination';
   /** Set when the place becomes Home or Work. */
   commuteRole?: CommuteRole;
   onSelect: (place: Place) => void;

@@ -8,8 +8,8 @@ import { instructionSchema } from './instructions';
 export const MAX_FAVOURITE_ROUTES = 20;
 /** Another route is offered in place of the driver's own only when it saves this much. */
 export const MIN_DETOUR_SAVING_S = 300;
-const MAX_STOP_COUNT = 20;
-const MAX_STAY_S = 12 * 3600;
+export const MAX_STOP_COUNT = 20;
+export const MAX_STAY_S = 12 * 3600;
 
 /** Where a main road and its service road run side by side in one direction, each is one carriageway. */
 const carriagewaySchema = z.enum(['main', 'service']);

@@ -1,5 +1,6 @@
 import type { Route } from '@darbak/core/api/route';
-import { floorToMinute, SECOND_MS } from '@darbak/core/time';
+import { toWholeMinutes } from '@darbak/core/duration-text';
+import { floorToMinute, MINUTE_MS, SECOND_MS } from '@darbak/core/time';
 import { sumBy } from 'es-toolkit';
 import { predictDuration, type Correction } from '../smart-alerts/correction';
 import type { TripTiming } from './trip-draft';
@@ -33,15 +34,16 @@ export function getTotalDurationS(route: TimedRoute): number {
   return route.durationS + getTotalStayS(route);
 }
 
+/** Adds whole minutes, so that each time agrees with the duration that is shown beside it. */
 function getTimesFrom({ legs }: TimedRoute, departAtMs: number, durationRatio = 1): TripTimes {
   const arrivalTimesMs: number[] = [];
-  let timeMs = departAtMs;
+  let elapsedS = 0;
   for (const { durationS, stayS = 0 } of legs) {
-    timeMs += durationS * durationRatio * SECOND_MS;
-    arrivalTimesMs.push(timeMs);
-    timeMs += stayS * SECOND_MS;
+    elapsedS += durationS * durationRatio;
+    arrivalTimesMs.push(departAtMs + toWholeMinutes(elapsedS) * MINUTE_MS);
+    elapsedS += stayS;
   }
-  return { departAtMs, arrivalTimesMs, arriveAtMs: timeMs, outlook: null };
+  return { departAtMs, arrivalTimesMs, arriveAtMs: arrivalTimesMs[legs.length - 1], outlook: null };
 }
 
 /** Uses the margin of a reminder, so that the screen and the notification give the same time to leave. */

@@ -53,7 +53,7 @@ function StartActions({ trip, isStale, children }: ActionsProps): ReactNode {
             icon={Navigation}
             label={t('route.start')}
             disabled={blocker !== null || isStale}
-            onPress={() => openNavigation(services, trip.route, trip.destination)}
+            onPress={() => openNavigation(services, trip.route, trip.destination, trip)}
           />
         )}
         {children}

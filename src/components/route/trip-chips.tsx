@@ -5,6 +5,7 @@ import { requestStop } from '@/hooks/route/request-stop';
 import type { RoutePreview } from '@/hooks/route/use-route-preview';
 import { countStops } from '@/lib/route/waypoints';
 import { PAGE_PADDING } from '@/tamagui.config';
+import { ShareArrivalChip } from '../navigation/share-arrival';
 import { Chip, ChipRow } from '../ui/chip';
 import { Plus } from '../ui/icons';
 import { BestOrderChip } from './best-order-chip';
@@ -29,6 +30,7 @@ export function TripChips({ preview, onToggleStops }: { preview: RoutePreview; o
         </>
       )}
       <Chip tone="neutral" icon={Plus} label={t('route.stops.add')} onPress={requestStop} />
+      {preview.trip && <ShareArrivalChip {...preview.trip} />}
     </ChipRow>
   );
 }

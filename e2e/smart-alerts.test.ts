@@ -15,7 +15,7 @@ test('a generated week leads to one smart alert with a faster alternative', asyn
   const usualRoute = await page.evaluate(() => window.preview!.loadGeneratedWeek());
   await expect(phone.getButton(/^البيت \d زيارات/)).toBeVisible();
   await expect(phone.getButton(/^العمل \d زيارات/)).toBeVisible();
-  await expect(phone.getText(/^في الطريق: توقف معتاد/)).toBeVisible();
+  await expect(phone.getText(/^في الطريق: المدرسة/)).toBeVisible();
   await expect(phone.getButton(/اليوم 7:15 ص من البيت إلى العمل من \d+ إلى \d+ دقيقة/)).toBeVisible();
 
   await advanceTime(page, 165 * MINUTE_MS);

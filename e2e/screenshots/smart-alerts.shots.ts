@@ -23,11 +23,12 @@ test('smart alerts', async ({ page, phone, captureScreen }) => {
   await phone.tapButton('خيارات من البيت إلى العمل');
   await captureScreen('smart-alerts-menu');
   await phone.tapButton('تعديل الوقت والأيام');
+  await captureScreen('smart-alerts-schedule');
   await phone.tapButton('أصل قبل');
   await phone.tapButton('وقت الوصول: تأخير ساعة');
   await page.getByRole('switch', { name: 'وقت مختلف لكل يوم' }).click();
+  await captureScreen('smart-alerts-weekday-times');
   await phone.tapButton('الأحد: تأخير ساعة');
-  await captureScreen('smart-alerts-schedule');
   await phone.tapButton('حفظ');
   await phone.getText('خروجك القادم').scrollIntoViewIfNeeded();
   await captureScreen('smart-alerts-arrive-by');

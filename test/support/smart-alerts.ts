@@ -1,3 +1,4 @@
+import type { Route } from '@darbak/core/api/route';
 import { createPinnedPlace } from '@darbak/core/places';
 import { getLocalDay, getTimeMs, HOUR_MS } from '@darbak/core/time';
 import { createEstimateRequest } from '@/lib/smart-alerts/estimates';
@@ -10,6 +11,7 @@ import { HOME, listWorkdays, planRoundTrips, simulateTrips, WORK, type PlannedTr
 import { NIGHT_MS } from '@dev/times';
 import { planRoutes } from '@functions/routing/plan-routes';
 import { createRegionState } from '@functions/routing/region-state';
+import { createJam } from './fixtures';
 import { sampleDataset } from './sample-dataset';
 import { grantPermissions, installApp, type TestServices } from './test-services';
 
@@ -54,6 +56,12 @@ export function planUsualRoute(departAtMs: number) {
   const request = createEstimateRequest(listMorningTrips()[0], departAtMs);
   const { routes, preferredIndex } = planRoutes(createRegionState(sampleDataset, 'riyadh', departAtMs), request);
   return routes[preferredIndex ?? 0];
+}
+
+/** Gives the server a jam on `route` that was measured now, and so fades from its forecasts. */
+export function measureJam({ api }: TestServices, route: Route) {
+  api.observations = createJam(route);
+  for (const liveSpeed of api.observations.liveSpeedsBySegment.values()) liveSpeed.corroboratedAtMs = Date.now();
 }
 
 export async function wakeAppAt(services: TestServices, timeMs: number) {

@@ -19,20 +19,28 @@ import { Card, Row } from '../ui/layout';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
 
+function DurationDetails({ departure, isOverdue }: { departure: UpcomingDeparture; isOverdue: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const { arriveByMs, estimate, correction } = departure;
+  if (!estimate) return <Text color="$onBanner">{t('smartAlerts.estimatePending')}</Text>;
+  const sources = joinFacts(formatSource(estimate), correction && t('smartAlerts.personalSource'));
+  return (
+    <>
+      <Text variant="label" color="$onBanner">{formatTripDuration(departure)}</Text>
+      {arriveByMs !== null && !isOverdue && <Text color="$onBanner">{describeMargin(departure)}</Text>}
+      {estimate.alternative && <Text color="$onBanner">{describeAlternative(estimate.alternative)}</Text>}
+      {compact([describeComparison(estimate), sources]).map((caption) => (
+        <Text key={caption} variant="caption" color="$onBanner">{caption}</Text>
+      ))}
+    </>
+  );
+}
+
 export function NextAlertCard({ departure }: { departure: UpcomingDeparture }): ReactNode {
   const { t } = useTranslation();
   const nowMs = useNowMs();
-  const { pattern, scheduledAtMs, departAtMs, arriveByMs, estimate, correction } = departure;
+  const { pattern, scheduledAtMs, departAtMs, estimate } = departure;
   const isOverdue = departAtMs <= nowMs;
-  const hasMargin = arriveByMs !== null && !isOverdue;
-  const details = estimate
-    ? compact([
-        joinFacts(formatTripDuration(departure), correction && t('smartAlerts.personalSource')),
-        hasMargin && describeMargin(departure),
-        estimate.alternative && describeAlternative(estimate.alternative),
-      ])
-    : [t('smartAlerts.estimatePending')];
-
   return (
     <Touchable
       onPress={() => openSmartAlertTrip(departure, false, { timeKind: pattern.timeKind, timeMs: scheduledAtMs })}
@@ -51,16 +59,7 @@ export function NextAlertCard({ departure }: { departure: UpcomingDeparture }): 
           {getTripName(departure)}
         </Text>
         <View height={1} marginVertical={8} backgroundColor="$onBanner" opacity={0.2} />
-        {details.map((detail) => (
-          <Text key={detail} color="$onBanner">
-            {detail}
-          </Text>
-        ))}
-        {estimate && (
-          <Text variant="caption" color="$onBanner">
-            {joinFacts(describeComparison(estimate), formatSource(estimate))}
-          </Text>
-        )}
+        <DurationDetails departure={departure} isOverdue={isOverdue} />
       </Card>
     </Touchable>
   );

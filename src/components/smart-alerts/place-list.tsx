@@ -57,7 +57,7 @@ export function PlaceList({ places }: { places: LearnedPlace[] }): ReactNode {
   return (
     <>
       {places.length > 0 && <SectionTitle title={t('smartAlerts.places')} />}
-      {orderBy(places, ['visits'], ['desc']).map((place, index) => (
+      {orderBy(places, [({ label }) => PLACE_LABELS.indexOf(label), 'visits'], ['asc', 'desc']).map((place, index) => (
         <LearnedPlaceCard
           key={place.id}
           place={place}

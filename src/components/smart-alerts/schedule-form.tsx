@@ -19,17 +19,19 @@ interface ScheduleFieldsProps {
 
 /** One stepper sets the time of the selected weekday, so that seven times fit in a sheet. */
 function WeekdayTimeFields({ schedule, onChange }: ScheduleFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const shortNames = t('common.shortWeekdays', { returnObjects: true });
   const { weekdays, minutesByWeekday } = schedule;
   const [pressedWeekday, setPressedWeekday] = useState(weekdays[0]);
   const selectedWeekday = weekdays.includes(pressedWeekday) ? pressedWeekday : weekdays[0];
   return (
     <>
-      <Row flexWrap="wrap" columnGap={6} rowGap={0}>
+      <Row flexWrap="wrap" columnGap={4} rowGap={0}>
         {weekdays.map((weekday) => (
           <Chip
             key={weekday}
             tone="neutral"
-            label={`${getWeekdayName(weekday)} ${formatMinuteOfDay(getScheduledMinute(schedule, weekday))}`}
+            label={`${shortNames[weekday]} ${formatMinuteOfDay(getScheduledMinute(schedule, weekday))}`}
             isSelected={weekday === selectedWeekday}
             onPress={() => setPressedWeekday(weekday)}
           />

@@ -95,7 +95,7 @@ describe('a trip added by hand', () => {
     await pressControl(/^خيارات من/);
     await pressControl('تعديل الوقت والأيام');
     await setSwitch('وقت مختلف لكل يوم', true);
-    await pressControl('الاثنين 7:00 ص');
+    await pressControl('اثنين 7:00 ص');
     await pressControl('الاثنين: تأخير ساعة');
     await pressControl('حفظ');
     const times = services.notifications.listPending().map(({ title }) => title.split(' ')[1]);
@@ -184,9 +184,11 @@ describe('a reminder', () => {
 });
 
 it('offers Retry when the encrypted storage cannot be opened', async () => {
-  const openEncrypted = jest.spyOn(services.storage, 'openEncrypted').mockRejectedValue(new Error('locked'));
+  const openEncrypted = jest.spyOn(services.storage, 'openEncrypted').mockImplementation(() => {
+ throw new Error('locked');
+});
   jest.spyOn(console, 'warn').mockReturnValue();
-  await renderApp(services, '/smart-alerts');
+  await renderApp(restartApp(services), '/smart-alerts');
   openEncrypted.mockRestore();
   await pressControl('إعادة المحاولة');
   expect(screen.getByText('تنبيه قبل أن تخرج')).toBeOnTheScreen();

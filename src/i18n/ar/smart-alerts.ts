@@ -27,7 +27,7 @@ export const smartAlerts = {
   departureTime: '{{day}} {{time}}',
   leaveNow: 'اخرج الآن',
   durationRange: 'من {{min}} إلى {{max}}',
-  personalSource: 'حسب رحلاتك السابقة',
+  personalSource: 'المدة معدّلة وفق رحلاتك السابقة',
   margin: 'لتصل قبل {{time}}، بهامش {{margin}}',
   estimatePending: 'تظهر المدة المتوقعة عند توفّر الاتصال',
   progressTitle: 'نتعرّف على مكان جديد',

@@ -148,6 +148,11 @@ describe('further learning', () => {
     );
   });
 
+  it('suggests no label that the user has confirmed for another place', () => {
+    const places = updateById(history.places, pattern.fromPlaceId, { label: 'work', confirmed: true });
+    expect(learnNextWeek({ places }).places).toMatchObject([{ label: 'work' }, { label: 'other' }]);
+  });
+
   it("keeps a pattern's edited time and days", () => {
     const edits = { minuteOfDay: 500, weekdays: [1], origin: 'edited' as const };
     const patterns = updateById(history.patterns, pattern.id, edits);

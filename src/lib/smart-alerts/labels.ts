@@ -66,5 +66,10 @@ export function suggestLabels({ visits, places, patterns }: SmartAlertHistory): 
     return hasShortStays && hasSeveralTimetables(place, patterns) ? 'university' : 'work';
   }
 
-  return places.map((place) => (place.confirmed ? place : { ...place, label: getLabel(place) }));
+  const confirmedLabels = places.filter(({ confirmed, isDeleted }) => confirmed && !isDeleted).map(({ label }) => label);
+  return places.map((place) => {
+    if (place.confirmed) return place;
+    const label = getLabel(place);
+    return { ...place, label: confirmedLabels.includes(label) ? 'other' : label };
+  });
 }

@@ -3,13 +3,12 @@ import { getMinuteOfDay, getTimeMs, MINUTE_MS, SECOND_MS, WORKDAYS } from '@darb
 import { createSchedule } from '@/lib/smart-alerts/schedule';
 import { Random } from '@dev/random';
 import { HOME, listWorkdays, WORK } from '@dev/simulators/commute';
-import { createJam } from '@test/support/fixtures';
 import {
   addTrip,
   installWithLearning,
   learnTrips,
   planUsualRoute,
-  SUNDAY,
+  measureJam, SUNDAY,
   wakeAppAt,
 } from '@test/support/smart-alerts';
 import type { TestServices } from '@test/support/test-services';
@@ -44,8 +43,9 @@ describe('a trip with an arrival time', () => {
 
   it('alerts earlier when a wake finds a jam', async () => {
     const { fireAtMs } = getNextAlert();
-    services.api.observations = createJam(planUsualRoute(fireAtMs));
-    await wakeAppAt(services, fireAtMs - 20 * MINUTE_MS);
+    jest.setSystemTime(fireAtMs - 20 * MINUTE_MS);
+measureJam(services, planUsualRoute(fireAtMs));
+await services.background.wakeApp();
     jest.setSystemTime(fireAtMs - 5 * MINUTE_MS);
     expect(services.notifications.listDelivered()).toMatchObject([
       { body: expect.stringContaining('أطول من المعتاد') },
@@ -54,7 +54,8 @@ describe('a trip with an arrival time', () => {
 
   it('corrects a shown alert once when a jam appears after it', async () => {
     const { fireAtMs } = getNextAlert();
-    services.api.observations = createJam(planUsualRoute(fireAtMs));
+    jest.setSystemTime(fireAtMs + 5 * MINUTE_MS);
+    measureJam(services, planUsualRoute(fireAtMs));
     for (const minutes of [5, 6, 10]) await wakeAppAt(services, fireAtMs + minutes * MINUTE_MS);
     expect(services.notifications.listDelivered()).toMatchObject([
       { fireAtMs },
@@ -64,8 +65,9 @@ describe('a trip with an arrival time', () => {
 
   it("keeps next week's alert as it was after today's jam", async () => {
     const [today, nextWeek] = services.notifications.listPending();
-    services.api.observations = createJam(planUsualRoute(today.fireAtMs));
-    await wakeAppAt(services, today.fireAtMs - MINUTE_MS);
+    jest.setSystemTime(today.fireAtMs - MINUTE_MS);
+measureJam(services, planUsualRoute(today.fireAtMs));
+await services.background.wakeApp();
     expect(services.notifications.listPending()).toContainEqual(nextWeek);
   });
 });

@@ -9,10 +9,11 @@ const ALERTS = version1Records['learning/alerts'].state.scheduledAlerts;
 let services: TestServices;
 
 /** Starts the app on a phone that holds version 1's records and its pending notifications. */
-async function upgradeApp(patternEdits = {}) {
+async function upgradeApp(patternEdits = {}, placeEdits = {}) {
   services = installWithLearning();
   const [pattern] = HISTORY.patterns;
-  const state = { ...HISTORY, patterns: [{ ...pattern, ...patternEdits }] };
+  const places = HISTORY.places.map((place) => ({ ...place, ...placeEdits }));
+  const state = { ...HISTORY, places, patterns: [{ ...pattern, ...patternEdits }] };
   services.records['learning/history'] = JSON.stringify({ version: 1, state });
   services.records['learning/tracker'] = JSON.stringify(version1Records['learning/tracker']);
   services.records['learning/alerts'] = JSON.stringify(version1Records['learning/alerts']);
@@ -50,4 +51,9 @@ it("keeps version 1's edits through further learning", async () => {
   jest.setSystemTime(ALERTS[4].fireAtMs + 900 * MINUTE_MS);
   learnTrips(services, planWeek(0));
   expect(listMorningTrips()).toMatchObject([{ pattern: edits, from: { id: HISTORY.places[0].id } }]);
+});
+
+it.each(['موقع على الخريطة', 'موقعي الحالي'])('replaces the placeholder name %s with coordinates', async (name) => {
+  await upgradeApp({ origin: 'manual' }, { name, visits: 0 });
+  expect(listMorningTrips()[0].from.name).toBe('موقع 24.7900، 46.7500');
 });

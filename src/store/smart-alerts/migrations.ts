@@ -1,19 +1,28 @@
+import { latLngSchema } from '@darbak/core/geo';
+import { createPinnedPlace } from '@darbak/core/places';
 import { isPlainObject } from 'es-toolkit';
 import { ALERT_LEAD_MS } from '@/lib/smart-alerts/upcoming-departures';
 import type { Migration } from '../storage/record-format';
 
+/** The names that version 1 stored for a picked pin and for the user's position. */
+const V1_PLACEHOLDER_NAMES: unknown[] = ['موقع على الخريطة', 'موقعي الحالي'];
+
 /** Adds the result of `getFields` to each object in `list`. */
 function extendItems(list: unknown, getFields: Migration): unknown {
   return Array.isArray(list)
-    ? list.map((item) => (isPlainObject(item) ? { ...getFields(item), ...item } : item))
+    ? list.map((item) => (isPlainObject(item) ? { ...item, ...getFields(item) } : item))
     : list;
 }
 
-/** The other new fields have schema defaults. Version 1 moved a picked place to its first visit. */
-export const migrateHistoryV1: Migration = (state) => ({
-  ...state,
-  places: extendItems(state.places, ({ visits }) => ({ isPicked: visits === 0 })),
-});
+/** Version 1 moved a picked place to its first visit, after which it is a learned one. */
+const migratePlaceV1: Migration = (place) => {
+  const point = latLngSchema.safeParse(place).data;
+  const name = point && V1_PLACEHOLDER_NAMES.includes(place.name) ? createPinnedPlace(point).name : place.name;
+  return { name, isPicked: place.visits === 0 };
+};
+
+/** The new fields of visits and patterns have schema defaults. */
+export const migrateHistoryV1: Migration = (state) => ({ ...state, places: extendItems(state.places, migratePlaceV1) });
 
 export const migrateTrackerV1: Migration = (state) => ({ ...state, stops: [] });
 

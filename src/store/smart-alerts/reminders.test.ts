@@ -2,8 +2,8 @@ import { movePoint } from '@darbak/core/geo';
 import { createPinnedPlace } from '@darbak/core/places';
 import { DAY_MS, getTimeMs, MINUTE_MS } from '@darbak/core/time';
 import { HOME, WORK } from '@dev/simulators/commute';
-import { createJam, planCommute } from '@test/support/fixtures';
-import { SUNDAY, wakeAppAt } from '@test/support/smart-alerts';
+import { planCommute } from '@test/support/fixtures';
+import { measureJam, SUNDAY, wakeAppAt } from '@test/support/smart-alerts';
 import { installApp, restartApp, type TestServices } from '@test/support/test-services';
 import { updatePreferences } from '../settings/use-preferences';
 import { addReminder, cancelReminder } from './reminders';
@@ -44,8 +44,9 @@ it('counts the stay at a stop towards an arrival time', async () => {
 
 it('takes a jam from a wake after a restart', async () => {
   services = restartApp(services);
-  services.api.observations = createJam(TRIP.route);
-  await wakeAppAt(services, ALERT_MS - MINUTE_MS);
+  jest.setSystemTime(ALERT_MS - MINUTE_MS);
+measureJam(services, TRIP.route);
+await services.background.wakeApp();
   expect(services.notifications.listPending()[0].body).toMatch(/زحمة شديدة.*البديل عبر/);
 });
 

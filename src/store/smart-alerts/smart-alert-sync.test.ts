@@ -14,8 +14,8 @@ import {
   WORK,
 } from '@dev/simulators/commute';
 import { NIGHT_MS } from '@dev/times';
-import { createJam, planCommute } from '@test/support/fixtures';
-import { addTrip, installWithLearning, SUNDAY, wakeAppAt } from '@test/support/smart-alerts';
+import { planCommute } from '@test/support/fixtures';
+import { addTrip, installWithLearning, measureJam, SUNDAY, wakeAppAt } from '@test/support/smart-alerts';
 import { restartApp, type TestServices } from '@test/support/test-services';
 import { updatePreferences } from '../settings/use-preferences';
 import { clearLearnedData } from './smart-alert-sync';
@@ -53,8 +53,9 @@ describe('the alert', () => {
   });
 
   it('takes current conditions and an alternative from a wake shortly before', async () => {
-    services.api.observations = createJam(COMMUTE);
-    await wakeAppAt(services, ALERT_MS - 5 * MINUTE_MS);
+    jest.setSystemTime(ALERT_MS - 5 * MINUTE_MS);
+measureJam(services, COMMUTE);
+await services.background.wakeApp();
     const body = expect.stringMatching(/طريقك المعتاد.* 6:50 ص: زحمة شديدة.*البديل عبر .*طريق.* يوفّر/);
     expect(listMorningAlerts()).toMatchObject([{ body, target: { hasAlternative: true } }]);
   });
@@ -66,7 +67,8 @@ describe('the alert', () => {
   });
 
   it('is updated once by a jam that is measured 15 minutes before departure', async () => {
-    services.api.observations = createJam(COMMUTE);
+    jest.setSystemTime(ALERT_MS);
+    measureJam(services, COMMUTE);
     for (const minutes of [0, 1, 6]) await wakeAppAt(services, ALERT_MS + minutes * MINUTE_MS);
     const [first, ...updates] = listMorningAlerts();
     expect(updates).toMatchObject([{ id: first.id, body: expect.stringMatching(/زحمة شديدة.*البديل عبر/) }]);

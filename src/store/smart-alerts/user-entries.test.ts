@@ -4,7 +4,6 @@ import { DAY_MS, getMinuteOfDay, getTimeMs, WORKDAYS } from '@darbak/core/time';
 import { createSchedule } from '@/lib/smart-alerts/schedule';
 import { HOME, WORK } from '@dev/simulators/commute';
 import { NIGHT_MS } from '@dev/times';
-import { createJam } from '@test/support/fixtures';
 import {
   addTrip,
   installWithLearning,
@@ -12,7 +11,7 @@ import {
   listMorningTrips,
   planUsualRoute,
   planWeek,
-  SUNDAY,
+  measureJam, SUNDAY,
   wakeAppAt,
 } from '@test/support/smart-alerts';
 import type { TestServices } from '@test/support/test-services';
@@ -94,8 +93,9 @@ describe("a jam on a hand-added trip's road", () => {
   });
 
   async function jamUsualRouteOf(localDay: number) {
-    services.api.observations = createJam(planUsualRoute(getTimeMs(localDay, 7 * 60)));
-    await wakeAppAt(services, getTimeMs(SUNDAY, 6 * 60 + 44));
+    jest.setSystemTime(getTimeMs(SUNDAY, 6 * 60 + 44));
+measureJam(services, planUsualRoute(getTimeMs(localDay, 7 * 60)));
+await services.background.wakeApp();
   }
 
   it('is named with its detour', async () => {

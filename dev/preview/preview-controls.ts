@@ -1,7 +1,9 @@
+import { findPlaceAt } from '@/lib/smart-alerts/places';
 import { refreshPermissions } from '@/store/device/use-device';
 import { getActiveTrip } from '@/store/navigation/use-navigation';
 import { queryClient } from '@/store/query-client';
 import { updatePreferences } from '@/store/settings/use-preferences';
+import { updateLearnedPlace, useSmartAlerts } from '@/store/smart-alerts/use-smart-alerts';
 import { routeEndpoint, type Route } from '@darbak/core/api/route';
 import { getLocalDay, getTimeMs, toIsoString } from '@darbak/core/time';
 import { mountedMaps } from '../map/map-view';
@@ -46,6 +48,8 @@ export class PreviewControls {
     const [usualRoute] = routes;
     const trips = planSchoolRuns(usualRoute, listWorkdays(firstDay, 7));
     await background.deliverLocations('smartAlerts', simulateTrips(trips, getTimeMs(firstDay, 0), clock.getNowMs()));
+    const school = findPlaceAt(useSmartAlerts.getState().places, trips[1].points[0]);
+    if (school) updateLearnedPlace(school.id, { name: 'المدرسة', confirmed: true });
     location.setPosition(HOME);
     return usualRoute;
   }

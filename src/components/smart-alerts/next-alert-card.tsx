@@ -26,11 +26,15 @@ function DurationDetails({ departure, isOverdue }: { departure: UpcomingDepartur
   const sources = joinFacts(formatSource(estimate), correction && t('smartAlerts.personalSource'));
   return (
     <>
-      <Text variant="label" color="$onBanner">{formatTripDuration(departure)}</Text>
+      <Text variant="label" color="$onBanner">
+        {formatTripDuration(departure)}
+      </Text>
       {arriveByMs !== null && !isOverdue && <Text color="$onBanner">{describeMargin(departure)}</Text>}
       {estimate.alternative && <Text color="$onBanner">{describeAlternative(estimate.alternative)}</Text>}
       {compact([describeComparison(estimate), sources]).map((caption) => (
-        <Text key={caption} variant="caption" color="$onBanner">{caption}</Text>
+        <Text key={caption} variant="caption" color="$onBanner">
+          {caption}
+        </Text>
       ))}
     </>
   );

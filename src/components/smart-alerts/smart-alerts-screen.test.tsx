@@ -185,8 +185,8 @@ describe('a reminder', () => {
 
 it('offers Retry when the encrypted storage cannot be opened', async () => {
   const openEncrypted = jest.spyOn(services.storage, 'openEncrypted').mockImplementation(() => {
- throw new Error('locked');
-});
+    throw new Error('locked');
+  });
   jest.spyOn(console, 'warn').mockReturnValue();
   await renderApp(restartApp(services), '/smart-alerts');
   openEncrypted.mockRestore();

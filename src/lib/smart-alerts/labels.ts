@@ -66,7 +66,9 @@ export function suggestLabels({ visits, places, patterns }: SmartAlertHistory): 
     return hasShortStays && hasSeveralTimetables(place, patterns) ? 'university' : 'work';
   }
 
-  const confirmedLabels = places.filter(({ confirmed, isDeleted }) => confirmed && !isDeleted).map(({ label }) => label);
+  const confirmedLabels = places
+    .filter(({ confirmed, isDeleted }) => confirmed && !isDeleted)
+    .map(({ label }) => label);
   return places.map((place) => {
     if (place.confirmed) return place;
     const label = getLabel(place);

@@ -8,7 +8,8 @@ import {
   installWithLearning,
   learnTrips,
   planUsualRoute,
-  measureJam, SUNDAY,
+  measureJam,
+  SUNDAY,
   wakeAppAt,
 } from '@test/support/smart-alerts';
 import type { TestServices } from '@test/support/test-services';
@@ -44,8 +45,8 @@ describe('a trip with an arrival time', () => {
   it('alerts earlier when a wake finds a jam', async () => {
     const { fireAtMs } = getNextAlert();
     jest.setSystemTime(fireAtMs - 20 * MINUTE_MS);
-measureJam(services, planUsualRoute(fireAtMs));
-await services.background.wakeApp();
+    measureJam(services, planUsualRoute(fireAtMs));
+    await services.background.wakeApp();
     jest.setSystemTime(fireAtMs - 5 * MINUTE_MS);
     expect(services.notifications.listDelivered()).toMatchObject([
       { body: expect.stringContaining('أطول من المعتاد') },
@@ -66,8 +67,8 @@ await services.background.wakeApp();
   it("keeps next week's alert as it was after today's jam", async () => {
     const [today, nextWeek] = services.notifications.listPending();
     jest.setSystemTime(today.fireAtMs - MINUTE_MS);
-measureJam(services, planUsualRoute(today.fireAtMs));
-await services.background.wakeApp();
+    measureJam(services, planUsualRoute(today.fireAtMs));
+    await services.background.wakeApp();
     expect(services.notifications.listPending()).toContainEqual(nextWeek);
   });
 });

@@ -45,8 +45,8 @@ it('counts the stay at a stop towards an arrival time', async () => {
 it('takes a jam from a wake after a restart', async () => {
   services = restartApp(services);
   jest.setSystemTime(ALERT_MS - MINUTE_MS);
-measureJam(services, TRIP.route);
-await services.background.wakeApp();
+  measureJam(services, TRIP.route);
+  await services.background.wakeApp();
   expect(services.notifications.listPending()[0].body).toMatch(/زحمة شديدة.*البديل عبر/);
 });
 

@@ -54,8 +54,8 @@ describe('the alert', () => {
 
   it('takes current conditions and an alternative from a wake shortly before', async () => {
     jest.setSystemTime(ALERT_MS - 5 * MINUTE_MS);
-measureJam(services, COMMUTE);
-await services.background.wakeApp();
+    measureJam(services, COMMUTE);
+    await services.background.wakeApp();
     const body = expect.stringMatching(/طريقك المعتاد.* 6:50 ص: زحمة شديدة.*البديل عبر .*طريق.* يوفّر/);
     expect(listMorningAlerts()).toMatchObject([{ body, target: { hasAlternative: true } }]);
   });

@@ -11,7 +11,8 @@ import {
   listMorningTrips,
   planUsualRoute,
   planWeek,
-  measureJam, SUNDAY,
+  measureJam,
+  SUNDAY,
   wakeAppAt,
 } from '@test/support/smart-alerts';
 import type { TestServices } from '@test/support/test-services';
@@ -94,8 +95,8 @@ describe("a jam on a hand-added trip's road", () => {
 
   async function jamUsualRouteOf(localDay: number) {
     jest.setSystemTime(getTimeMs(SUNDAY, 6 * 60 + 44));
-measureJam(services, planUsualRoute(getTimeMs(localDay, 7 * 60)));
-await services.background.wakeApp();
+    measureJam(services, planUsualRoute(getTimeMs(localDay, 7 * 60)));
+    await services.background.wakeApp();
   }
 
   it('is named with its detour', async () => {

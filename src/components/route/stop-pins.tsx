@@ -19,7 +19,7 @@ function getPinStyle({ x, y }: ScreenPoint, textFont: string[]): SymbolLayerStyl
     iconSize: MAP_IMAGE_SCALE,
     iconOffset: [x / MAP_IMAGE_SCALE, y / MAP_IMAGE_SCALE],
     iconAllowOverlap: true,
-    textField: ['to-string', ['get', 'number']],
+    textField: ['get', 'text'],
     textFont,
     textSize: TEXT_SIZE,
     textColor: THEMES.light.onAccent,
@@ -29,29 +29,29 @@ function getPinStyle({ x, y }: ScreenPoint, textFont: string[]): SymbolLayerStyl
 }
 
 /** Each pin has its own layer, because one layer draws all of its numbers above all of its images. */
-export function StopPins({ stops }: { stops: { point: LatLng; number: number }[] }): ReactNode {
+export function StopPins({ stops }: { stops: { point: LatLng; number: number | null }[] }): ReactNode {
   const { ShapeSource, SymbolLayer, textFont } = useServices().map;
   const zoom = Math.max(MIN_SPREAD_ZOOM, useMapContext().integerZoom);
   const offsets = listPinOffsets(
     stops.map(({ point }) => point),
     zoom,
   );
-  const features = stops.map(({ point, number }): Feature => ({
+  const features = stops.map(({ point, number }, index): Feature => ({
     type: 'Feature',
-    properties: { number },
+    properties: { index, text: String(number ?? '•') },
     geometry: { type: 'Point', coordinates: toPosition(point) },
   }));
 
   return (
     <>
       <ShapeSource id={SOURCE_ID} shape={{ type: 'FeatureCollection', features }} />
-      {stops.map(({ number }, index) => (
+      {offsets.map((offset, index) => (
         <SymbolLayer
-          key={number}
-          id={`stop-${number}`}
+          key={index}
+          id={`stop-${index + 1}`}
           sourceID={SOURCE_ID}
-          filter={['==', ['get', 'number'], number]}
-          style={getPinStyle(offsets[index], textFont)}
+          filter={['==', ['get', 'index'], index]}
+          style={getPinStyle(offset, textFont)}
         />
       ))}
     </>

@@ -71,6 +71,10 @@ export class Phone {
     return this.page.evaluate((point) => window.preview!.services.location.setPosition(point), position);
   }
 
+  shareText(text: string) {
+    return this.page.evaluate((value) => window.preview!.services.sharing.receiveText(value), text);
+  }
+
   setOnline(isOnline: boolean) {
     return this.page.evaluate((value) => window.preview!.services.device.setOnline(value), isOnline);
   }

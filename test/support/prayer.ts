@@ -1,6 +1,7 @@
 import type { Route } from '@darbak/core/api/route';
 import type { Place } from '@darbak/core/api/search';
 import { getDistanceM, type LatLng } from '@darbak/core/geo';
+import { createPinnedPlace } from '@darbak/core/places';
 import { encodePolyline } from '@darbak/core/polyline';
 import { MINUTE_MS } from '@darbak/core/time';
 import { sumBy } from 'es-toolkit';
@@ -36,10 +37,12 @@ export function createTimedTrip(departAt: string, origin: LatLng, plans: LegPlan
   });
   return {
     route: { polyline: encodePolyline(points), lengthM: spans.at(-1)!.endM, legs, spans } as unknown as Route,
+    origin: { place: createPinnedPlace(origin), isCurrentPosition: true },
     stops: plans.slice(0, -1).map(({ place }) => createStop(place)),
     destination: plans.at(-1)!.place,
     departAtMs,
     arrivalTimesMs,
     arriveAtMs: arrivalTimesMs.at(-1)!,
+    outlook: null,
   };
 }

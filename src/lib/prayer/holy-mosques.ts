@@ -4,8 +4,9 @@ import { getDistanceM, type LatLng } from '@darbak/core/geo';
 import { PLACE_KINDS } from '@darbak/core/place-kinds';
 import { getLocalDay, HOUR_MS } from '@darbak/core/time';
 import { sortBy } from 'es-toolkit';
+import type { PreviewedTrip } from '../route/previewed-trip';
 import { getPrayerTimesMs, isFriday } from './prayer-times';
-import { listVisits, type TimedTrip } from './trip-visits';
+import { listVisits } from './trip-visits';
 
 export interface HolyMosque {
   city: 'mecca' | 'medina';
@@ -17,8 +18,8 @@ type CrowdPeriod = 'hajj' | 'eid' | 'ramadan' | 'friday';
 export interface CrowdWarning {
   mosque: HolyMosque;
   period: CrowdPeriod;
-  /** The stop or the destination that is at the mosque. */
-  place: Place;
+  /** The leg that ends at the mosque. */
+  legIndex: number;
 }
 
 export const HOLY_MOSQUES: HolyMosque[] = [
@@ -55,11 +56,11 @@ function findHolyMosque(place: Place): HolyMosque | undefined {
 }
 
 /** Returns a warning for the first place that `trip` reaches at a holy mosque during a crowd period. */
-export function findCrowdWarning(trip: TimedTrip): CrowdWarning | null {
-  for (const { place, arriveAtMs } of listVisits(trip)) {
+export function findCrowdWarning(trip: PreviewedTrip): CrowdWarning | null {
+  for (const [legIndex, { place, arriveAtMs }] of listVisits(trip).entries()) {
     const mosque = findHolyMosque(place);
     const period = mosque && findCrowdPeriod(mosque, arriveAtMs);
-    if (period) return { mosque, period, place };
+    if (period) return { mosque, period, legIndex };
   }
   return null;
 }

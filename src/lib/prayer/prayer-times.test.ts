@@ -55,11 +55,24 @@ it("returns the next day's Fajr after Isha", () => {
   expect(getNextAdhan('jeddah', parseLocalTime('2027-01-14 22:00'))).toEqual({ prayer: 'fajr', timeMs });
 });
 
-it('arrives for iftar 15 minutes before Maghrib', () => {
-  const localDay = parseDay('2027-02-08');
-  expect(findIftarArrivalMs('medina', localDay)).toBe(getPrayerTimesMs('medina', localDay).maghrib - 15 * MINUTE_MS);
-});
+describe('findIftarArrivalMs', () => {
+  const getMaghribMs = (date: string) => getPrayerTimesMs('medina', parseDay(date)).maghrib;
+  const findArrivalMs = (nowMs: number) => findIftarArrivalMs('medina', getLocalDay(nowMs), nowMs);
+  const maghribMs = getMaghribMs('2027-02-08');
 
-it('has no iftar outside Ramadan', () => {
-  expect(findIftarArrivalMs('medina', parseDay('2027-03-09'))).toBeNull();
+  it('arrives 15 minutes before Maghrib', () => {
+    expect(findArrivalMs(parseLocalTime('2027-02-08 15:00'))).toBe(maghribMs - 15 * MINUTE_MS);
+  });
+
+  it('arrives at Maghrib when less than 15 minutes remain', () => {
+    expect(findArrivalMs(maghribMs - 10 * MINUTE_MS)).toBe(maghribMs);
+  });
+
+  it("moves to the next day's iftar after Maghrib", () => {
+    expect(findArrivalMs(maghribMs)).toBe(getMaghribMs('2027-02-09') - 15 * MINUTE_MS);
+  });
+
+  it.each(['2027-02-07 15:00', '2027-03-08 21:00'])('returns null at %s, which precedes no iftar', (time) => {
+    expect(findArrivalMs(parseLocalTime(time))).toBeNull();
+  });
 });

@@ -56,7 +56,13 @@ export function getNextAdhan(city: CityId, nowMs: number): Adhan {
   return listAdhans(city, today).find(({ timeMs }) => timeMs > nowMs) ?? listAdhans(city, today + 1)[0];
 }
 
-/** Returns the time by which to arrive for iftar on `localDay`, or null outside Ramadan. */
-export function findIftarArrivalMs(city: CityId, localDay: number): number | null {
-  return isRamadan(localDay) ? getPrayerTimesMs(city, localDay).maghrib - IFTAR_MARGIN_MS : null;
+/**
+ * Returns the time by which to arrive for iftar on `localDay`, or on the next day once that iftar has passed. The margin
+ * is dropped when less than it remains. Returns null outside Ramadan.
+ */
+export function findIftarArrivalMs(city: CityId, localDay: number, nowMs: number): number | null {
+  const { maghrib } = getPrayerTimesMs(city, localDay);
+  if (nowMs >= maghrib) return findIftarArrivalMs(city, localDay + 1, nowMs);
+  if (!isRamadan(localDay)) return null;
+  return nowMs < maghrib - IFTAR_MARGIN_MS ? maghrib - IFTAR_MARGIN_MS : maghrib;
 }

@@ -1,12 +1,12 @@
 import type { Route } from '@darbak/core/api/route';
-import { findNearestCity } from '@darbak/core/cities';
-import { createPath, getPointAt } from '@darbak/core/path';
-import { decodePolyline } from '@darbak/core/polyline';
+import { findNearestCity, type CityId } from '@darbak/core/cities';
+import { interpolatePoint, type LatLng } from '@darbak/core/geo';
 import { getLocalDay, MINUTE_MS } from '@darbak/core/time';
 import { clamp, range, sum } from 'es-toolkit';
 import type { SearchRange } from '../along-route/search-requests';
+import type { PreviewedTrip } from '../route/previewed-trip';
 import { listAdhans, type Adhan } from './prayer-times';
-import { listVisits, type TimedTrip } from './trip-visits';
+import { listVisits } from './trip-visits';
 
 export interface TripAdhan extends Adhan {
   /** Where to search for a mosque. Null when the trip already visits one at about that time. */
@@ -32,45 +32,58 @@ function getDrivenDistanceM({ spans, lengthM }: Route, drivingS: number): number
   return lengthM;
 }
 
-function getCarOffsetM(trip: TimedTrip, timeMs: number): number {
-  const drivingTimesS = listVisits(trip).map(({ arriveAtMs }, index, visits) => {
+/** Returns how much of each leg has been driven at `timeMs`, from 0 to 1. */
+function listDrivenFractions(trip: PreviewedTrip, timeMs: number): number[] {
+  return listVisits(trip).map(({ arriveAtMs }, index, visits) => {
     const startMs = index === 0 ? trip.departAtMs : visits[index - 1].leaveAtMs;
-    const drivenFraction = clamp((timeMs - startMs) / Math.max(1, arriveAtMs - startMs), 0, 1);
-    return drivenFraction * trip.route.legs[index].durationS;
+    return clamp((timeMs - startMs) / Math.max(1, arriveAtMs - startMs), 0, 1);
   });
-  return getDrivenDistanceM(trip.route, sum(drivingTimesS));
+}
+
+function getCarOffsetM(trip: PreviewedTrip, timeMs: number): number {
+  const fractions = listDrivenFractions(trip, timeMs);
+  return getDrivenDistanceM(trip.route, sum(trip.route.legs.map(({ durationS }, index) => durationS * fractions[index])));
+}
+
+/** Treats each leg as a straight line, which avoids decoding the polyline on every tick of the clock. */
+function getCarCity(trip: PreviewedTrip, timeMs: number): CityId {
+  const fractions = listDrivenFractions(trip, timeMs);
+  const position = listVisits(trip).reduce<LatLng>(
+    (legStart, { place }, index) => interpolatePoint(legStart, place, fractions[index]),
+    trip.origin.place,
+  );
+  return findNearestCity(position);
 }
 
 /** Each adhan has the time of the city that the car is then in. */
-function listTripAdhans(trip: TimedTrip): Adhan[] {
+function listTripAdhans(trip: PreviewedTrip): Adhan[] {
   const { departAtMs, arriveAtMs } = trip;
-  const path = createPath(decodePolyline(trip.route.polyline));
-  const originCity = findNearestCity(path.points[0]);
+  const originCity = findNearestCity(trip.origin.place);
   return range(getLocalDay(departAtMs), getLocalDay(arriveAtMs) + 1)
     .flatMap((localDay) =>
       listAdhans(originCity, localDay).map((adhan, index) => {
-        const city = findNearestCity(getPointAt(path, getCarOffsetM(trip, adhan.timeMs)));
+        const city = getCarCity(trip, adhan.timeMs);
         return city === originCity ? adhan : listAdhans(city, localDay)[index];
       }),
     )
     .filter(({ timeMs }) => timeMs >= departAtMs && timeMs <= arriveAtMs);
 }
 
-function hasMosqueVisit(trip: TimedTrip, { timeMs }: Adhan): boolean {
+function hasMosqueVisit(trip: PreviewedTrip, { timeMs }: Adhan): boolean {
   return listVisits(trip).some(
     ({ place, arriveAtMs, leaveAtMs }) =>
       place.category === 'mosque' && timeMs >= arriveAtMs - MAX_VISIT_GAP_MS && timeMs <= leaveAtMs + MAX_VISIT_GAP_MS,
   );
 }
 
-function getMosqueRange(trip: TimedTrip, { timeMs }: Adhan): SearchRange {
+function getMosqueRange(trip: PreviewedTrip, { timeMs }: Adhan): SearchRange {
   const minOffsetM = getCarOffsetM(trip, timeMs - SEARCH_BEFORE_MS);
   const maxOffsetM = Math.max(getCarOffsetM(trip, timeMs + SEARCH_AFTER_MS), minOffsetM + MIN_SEARCH_LENGTH_M);
   return { originM: 0, minOffsetM, maxOffsetM };
 }
 
 /** Returns the first adhan during `trip` for which it visits no mosque, or else its first adhan. */
-export function findTripAdhan(trip: TimedTrip): TripAdhan | null {
+export function findTripAdhan(trip: PreviewedTrip): TripAdhan | null {
   const adhans = listTripAdhans(trip).map((adhan) => ({
     ...adhan,
     mosqueRange: hasMosqueVisit(trip, adhan) ? null : getMosqueRange(trip, adhan),

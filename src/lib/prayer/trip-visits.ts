@@ -1,24 +1,15 @@
-import type { Route } from '@darbak/core/api/route';
 import type { Place } from '@darbak/core/api/search';
 import { SECOND_MS } from '@darbak/core/time';
+import type { PreviewedTrip } from '../route/previewed-trip';
 
-export interface TimedTrip {
-  route: Route;
-  stops: { place: Place }[];
-  destination: Place;
-  departAtMs: number;
-  arrivalTimesMs: number[];
-  arriveAtMs: number;
-}
-
-export interface TripVisit {
+interface TripVisit {
   place: Place;
   arriveAtMs: number;
   leaveAtMs: number;
 }
 
 /** Returns the stops, then the destination. */
-export function listVisits({ route, stops, destination, arrivalTimesMs }: TimedTrip): TripVisit[] {
+export function listVisits({ route, stops, destination, arrivalTimesMs }: PreviewedTrip): TripVisit[] {
   return route.legs.map(({ stayS = 0 }, index) => ({
     place: stops.at(index)?.place ?? destination,
     arriveAtMs: arrivalTimesMs[index],

@@ -1,0 +1,40 @@
+import type { Place } from '@darbak/core/api/search';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { FoundPreview } from '@/hooks/route/use-route-preview';
+import { findCrowdWarning, type CrowdWarning } from '@/lib/prayer/holy-mosques';
+import { replaceWaypointPlace } from '@/store/route/stop-actions';
+import { NoticeLine } from '../route/notice-line';
+import { TriangleAlert } from '../ui/icons';
+import { Sheet } from '../ui/sheet';
+import { CarParkList } from './car-park-list';
+
+function CrowdNotice({ warning, waypointIndex }: { warning: CrowdWarning; waypointIndex: number }): ReactNode {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const mosque = t(`prayer.holyMosques.${warning.mosque.city}`);
+
+  function selectCarPark(carPark: Place): void {
+    setIsOpen(false);
+    replaceWaypointPlace(waypointIndex, carPark);
+  }
+
+  return (
+    <>
+      <NoticeLine
+        icon={TriangleAlert}
+        isWarning
+        message={t('prayer.crowdNotice', { mosque, period: t(`prayer.crowdPeriods.${warning.period}`) })}
+        action={{ label: t('prayer.showCarParks'), onPress: () => setIsOpen(true) }}
+      />
+      <Sheet isOpen={isOpen} title={t('prayer.carParksTitle', { mosque })} onClose={() => setIsOpen(false)}>
+        <CarParkList centre={warning.mosque.centre} onSelect={selectCarPark} />
+      </Sheet>
+    </>
+  );
+}
+
+export function HolyMosqueNotice({ preview }: { preview: FoundPreview }): ReactNode {
+  const warning = findCrowdWarning(preview.trip);
+  return warning && <CrowdNotice warning={warning} waypointIndex={preview.waypointIndexes[warning.legIndex]} />;
+}

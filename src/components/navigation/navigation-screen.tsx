@@ -4,9 +4,12 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View as NativeView } from 'react-native';
 import { useServices } from '@/hooks/use-services';
+import type { AlongRouteKind } from '@/lib/along-route/search-requests';
 import { isGuiding } from '@/lib/navigation/navigation-state';
 import { endNavigation } from '@/store/navigation/navigation-session';
 import { hasStops, useNavigation, type ActiveTrip } from '@/store/navigation/use-navigation';
+import { AlongRoutePanel } from '../along-route/along-route-panel';
+import { KindBar } from '../along-route/kind-bar';
 import { Banner } from '../ui/banner';
 import { ConfirmSheet } from '../ui/confirm-sheet';
 import { TopOverlay } from '../ui/layout';
@@ -35,9 +38,10 @@ function TripView({ trip }: { trip: ActiveTrip }): ReactNode {
   const [reportSheetTop, setReportSheetTop] = useState(Infinity);
   const [bannerBottom, setBannerBottom] = useState(0);
   const [openSheet, setOpenSheet] = useState<'steps' | 'stops' | 'end' | null>(null);
+  const [searchedKind, setSearchedKind] = useState<AlongRouteKind | null>(null);
   const [hadGuidance, setHadGuidance] = useState(hasGuidance);
   const hasArrived = trip.state.status === 'arrived';
-  const hasTallPanel = !hasGuidance || question !== null;
+  const hasTallPanel = !hasGuidance || question !== null || searchedKind !== null;
   const endTrip = (): void => endNavigation(services);
   const closeSheet = (): void => setOpenSheet(null);
   const requestEnd = (): void => (hasStops(trip.state) ? setOpenSheet('end') : endTrip());
@@ -45,6 +49,7 @@ function TripView({ trip }: { trip: ActiveTrip }): ReactNode {
   if (hasGuidance !== hadGuidance) {
     setHadGuidance(hasGuidance);
     setCameraMode('follow');
+    setSearchedKind(null);
     closeSheet();
   }
 
@@ -92,7 +97,16 @@ function TripView({ trip }: { trip: ActiveTrip }): ReactNode {
       {hasArrived && <ArrivalPanel trip={trip} onEnd={endTrip} />}
       {trip.state.status === 'atStop' && <StopPanel trip={trip} onEnd={requestEnd} />}
       {question && <QuestionPanel trip={trip} question={question} />}
-      {!hasTallPanel && <ProgressPanel trip={trip} onEnd={requestEnd} onStopsPress={() => setOpenSheet('stops')} />}
+      {searchedKind && !question && (
+        <AlongRoutePanel trip={trip} selectedKind={searchedKind} onSelectKind={setSearchedKind} />
+      )}
+      {!hasTallPanel && (
+        <ProgressPanel trip={trip} onEnd={requestEnd} onStopsPress={() => setOpenSheet('stops')}>
+          <View marginTop={8}>
+            <KindBar selectedKind={null} onSelectKind={setSearchedKind} />
+          </View>
+        </ProgressPanel>
+      )}
       <StepsSheet trip={trip} isOpen={openSheet === 'steps'} onClose={closeSheet} />
       <StopsSheet trip={trip} isOpen={openSheet === 'stops'} onClose={closeSheet} />
       <ConfirmSheet

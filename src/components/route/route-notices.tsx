@@ -7,6 +7,8 @@ import { useTranslation } from 'react-i18next';
 import type { FoundPreview } from '@/hooks/route/use-route-preview';
 import { formatDistance } from '@/i18n/format';
 import { chooseRoute } from '@/store/route/use-trip-draft';
+import { AdhanNotice } from '../prayer/adhan-notice';
+import { HolyMosqueNotice } from '../prayer/holy-mosque-notice';
 import { Construction, Footprints, Gauge, RouteOff, WifiOff, Zap } from '../ui/icons';
 import { ArrivalNotice } from './arrival-notice';
 import { NoticeLine } from './notice-line';
@@ -28,6 +30,7 @@ export function RouteNotices({ preview }: { preview: FoundPreview }): ReactNode 
       {plan.isOutdated && <NoticeLine icon={WifiOff} message={t('common.outdated')} />}
       {isChoiceLost && <NoticeLine icon={RouteOff} isWarning message={t('route.choiceLost')} />}
       {route.status === 'grey' && <NoticeLine icon={Construction} isWarning message={t('route.closedNotice')} />}
+      <HolyMosqueNotice preview={preview} />
       <StopNotices preview={preview} />
       {!plan.isRetiming && <ArrivalNotice trip={trip} />}
       {savingS >= MIN_NOTED_SAVING_S && (
@@ -37,6 +40,7 @@ export function RouteNotices({ preview }: { preview: FoundPreview }): ReactNode 
           action={{ label: t('route.showFaster'), onPress: () => chooseRoute(recommended.polyline) }}
         />
       )}
+      <AdhanNotice preview={preview} />
       {entersMecca && <NoticeLine message={t('route.meccaNotice')} />}
       {route.destinationGapM >= MIN_NOTED_GAP_M && (
         <NoticeLine

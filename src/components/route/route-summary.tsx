@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatClockTime, formatDistance, formatVia, joinFacts } from '@/i18n/format';
 import { formatSource } from '@/i18n/source-text';
+import { findCrowdWarning } from '@/lib/prayer/holy-mosques';
 import type { PreviewedTrip } from '@/lib/route/previewed-trip';
 import { getTotalDurationS, getTotalStayS } from '@/lib/route/trip-times';
 import { StatusBadge } from '../ui/badge';
@@ -14,6 +15,8 @@ export function RouteSummary({ trip, isStale }: { trip: PreviewedTrip; isStale: 
   const { t } = useTranslation();
   const { route, outlook, departAtMs, arriveAtMs } = trip;
   const stayS = getTotalStayS(route);
+  // The traffic model has no figures for the crowds at the holy mosques.
+  const status = route.status === 'green' && findCrowdWarning(trip) ? 'unknown' : route.status;
   const time =
     outlook?.status === 'onTime'
       ? t('route.timing.leaveBy', { time: formatClockTime(departAtMs) })
@@ -24,7 +27,7 @@ export function RouteSummary({ trip, isStale }: { trip: PreviewedTrip; isStale: 
         <Text role="heading" variant="heading" maxFontSizeMultiplier={1.3}>
           {formatDuration(getTotalDurationS(route))}
         </Text>
-        <StatusBadge status={route.status} />
+        <StatusBadge status={status} />
       </Row>
       <Row justifyContent="space-between" flexWrap="wrap" rowGap={0}>
         <Text variant="label">{joinFacts(formatDistance(route.lengthM), time)}</Text>

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { t } from '@/i18n';
 import { formatDay } from '@/i18n/format';
 import type { TripDraft, TripTiming } from '@/lib/route/trip-draft';
+import { IftarChip } from '../prayer/iftar-chip';
 import { Button } from '../ui/button';
 import { Chip, ChipRow } from '../ui/chip';
 import { Row } from '../ui/layout';
@@ -90,6 +91,9 @@ export function TimingForm({ draft, nowMs, onSave }: TimingFormProps): ReactNode
             onPress={() => setMinuteOfDay(index * HALF_DAY_MINUTES + (minuteOfDay % HALF_DAY_MINUTES))}
           />
         ))}
+        {timeKind === 'arrive' && (
+          <IftarChip destination={draft.destination} timeMs={timeMs} nowMs={nowMs} onSelect={setTimeMs} />
+        )}
       </Row>
       {timeMs <= nowMs && <FieldError message={t('route.timing.passed')} />}
       <Button label={t('common.done')} disabled={timeMs <= nowMs} onPress={() => onSave({ timeKind, timeMs })} />

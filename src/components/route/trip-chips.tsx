@@ -5,6 +5,7 @@ import { requestStop } from '@/hooks/route/request-stop';
 import type { RoutePreview } from '@/hooks/route/use-route-preview';
 import { countStops } from '@/lib/route/waypoints';
 import { PAGE_PADDING } from '@/tamagui.config';
+import { AlongRouteChips } from '../along-route/along-route-chips';
 import { ShareArrivalChip } from '../navigation/share-arrival';
 import { Chip, ChipRow } from '../ui/chip';
 import { Plus } from '../ui/icons';
@@ -30,6 +31,7 @@ export function TripChips({ preview, onToggleStops }: { preview: RoutePreview; o
         </>
       )}
       <Chip tone="neutral" icon={Plus} label={t('route.stops.add')} onPress={requestStop} />
+      {preview.trip && <AlongRouteChips preview={preview} />}
       {preview.trip && <ShareArrivalChip {...preview.trip} />}
     </ChipRow>
   );

@@ -1,4 +1,5 @@
 import { MAX_STOP_COUNT } from '@darbak/core/api/route';
+import type { Place } from '@darbak/core/api/search';
 import type { UnreadLine } from '@darbak/core/locations/message';
 import { isolateBidi } from '@darbak/core/text';
 import { t } from '@/i18n';
@@ -49,6 +50,12 @@ export function moveWaypoint(fromIndex: number, toIndex: number): void {
   if (fromIndex === toIndex) return;
   const waypoints = listWaypoints(requireDraft());
   waypoints.splice(toIndex, 0, ...waypoints.splice(fromIndex, 1));
+  replanTrip(toWaypointFields(waypoints));
+}
+
+export function replaceWaypointPlace(index: number, place: Place): void {
+  const waypoints = listWaypoints(requireDraft());
+  waypoints[index] = { ...waypoints[index], place };
   replanTrip(toWaypointFields(waypoints));
 }
 

@@ -18,7 +18,10 @@ test('prayer times', async ({ phone, captureScreen }) => {
   await phone.previewRouteTo('جامعة الأميرة نورة', 'جامعة');
   await captureScreen('prayer-line');
   await phone.tapButton('مسجد قريب');
-  await phone.getButton(/^توقف عند/).first().waitFor();
+  await phone
+    .getButton(/^توقف عند/)
+    .first()
+    .waitFor();
   await captureScreen('prayer-mosques');
   await phone.tapButton('إغلاق');
   await phone.jumpToTime(getNextOccurrenceMs(SPECIAL_DAYS['Ramadan afternoon'], RUSH_HOUR_MS));

@@ -13,7 +13,8 @@ const CHOICE_NAME = /^توقف عند/;
 let services: TestServices;
 beforeEach(() => void (services = installAsGuest()));
 
-const createStopAt = (fraction: number) => createStop(createPinnedPlace(interpolatePoint(HOME, WORK, fraction), 'عميل'));
+const createStopAt = (fraction: number) =>
+  createStop(createPinnedPlace(interpolatePoint(HOME, WORK, fraction), 'عميل'));
 const listStopKinds = () => requireDraft().stops?.map(({ place }) => place.kind);
 
 async function searchForText(text: string) {
@@ -39,10 +40,10 @@ it('adds a place on a later leg after the stop that precedes it', async () => {
 
 it('does not offer a place that is already a stop', async () => {
   await renderPreview(services);
-  for (const _ of range(2)) {
-    await pressControl('وقود في الطريق');
-    await pressControl(CHOICE_NAME);
-  }
+  await pressControl('وقود في الطريق');
+  await pressControl(CHOICE_NAME);
+  await pressControl('وقود في الطريق');
+  await pressControl(CHOICE_NAME);
   const [first, second] = requireDraft().stops!;
   expect(first.place.providerId).not.toBe(second.place.providerId);
 });

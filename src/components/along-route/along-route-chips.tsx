@@ -34,7 +34,12 @@ export function AlongRouteChips({ preview }: { preview: FoundPreview }): ReactNo
       ))}
       <Chip tone="neutral" icon={Search} label={t('alongRoute.search')} onPress={() => openSheet(null)} />
       <Sheet isOpen={isOpen} title={t('alongRoute.title')} onClose={closeSheet}>
-        <AlongRouteSearch preview={preview} selectedKind={selectedKind} onSelectKind={setSelectedKind} onAdded={closeSheet} />
+        <AlongRouteSearch
+          preview={preview}
+          selectedKind={selectedKind}
+          onSelectKind={setSelectedKind}
+          onAdded={closeSheet}
+        />
       </Sheet>
     </>
   );

@@ -24,7 +24,9 @@ const MAX_ROW_COUNT = 10;
 
 function ChoiceRow({ choice, onPress }: { choice: StopChoice; onPress: () => void }): ReactNode {
   const { detour, distance, label } = describeChoice(choice, 0);
-  return <PlaceRow place={choice.place} value={detour} caption={distance} accessibilityLabel={label} onPress={onPress} />;
+  return (
+    <PlaceRow place={choice.place} value={detour} caption={distance} accessibilityLabel={label} onPress={onPress} />
+  );
 }
 
 /** Lists places along the previewed route. A tap makes one a stop on the leg that passes it. */

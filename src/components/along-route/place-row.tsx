@@ -20,7 +20,11 @@ interface PlaceRowProps {
 export function PlaceRow({ place, value, caption, accessibilityLabel, onPress }: PlaceRowProps): ReactNode {
   return (
     <Touchable aria-label={accessibilityLabel} borderTopWidth={1} borderColor="$border" onPress={onPress}>
-      <RowContent icon={PLACE_ICONS[getDisplayKind(place)]} title={place.name} subtitle={formatPlaceFacts(place, undefined)} />
+      <RowContent
+        icon={PLACE_ICONS[getDisplayKind(place)]}
+        title={place.name}
+        subtitle={formatPlaceFacts(place, undefined)}
+      />
       <View alignItems="flex-end">
         <Text variant="label" color="$accent">
           {value}

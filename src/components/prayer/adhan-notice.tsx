@@ -40,7 +40,12 @@ export function AdhanNotice({ preview }: { preview: FoundPreview }): ReactNode {
         {openAdhan?.mosqueRange && (
           <>
             <Text variant="muted">{t('prayer.mosquesBody', formatAdhan(openAdhan))}</Text>
-            <ChoiceList preview={preview} range={openAdhan.mosqueRange} criteria={getKindCriteria('mosque')} onAdded={closeSheet} />
+            <ChoiceList
+              preview={preview}
+              range={openAdhan.mosqueRange}
+              criteria={getKindCriteria('mosque')}
+              onAdded={closeSheet}
+            />
           </>
         )}
       </Sheet>

@@ -17,9 +17,16 @@ export function CarParkList({ centre, onSelect }: { centre: LatLng; onSelect: (c
   if (search.carParks.length === 0) return <StatusMessage icon={SearchX} message={t('prayer.noCarParks')} />;
   return (
     <View>
-      <Text variant="muted" marginBottom={12}>{t('prayer.carParksBody')}</Text>
+      <Text variant="muted" marginBottom={12}>
+        {t('prayer.carParksBody')}
+      </Text>
       {search.carParks.map(({ distanceM, ...carPark }) => (
-        <PlaceRow key={carPark.providerId} place={carPark} value={formatDistance(distanceM)} onPress={() => onSelect(carPark)} />
+        <PlaceRow
+          key={carPark.providerId}
+          place={carPark}
+          value={formatDistance(distanceM)}
+          onPress={() => onSelect(carPark)}
+        />
       ))}
     </View>
   );

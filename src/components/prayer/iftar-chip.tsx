@@ -20,6 +20,12 @@ export function IftarChip({ destination, timeMs, nowMs, onSelect }: IftarChipPro
   const arrivalMs = findIftarArrivalMs(findNearestCity(destination), getLocalDay(timeMs), nowMs);
   if (arrivalMs === null) return null;
   return (
-    <Chip tone="neutral" icon={MoonStar} label={t('prayer.beforeIftar')} isSelected={arrivalMs === timeMs} onPress={() => onSelect(arrivalMs)} />
+    <Chip
+      tone="neutral"
+      icon={MoonStar}
+      label={t('prayer.beforeIftar')}
+      isSelected={arrivalMs === timeMs}
+      onPress={() => onSelect(arrivalMs)}
+    />
   );
 }

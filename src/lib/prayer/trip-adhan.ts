@@ -42,7 +42,10 @@ function listDrivenFractions(trip: PreviewedTrip, timeMs: number): number[] {
 
 function getCarOffsetM(trip: PreviewedTrip, timeMs: number): number {
   const fractions = listDrivenFractions(trip, timeMs);
-  return getDrivenDistanceM(trip.route, sum(trip.route.legs.map(({ durationS }, index) => durationS * fractions[index])));
+  return getDrivenDistanceM(
+    trip.route,
+    sum(trip.route.legs.map(({ durationS }, index) => durationS * fractions[index])),
+  );
 }
 
 /** Treats each leg as a straight line, which avoids decoding the polyline on every tick of the clock. */

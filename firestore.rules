@@ -41,8 +41,10 @@ service cloud.firestore {
     }
 
     function isMonitoredRoute(route) {
-      return hasExactKeys(route, ['name', 'polyline', 'schedule', 'routeId', 'phoneId', 'expiresAt'])
+      let keys = ['name', 'polyline', 'schedule', 'routeId', 'phoneId', 'expiresAt'];
+      return (hasExactKeys(route, keys) || hasExactKeys(route, keys.concat(['stays'])))
         && hasRouteFields(route)
+        && route.get('stays', '').matches('([0-9]{1,7}:[0-9]{1,5};){0,20}')
         && route.routeId.matches('[0-9a-f-]{36}')
         && isText(route.phoneId, 1, 64)
         && route.expiresAt is timestamp;

@@ -111,10 +111,18 @@ it.each([
   ['a name of the wrong type', ROUTE_PATH, { ...ROUTE, name: 7 }],
   ['an oversized name', ROUTE_PATH, { ...ROUTE, name: 'x'.repeat(81) }],
   ['an oversized polyline', ROUTE_PATH, { ...ROUTE, polyline: 'x'.repeat(20_001) }],
+  ['a 21st stay', ROUTE_PATH, { ...ROUTE, stays: '2000:300;'.repeat(21) }],
+  ['stays of the wrong type', ROUTE_PATH, { ...ROUTE, stays: [2000, 300] }],
+  ['text among the stays', ROUTE_PATH, { ...ROUTE, stays: '2000:300;note' }],
   ['an eighth weekday', ROUTE_PATH, { ...ROUTE, schedule: { ...SCHEDULE, weekdays: [7] } }],
   ['a schedule with a role', ROUTE_PATH, { ...ROUTE, schedule: { ...SCHEDULE, role: 'admin' } }],
 ])('refuses the owner %s', async (_, path, data) => {
   expect(await isAllowed(setDoc(doc(clients.owner, path), data))).toBe(false);
+});
+
+it('lets the owner save a route with 20 stays', async () => {
+  const route = { ...ROUTE, stays: '2000:300;'.repeat(20) };
+  expect(await isAllowed(setDoc(doc(clients.owner, ROUTE_PATH), route))).toBe(true);
 });
 
 it('lets the owner create 20 routes', async () => {

@@ -17,6 +17,13 @@ it('sends nothing while the route is green', async () => {
   expect(await listDocuments('alerts')).toEqual([]);
 });
 
+it('alerts for a route whose stay lasts into rush hour', async () => {
+  const stayS = MINUTES_TO_RUSH_HOUR * 60;
+  await saveRoutes('driver', [{ ...ROUTE, stays: `100:${stayS};` }]);
+  await checkFavourites(context);
+  expect(await listDocuments('alerts')).toMatchObject([{ changes: [{ stayS }] }]);
+});
+
 it("gives a user's alert state an expiry", async () => {
   await saveRoutes('driver', [ROUTE]);
   await checkFavourites(context);

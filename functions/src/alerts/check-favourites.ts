@@ -2,6 +2,7 @@ import { applyAlertPolicy } from '@darbak/core/alert-policy';
 import type { RouteEvaluation } from '@darbak/core/api/route';
 import type { RegionId } from '@darbak/core/cities';
 import type { MonitoredRoute, RouteChange } from '@darbak/core/route-alerts';
+import { sumStaysS } from '@darbak/core/stays';
 import { memoize } from 'es-toolkit';
 import { logger } from 'firebase-functions/v2';
 import type { Context } from '../context';
@@ -29,13 +30,23 @@ function decideAlerts(
 ): { states: AlertStates; changes: RouteChange[] } {
   const states: AlertStates = {};
   const changes: RouteChange[] = [];
-  for (const { routeId, name, schedule, evaluation } of routes) {
+  for (const { routeId, name, stays, schedule, evaluation } of routes) {
     const previousState = previousStates[routeId] ?? { lastStatus: 'green', lastAlertAtMs: null };
     const { state, shouldAlert } = applyAlertPolicy(previousState, evaluation.status, schedule, nowMs);
     states[routeId] = state;
     if (!shouldAlert || evaluation.status === 'unknown') continue;
     const { status, durationS, usualDurationS, delayS, isExpected, isForecast = false } = evaluation;
-    changes.push({ routeId, name, status, durationS, usualDurationS, delayS, isExpected, isForecast });
+    changes.push({
+      routeId,
+      name,
+      stayS: sumStaysS(stays),
+      status,
+      durationS,
+      usualDurationS,
+      delayS,
+      isExpected,
+      isForecast,
+    });
   }
   return { states, changes };
 }
@@ -46,7 +57,8 @@ async function checkUser(
   getRegionState: (region: RegionId) => Promise<RegionState>,
 ): Promise<void> {
   const polylines = routes.map(({ polyline }) => polyline);
-  const evaluations = await evaluatePolylines(polylines, getRegionState);
+  const stays = routes.map((route) => route.stays);
+  const evaluations = await evaluatePolylines(polylines, getRegionState, stays);
   const evaluatedRoutes = routes.map((route, index) => ({ ...route, evaluation: evaluations[index] }));
   const reference = getAlertStateReference(context, userId);
   // The alert and the state that it changes are written together, so an overlapping or retried run sends no duplicate.

@@ -5,6 +5,7 @@ import { isoTimeSchema } from './api/endpoint';
 import { describeConditions } from './conditions-text';
 import { formatDuration } from './duration-text';
 import { polylineSchema } from './polyline';
+import { encodedStaysSchema } from './stays';
 import { isolateBidi } from './text';
 import { MINUTE_MS } from './time';
 import { TRAFFIC_LEVEL_LABELS, trafficLevelSchema } from './traffic-level';
@@ -19,6 +20,7 @@ export const monitoredRouteSchema = z.object({
   phoneId: z.string(),
   name: z.string().min(1).max(MAX_NAME_LENGTH),
   polyline: polylineSchema,
+  stays: encodedStaysSchema.optional(),
   schedule: alertScheduleSchema.nullable(),
 });
 export type MonitoredRoute = z.infer<typeof monitoredRouteSchema>;
@@ -36,6 +38,8 @@ const routeChangeSchema = z.object({
   /** The two durations are missing from a message that version 1 wrote. */
   durationS: z.number().optional(),
   usualDurationS: z.number().optional(),
+  /** The total of the stays at the route's stops, which neither duration includes. */
+  stayS: z.number().optional(),
   /** True when typical speeds alone explain the status. */
   isExpected: z.boolean(),
   isForecast: z.boolean().optional(),
@@ -51,11 +55,19 @@ export const pushMessageSchema = z.object({
 });
 export type PushMessage = z.infer<typeof pushMessageSchema>;
 
-function describeChange({ status, durationS, usualDurationS, delayS, isExpected, isForecast }: RouteChange): string {
+function describeChange({
+  status,
+  durationS,
+  usualDurationS,
+  delayS,
+  stayS = 0,
+  isExpected,
+  isForecast,
+}: RouteChange): string {
   if (status === 'grey') return 'جزء من المسار مغلق';
   const label = `${TRAFFIC_LEVEL_LABELS[status]} ${isExpected || isForecast ? 'متوقعة' : 'الآن'}`;
   if (durationS === undefined || usualDurationS === undefined) return label;
-  return `${label}. ${formatDuration(durationS)}، ${describeConditions({ durationS, usualDurationS, delayS })}`;
+  return `${label}. ${formatDuration(durationS + stayS)}، ${describeConditions({ durationS, usualDurationS, delayS })}`;
 }
 
 /** Routes that worsen in the same check share one notification. */

@@ -1,6 +1,7 @@
 import type { LevelSpan } from '@darbak/core/api/route';
 import { describeConditions } from '@darbak/core/conditions-text';
 import { formatDuration } from '@darbak/core/duration-text';
+import { sumStaysS } from '@darbak/core/stays';
 import { View } from '@tamagui/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,6 +22,7 @@ import { Toggle } from '../ui/list';
 import { MenuButton } from '../ui/menu-sheet';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
+import { RouteStops } from './route-stops';
 
 interface RouteCardProps {
   route: FavouriteRoute;
@@ -43,7 +45,8 @@ function RouteConditions({ route, nowMs }: { route: FavouriteRoute; nowMs: numbe
   const { conditions } = route;
   if (!conditions) return <Text variant="muted">{t('favourites.roadsChanged')}</Text>;
 
-  const duration = formatDuration(conditions.durationS);
+  const totalS = conditions.durationS + sumStaysS(route.stays);
+  const duration = formatDuration(totalS);
   if (!hasRecentStatus(route, nowMs)) return <Text variant="muted">{t('favourites.lastDuration', { duration })}</Text>;
   return (
     <>
@@ -53,7 +56,7 @@ function RouteConditions({ route, nowMs }: { route: FavouriteRoute; nowMs: numbe
         <View marginBottom={4}>
           <Row alignItems="baseline" flexWrap="wrap" rowGap={0}>
             <Text variant="heading">{duration}</Text>
-            <Text>{t('favourites.arrival', { time: formatArrivalTime(nowMs, conditions.durationS) })}</Text>
+            <Text>{t('favourites.arrival', { time: formatArrivalTime(nowMs, totalS) })}</Text>
           </Row>
           <Text variant="muted">{describeConditions(conditions)}</Text>
         </View>
@@ -82,10 +85,10 @@ function NotifyRow({ route, onNotifyChange, onMenuPress }: RouteCardProps): Reac
 
 export function RouteCard(props: RouteCardProps): ReactNode {
   const { route } = props;
-  const { name, destination, polyline } = route;
+  const { name, stops, destination, finalStop, polyline } = route;
   const { t } = useTranslation();
   const nowMs = useServerNowMs();
-  const { startTrip, isStarting } = useStartTrip({ destination, preferredPolyline: polyline });
+  const { startTrip, isStarting } = useStartTrip({ stops, destination, finalStop, preferredPolyline: polyline });
   const conditions = hasRecentStatus(route, nowMs) ? route.conditions : null;
   const checked = t('favourites.checked', { age: formatAge(route.lastCheckedAtMs, nowMs) });
   return (
@@ -98,6 +101,7 @@ export function RouteCard(props: RouteCardProps): ReactNode {
           <StatusBadge status={conditions?.status ?? 'unknown'} />
         </Row>
         <RouteConditions route={route} nowMs={nowMs} />
+        {stops.length > 0 && <RouteStops stops={stops} />}
       </Touchable>
       <Row marginVertical={2}>
         <View flex={1}>

@@ -1,6 +1,5 @@
-import type { Route } from '@darbak/core/api/route';
-import type { Place } from '@darbak/core/api/search';
 import { createPinnedPlace } from '@darbak/core/places';
+import { polylineSchema } from '@darbak/core/polyline';
 import { isolateBidi } from '@darbak/core/text';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,8 +7,8 @@ import { replaceRoute, saveFavourite } from '@/hooks/favourites/favourite-action
 import { useServices } from '@/hooks/use-services';
 import { formatVia } from '@/i18n/format';
 import type { FavouriteRoute } from '@/lib/favourites/favourite-types';
-import { findDuplicateRoute, isSavedPath } from '@/lib/favourites/save-rules';
-import type { TripOrigin } from '@/lib/route/previewed-trip';
+import { findDuplicateRoute, hasSameStopDetails, isSavedPath, type RoutePlaces } from '@/lib/favourites/save-rules';
+import type { PreviewedTrip } from '@/lib/route/previewed-trip';
 import { createFavouriteRoute, useFavourites } from '@/store/favourites/use-favourites';
 import { showToast } from '@/store/ui/use-toast';
 import { Button } from '../ui/button';
@@ -18,23 +17,27 @@ import { NameForm } from '../ui/name-form';
 import { Sheet } from '../ui/sheet';
 import { Text } from '../ui/text';
 
-export interface PreviewedRoute {
-  route: Route;
-  origin: TripOrigin;
-  destination: Place;
-}
-
-export function SaveRouteButton({ route, origin, destination }: PreviewedRoute): ReactNode {
+export function SaveRouteButton({ route, origin, stops, destination, finalStop }: PreviewedTrip): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
-  const duplicate = useFavourites(({ routes }) => findDuplicateRoute(routes, destination));
-  const isSaved = duplicate !== undefined && isSavedPath(duplicate, origin.place, route.polyline);
+  const places: RoutePlaces = { stops, destination, finalStop };
+  const duplicate = useFavourites(({ routes }) => findDuplicateRoute(routes, places));
+  const isSaved =
+    duplicate !== undefined &&
+    isSavedPath(duplicate, origin.place, route.polyline) &&
+    hasSameStopDetails(duplicate, places);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const closeSheet = (): void => setIsSheetOpen(false);
 
+  function openSheet(): void {
+    if (isSaved) showToast(t('favourites.savedAs', { name: isolateBidi(duplicate.name) }));
+    else if (polylineSchema.safeParse(route.polyline).success) setIsSheetOpen(true);
+    else showToast(t('favourites.tooLong'));
+  }
+
   function saveRoute(name: string, replacedRoute?: FavouriteRoute): void {
     const start = origin.isCurrentPosition ? createPinnedPlace(origin.place) : origin.place;
-    const favourite = createFavouriteRoute(services, { name, origin: start, destination }, route);
+    const favourite = createFavouriteRoute(services, { name, origin: start, ...places }, route);
     closeSheet();
     if (replacedRoute) replaceRoute(replacedRoute, favourite);
     else saveFavourite(favourite);
@@ -46,15 +49,16 @@ export function SaveRouteButton({ route, origin, destination }: PreviewedRoute):
         tone="accent"
         icon={isSaved ? BookmarkCheck : Bookmark}
         label={t(isSaved ? 'route.saved' : 'route.save')}
-        onPress={() =>
-          isSaved ? showToast(t('favourites.savedAs', { name: isolateBidi(duplicate.name) })) : setIsSheetOpen(true)
-        }
+        onPress={openSheet}
       />
       <Sheet isOpen={isSheetOpen} title={t(duplicate ? 'favourites.duplicate' : 'route.save')} onClose={closeSheet}>
         {duplicate ? (
           <>
             <Text variant="muted">
-              {t('favourites.duplicateRoute', { name: isolateBidi(duplicate.name), via: formatVia(duplicate.via) })}
+              {t(stops.length > 0 ? 'favourites.duplicateStops' : 'favourites.duplicateRoute', {
+                name: isolateBidi(duplicate.name),
+                via: formatVia(duplicate.via),
+              })}
             </Text>
             <Button label={t('favourites.replace')} onPress={() => saveRoute(duplicate.name, duplicate)} />
             <Button label={t('common.cancel')} tone="neutral" onPress={closeSheet} />

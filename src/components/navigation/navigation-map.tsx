@@ -13,6 +13,7 @@ import { MarkerLayer } from '../map/marker-layer';
 import { ReportPins } from '../reports/report-pins';
 import { RouteLine } from '../route/route-line';
 import { ApproachLine, OnwardLines, TurnArrow } from './guidance-layers';
+import { TripPins } from './trip-pins';
 
 /** `free`: the driver has moved the map. */
 export type CameraMode = 'follow' | 'overview' | 'free';
@@ -59,9 +60,9 @@ function CurrentLegLine({ trip: { route, guidance, state } }: { trip: ActiveTrip
 }
 
 export function NavigationMap({ trip, viewport, cameraMode, onUserMove }: NavigationMapProps): ReactNode {
-  const { guidance, destination } = trip;
+  const { guidance, destination, finalStop } = trip;
   const { path, instructions, instructionOffsetsM } = guidance;
-  const { status, instructionIndex, position, headingDeg, speedMps, offsetM, stops } = trip.state;
+  const { status, instructionIndex, position, headingDeg, speedMps, offsetM, stops, pastStops } = trip.state;
   const cameraRef = useRef<CameraHandle>(null);
   const { height, topInset, bottomInset } = viewport;
   const { lat, lng } = position;
@@ -130,7 +131,7 @@ export function NavigationMap({ trip, viewport, cameraMode, onUserMove }: Naviga
           zoomLevel={Math.round(2 * zoomLevel) / 2}
         />
         <ReportPins />
-        <MarkerLayer id="destination" shape="pin" markers={[{ point: destination, image: 'destination' }]} />
+        <TripPins destination={destination} finalStop={finalStop} stops={stops} pastStops={pastStops} />
         <MarkerLayer
           id="car"
           shape="disc"

@@ -10,13 +10,13 @@ import { formatClockTime, formatDistance, joinFacts } from '@/i18n/format';
 import { listArrivalDelaysS } from '@/lib/navigation/trip-stops';
 import { hasStops, type ActiveTrip } from '@/store/navigation/use-navigation';
 import { Button, IconButton } from '../ui/button';
-import { Icon, IconBadge } from '../ui/icon';
-import { Flag, Share2 } from '../ui/icons';
+import { Icon } from '../ui/icon';
+import { Share2 } from '../ui/icons';
 import { BottomPanel, Row } from '../ui/layout';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
 import { shareArrival } from './share-arrival';
-import { StopNumber } from './stop-details';
+import { DestinationBadge, StopNumber } from './stop-details';
 import type { TripPanelProps } from './trip-panels';
 
 interface ProgressPanelProps extends TripPanelProps {
@@ -31,15 +31,15 @@ interface NextStopRowProps {
   onPress: () => void;
 }
 
-function NextStopRow({ trip: { state, destination }, arriveAtMs, onPress }: NextStopRowProps): ReactNode {
+function NextStopRow({ trip, arriveAtMs, onPress }: NextStopRowProps): ReactNode {
   const { t } = useTranslation();
-  const stop = state.stops.at(0);
+  const stop = trip.state.stops.at(0);
   return (
     <Touchable testID="next-stop" accessibilityHint={t('navigation.stops.show')} marginVertical={-6} onPress={onPress}>
-      {stop ? <StopNumber number={stop.number} /> : <IconBadge icon={Flag} size={30} />}
+      {stop ? <StopNumber number={stop.number} /> : <DestinationBadge trip={trip} />}
       <Row flex={1}>
         <Text variant="label" numberOfLines={1}>
-          {(stop?.place ?? destination).name}
+          {(stop?.place ?? trip.destination).name}
         </Text>
       </Row>
       {stop && <Text variant="caption">{t('navigation.stops.endsAt', { time: formatClockTime(arriveAtMs) })}</Text>}

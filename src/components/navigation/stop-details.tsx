@@ -1,8 +1,10 @@
 import { isolateBidi } from '@darbak/core/text';
 import { View } from '@tamagui/core';
 import type { ReactNode } from 'react';
-import { Icon } from '../ui/icon';
-import { MessageSquareText, Plus } from '../ui/icons';
+import { getFinalStopNumber } from '@/lib/navigation/trip-stops';
+import type { ActiveTrip } from '@/store/navigation/use-navigation';
+import { Icon, IconBadge } from '../ui/icon';
+import { Flag, MessageSquareText, Plus } from '../ui/icons';
 import { Card } from '../ui/layout';
 import { Text } from '../ui/text';
 import { TONES, type Tone } from '../ui/tones';
@@ -14,9 +16,12 @@ interface StopNumberProps {
   isLarge?: boolean;
 }
 
+const BADGE_SIZE = 30;
+const LARGE_BADGE_SIZE = 48;
+
 export function StopNumber({ number, tone = 'primary', isLarge = false }: StopNumberProps): ReactNode {
   const { background, foreground } = TONES[tone];
-  const size = isLarge ? 48 : 30;
+  const size = isLarge ? LARGE_BADGE_SIZE : BADGE_SIZE;
   return (
     <View
       minWidth={size}
@@ -35,6 +40,11 @@ export function StopNumber({ number, tone = 'primary', isLarge = false }: StopNu
       )}
     </View>
   );
+}
+
+export function DestinationBadge({ trip: { finalStop, state } }: { trip: ActiveTrip }): ReactNode {
+  if (!finalStop) return <IconBadge icon={Flag} size={BADGE_SIZE} />;
+  return <StopNumber number={getFinalStopNumber(state)} tone={state.stops.length === 0 ? 'primary' : 'accent'} />;
 }
 
 /** The text is selectable, so that a phone number in it can be copied. */

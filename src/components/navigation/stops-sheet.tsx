@@ -12,13 +12,12 @@ import type { ActiveTrip } from '@/store/navigation/use-navigation';
 import { TOUCH_TARGET_SIZE } from '@/tamagui.config';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
-import { IconBadge } from '../ui/icon';
-import { Check, Flag } from '../ui/icons';
+import { Check } from '../ui/icons';
 import { Divider, Row } from '../ui/layout';
 import { SectionTitle } from '../ui/list';
 import { Sheet, type SheetControl } from '../ui/sheet';
 import { Text } from '../ui/text';
-import { StopNumber } from './stop-details';
+import { DestinationBadge, StopNumber } from './stop-details';
 
 interface StopRowProps extends Pick<NumberedStop, 'place' | 'note'> {
   badge: ReactNode;
@@ -107,7 +106,7 @@ export function StopsSheet({ trip, ...control }: SheetControl & { trip: ActiveTr
           <Divider />
         </Fragment>
       ))}
-      <StopRow place={destination} note={finalStop?.note ?? ''} badge={<IconBadge icon={Flag} size={30} />}>
+      <StopRow place={destination} note={finalStop?.note ?? ''} badge={<DestinationBadge trip={trip} />}>
         <Text>{times.at(-1)}</Text>
       </StopRow>
       <SkippedStops stops={listSkippedStops(state.pastStops)} onClose={control.onClose} />

@@ -2,7 +2,9 @@ import { alertScheduleSchema, alertStateSchema } from '@darbak/core/alert-policy
 import { savedRouteConditionsSchema } from '@darbak/core/api/route';
 import { placeSchema } from '@darbak/core/api/search';
 import { polylineSchema } from '@darbak/core/polyline';
+import { encodedStaysSchema } from '@darbak/core/stays';
 import { z } from 'zod';
+import { plannedStopSchema, stopDetailsSchema } from '../route/planned-stop';
 
 export const favouritePlaceSchema = placeSchema.extend({ id: z.string(), createdAtMs: z.number() });
 export type FavouritePlace = z.infer<typeof favouritePlaceSchema>;
@@ -11,8 +13,12 @@ export const favouriteRouteSchema = z.object({
   id: z.string(),
   name: z.string(),
   origin: placeSchema,
+  stops: z.array(plannedStopSchema).default([]),
   destination: placeSchema,
+  finalStop: stopDetailsSchema.optional(),
   polyline: polylineSchema,
+  /** The stays of `stops` along `polyline`. A status check sends these, and never a stop's name or note. */
+  stays: encodedStaysSchema.default(''),
   via: z.string().nullable(),
   createdAtMs: z.number(),
   /** Null when the status is unknown, because the saved path no longer fits the roads. */

@@ -2,10 +2,12 @@ import { MAX_FAVOURITE_ROUTES } from '@darbak/core/api/route';
 import { getDistanceM, type LatLng } from '@darbak/core/geo';
 import { createPath, getPointAt, projectOntoPath } from '@darbak/core/path';
 import { decodePolyline } from '@darbak/core/polyline';
-import { range } from 'es-toolkit';
+import { isEqual, range } from 'es-toolkit';
+import type { StopDetails } from '../route/planned-stop';
 import type { FavouritePlace, FavouriteRoute } from './favourite-types';
 
 export type SaveResult = 'saved' | 'duplicate' | 'full';
+export type RoutePlaces = Pick<FavouriteRoute, 'stops' | 'destination' | 'finalStop'>;
 
 const MAX_FAVOURITE_PLACES = 50;
 const DUPLICATE_DISTANCE_M = 50;
@@ -15,9 +17,26 @@ function isSamePoint(first: LatLng, second: LatLng): boolean {
   return getDistanceM(first, second) <= DUPLICATE_DISTANCE_M;
 }
 
-/** Returns the saved route that prevents saving another one to `destination`, whatever their origins. */
-export function findDuplicateRoute(routes: FavouriteRoute[], destination: LatLng): FavouriteRoute | undefined {
-  return routes.find((route) => isSamePoint(route.destination, destination));
+function hasSamePlaces(first: RoutePlaces, second: RoutePlaces): boolean {
+  return (
+    isSamePoint(first.destination, second.destination) &&
+    first.stops.length === second.stops.length &&
+    first.stops.every(({ place }, index) => isSamePoint(place, second.stops[index].place))
+  );
+}
+
+function listStopDetails({ stops, finalStop }: RoutePlaces): (StopDetails | undefined)[] {
+  return [...stops.map(({ note, stayMinutes }) => ({ note, stayMinutes })), finalStop];
+}
+
+/** Returns the saved route that prevents saving another one with the same stops and destination, whatever their origins. */
+export function findDuplicateRoute(routes: FavouriteRoute[], places: RoutePlaces): FavouriteRoute | undefined {
+  return routes.find((route) => hasSamePlaces(route, places));
+}
+
+/** True when `route` already has the notes and stays of `places`. */
+export function hasSameStopDetails(route: FavouriteRoute, places: RoutePlaces): boolean {
+  return isEqual(listStopDetails(route), listStopDetails(places));
 }
 
 /** True when `polyline` from `origin` is the trip that `route` holds, allowing for the scatter of a position. */
@@ -30,8 +49,8 @@ export function isSavedPath(route: FavouriteRoute, origin: LatLng, polyline: str
   });
 }
 
-export function getRouteSaveResult(routes: FavouriteRoute[], destination: LatLng): SaveResult {
-  if (findDuplicateRoute(routes, destination)) return 'duplicate';
+export function getRouteSaveResult(routes: FavouriteRoute[], places: RoutePlaces): SaveResult {
+  if (findDuplicateRoute(routes, places)) return 'duplicate';
   return routes.length >= MAX_FAVOURITE_ROUTES ? 'full' : 'saved';
 }
 

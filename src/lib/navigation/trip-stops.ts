@@ -66,3 +66,8 @@ export function listArrivalDelaysS(
 export function listSkippedStops(pastStops: PastStop[]): NumberedStop[] {
   return pastStops.filter(({ isSkipped }) => isSkipped).map(({ stop }) => stop);
 }
+
+/** Returns the number of a destination that is itself a stop. */
+export function getFinalStopNumber({ stops, pastStops }: { stops: NumberedStop[]; pastStops: PastStop[] }): number {
+  return [...stops, ...pastStops.map(({ stop }) => stop)].filter(({ number }) => number !== null).length + 1;
+}

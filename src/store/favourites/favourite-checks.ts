@@ -1,6 +1,7 @@
 import { applyAlertPolicy } from '@darbak/core/alert-policy';
 import { routeStatusesEndpoint } from '@darbak/core/api/route';
 import { composeRouteAlert, MAX_ALERT_AGE_MS, type PushMessage, type RouteChange } from '@darbak/core/route-alerts';
+import { sumStaysS } from '@darbak/core/stays';
 import { isWorseLevel } from '@darbak/core/traffic-level';
 import { attemptAsync, noop } from 'es-toolkit';
 import type { FavouriteRoute } from '@/lib/favourites/favourite-types';
@@ -25,7 +26,7 @@ async function applyStatuses({ api, push }: Services, updates: StatusUpdate[]): 
     if (!update) return route;
     if (!isMonitored(route)) return { ...route, alertState: { ...route.alertState, lastStatus: update.status } };
     const { state, shouldAlert } = applyAlertPolicy(route.alertState, update.status, route.schedule, nowMs);
-    if (shouldAlert) changes.push({ ...update, name: route.name });
+    if (shouldAlert) changes.push({ ...update, name: route.name, stayS: sumStaysS(route.stays) });
     return { ...route, alertState: state };
   });
   useFavourites.setState({ routes });
@@ -42,7 +43,8 @@ export const checkFavouriteRoutes = serializeCalls(async (services: Services): P
   const checkedRoutes = useFavourites.getState().routes;
   if (checkedRoutes.length === 0) return;
   const polylines = checkedRoutes.map(({ polyline }) => polyline);
-  const { statuses } = await services.api.call(routeStatusesEndpoint, { polylines });
+  const stays = checkedRoutes.map((route) => route.stays);
+  const { statuses } = await services.api.call(routeStatusesEndpoint, { polylines, stays });
 
   const lastCheckedAtMs = services.api.getServerNowMs();
   const updates: StatusUpdate[] = [];

@@ -1,5 +1,6 @@
 import { getPhoneId } from '@darbak/core/route-alerts';
 import { getLocalDay, getTimeMs, toIsoString } from '@darbak/core/time';
+import { pick } from 'es-toolkit';
 import { planUploads, type RouteDocument, type UploadPlan } from '@/lib/favourites/upload-plan';
 import type { Services } from '@/services/services';
 import { usePreferences } from '../settings/use-preferences';
@@ -27,7 +28,12 @@ export async function syncUploads(services: Services, userId: string, version1Ro
   const expiresAt = toIsoString(getTimeMs(getLocalDay(services.api.getServerNowMs()) + UPLOAD_LIFETIME_DAYS, 0));
   const uploadedRoutes = routes
     .filter((route) => isMonitored(route) && route.accountId === userId)
-    .map(({ id, name, polyline, schedule }) => ({ routeId: id, phoneId, name, polyline, schedule, expiresAt }));
+    .map((route) => ({
+      ...pick(route, ['name', 'polyline', 'stays', 'schedule']),
+      routeId: route.id,
+      phoneId,
+      expiresAt,
+    }));
   await commitChanges(services, userId, planUploads(documents, isOwn, uploadedRoutes));
 }
 

@@ -1,6 +1,7 @@
 import type { AlertSchedule } from '@darbak/core/alert-policy';
 import type { Route } from '@darbak/core/api/route';
 import type { Place } from '@darbak/core/api/search';
+import { encodeStays } from '@darbak/core/stays';
 import { identity, pick, sortBy } from 'es-toolkit';
 import {
   favouritePlaceSchema,
@@ -9,6 +10,7 @@ import {
   type FavouriteRoute,
 } from '@/lib/favourites/favourite-types';
 import { getPlaceSaveResult, getRouteSaveResult, type SaveResult } from '@/lib/favourites/save-rules';
+import type { TripPlaces } from '@/lib/route/trip-draft';
 import { updateById } from '@/lib/update-by-id';
 import type { Services } from '@/services/services';
 import { createPersistedStore } from '../storage/persistence';
@@ -33,13 +35,15 @@ export function createFavouritePlace({ clock, device }: Services, place: Place):
 
 export function createFavouriteRoute(
   { api, clock, device }: Services,
-  trip: { name: string; origin: Place; destination: Place },
+  trip: TripPlaces & { name: string; origin: Place },
   route: Route,
 ): FavouriteRoute {
   return favouriteRouteSchema.parse({
     ...trip,
     id: device.createId(),
+    stops: trip.stops ?? [],
     polyline: route.polyline,
+    stays: encodeStays(route.legs),
     via: route.via,
     createdAtMs: clock.getNowMs(),
     conditions: { ...route, isExpected: route.source === 'typical' },
@@ -55,7 +59,7 @@ export function createFavouriteRoute(
 export function addFavourite(favourite: Favourite): SaveResult {
   const { places, routes } = useFavourites.getState();
   if (isFavouriteRoute(favourite)) {
-    const result = getRouteSaveResult(routes, favourite.destination);
+    const result = getRouteSaveResult(routes, favourite);
     if (result === 'saved') useFavourites.setState({ routes: sortBy([...routes, favourite], ['createdAtMs']) });
     return result;
   }
@@ -81,7 +85,7 @@ export function renameFavourite(id: string, name: string): void {
 /** `route` takes the list position and the alert settings of `replacedRoute`. Nothing changes unless it is saved. */
 export function replaceFavouriteRoute(replacedRoute: FavouriteRoute, route: FavouriteRoute): SaveResult {
   const otherRoutes = useFavourites.getState().routes.filter(({ id }) => id !== replacedRoute.id);
-  const result = getRouteSaveResult(otherRoutes, route.destination);
+  const result = getRouteSaveResult(otherRoutes, route);
   const replacement = { ...route, ...pick(replacedRoute, ['createdAtMs', 'notify', 'accountId', 'schedule']) };
   if (result === 'saved') useFavourites.setState({ routes: sortBy([...otherRoutes, replacement], ['createdAtMs']) });
   return result;

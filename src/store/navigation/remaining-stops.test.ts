@@ -56,7 +56,7 @@ describe('the review', () => {
   it('keeps the stops beyond a detour that the driver takes', () => {
     adoptRoute(getActiveTrip()!, planRound(POINTS.slice(0, 3), POINTS[3]).route, 0);
     expect(getState().stops.map(({ onwardLeg }) => onwardLeg.instructions.at(-1)!.text)).toEqual(
-      ['الثاني', 'الثالث', 'الرابع', 'الخامس', 'وجهتك'].map((word) => expect.stringContaining(word)),
+      ['الثانية', 'الثالثة', 'الرابعة', 'الخامسة', 'وجهتك'].map((word) => expect.stringContaining(word)),
     );
   });
 });
@@ -72,7 +72,7 @@ describe('skipping a stop before reaching it', () => {
   it("keeps the next stop's number in the new route", async () => {
     finishNextStop('skipped');
     await jest.advanceTimersByTimeAsync(0);
-    expect(getActiveTrip()!.route.instructions.at(-1)!.text).toContain('التوقف الثاني');
+    expect(getActiveTrip()!.route.instructions.at(-1)!.text).toContain('المحطة الثانية');
   });
 
   it('can be undone', async () => {
@@ -95,7 +95,7 @@ describe('skipping a stop before reaching it', () => {
 
     it('does not speak of the skipped stop', async () => {
       await driver.driveRoute(615, 3000);
-      expect(driver.services.speech.spokenTexts.join()).not.toMatch(/التوقف الأول|خرجت/);
+      expect(driver.services.speech.spokenTexts.join()).not.toMatch(/المحطة الأولى|خرجت/);
     });
 
     it('adopts a direct route on reconnection', async () => {
@@ -118,7 +118,7 @@ describe('addNextStop', () => {
   it('guides to the added stop', async () => {
     await addNextStop(STATION);
     await driver.driveLeg();
-    expect(driver.services.speech.spokenTexts.at(-1)).toBe('وصلت إلى التوقف الإضافي');
+    expect(driver.services.speech.spokenTexts.at(-1)).toBe('وصلت إلى المحطة الإضافية');
   });
 
   it('leaves the trip unchanged when it rejects offline', async () => {

@@ -34,7 +34,7 @@ describe('at a stop', () => {
   });
 
   it('speaks the arrival', () => {
-    expect(driver.services.speech.spokenTexts.at(-1)).toBe('وصلت إلى التوقف الأول');
+    expect(driver.services.speech.spokenTexts.at(-1)).toBe('وصلت إلى المحطة الأولى');
   });
 
   it('guides to the next stop after Next', async () => {
@@ -130,7 +130,7 @@ describe('a round that repeats a street on its way back to its start', () => {
   it('visits its stops in order', async () => {
     await driver.driveRoute(0);
     const arrivalTexts = driver.services.speech.spokenTexts.filter((text) => text.startsWith('وصلت'));
-    expect(arrivalTexts.map((text) => text.split(' ').at(-1))).toEqual(['الأول', 'الثاني', 'الثالث', 'السلامة']);
+    expect(arrivalTexts.map((text) => text.split(' ').at(-1))).toEqual(['الأولى', 'الثانية', 'الثالثة', 'السلامة']);
   });
 
   it('needs no recalculation', async () => {
@@ -147,7 +147,7 @@ describe('two stops in one building', () => {
   });
 
   it('are announced together', () => {
-    expect(driver.services.speech.spokenTexts.at(-1)).toBe('وصلت إلى التوقف الأول. التوقف الثاني هنا أيضًا');
+    expect(driver.services.speech.spokenTexts.at(-1)).toBe('وصلت إلى المحطة الأولى. المحطة الثانية هنا أيضًا');
   });
 
   it('follow each other without a location', () => {

@@ -1,0 +1,32 @@
+import { formatDuration } from '@darbak/core/duration-text';
+import { View } from '@tamagui/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { PlannedStop } from '@/lib/route/planned-stop';
+import { StopNumber } from '../navigation/stop-details';
+import { Row } from '../ui/layout';
+import { Text } from '../ui/text';
+
+const MAX_ROW_COUNT = 3;
+
+export function RouteStops({ stops }: { stops: PlannedStop[] }): ReactNode {
+  const { t } = useTranslation();
+  const shownStops = stops.length > MAX_ROW_COUNT ? stops.slice(0, MAX_ROW_COUNT - 1) : stops;
+  const hiddenCount = stops.length - shownStops.length;
+  return (
+    <View gap={4} marginTop={6}>
+      {shownStops.map(({ place, stayMinutes }, index) => (
+        <Row key={index}>
+          <StopNumber number={index + 1} tone="accent" />
+          <Text numberOfLines={1}>{place.name}</Text>
+          {stayMinutes > 0 && (
+            <Text variant="caption" flexShrink={0}>
+              {t('favourites.stay', { duration: formatDuration(stayMinutes * 60, 'genitive') })}
+            </Text>
+          )}
+        </Row>
+      ))}
+      {hiddenCount > 0 && <Text variant="caption">{t('favourites.moreStops', { value: hiddenCount })}</Text>}
+    </View>
+  );
+}

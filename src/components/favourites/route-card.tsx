@@ -101,7 +101,7 @@ export function RouteCard(props: RouteCardProps): ReactNode {
           <StatusBadge status={conditions?.status ?? 'unknown'} />
         </Row>
         <RouteConditions route={route} nowMs={nowMs} />
-        {stops.length > 0 && <RouteStops stops={stops} />}
+        {stops.length > 0 && <RouteStops route={route} />}
       </Touchable>
       <Row marginVertical={2}>
         <View flex={1}>

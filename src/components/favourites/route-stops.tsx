@@ -2,15 +2,16 @@ import { formatDuration } from '@darbak/core/duration-text';
 import { View } from '@tamagui/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { PlannedStop } from '@/lib/route/planned-stop';
+import { listWaypoints, type WaypointFields } from '@/lib/route/waypoints';
 import { StopNumber } from '../navigation/stop-details';
 import { Row } from '../ui/layout';
 import { Text } from '../ui/text';
 
 const MAX_ROW_COUNT = 3;
 
-export function RouteStops({ stops }: { stops: PlannedStop[] }): ReactNode {
+export function RouteStops({ route }: { route: WaypointFields }): ReactNode {
   const { t } = useTranslation();
+  const stops = listWaypoints(route).filter(({ isStop }) => isStop);
   const shownStops = stops.length > MAX_ROW_COUNT ? stops.slice(0, MAX_ROW_COUNT - 1) : stops;
   const hiddenCount = stops.length - shownStops.length;
   return (
@@ -21,7 +22,7 @@ export function RouteStops({ stops }: { stops: PlannedStop[] }): ReactNode {
           <Text numberOfLines={1}>{place.name}</Text>
           {stayMinutes > 0 && (
             <Text variant="caption" flexShrink={0}>
-              {t('favourites.stay', { duration: formatDuration(stayMinutes * 60, 'genitive') })}
+              {t('route.stops.stay', { duration: formatDuration(stayMinutes * 60, 'genitive') })}
             </Text>
           )}
         </Row>

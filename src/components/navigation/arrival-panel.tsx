@@ -7,6 +7,7 @@ import { useServices } from '@/hooks/use-services';
 import { formatDistance } from '@/i18n/format';
 import { listSkippedStops, type NumberedStop } from '@/lib/navigation/trip-stops';
 import { plannedStopSchema } from '@/lib/route/planned-stop';
+import { createRound } from '@/store/route/stop-actions';
 import { setTripDraft } from '@/store/route/use-trip-draft';
 import { StarButton } from '../favourites/star-button';
 import { Banner } from '../ui/banner';
@@ -26,9 +27,7 @@ function SkippedStopsBanner({ stops, onEnd }: Pick<TripPanelProps, 'onEnd'> & { 
   if (stops.length === 0) return null;
 
   function previewSkippedStops(): void {
-    const plannedStops = stops.map((stop) => plannedStopSchema.parse(stop));
-    const { place, ...finalStop } = plannedStops[plannedStops.length - 1];
-    setTripDraft({ origin: null, stops: plannedStops.slice(0, -1), destination: place, finalStop });
+    setTripDraft(createRound(stops.map((stop) => plannedStopSchema.parse(stop))));
     router.replace('/route');
     onEnd();
   }

@@ -1,12 +1,12 @@
-import { formatDuration } from '@darbak/core/duration-text';
-import { SECOND_MS } from '@darbak/core/time';
+import { formatDuration, toWholeMinutes } from '@darbak/core/duration-text';
+import { MINUTE_MS } from '@darbak/core/time';
 import { View } from '@tamagui/core';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNowMs } from '@/hooks/device/use-now';
 import { useServices } from '@/hooks/use-services';
-import { formatClockTime, formatDistance, joinFacts } from '@/i18n/format';
+import { formatArrivalTime, formatClockTime, formatDistance, joinFacts } from '@/i18n/format';
 import { listArrivalDelaysS } from '@/lib/navigation/trip-stops';
 import { hasStops, type ActiveTrip } from '@/store/navigation/use-navigation';
 import { Button, IconButton } from '../ui/button';
@@ -55,8 +55,8 @@ export function ProgressPanel({ trip, onEnd, onStopsPress, children }: ProgressP
   const { guidance, state, destination } = trip;
   const nowMs = useNowMs();
   const delaysS = listArrivalDelaysS(guidance, state);
-  const time = formatClockTime(nowMs + delaysS[0] * SECOND_MS);
-  const arriveAtMs = nowMs + delaysS[delaysS.length - 1] * SECOND_MS;
+  const time = formatArrivalTime(nowMs, delaysS[0]);
+  const arriveAtMs = nowMs + toWholeMinutes(delaysS[delaysS.length - 1]) * MINUTE_MS;
   return (
     <BottomPanel paddingTop={14} paddingHorizontal={14}>
       {hasStops(state) && <NextStopRow trip={trip} arriveAtMs={arriveAtMs} onPress={onStopsPress} />}

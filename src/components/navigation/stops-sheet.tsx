@@ -1,11 +1,10 @@
 import { isolateBidi } from '@darbak/core/text';
-import { SECOND_MS } from '@darbak/core/time';
 import { View } from '@tamagui/core';
 import { useMutation } from '@tanstack/react-query';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNowMs } from '@/hooks/device/use-now';
-import { formatClockTime } from '@/i18n/format';
+import { formatArrivalTime } from '@/i18n/format';
 import { listArrivalDelaysS, listSkippedStops, type NumberedStop } from '@/lib/navigation/trip-stops';
 import { finishNextStop, insertNextStop } from '@/store/navigation/navigation-session';
 import type { ActiveTrip } from '@/store/navigation/use-navigation';
@@ -94,7 +93,7 @@ export function StopsSheet({ trip, ...control }: SheetControl & { trip: ActiveTr
   const { t } = useTranslation();
   const { guidance, state, destination, finalStop } = trip;
   const nowMs = useNowMs();
-  const times = listArrivalDelaysS(guidance, state).map((delayS) => formatClockTime(nowMs + delayS * SECOND_MS));
+  const times = listArrivalDelaysS(guidance, state).map((delayS) => formatArrivalTime(nowMs, delayS));
   return (
     <Sheet title={t('navigation.stops.title')} {...control}>
       {state.stops.map((stop, index) => (

@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 import type { NavigationState } from '@/lib/navigation/navigation-state';
 import { getFinalStopNumber } from '@/lib/navigation/trip-stops';
 import type { ActiveTrip } from '@/store/navigation/use-navigation';
-import { MarkerLayer, type Marker } from '../map/marker-layer';
+import { MarkerLayer } from '../map/marker-layer';
 import { StopPins } from '../route/stop-pins';
 
 type TripPinsProps = Pick<ActiveTrip, 'destination' | 'finalStop'> & Pick<NavigationState, 'stops' | 'pastStops'>;
@@ -12,13 +12,14 @@ type TripPinsProps = Pick<ActiveTrip, 'destination' | 'finalStop'> & Pick<Naviga
 export const TripPins = memo(function TripPins(props: TripPinsProps): ReactNode {
   const { destination, finalStop } = props;
   const stops = finalStop ? [...props.stops, { place: destination, number: getFinalStopNumber(props) }] : props.stops;
-  const pins = stops.map(({ place, number }) => ({ point: getRoutingPoint(place), number }));
-  const markers = pins.filter(({ number }) => number === null).map(({ point }): Marker => ({ point, image: 'result' }));
-  if (!finalStop) markers.push({ point: destination, image: 'destination' });
   return (
     <>
-      <MarkerLayer id="destination" shape="pin" markers={markers} />
-      <StopPins stops={pins.flatMap(({ point, number }) => (number === null ? [] : { point, number }))} />
+      <MarkerLayer
+        id="destination"
+        shape="pin"
+        markers={finalStop ? [] : [{ point: destination, image: 'destination' }]}
+      />
+      <StopPins stops={stops.map(({ place, number }) => ({ point: getRoutingPoint(place), number }))} />
     </>
   );
 });

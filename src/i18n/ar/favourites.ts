@@ -20,7 +20,6 @@ export const favourites = {
   routesFull: 'بلغت الحد الأقصى، وهو 20 مسارًا. احذف مسارًا أولًا.',
   suggestedNames: ['البيت', 'العمل', 'الجامعة', 'المدرسة'],
   arrival: 'الوصول {{time}}',
-  stay: 'توقف {{duration}}',
   moreStops: 'محطات أخرى: {{value}}',
   lastDuration: 'آخر مدة معروفة: {{duration}}',
   startTo: 'ابدأ إلى {{name}}',

@@ -7,7 +7,7 @@ import { useServices } from '@/hooks/use-services';
 import { formatDistance } from '@/i18n/format';
 import { listSkippedStops, type NumberedStop } from '@/lib/navigation/trip-stops';
 import { plannedStopSchema } from '@/lib/route/planned-stop';
-import { createRound } from '@/store/route/stop-actions';
+import { createRound } from '@/lib/route/waypoints';
 import { setTripDraft } from '@/store/route/use-trip-draft';
 import { StarButton } from '../favourites/star-button';
 import { Banner } from '../ui/banner';

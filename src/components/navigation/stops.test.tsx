@@ -1,0 +1,84 @@
+import { MINUTE_MS } from '@darbak/core/time';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { formatArrivalTime } from '@/i18n/format';
+import { getEndPoint } from '@/lib/navigation/guidance';
+import { startNavigation } from '@/store/navigation/navigation-session';
+import { getActiveTrip } from '@/store/navigation/use-navigation';
+import { advanceTime, installAsGuest, pressControl, renderApp } from '@test/support/render-app';
+import { getKerbPoint, planRound } from '@test/support/round';
+import type { TestServices } from '@test/support/test-services';
+
+const ROUND = planRound([2000, 4500].map(getKerbPoint));
+let services: TestServices;
+
+beforeEach(async () => {
+  services = installAsGuest();
+  startNavigation(services, ROUND.route, ROUND.destination, ROUND);
+  await renderApp(services, '/navigation');
+});
+
+async function finishLeg() {
+  await advanceTime(MINUTE_MS);
+  act(() => services.location.setPosition(getEndPoint(getActiveTrip()!.guidance)));
+  await advanceTime();
+}
+
+async function openStopsSheet() {
+  fireEvent.press(screen.getByTestId('next-stop'));
+  await advanceTime();
+}
+
+it("shows the next stop's arrival", () => {
+  const time = formatArrivalTime(Date.now(), ROUND.route.legs[0].durationS);
+  expect(screen.getByText(new RegExp(`الوصول ${time}`))).toBeOnTheScreen();
+});
+
+it("shows the whole trip's arrival, after its stays", () => {
+  const time = formatArrivalTime(Date.now(), ROUND.route.durationS + 600);
+  expect(screen.getByText(`النهاية ${time}`)).toBeOnTheScreen();
+});
+
+it("shows a stop's note on arrival", async () => {
+  await finishLeg();
+  expect(screen.getByText(/طرد 1/)).toBeOnTheScreen();
+});
+
+it('asks before ending a trip with stops', async () => {
+  await pressControl('إنهاء');
+  expect(screen.getByText(/ستُلغى المحطات المتبقية/)).toBeOnTheScreen();
+});
+
+it('skips the next stop from the list', async () => {
+  await openStopsSheet();
+  await pressControl('تخطّي');
+  expect(screen.getByTestId('next-stop')).toHaveTextContent(/عميل 2/);
+});
+
+it('reports that returning to a skipped stop failed', async () => {
+  await finishLeg();
+  await pressControl('تخطّي');
+  act(() => services.device.setOnline(false));
+  await openStopsSheet();
+  await pressControl('العودة إلى عميل 1');
+  expect(screen.getByText(/تعذّر إيجاد المسار/)).toBeOnTheScreen();
+});
+
+describe('on arrival', () => {
+  beforeEach(async () => {
+    for (const label of ['تخطّي', 'التالي']) {
+      await finishLeg();
+      await pressControl(label);
+    }
+    await finishLeg();
+  });
+
+  it('opens the skipped stop in Route Preview', async () => {
+    await pressControl('العودة');
+    expect(screen).toHavePathname('/route');
+  });
+
+  it('shares «وصلت»', async () => {
+    await pressControl('إرسال «وصلت»');
+    expect(services.device.sharedTexts).toEqual([expect.stringContaining('وصلت إلى المستودع')]);
+  });
+});

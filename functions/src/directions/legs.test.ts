@@ -12,7 +12,7 @@ function buildLeg(leg: typeof SECOND_LEG, startFraction = 0) {
 }
 
 it('arrives at a stop by its number', () => {
-  expect(buildLeg(SECOND_LEG)[1]).toMatchObject({ type: 'stop', text: 'تجد التوقف الثاني على اليمين' });
+  expect(buildLeg(SECOND_LEG)[1]).toMatchObject({ type: 'stop', text: 'تجد المحطة الثانية على اليمين' });
 });
 
 it('arrives at the destination on the last leg', () => {
@@ -31,5 +31,5 @@ it('measures offsetM from the start of the trip', () => {
 });
 
 it('gives a leg without length no side of arrival', () => {
-  expect(buildLeg(SECOND_LEG, 0.5)[1]).toMatchObject({ offsetM: 1000, text: 'تصل إلى التوقف الثاني' });
+  expect(buildLeg(SECOND_LEG, 0.5)[1]).toMatchObject({ offsetM: 1000, text: 'تصل إلى المحطة الثانية' });
 });

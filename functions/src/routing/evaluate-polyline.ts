@@ -2,10 +2,12 @@ import type { RouteEvaluation } from '@darbak/core/api/route';
 import { CITIES, findCity, type RegionId } from '@darbak/core/cities';
 import type { LatLng } from '@darbak/core/geo';
 import { decodePolyline } from '@darbak/core/polyline';
+import { decodeStays } from '@darbak/core/stays';
 import { sortBy } from 'es-toolkit';
 import { matchPolyline, MAX_MATCH_UNIT_COUNT } from './match-polyline';
 import { mergeLevelSpans, PathEvaluator } from './path-conditions';
 import type { RegionStateReader } from './region-state';
+import { splitAtStays } from './split-at-stays';
 import { WorkBudget } from './work-budget';
 
 /** A line may start on a road just outside its city. */
@@ -20,6 +22,7 @@ export async function evaluatePolyline(
   polyline: string,
   getRegionState: RegionStateReader,
   budget?: WorkBudget,
+  encodedStays?: string,
 ): Promise<RouteEvaluation> {
   const points = decodePolyline(polyline);
   const region = findLineRegion(points);
@@ -29,7 +32,8 @@ export async function evaluatePolyline(
   const paths = matchPolyline(graph, points, budget);
   if (!paths) return { status: 'unknown' };
 
-  const evaluator = new PathEvaluator(graph, paths);
+  const { legs, staysS } = splitAtStays(graph, paths, decodeStays(encodedStays));
+  const evaluator = new PathEvaluator(graph, legs, staysS);
   const conditions = evaluator.getConditions(speedModel);
   const typicalStatus = evaluator.getConditions(speedModel.getTypicalModel()).status;
   const spans = mergeLevelSpans(evaluator.listSpans(speedModel));
@@ -43,13 +47,14 @@ export async function evaluatePolyline(
 export async function evaluatePolylines(
   polylines: string[],
   getRegionState: RegionStateReader,
+  stays: (string | undefined)[] = [],
 ): Promise<RouteEvaluation[]> {
   const evaluations = new Array<RouteEvaluation>(polylines.length);
   let remainingUnitCount = MAX_MATCH_UNIT_COUNT;
   let remainingLineCount = polylines.length;
   for (const [index, polyline] of sortBy([...polylines.entries()], [([, { length }]) => length])) {
     const budget = new WorkBudget(remainingUnitCount / remainingLineCount--);
-    evaluations[index] = await evaluatePolyline(polyline, getRegionState, budget);
+    evaluations[index] = await evaluatePolyline(polyline, getRegionState, budget, stays[index]);
     remainingUnitCount -= budget.spentCount;
   }
   return evaluations;

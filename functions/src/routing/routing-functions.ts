@@ -60,8 +60,8 @@ export function createRoutingFunctions(context: Context): Record<string, HttpsFu
     route: createRoutingFunction(context, routeEndpoint, async (request, getRegionState) =>
       planRoutes(await getRegionState(getTripRegion(request)), request),
     ),
-    getRouteStatuses: createRoutingFunction(context, routeStatusesEndpoint, async ({ polylines }, getRegionState) => ({
-      statuses: await evaluatePolylines(polylines, getRegionState),
+    getRouteStatuses: createRoutingFunction(context, routeStatusesEndpoint, async (request, getRegionState) => ({
+      statuses: await evaluatePolylines(request.polylines, getRegionState, request.stays),
     })),
     getStopOrder: createRoutingFunction(context, stopOrderEndpoint, async (request, getRegionState) =>
       getStopOrder(await getRegionState(getTripRegion(request)), request),

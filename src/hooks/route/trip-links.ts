@@ -21,8 +21,8 @@ export function openNewRound(stops: PlannedStop[], unreadLines?: UnreadLine[]): 
   openRoutePreview(syncSavedRound({ ...createRound(stops), unreadLines }));
 }
 
-export function openFavouriteRoute({ origin, destination, polyline }: FavouriteRoute): void {
-  openRoutePreview({ origin, destination, preferredPolyline: polyline });
+export function openFavouriteRoute({ origin, stops, destination, finalStop, polyline }: FavouriteRoute): void {
+  openRoutePreview({ origin, stops, destination, finalStop, preferredPolyline: polyline });
 }
 
 export function createRegularTripDraft(trip: SmartAlertTrip): TripDraft {

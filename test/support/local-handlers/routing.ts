@@ -17,7 +17,11 @@ export function createRoutingHandlers(api: LocalApi): LocalHandlers {
   return {
     route: (request) => planRoutes(createState(getTripRegion(request), request), request),
     getRouteStatuses: async (request) => ({
-      statuses: await evaluatePolylines(request.polylines, async (region) => createState(region, request)),
+      statuses: await evaluatePolylines(
+        request.polylines,
+        async (region) => createState(region, request),
+        request.stays,
+      ),
     }),
     getStopOrder: (request) => getStopOrder(createState(getTripRegion(request), request), request),
     searchAlongRoute: (request) => searchAlongRoute(request, async (region) => createState(region, request)),

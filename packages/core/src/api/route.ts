@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { latLngSchema } from '../geo';
 import { polylineSchema, tripPolylineSchema } from '../polyline';
+import { encodedStaysSchema } from '../stays';
 import { speedSourceSchema, trafficLevelSchema } from '../traffic-level';
 import { headingSchema, isoTimeSchema, type Endpoint } from './endpoint';
 import { instructionSchema } from './instructions';
@@ -144,6 +145,8 @@ export const routeStatusesEndpoint = {
   requiresIdentity: false,
   requestSchema: z.object({
     polylines: z.array(polylineSchema).min(1).max(MAX_FAVOURITE_ROUTES),
+    /** The stays along each of `polylines`. */
+    stays: z.array(encodedStaysSchema).max(MAX_FAVOURITE_ROUTES).optional(),
     departAt: isoTimeSchema.optional(),
   }),
   responseSchema: z.object({ statuses: z.array(routeEvaluationSchema) }),

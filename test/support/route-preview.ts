@@ -1,4 +1,5 @@
 import { createPinnedPlace } from '@darbak/core/places';
+import { screen } from 'expo-router/testing-library';
 import type { TripDraft } from '@/lib/route/trip-draft';
 import { setTripDraft } from '@/store/route/use-trip-draft';
 import { WORK } from '@dev/simulators/commute';
@@ -11,7 +12,11 @@ export function renderPreview(services: TestServices, draft?: Partial<TripDraft>
   return renderApp(services, '/route');
 }
 
-/** Returns the latest request for the previewed trip, leaving out those of the departure chart. */
+/** Returns the latest request for the previewed trip, leaving out those for one path, such as the chart's. */
 export function getLastTripRequest({ api }: TestServices) {
-  return api.listRequests('route').findLast(({ departAt, preferredPolyline }) => !departAt || !preferredPolyline);
+  return api.listRequests('route').findLast(({ preferredPolyline }) => !preferredPolyline);
+}
+
+export function listLabels(pattern: RegExp): string[] {
+  return screen.queryAllByLabelText(pattern).map(({ props }) => props['aria-label'] ?? props.accessibilityLabel);
 }

@@ -30,6 +30,27 @@ it('starts on the chosen alternative after the car has moved', async () => {
   expect(Math.max(...points.map((point) => projectOntoPath(chosenPath, point).distanceM))).toBeLessThan(30);
 });
 
+it('says so when the chosen alternative no longer fits the roads', async () => {
+  await renderPreview(services);
+  await pressFeature('alternatives');
+  const { route } = services.api.handlers;
+  services.api.handlers.route = (request) => route({ ...request, preferredPolyline: undefined });
+  await movePhone(services, getPointAt(getDrawnPath(), 300));
+  expect(screen.getByText(/لم يعد متاحًا/)).toBeOnTheScreen();
+});
+
+it("labels each route on the map with its option's minutes", async () => {
+  await renderPreview(services);
+  const labels = getSourceProps('route-labels').shape.features.map(({ properties }: GeoJSON.Feature) => properties?.text);
+  expect(screen.getAllByText(/^\d+ د$/).map(({ props }) => props.children)).toEqual(labels);
+});
+
+it('selects the route whose label is tapped', async () => {
+  await renderPreview(services);
+  await pressFeature('route-labels', 1);
+  expect(screen.getAllByRole('radio', { name: /كم/ })[1]).toBeChecked();
+});
+
 describe('a destination in an unconnected city', () => {
   beforeEach(async () => {
     services.location.setPosition(CITIES.mecca.centre);

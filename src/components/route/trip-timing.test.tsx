@@ -1,0 +1,125 @@
+import { DAY_MS, MINUTE_MS, toIsoString } from '@darbak/core/time';
+import { screen } from 'expo-router/testing-library';
+import { formatClockTime } from '@/i18n/format';
+import { useScheduledAlerts } from '@/store/smart-alerts/use-smart-alerts';
+import { advanceTime, installAsGuest, pressControl } from '@test/support/render-app';
+import { getLastTripRequest, listLabels, renderPreview } from '@test/support/route-preview';
+import { grantPermissions, shiftPhoneClock, type TestServices } from '@test/support/test-services';
+
+const toMs = (time: string) => Date.parse(`2027-01-10T${time}:00+03:00`);
+const BAR_LABEL = /^الخروج .*: /;
+
+let services: TestServices;
+beforeEach(() => {
+  services = installAsGuest(toMs('07:12'));
+  grantPermissions(services);
+});
+
+function renderArrivalBy(time: string) {
+  return renderPreview(services, { timing: { timeKind: 'arrive', timeMs: toMs(time) } });
+}
+
+function listBarTimes() {
+  return listLabels(BAR_LABEL).map((label) => label.split(/:? /)[1]);
+}
+
+describe('the time sheet', () => {
+  beforeEach(async () => {
+    await renderPreview(services);
+    await pressControl(/^وقت الرحلة/);
+  });
+
+  it('requests an arrival a week ahead', async () => {
+    await pressControl('الأحد القادم');
+    await pressControl('تم');
+    expect(getLastTripRequest(services).arriveBy).toBe(toIsoString(toMs('08:30') + 7 * DAY_MS));
+  });
+
+  it('requests a later departure', async () => {
+    await pressControl('أخرج في', 'radio');
+    await pressControl('مساءً');
+    await pressControl('تم');
+    expect(getLastTripRequest(services).departAt).toBe(toIsoString(toMs('20:30')));
+  });
+
+  it('refuses a time that has passed', async () => {
+    await pressControl('وقت الوصول: تقديم ساعة');
+    await pressControl('وقت الوصول: تقديم ساعة');
+    expect(screen.getByRole('button', { name: 'تم' })).toBeDisabled();
+  });
+});
+
+describe('a reminder', () => {
+  beforeEach(async () => {
+    await renderArrivalBy('09:00');
+    await pressControl('ذكّرني');
+  });
+
+  it('fires 15 minutes before the time to leave that is on screen', () => {
+    const [{ fireAtMs }] = useScheduledAlerts.getState().scheduledAlerts;
+    expect(screen.getByText(`اخرج قبل ${formatClockTime(fireAtMs + 15 * MINUTE_MS)}`, { exact: false })).toBeOnTheScreen();
+  });
+
+  it('can be cancelled', async () => {
+    await pressControl('إلغاء التذكير');
+    await advanceTime(1000);
+    expect(useScheduledAlerts.getState().scheduledAlerts).toEqual([]);
+  });
+});
+
+describe('an arrival time that cannot be met', () => {
+  it('is reported with the delay', async () => {
+    await renderArrivalBy('07:20');
+    expect(screen.getByText(/^لن تصل قبل 7:20 ص\. إن خرجت الآن تتأخر نحو \d+/)).toBeOnTheScreen();
+  });
+
+  it('is routed for a departure now', async () => {
+    await renderArrivalBy('07:20');
+    expect(getLastTripRequest(services).arriveBy).toBeUndefined();
+  });
+
+  it('offers Start once the time to leave passes on screen', async () => {
+    await renderArrivalBy('08:30');
+    jest.setSystemTime(toMs('08:25'));
+    await advanceTime(MINUTE_MS);
+    expect(screen.getByRole('button', { name: 'ابدأ' })).toBeEnabled();
+  });
+
+  it("is not inferred from a phone's wrong date", async () => {
+    shiftPhoneClock(services, DAY_MS);
+    await renderArrivalBy('09:00');
+    await advanceTime(5000);
+    expect(screen.getByText(/اخرج قبل 8:/)).toBeOnTheScreen();
+  });
+});
+
+describe('the departure chart', () => {
+  const BAR_TIMES = ['الآن', '7:30', '8:00', '8:30', '9:00', '9:30', '10:00'];
+
+  it('has its bars on whole half hours', async () => {
+    await renderPreview(services);
+    await advanceTime();
+    expect(listBarTimes()).toEqual(BAR_TIMES);
+  });
+
+  it("plans the trip for a tapped bar's time", async () => {
+    await renderPreview(services);
+    await advanceTime();
+    await pressControl(/^الخروج 9:30/, 'radio');
+    expect(getLastTripRequest(services).departAt).toBe(toIsoString(toMs('09:30')));
+  });
+
+  it('keeps its bars in place after a tap', async () => {
+    await renderPreview(services);
+    await advanceTime();
+    await pressControl(/^الخروج 9:30/, 'radio');
+    await advanceTime();
+    expect(listBarTimes()).toEqual(BAR_TIMES);
+  });
+
+  it('is collapsed at night', async () => {
+    await renderPreview(installAsGuest(toMs('01:30')));
+    await advanceTime();
+    expect(screen.getByRole('button', { name: 'أخرج الآن أم أنتظر؟' })).toBeCollapsed();
+  });
+});

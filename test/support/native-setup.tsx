@@ -20,6 +20,19 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
 }));
 
+// expo-router's test renderer installs Reanimated's mock, which lacks these parts that react-native-sortables uses.
+jest.mock('react-native-reanimated/mock', () => {
+  const mock = jest.requireActual('react-native-reanimated/mock');
+  return {
+    ...mock,
+    LayoutAnimationConfig: ({ children }: { children: unknown }) => children,
+    isSharedValue: (value: { value?: unknown } | undefined) => value?.value !== undefined,
+    isWorkletFunction: () => false,
+    makeMutable: mock.useSharedValue,
+    useFrameCallback: () => ({ setActive: jest.fn() }),
+  };
+});
+
 // Mapbox's mock lags behind its native modules in these two.
 NativeModules.RNMBXModule.EventTypes.CameraChanged = 'camerachanged';
 NativeModules.RNMBXModule.setAccessToken.mockResolvedValue('');

@@ -84,11 +84,12 @@ function Bars({ preview }: { preview: FoundPreview }): ReactNode {
   );
 }
 
-/** It starts collapsed when the duration barely changes over the next three hours. */
+/** For a departure now, it starts collapsed when the duration barely changes over the next three hours. */
 export function DepartureChart({ preview }: { preview: FoundPreview }): ReactNode {
   const { t } = useTranslation();
   const isFlat = isFlatForecast(preview.trip.route.forecast);
-  const [isOpen, setIsOpen] = useState(!isFlat);
+  const [isOpenByUser, setIsOpen] = useState<boolean>();
+  const isOpen = isOpenByUser ?? (!isFlat || preview.draft.timing !== undefined);
   return (
     <Card
       backgroundColor="$surfaceMuted"

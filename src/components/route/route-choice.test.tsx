@@ -8,7 +8,7 @@ import { useNavigation } from '@/store/navigation/use-navigation';
 import { HOME, WORK } from '@dev/simulators/commute';
 import { getSourceProps, installAsGuest, pressControl, pressFeature } from '@test/support/render-app';
 import { getLastTripRequest, renderPreview } from '@test/support/route-preview';
-import { movePhone } from '@test/support/search-screen';
+import { delayReplies, movePhone } from '@test/support/search-screen';
 import type { TestServices } from '@test/support/test-services';
 
 const SWAP_BUTTON = 'تبديل نقطة الانطلاق والوجهة';
@@ -69,6 +69,14 @@ describe('a destination in an unconnected city', () => {
     await pressControl('اعرضه من وسط المدينة المنورة');
     expect(getLastTripRequest(services).origin).toEqual(CITIES.medina.centre);
   });
+});
+
+it("does not offer the city centre's route once the position is known", async () => {
+  services.location.access.foreground = 'undetermined';
+  await renderPreview(services);
+  delayReplies(services, 'route', 3000);
+  await pressControl('تفعيل');
+  expect(screen.queryByRole('button', { name: 'ابدأ' })).toBeNull();
 });
 
 describe('planning from the current position', () => {

@@ -59,7 +59,8 @@ function findUnconnectedCity(draft: TripDraft, origin: Place): CityId | undefine
   return places.some((place) => areConnected(origin, place)) ? undefined : compact(places.map(findCity)).at(0);
 }
 
-export function useRoutePlan(draft: TripDraft, { place, headingDeg, speedMps }: TripOrigin): RoutePlan {
+export function useRoutePlan(draft: TripDraft, origin: TripOrigin): RoutePlan {
+  const { place, isCurrentPosition, headingDeg, speedMps } = origin;
   const { api } = useServices();
   const isOnline = useDevice((state) => state.isOnline);
   const isFocused = useIsFocused();
@@ -67,7 +68,7 @@ export function useRoutePlan(draft: TripDraft, { place, headingDeg, speedMps }: 
   const { timing, preferredPolyline } = draft;
   const points = { waypoints: listWaypoints(draft).map(toRequestStop), endsAtStop: draft.finalStop !== undefined };
   const query = { ...points, origin: getRoutingPoint(place), headingDeg, speedMps, timing, preferredPolyline };
-  const tripKey = [draft.origin, points, preferredPolyline];
+  const tripKey = [isCurrentPosition || query.origin, points, preferredPolyline];
   const { data, error, isFetching, refetch } = useQuery({
     queryKey: ['route', tripKey, query],
     queryFn: async ({ signal }) => ({ plan: await planTrip(api, query, signal), timing }),

@@ -46,7 +46,7 @@ function getTimesFrom({ legs }: TimedRoute, departAtMs: number, durationRatio = 
   return { departAtMs, arrivalTimesMs, arriveAtMs: arrivalTimesMs[legs.length - 1], outlook: null };
 }
 
-/** Uses the margin of a reminder, so that the screen and the notification give the same time to leave. */
+/** Uses the margin of a reminder, so that the screen and the notification agree on when to leave. */
 function getTimesUntil(route: TimedRoute, arriveByMs: number, nowMs: number, correction: Correction | null): TripTimes {
   const { minS, expectedS, maxS } = predictDuration(route.durationS, { stops: [], correction });
   const leaveByMs = floorToMinute(arriveByMs - (maxS + getTotalStayS(route)) * SECOND_MS);

@@ -3,6 +3,7 @@ import 'react-native-gesture-handler/jestSetup';
 import { setFlagsFromString } from 'node:v8';
 import { runInNewContext } from 'node:vm';
 import { NativeModules } from 'react-native';
+import type { SortableGridProps } from 'react-native-sortables';
 
 // The library's mock never reports a dismissal, which the app waits for before it unmounts a sheet.
 jest.mock('@lodev09/react-native-true-sheet', () => {
@@ -20,16 +21,13 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
 }));
 
-// expo-router's test renderer installs Reanimated's mock, which lacks these parts that react-native-sortables uses.
-jest.mock('react-native-reanimated/mock', () => {
-  const mock = jest.requireActual('react-native-reanimated/mock');
+// The library needs more of Reanimated than the mock that expo-router's test renderer installs. Browser tests drag.
+jest.mock('react-native-sortables', () => {
+  const { Fragment } = jest.requireActual('react');
   return {
-    ...mock,
-    LayoutAnimationConfig: ({ children }: { children: unknown }) => children,
-    isSharedValue: (value: { value?: unknown } | undefined) => value?.value !== undefined,
-    isWorkletFunction: () => false,
-    makeMutable: mock.useSharedValue,
-    useFrameCallback: () => ({ setActive: jest.fn() }),
+    Grid: ({ data, renderItem }: SortableGridProps<{ key: string }>) =>
+      data.map((item, index) => <Fragment key={item.key}>{renderItem({ item, index })}</Fragment>),
+    Handle: Fragment,
   };
 });
 

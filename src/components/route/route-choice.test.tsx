@@ -72,7 +72,7 @@ describe('a destination in an unconnected city', () => {
 });
 
 it("does not offer the city centre's route once the position is known", async () => {
-  services.location.access.foreground = 'undetermined';
+  services.location.access.foreground = 'requestable';
   await renderPreview(services);
   delayReplies(services, 'route', 3000);
   await pressControl('تفعيل');

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FoundPreview } from '@/hooks/route/use-route-preview';
 import { formatDistance } from '@/i18n/format';
+import { MIN_NOTED_GAP_M } from '@/lib/route/previewed-trip';
 import { chooseRoute } from '@/store/route/use-trip-draft';
 import { AdhanNotice } from '../prayer/adhan-notice';
 import { HolyMosqueNotice } from '../prayer/holy-mosque-notice';
@@ -14,7 +15,6 @@ import { ArrivalNotice } from './arrival-notice';
 import { NoticeLine } from './notice-line';
 import { StopNotices } from './stop-notices';
 
-const MIN_NOTED_GAP_M = 150;
 const MIN_NOTED_SAVING_S = 60;
 
 /** The most important notice comes first, because a small screen shows only the first one or two without scrolling. */

@@ -28,6 +28,7 @@ function listItems({ waypoints, waypointIndexes, problems, trip }: RoutePreview)
       key: `${identities[index]}/${repeatCount}`,
       number: waypoint.isStop && legIndex !== -1 ? legIndex + 1 : undefined,
       arrivalMs: trip?.arrivalTimesMs[legIndex],
+      gapM: trip?.route.legs[legIndex]?.stopGapM,
       problem: problems[index],
     };
   });

@@ -5,7 +5,8 @@ import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Sortable from 'react-native-sortables';
-import { formatClockTime, joinFacts } from '@/i18n/format';
+import { formatClockTime, formatDistance, joinFacts } from '@/i18n/format';
+import { MIN_NOTED_GAP_M } from '@/lib/route/previewed-trip';
 import type { Waypoint } from '@/lib/route/waypoints';
 import type { StopProblem } from '@/store/route/plan-trip';
 import { TOUCH_TARGET_SIZE } from '@/tamagui.config';
@@ -21,6 +22,8 @@ export interface StopItem extends Waypoint {
   /** That of the stop's pin. Absent for an ordinary destination and for a stop with a `problem`. */
   number?: number;
   arrivalMs?: number;
+  /** From the end of the road to the stop. */
+  gapM?: number;
   problem?: StopProblem;
 }
 
@@ -49,9 +52,10 @@ function StopMarker({ number, problem }: Pick<StopItem, 'number' | 'problem'>): 
 
 export function StopRow({ item, onPress }: { item: StopItem; onPress: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { place, note, stayMinutes, number, arrivalMs, problem } = item;
+  const { place, note, stayMinutes, number, arrivalMs, gapM = 0, problem } = item;
   const stay = stayMinutes > 0 && t('route.stops.stay', { duration: formatDuration(stayMinutes * 60, 'genitive') });
-  const details = joinFacts(isolateBidi(note), stay);
+  const gap = gapM >= MIN_NOTED_GAP_M && t('route.stops.gap', { distance: formatDistance(gapM) });
+  const details = joinFacts(isolateBidi(note), stay, gap);
   const problemText = problem && t(`route.stops.problems.${problem}`);
   const time = arrivalMs === undefined ? undefined : formatClockTime(arrivalMs);
   const role = number === undefined ? t('route.stops.destination') : t('route.stops.numbered', { number });

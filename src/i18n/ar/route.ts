@@ -70,6 +70,7 @@ export const route = {
     add: 'إضافة محطة',
     numbered: 'المحطة {{number}}',
     destination: 'الوجهة',
+    gap: 'تبعد {{distance}} عن الطريق',
     totalStay: 'منها {{duration}} للتوقف',
     stay: 'توقّف {{duration}}',
     edit: 'ملاحظة ومدة التوقف',

@@ -33,5 +33,5 @@ export function parseStayMinutes(text: string): number | null {
 
 /** A pasted location is known by its note, such as a customer's name, better than by its address. */
 export function joinStopNames(stops: PlannedStop[]): string {
-  return stops.map(({ place, note }) => isolateBidi(isPinnedPlace(place) && note ? note : place.name)).join('، ');
+  return stops.map(({ place, note }) => isolateBidi(isPinnedPlace(place) && note ? note : place.name)).join(' · ');
 }

@@ -3,6 +3,9 @@ import type { Place } from '@darbak/core/api/search';
 import type { PlannedStop, StopDetails } from './planned-stop';
 import type { TripTimes } from './trip-times';
 
+/** From this distance between the end of the road and a stop or the destination, the user is told. */
+export const MIN_NOTED_GAP_M = 150;
+
 export interface TripOrigin {
   place: Place;
   isCurrentPosition: boolean;

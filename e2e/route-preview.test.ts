@@ -4,7 +4,9 @@ import type { Phone } from './support/phone';
 
 const HOME = { lat: 24.79, lng: 46.75 };
 const WORK_MESSAGE = 'المكتب geo:24.6903,46.6853';
-const ROUND_MESSAGE = ['البعيد geo:24.6654,46.6708', 'القريب geo:24.7588,46.7302', 'الأوسط geo:24.7121,46.7005'].join('\n');
+const ROUND_MESSAGE = ['البعيد geo:24.6654,46.6708', 'القريب geo:24.7588,46.7302', 'الأوسط geo:24.7121,46.7005'].join(
+  '\n',
+);
 
 test.use({ viewport: { width: 360, height: 640 } });
 

@@ -41,7 +41,9 @@ it('says so when the chosen alternative no longer fits the roads', async () => {
 
 it("labels each route on the map with its option's minutes", async () => {
   await renderPreview(services);
-  const labels = getSourceProps('route-labels').shape.features.map(({ properties }: GeoJSON.Feature) => properties?.text);
+  const labels = getSourceProps('route-labels').shape.features.map(
+    ({ properties }: GeoJSON.Feature) => properties?.text,
+  );
   expect(screen.getAllByText(/^\d+ د$/).map(({ props }) => props.children)).toEqual(labels);
 });
 

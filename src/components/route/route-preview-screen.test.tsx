@@ -3,13 +3,7 @@ import { createPinnedPlace } from '@darbak/core/places';
 import { screen } from 'expo-router/testing-library';
 import { useFavourites } from '@/store/favourites/use-favourites';
 import { HOME, WORK } from '@dev/simulators/commute';
-import {
-  getSourceProps,
-  installAsGuest,
-  pressControl,
-  pressFeature,
-  typeText,
-} from '@test/support/render-app';
+import { getSourceProps, installAsGuest, pressControl, pressFeature, typeText } from '@test/support/render-app';
 import { renderPreview } from '@test/support/route-preview';
 import type { TestServices } from '@test/support/test-services';
 
@@ -38,18 +32,18 @@ it('stars a dropped pin under a name', async () => {
 });
 
 describe('without location', () => {
-beforeEach(async () => {
-  services.location.access.foreground = 'blocked';
-  await renderPreview(services);
-});
+  beforeEach(async () => {
+    services.location.access.foreground = 'blocked';
+    await renderPreview(services);
+  });
 
-it('disables Start', () => {
-  expect(screen.getByRole('button', { name: 'ابدأ' })).toBeDisabled();
-});
+  it('disables Start', () => {
+    expect(screen.getByRole('button', { name: 'ابدأ' })).toBeDisabled();
+  });
 
-it('says that guidance needs it', () => {
-  expect(screen.getByText('الملاحة تحتاج إلى موقعك الدقيق')).toBeOnTheScreen();
-});
+  it('says that guidance needs it', () => {
+    expect(screen.getByText('الملاحة تحتاج إلى موقعك الدقيق')).toBeOnTheScreen();
+  });
 });
 
 it('recovers from a failed request on Retry', async () => {

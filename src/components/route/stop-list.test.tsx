@@ -5,7 +5,15 @@ import { createStop, type PlannedStop } from '@/lib/route/planned-stop';
 import { createRound } from '@/lib/route/waypoints';
 import { useNavigation } from '@/store/navigation/use-navigation';
 import { createDeliveries } from '@test/support/deliveries';
-import { advanceTime, getSourceProps, installAsGuest, pressControl, relaunchApp, renderApp, typeText } from '@test/support/render-app';
+import {
+  advanceTime,
+  getSourceProps,
+  installAsGuest,
+  pressControl,
+  relaunchApp,
+  renderApp,
+  typeText,
+} from '@test/support/render-app';
 import { getLastTripRequest, listLabels, renderPreview } from '@test/support/route-preview';
 import { SEARCH_FIELD, setOnline, typeQuery } from '@test/support/search-screen';
 import type { TestServices } from '@test/support/test-services';
@@ -32,7 +40,10 @@ describe('a trip with two stops', () => {
   }
 
   it('numbers their pins', () => {
-    expect(getSourceProps('stops').shape.features).toMatchObject([{ properties: { text: '1' } }, { properties: { text: '2' } }]);
+    expect(getSourceProps('stops').shape.features).toMatchObject([
+      { properties: { text: '1' } },
+      { properties: { text: '2' } },
+    ]);
   });
 
   it('takes a third from Search', async () => {
@@ -81,7 +92,10 @@ describe.each([0, 2])('a round with an unreachable stop at index %d', (index) =>
 
   it('starts with the other stops', async () => {
     await pressControl('ابدأ');
-    expect(useNavigation.getState().trip).toMatchObject({ state: { stops: [{ note: 'طلب 1' }] }, finalStop: { note: 'طلب 2' } });
+    expect(useNavigation.getState().trip).toMatchObject({
+      state: { stops: [{ note: 'طلب 1' }] },
+      finalStop: { note: 'طلب 2' },
+    });
   });
 });
 

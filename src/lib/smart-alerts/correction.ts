@@ -23,8 +23,9 @@ const MAX_OUTLIER_FACTOR = 1.75;
 /** With ten trips behind it, a margin of two standard deviations is exceeded on about one day in twenty. */
 const MARGIN_DEVIATION_COUNT = 2;
 const MIN_MARGIN_S = 120;
-const DEFAULT_MARGIN_SHARE = 0.2;
-const MIN_DEFAULT_MARGIN_S = 300;
+const DEFAULT_MARGIN_SHARE = 0.15;
+/** Rounding a trip's ends to the request grid changes its duration by less than this on nine trips in ten. */
+const ROUNDING_MARGIN_S = 300;
 
 function getTotalStayS(stops: TripStop[]): number {
   return sumBy(stops, ({ stayS }) => stayS);
@@ -56,7 +57,7 @@ export function predictDuration(
 ): PredictedDuration {
   const expectedS = modelDurationS * (correction?.meanRatio ?? 1) + getTotalStayS(stops);
   if (!correction) {
-    const marginS = Math.max(MIN_DEFAULT_MARGIN_S, modelDurationS * DEFAULT_MARGIN_SHARE);
+    const marginS = ROUNDING_MARGIN_S + modelDurationS * DEFAULT_MARGIN_SHARE;
     return { expectedS, minS: expectedS, maxS: expectedS + marginS };
   }
   const deviationS = modelDurationS * correction.ratioDeviation;

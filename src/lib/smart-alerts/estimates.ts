@@ -1,9 +1,9 @@
 import { routeConditionsSchema, type Route, type RouteRequest, type RouteResponse } from '@darbak/core/api/route';
-import type { LatLng } from '@darbak/core/geo';
+import { getDistanceM, type LatLng } from '@darbak/core/geo';
 import { createPath, projectOntoPath } from '@darbak/core/path';
 import { decodePolyline } from '@darbak/core/polyline';
 import { getLocalDay, getMinuteOfDay, getWeekday, MINUTE_MS, toIsoString } from '@darbak/core/time';
-import { minBy, round, sumBy } from 'es-toolkit';
+import { maxBy, minBy, round, sumBy } from 'es-toolkit';
 import { z } from 'zod';
 import { findFasterRoute } from '../route/faster-route';
 import type { SmartAlertTrip } from './patterns';
@@ -48,6 +48,14 @@ export function createEstimateRequest({ pattern, from, to, stops }: SmartAlertTr
     departAt: toIsoString(Math.round(departAtMs / TIME_STEP_MS) * TIME_STEP_MS),
     preferredPolyline: pattern.usualPolyline ?? undefined,
   };
+}
+
+/** The server gives a trip with stops no alternatives, so its usual path is chosen among those of its longest leg. */
+export function createLongestLegRequest(trip: SmartAlertTrip, departAtMs: number): RouteRequest {
+  const { stops = [], ...request } = createEstimateRequest(trip, departAtMs);
+  const points = [request.origin, ...stops, request.destination];
+  const legs = points.slice(1).map((destination, index) => ({ origin: points[index], destination }));
+  return { ...request, ...maxBy(legs, ({ origin, destination }) => getDistanceM(origin, destination)) };
 }
 
 /** Returns the route nearest to the user's recent trips. Without any, it is the known path or else the recommended. */

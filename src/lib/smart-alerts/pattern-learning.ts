@@ -91,10 +91,12 @@ function observeTrip(trip: SmartAlertTrip, routine: Routine | undefined, observa
     .at(-1);
   const stops = findUsualStops(ownDepartures.slice(-STOP_TRIP_COUNT).map((departure) => departure.stops));
   const hasNewTrail = trail.length > 0 && ownDepartures.at(-1)?.to === latestVisit;
+  // The estimates of a trip with stops have no alternatives that a new trail could be compared with.
+  const needsNewPath = stops.length !== pattern.stops.length || (hasNewTrail && stops.length > 0);
   return {
     ...(routine ? applyRoutine(pattern, routine) : pattern),
     stops,
-    usualPolyline: stops.length === pattern.stops.length ? pattern.usualPolyline : null,
+    usualPolyline: needsNewPath ? null : pattern.usualPolyline,
     trails: hasNewTrail ? [...pattern.trails, trail].slice(-KEPT_TRAIL_COUNT) : pattern.trails,
     recentTrips: ownDepartures.slice(-KEPT_TRIP_COUNT).map((departure) => pick(departure, ['departAtMs', 'durationS'])),
     lastTripAtMs: lastTrip?.to.arrivedAtMs ?? pattern.lastTripAtMs,

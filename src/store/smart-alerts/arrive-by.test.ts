@@ -39,7 +39,7 @@ describe('a trip with an arrival time', () => {
   });
 
   it('states its margin without any history', () => {
-    expect(getNextAlert().body).toMatch(/لتصل قبل 8:00 ص، بهامش [56] دقائق/);
+    expect(getNextAlert().body).toMatch(/لتصل قبل 8:00 ص، بهامش [89] دقائق/);
   });
 
   it('alerts earlier when a wake finds a jam', async () => {

@@ -3,6 +3,7 @@ import { DAY_MS } from '@darbak/core/time';
 import {
   createEstimate,
   createEstimateRequest,
+  createLongestLegRequest,
   isEstimateFor,
   selectUsualRoute,
   type Estimate,
@@ -24,17 +25,18 @@ export function saveEstimate(estimate: Estimate): void {
   useScheduledAlerts.setState(({ estimates }) => ({ estimates: [...estimates.filter(isKept), estimate] }));
 }
 
-/** Today's routes may all avoid a jam, so an unknown usual path is taken from the typical traffic of a day later. */
-async function fetchUsualPolyline({ api, clock }: Services, departure: UpcomingDeparture): Promise<string | null> {
+/** Today's routes may all avoid a jam, so a departure within a day takes the typical traffic of a day later. */
+async function fetchUsualPolyline({ api, clock }: Services, departure: UpcomingDeparture): Promise<string> {
   const { pattern, departAtMs } = departure;
-  if (pattern.usualPolyline !== null || departAtMs - clock.getNowMs() > DAY_MS) return pattern.usualPolyline;
-  const response = await api.call(routeEndpoint, createEstimateRequest(departure, departAtMs + DAY_MS));
+  const timeMs = departAtMs - clock.getNowMs() > DAY_MS ? departAtMs : departAtMs + DAY_MS;
+  const response = await api.call(routeEndpoint, createLongestLegRequest(departure, timeMs));
   return selectUsualRoute(response, pattern).polyline;
 }
 
 export async function fetchEstimate(services: Services, departure: UpcomingDeparture): Promise<void> {
   const { api, clock } = services;
-  const pattern = { ...departure.pattern, usualPolyline: await fetchUsualPolyline(services, departure) };
+  const usualPolyline = departure.pattern.usualPolyline ?? (await fetchUsualPolyline(services, departure));
+  const pattern = { ...departure.pattern, usualPolyline };
   const departAtMs = Math.max(departure.departAtMs, clock.getNowMs());
   const response = await api.call(routeEndpoint, createEstimateRequest({ ...departure, pattern }, departAtMs));
 

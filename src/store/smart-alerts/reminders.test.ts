@@ -52,7 +52,7 @@ it('takes a jam from a wake after a restart', async () => {
 
 it('never sends the selected path, whose ends are exact', () => {
   const polylines = services.api.calls.map(({ request }) => request.preferredPolyline);
-  expect(polylines).toEqual([undefined]);
+  expect(polylines).toEqual([undefined, expect.not.stringContaining(TRIP.route.polyline)]);
 });
 
 it('stays scheduled with notifySmartAlerts off', async () => {

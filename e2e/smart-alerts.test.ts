@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@darbak/core/time';
 import { expect } from '@playwright/test';
+import { range } from 'es-toolkit';
 import { reportOnRoute } from '@dev/simulators/fleet';
 import { NIGHT_MS } from '@dev/times';
 import { advanceTime, test } from './support/fixtures';
@@ -19,7 +20,7 @@ test('a generated week leads to one smart alert with a faster alternative', asyn
   await expect(phone.getButton(/اليوم 7:15 ص من البيت إلى العمل من \d+ إلى \d+ دقيقة/)).toBeVisible();
 
   await advanceTime(page, 165 * MINUTE_MS);
-  for (const fraction of [0.3, 0.4, 0.5, 0.6, 0.7]) await reportOnRoute(usualRoute, 'accident', fraction);
+  for (const percent of range(30, 90, 5)) await reportOnRoute(usualRoute, 'accident', percent / 100);
   await advanceTime(page, 10 * MINUTE_MS);
   await expect(phone.getText(/^البديل عبر/)).toBeVisible();
   await advanceTime(page, 30 * MINUTE_MS);

@@ -18,7 +18,7 @@ test('smart alerts', async ({ page, phone, captureScreen }) => {
   await phone.tapButton('رجوع');
 
   await page.evaluate(() => window.preview!.loadGeneratedWeek());
-  await expect(phone.getButton(/^خروجك القادم.*حسب المعتاد/)).toBeVisible();
+  await expect(phone.getButton(/^خروجك القادم.*كالمعتاد/)).toBeVisible();
   await captureScreen('smart-alerts');
   await phone.tapButton('خيارات من البيت إلى العمل');
   await captureScreen('smart-alerts-menu');

@@ -23,7 +23,10 @@ function DurationDetails({ departure, isOverdue }: { departure: UpcomingDepartur
   const { t } = useTranslation();
   const { arriveByMs, estimate, correction } = departure;
   if (!estimate) return <Text color="$onBanner">{t('smartAlerts.estimatePending')}</Text>;
-  const sources = joinFacts(formatSource(estimate), correction && t('smartAlerts.personalSource'));
+  const sources = joinFacts(
+    estimate.source !== 'typical' && formatSource(estimate),
+    correction && t('smartAlerts.personalSource'),
+  );
   return (
     <>
       <Text variant="label" color="$onBanner">

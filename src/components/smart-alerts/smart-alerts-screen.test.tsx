@@ -184,12 +184,10 @@ describe('a reminder', () => {
 });
 
 it('offers Retry when the encrypted storage cannot be opened', async () => {
-  const openEncrypted = jest.spyOn(services.storage, 'openEncrypted').mockImplementation(() => {
-    throw new Error('locked');
-  });
+  services.storage.isLocked = true;
   jest.spyOn(console, 'warn').mockReturnValue();
   await renderApp(restartApp(services), '/smart-alerts');
-  openEncrypted.mockRestore();
+  services.storage.isLocked = false;
   await pressControl('إعادة المحاولة');
   expect(screen.getByText('تنبيه قبل أن تخرج')).toBeOnTheScreen();
 });

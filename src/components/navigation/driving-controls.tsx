@@ -78,8 +78,10 @@ export function DrivingControls({ trip, isMinimal, ...cameraControl }: DrivingCo
       <Row alignItems="flex-end" pointerEvents="box-none">
         {isGuiding(trip.state) && <Speedometer speedMps={isEstimated ? null : speedMps} limitKmh={limitKmh} />}
         <View flex={1} alignItems="flex-end" gap={8} pointerEvents="box-none">
-          {(!isMinimal || cameraControl.cameraMode !== 'follow') && <CameraButton {...cameraControl} />}
-          {!isMinimal && <VoiceButton />}
+          <Row pointerEvents="box-none">
+            {(!isMinimal || cameraControl.cameraMode !== 'follow') && <CameraButton {...cameraControl} />}
+            {!isMinimal && <VoiceButton />}
+          </Row>
           <ReportButton isDriving />
         </View>
       </Row>

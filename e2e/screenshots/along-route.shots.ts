@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop, range } from 'es-toolkit';
 import { HOME } from '@dev/simulators/commute';
 import { test } from './fixtures';
 
@@ -40,14 +40,26 @@ test('on the way in Navigation', async ({ page, phone, captureScreen }) => {
   await firstChoice.click();
   await captureScreen('along-route-not-added');
   await page.unroute('**/route');
-  await page.route(SEARCH_URL, noop, { times: 1 });
+  await page.route(SEARCH_URL, noop);
   await phone.tapButton('مطعم في الطريق');
   await captureScreen('along-route-loading');
-  await page.route(SEARCH_URL, (route) => route.abort(), { times: 1 });
+  await page.route(SEARCH_URL, (route) => route.abort());
   await phone.tapButton('وقود في الطريق');
   await captureScreen('along-route-failed');
+  await page.unroute(SEARCH_URL);
   await phone.tapButton('إعادة المحاولة');
   await firstChoice.click();
   await page.getByTestId('next-stop').waitFor();
   await captureScreen('along-route-next-stop');
+});
+
+test('on the way with 20 stops', async ({ phone, captureScreen }) => {
+  await phone.shareText(
+    range(20)
+      .map((index) => `geo:24.${780 - index * 3},46.72`)
+      .join('\n'),
+  );
+  await phone.tapButton('اجعلها محطات في جولة');
+  await phone.tapButton('وقود في الطريق');
+  await captureScreen('along-route-full');
 });

@@ -45,8 +45,9 @@ function ChoiceCard({ choice, carOffsetM, onPress }: ChoiceCardProps): ReactNode
       flex={1}
       flexBasis={0}
       flexDirection="column"
+      justifyContent="center"
       gap={0}
-      padding={4}
+      padding={6}
       borderRadius="$card"
       backgroundColor="$accentSoft"
       onPress={onPress}
@@ -57,7 +58,7 @@ function ChoiceCard({ choice, carOffsetM, onPress }: ChoiceCardProps): ReactNode
       <Text {...CARD_TEXT_PROPS} variant="label">
         {distance}
       </Text>
-      <Text {...CARD_TEXT_PROPS} variant="caption" color="$text" numberOfLines={2}>
+      <Text {...CARD_TEXT_PROPS} variant="caption" color="$text">
         {choice.place.name}
       </Text>
     </Touchable>

@@ -1,4 +1,6 @@
+import type { Place } from '@darbak/core/api/search';
 import { View } from '@tamagui/core';
+import { sortBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStopChoices } from '@/hooks/along-route/use-stop-choices';
@@ -17,6 +19,8 @@ interface ChoiceListProps {
   preview: FoundPreview;
   range: SearchRange;
   criteria: SearchCriteria;
+  /** Moves the places that satisfy it to the top of the list. */
+  isPreferred?: (place: Place) => boolean;
   onAdded: () => void;
 }
 
@@ -30,7 +34,7 @@ function ChoiceRow({ choice, onPress }: { choice: StopChoice; onPress: () => voi
 }
 
 /** Lists places along the previewed route. A tap makes one a stop on the leg that passes it. */
-export function ChoiceList({ preview, range, criteria, onAdded }: ChoiceListProps): ReactNode {
+export function ChoiceList({ preview, range, criteria, isPreferred, onAdded }: ChoiceListProps): ReactNode {
   const { t } = useTranslation();
   const { trip, waypointIndexes } = preview;
   const search = useStopChoices(trip, { route: trip.route, range, departAtMs: trip.departAtMs }, criteria);
@@ -42,9 +46,10 @@ export function ChoiceList({ preview, range, criteria, onAdded }: ChoiceListProp
 
   if (search.status !== 'found') return <PendingSearchMessage search={search} />;
   if (search.choices.length === 0) return <StatusMessage icon={SearchX} message={t('alongRoute.statuses.empty')} />;
+  const choices = sortBy(search.choices, [({ place }) => !isPreferred?.(place)]).slice(0, MAX_ROW_COUNT);
   return (
     <View>
-      {search.choices.slice(0, MAX_ROW_COUNT).map((choice) => (
+      {choices.map((choice) => (
         <ChoiceRow key={choice.place.providerId} choice={choice} onPress={() => addChoice(choice)} />
       ))}
       <Text variant="caption" marginTop={10}>

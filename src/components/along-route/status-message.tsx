@@ -21,7 +21,7 @@ interface StatusMessageProps {
 }
 
 /** A status is as tall as the choices in Navigation, so that the map does not move when one replaces the other. */
-export const RESULTS_MIN_HEIGHT = 116;
+export const RESULTS_MIN_HEIGHT = 104;
 
 /** Unlike `EmptyState`, it fits under the map while driving. */
 export function StatusMessage({ icon, message, action }: StatusMessageProps): ReactNode {

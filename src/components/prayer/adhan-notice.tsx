@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { FoundPreview } from '@/hooks/route/use-route-preview';
 import { formatClockTime } from '@/i18n/format';
 import { getKindCriteria } from '@/lib/along-route/search-requests';
-import { findTripAdhan, type TripAdhan } from '@/lib/prayer/trip-adhan';
+import { findTripAdhan, isFridayMosque, type TripAdhan } from '@/lib/prayer/trip-adhan';
 import { usePreferences } from '@/store/settings/use-preferences';
 import { ChoiceList } from '../along-route/choice-list';
 import { NoticeLine } from '../route/notice-line';
@@ -17,6 +17,7 @@ export function AdhanNotice({ preview }: { preview: FoundPreview }): ReactNode {
   // The sheet keeps its own adhan, so that it stays open when that time passes.
   const [openAdhan, setOpenAdhan] = useState<TripAdhan | null>(null);
   const adhan = showsPrayerTimes ? findTripAdhan(preview.trip) : null;
+  const isJumuah = openAdhan?.prayer === 'jumuah';
   const closeSheet = (): void => setOpenAdhan(null);
 
   function formatAdhan({ prayer, timeMs }: TripAdhan): { prayer: string; time: string } {
@@ -39,11 +40,14 @@ export function AdhanNotice({ preview }: { preview: FoundPreview }): ReactNode {
       >
         {openAdhan?.mosqueRange && (
           <>
-            <Text variant="muted">{t('prayer.mosquesBody', formatAdhan(openAdhan))}</Text>
+            <Text variant="muted">
+              {t(isJumuah ? 'prayer.fridayMosquesBody' : 'prayer.mosquesBody', formatAdhan(openAdhan))}
+            </Text>
             <ChoiceList
               preview={preview}
               range={openAdhan.mosqueRange}
               criteria={getKindCriteria('mosque')}
+              isPreferred={isJumuah ? isFridayMosque : undefined}
               onAdded={closeSheet}
             />
           </>

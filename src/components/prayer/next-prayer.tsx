@@ -1,4 +1,4 @@
-import type { CityId } from '@darbak/core/cities';
+import { CITIES, type CityId } from '@darbak/core/cities';
 import { formatDuration } from '@darbak/core/duration-text';
 import { floorToMinute, SECOND_MS } from '@darbak/core/time';
 import { View } from '@tamagui/core';
@@ -30,7 +30,7 @@ export function NextPrayer({ city }: { city: CityId }): ReactNode {
         />
         <Text variant="title">{formatClockTime(timeMs)}</Text>
       </Row>
-      <Text variant="caption">{t('prayer.method')}</Text>
+      <Text variant="caption">{t('prayer.method', { city: CITIES[city].name })}</Text>
     </View>
   );
 }

@@ -34,6 +34,14 @@ describe('an adhan during the trip', () => {
     expect(screen.getByText(/أذان الجمعة 12:0\d م أثناء رحلتك/)).toBeOnTheScreen();
   });
 
+  it('lists the Friday mosques first for Friday prayer', async () => {
+    await renderPreview(installAsGuest(FRIDAY_NOON_MS));
+    await pressControl('مسجد قريب');
+    const rows = screen.getAllByRole('button', { name: /^توقف عند/ });
+    const fridayRows = screen.getAllByRole('button', { name: /^توقف عند جامع/ });
+    expect(fridayRows.map((row) => rows.indexOf(row))).toEqual([...fridayRows.keys()]);
+  });
+
   it('stops offering a mosque once one is added', async () => {
     await renderPreview(installAsGuest(BEFORE_MAGHRIB_MS));
     await pressControl('مسجد قريب');

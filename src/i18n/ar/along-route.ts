@@ -4,7 +4,7 @@ export const alongRoute = {
   findKind: '{{kind}} في الطريق',
   search: 'بحث في الطريق',
   field: 'اسم المكان أو نوعه',
-  placeholder: 'قهوة، صراف، البيك…',
+  placeholder: 'مثل قهوة أو صراف أو البيك',
   ahead: 'بعد {{distance}}',
   here: 'بجوارك',
   detour: 'يزيد {{duration}}',

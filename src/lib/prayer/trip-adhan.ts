@@ -1,4 +1,5 @@
 import type { Route } from '@darbak/core/api/route';
+import type { Place } from '@darbak/core/api/search';
 import { findNearestCity, type CityId } from '@darbak/core/cities';
 import { interpolatePoint, type LatLng } from '@darbak/core/geo';
 import { getLocalDay, MINUTE_MS } from '@darbak/core/time';
@@ -70,6 +71,11 @@ function listTripAdhans(trip: PreviewedTrip): Adhan[] {
       }),
     )
     .filter(({ timeMs }) => timeMs >= departAtMs && timeMs <= arriveAtMs);
+}
+
+/** The dataset does not record which mosques hold Friday prayer, but the name «جامع» denotes one. */
+export function isFridayMosque({ name }: Place): boolean {
+  return name.split(' ').some((word) => word === 'جامع' || word === 'الجامع');
 }
 
 function hasMosqueVisit(trip: PreviewedTrip, { timeMs }: Adhan): boolean {

@@ -1,10 +1,14 @@
+import type { RouteConditions } from '@darbak/core/api/route';
 import { placeSchema, type Place } from '@darbak/core/api/search';
+import { describeUsualDifference } from '@darbak/core/conditions-text';
+import { formatDuration, toWholeMinutes } from '@darbak/core/duration-text';
 import { foldText, toPlainLine } from '@darbak/core/text';
 import { getLocalDay } from '@darbak/core/time';
 import { COMMUTE_ROLES, type CommutePlaces, type CommuteRole } from '@/lib/commute/commute-places';
 import type { UpcomingDeparture } from '@/lib/smart-alerts/upcoming-departures';
 import { t } from '.';
 import { formatArrivalTime, formatClockTime, formatDay, joinFacts } from './format';
+import { formatSource } from './source-text';
 
 /** The role's own name comes first. */
 function listRoleNames(role: CommuteRole): string[] {
@@ -29,8 +33,19 @@ export function listAliasedPlaces(places: CommutePlaces): Place[] {
   });
 }
 
+/** Has the minutes of `formatTripDuration`, whose words would take three of the card's lines from an hour up. */
+export function formatShortDuration({ duration, correction }: UpcomingDeparture): string {
+  if (!correction) return formatDuration(duration.expectedS);
+  return t('commute.card.range', { min: toWholeMinutes(duration.minS), count: toWholeMinutes(duration.maxS) });
+}
+
+/** Omits the source `typical`, which the Map's traffic status names just above the card. */
+export function describeTraffic(conditions: Omit<RouteConditions, 'lengthM'>): string {
+  return joinFacts(describeUsualDifference(conditions), conditions.source !== 'typical' && formatSource(conditions));
+}
+
 export function formatArrival(nowMs: number, durationS: number): string {
-  return t('favourites.arrival', { time: formatArrivalTime(nowMs, durationS) });
+  return t('commute.card.arrival', { time: formatArrivalTime(nowMs, durationS) });
 }
 
 export function describeDepartureTime(departure: UpcomingDeparture, nowMs: number): string {

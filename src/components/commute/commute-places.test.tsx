@@ -9,7 +9,7 @@ import { useRecentPlaces } from '@/store/search/use-recent-places';
 import { HOME, WORK } from '@dev/simulators/commute';
 import { learnCommute, MORNING_MS, setHomeAndWork } from '@test/support/commute';
 import { advanceTime, installAsGuest, panMap, pressControl, relaunchApp, renderApp } from '@test/support/render-app';
-import { listRowLabels, SEARCH_FIELD, setOnline, typeQuery } from '@test/support/search-screen';
+import { editSearchResponses, listRowLabels, SEARCH_FIELD, setOnline, typeQuery } from '@test/support/search-screen';
 import type { TestServices } from '@test/support/test-services';
 
 const UNIVERSITY = 'جامعة الملك سعود';
@@ -110,6 +110,12 @@ describe('in Search', () => {
   ])('lists for "%s" first %s', async (query, expected) => {
     await typeQuery(query);
     expect(listRowLabels()[0]).toMatch(new RegExp(`^${expected}،`));
+  });
+
+  it('shows no approximate results for the name of a place', async () => {
+    editSearchResponses(services, () => ({ isApproximate: true }));
+    await typeQuery('الدوام');
+    expect(screen.queryByText(/^نتائج تقريبية/)).toBeNull();
   });
 
   it('finds a place offline', async () => {

@@ -105,7 +105,7 @@ describe('with Home and Work', () => {
       preferredIndex: null,
     });
     await renderApp(services);
-    expectCardText('15 دقيقةالوصول 7:20');
+    expectCardText('15 دقيقةتصل 7:20');
   });
 
   it('repeats a failed request on a tap', async () => {
@@ -113,7 +113,7 @@ describe('with Home and Work', () => {
     services.api.handlers.route = jest.fn(route).mockImplementationOnce(() => Promise.reject(new Error('timeout')));
     await renderApp(services);
     await pressControl('إعادة المحاولة');
-    expectCardText('الوصول');
+    expectCardText('تصل');
   });
 
   it('names its origin while location is off', async () => {
@@ -159,7 +159,7 @@ describe('with a trip that arrives by 8:30', () => {
 
   it('says to leave now after the arrival time has passed', async () => {
     await relaunchApp(services, 90 * MINUTE_MS);
-    expectCardText('اخرج الآن · الوصول');
+    expectCardText('اخرج الآن · تصل');
   });
 
   it('keeps its duration after an offline restart', async () => {
@@ -182,6 +182,8 @@ describe('with a learned trip that stops at a school', () => {
     expectCardText('تخرج 7:30');
     expect(points.map(toLatLng)).toEqual(points.map(roundToGrid));
   });
+
+  it('shows the corrected range in minutes', () => expect(readText(/^· /)).toMatch(/^· \d+–\d+ دقيقة$/));
 
   it('starts a route through the stop', async () => {
     await pressControl('ابدأ الرحلة إلى العمل');

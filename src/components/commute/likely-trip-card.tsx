@@ -1,4 +1,3 @@
-import { describeUsualDifference } from '@darbak/core/conditions-text';
 import { formatDuration } from '@darbak/core/duration-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,9 +6,9 @@ import { useNowMs } from '@/hooks/device/use-now';
 import { usePolledQuery } from '@/hooks/map/use-polled-query';
 import { createRegularTripDraft, openRoutePreview, openSmartAlertTrip } from '@/hooks/route/trip-links';
 import { useServices } from '@/hooks/use-services';
-import { describeDepartureTime, formatArrival, nameByRole } from '@/i18n/commute-text';
+import { describeDepartureTime, describeTraffic, formatArrival, formatShortDuration, nameByRole } from '@/i18n/commute-text';
 import { joinFacts } from '@/i18n/format';
-import { describeAlternative, describeStops, formatTripDuration } from '@/i18n/smart-alert-text';
+import { describeAlternative, describeStops } from '@/i18n/smart-alert-text';
 import { formatSource } from '@/i18n/source-text';
 import type { CommuteTrip, RegularTrip } from '@/lib/commute/likely-trip';
 import { getFreshness } from '@/lib/map/freshness';
@@ -25,12 +24,9 @@ function RegularTripCard({ trip }: { trip: RegularTrip }): ReactNode {
   const alternative = estimate?.alternative ?? null;
   const previewTiming = departAtMs > nowMs ? { timeKind: pattern.timeKind, timeMs: scheduledAtMs } : undefined;
   const figures = estimate && {
-    duration: formatTripDuration(departure),
+    duration: formatShortDuration(departure),
     status: estimate.status,
-    comparison: joinFacts(
-      estimate.comparison && describeUsualDifference({ ...estimate, ...estimate.comparison }),
-      formatSource(estimate),
-    ),
+    comparison: estimate.comparison ? describeTraffic({ ...estimate, ...estimate.comparison }) : formatSource(estimate),
   };
   return (
     <TripCard
@@ -61,7 +57,7 @@ function CommuteTripCard({ trip }: { trip: CommuteTrip }): ReactNode {
       ? t('commute.card.about', { duration: formatDuration(conditions.durationS, 'genitive') })
       : formatDuration(conditions.durationS),
     status: conditions.status,
-    comparison: joinFacts(describeUsualDifference(conditions), formatSource(conditions)),
+    comparison: describeTraffic(conditions),
   };
   return (
     <TripCard

@@ -75,11 +75,11 @@ export function TripCard(props: TripCardProps): ReactNode {
           gap={0}
           onPress={onOpen}
         >
-          <Row flexWrap="wrap" columnGap={5} rowGap={0} paddingInlineEnd={6}>
+          <Row gap={5} paddingInlineEnd={6}>
             <CardText variant="subtitle" numberOfLines={1}>
               {name}
             </CardText>
-            {figures && <CardText variant="subtitle">{`· ${figures.duration}`}</CardText>}
+            {figures && <CardText variant="subtitle" flexShrink={0} maxWidth="75%">{`· ${figures.duration}`}</CardText>}
           </Row>
           {timing !== '' && (
             <CardText variant="label" color="$accent">

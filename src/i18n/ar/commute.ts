@@ -31,6 +31,13 @@ export const commute = {
   dragHint: 'حرّك الخريطة حتى يقف الدبوس عند المدخل',
   card: {
     about: 'نحو {{duration}}',
+    range_zero: '{{min}}–{{count}} دقيقة',
+    range_one: '{{min}}–{{count}} دقيقة',
+    range_two: '{{min}}–{{count}} دقيقة',
+    range_few: '{{min}}–{{count}} دقائق',
+    range_many: '{{min}}–{{count}} دقيقة',
+    range_other: '{{min}}–{{count}} دقيقة',
+    arrival: 'تصل {{time}}',
     leaveBy: 'اخرج قبل {{time}}',
     leaveAt: 'تخرج {{time}}',
     fromPlace: 'من {{name}}',

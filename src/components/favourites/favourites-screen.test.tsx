@@ -4,7 +4,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@darbak/core/time';
 import { act, screen } from 'expo-router/testing-library';
 import { openDestination } from '@/hooks/route/trip-links';
 import { t } from '@/i18n';
-import { formatClockTime } from '@/i18n/format';
+import { formatArrivalTime } from '@/i18n/format';
 import type { FavouriteRoute } from '@/lib/favourites/favourite-types';
 import { setRouteNotify, useFavourites } from '@/store/favourites/use-favourites';
 import { getActiveTrip } from '@/store/navigation/use-navigation';
@@ -102,7 +102,7 @@ it('names the server when a check fails online', async () => {
 });
 
 it("shows the arrival time by the server's clock", async () => {
-  const arrivalTime = formatClockTime(Date.now() + 5000 + favourite.conditions!.durationS * 1000);
+  const arrivalTime = formatArrivalTime(Date.now() + 5000, favourite.conditions!.durationS);
   shiftPhoneClock(services, 3 * HOUR_MS);
   await renderApp(services, '/favourites');
   await advanceTime(5000);

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { findNamedRole } from '@/i18n/commute-text';
 import { listPastedRows, listSearchRows, type ResultRow } from '@/lib/search/result-rows';
 import { parseSearchInput, type SearchInput } from '@/lib/search/search-input';
 import { useOwnMatches } from './use-own-matches';
@@ -22,7 +23,10 @@ export interface SearchOutcome {
 export function useSearchOutcome({ text, category, centre }: SearchForm): SearchOutcome {
   const input = parseSearchInput(text, centre);
   const isText = input.type === 'text';
-  const search = usePlaceSearch({ ...centre, category, query: isText ? input.query : undefined });
+  const placeSearch = usePlaceSearch({ ...centre, category, query: isText ? input.query : undefined });
+  // «الدوام» names Work, and is no misspelling of «الدواء».
+  const isMisread = placeSearch.response?.isApproximate && findNamedRole(text) !== undefined;
+  const search = isMisread ? { ...placeSearch, response: null } : placeSearch;
   const ownPlaces = useOwnMatches(isText && category === undefined ? text : '');
   const rows = input.type === 'locations' ? listPastedRows(input.message) : listSearchRows(ownPlaces, search.response);
   const searchKey = [text, category, centre.lat, centre.lng].join();

@@ -6,7 +6,13 @@ import { useNowMs } from '@/hooks/device/use-now';
 import { usePolledQuery } from '@/hooks/map/use-polled-query';
 import { createRegularTripDraft, openRoutePreview, openSmartAlertTrip } from '@/hooks/route/trip-links';
 import { useServices } from '@/hooks/use-services';
-import { describeDepartureTime, describeTraffic, formatArrival, formatShortDuration, nameByRole } from '@/i18n/commute-text';
+import {
+  describeDepartureTime,
+  describeTraffic,
+  formatArrival,
+  formatShortDuration,
+  nameByRole,
+} from '@/i18n/commute-text';
 import { joinFacts } from '@/i18n/format';
 import { describeAlternative, describeStops } from '@/i18n/smart-alert-text';
 import { formatSource } from '@/i18n/source-text';

@@ -187,6 +187,6 @@ describe('with a learned trip that stops at a school', () => {
 
   it('starts a route through the stop', async () => {
     await pressControl('ابدأ الرحلة إلى العمل');
-    expect(getActiveTrip()?.route.legs).toHaveLength(2);
+    expect(getActiveTrip()?.state.stops).toHaveLength(1);
   });
 });

@@ -42,6 +42,23 @@ test('route', async ({ page, phone, captureScreen }) => {
   await captureScreen('route-stop');
 });
 
+test('long trip', async ({ page, phone, captureScreen }) => {
+  await phone.startAsGuest({ lat: 24.5601, lng: 46.6701 });
+  await phone.previewRouteTo('مطار الملك خالد');
+  await captureScreen('route-airport');
+  await phone.tapButton('عرض التفاصيل');
+  await page.getByRole('radio', { name: /^الخروج 8:00/ }).click();
+  await expect(phone.getButton('ذكّرني')).toBeEnabled();
+  await captureScreen('route-chart');
+  await phone.tapButton('عرض الخريطة');
+  await phone.tapButton(/^وقت الرحلة/);
+  await page.getByRole('radio', { name: 'أصل قبل' }).click();
+  await phone.getButton('وقت الوصول: تقديم ساعة').dblclick();
+  await phone.tapButton('تم');
+  await expect(phone.getText('لن تصل')).toBeVisible();
+  await captureScreen('route-late');
+});
+
 test('round', async ({ phone, captureScreen }) => {
   await phone.startAsGuest();
   await phone.shareText(DELIVERIES);

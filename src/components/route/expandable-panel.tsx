@@ -20,7 +20,7 @@ interface ExpandablePanelProps {
 }
 
 /** The height of the scrolling part, as a fraction of the window's. */
-const MAX_COLLAPSED_FRACTION = 0.25;
+const MAX_COLLAPSED_FRACTION = 0.24;
 const EXPANDED_FRACTION = 0.46;
 
 /** Dragging the header or tapping the grabber trades map for details. The details scroll in either state. */

@@ -23,11 +23,12 @@ const LAYER_ID = 'route-label-symbols';
 const STYLE: SymbolLayerStyle = {
   iconImage: ['case', ['get', 'isSelected'], 'labelSelected', 'label'],
   iconSize: MAP_IMAGE_SCALE,
-  iconAllowOverlap: true,
+  iconPadding: 0,
   textField: ['get', 'text'],
   textSize: 13,
   textColor: ['case', ['get', 'isSelected'], THEMES.light.onAccent, THEMES.light.text],
-  textAllowOverlap: true,
+  // Zoomed far out, the map hides a label that would cover one with a lower key.
+  symbolSortKey: ['case', ['get', 'isSelected'], 0, 1],
 };
 
 export function RouteLabels({ routes, selected, onPress }: RouteLabelsProps): ReactNode {

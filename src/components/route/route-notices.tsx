@@ -5,12 +5,13 @@ import { View } from '@tamagui/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FoundPreview } from '@/hooks/route/use-route-preview';
-import { formatDistance } from '@/i18n/format';
+import { formatDistance, formatVia } from '@/i18n/format';
 import { MIN_NOTED_GAP_M } from '@/lib/route/previewed-trip';
+import { getTotalStayS } from '@/lib/route/trip-times';
 import { chooseRoute } from '@/store/route/use-trip-draft';
 import { AdhanNotice } from '../prayer/adhan-notice';
 import { HolyMosqueNotice } from '../prayer/holy-mosque-notice';
-import { Construction, Footprints, Gauge, RouteOff, WifiOff, Zap } from '../ui/icons';
+import { Construction, Footprints, Gauge, RouteOff, Signpost, SquareParking, WifiOff, Zap } from '../ui/icons';
 import { ArrivalNotice } from './arrival-notice';
 import { NoticeLine } from './notice-line';
 import { StopNotices } from './stop-notices';
@@ -24,6 +25,7 @@ export function RouteNotices({ preview }: { preview: FoundPreview }): ReactNode 
   const { route, origin, destination } = trip;
   const [recommended] = plan.routes;
   const savingS = plan.routes.indexOf(route) === plan.preferredIndex ? route.durationS - recommended.durationS : 0;
+  const stayS = getTotalStayS(route);
   const entersMecca = findCity(destination) === 'mecca' && findCity(origin.place) !== 'mecca';
   return (
     <View>
@@ -48,7 +50,14 @@ export function RouteNotices({ preview }: { preview: FoundPreview }): ReactNode 
           message={t('route.destinationGap', { distance: formatDistance(route.destinationGapM) })}
         />
       )}
+      {stayS > 0 && (
+        <NoticeLine
+          icon={SquareParking}
+          message={t('route.stops.totalStay', { duration: formatDuration(stayS, 'genitive') })}
+        />
+      )}
       <NoticeLine icon={Gauge} message={describeConditions(route)} />
+      {trip.stops.length === 0 && <NoticeLine icon={Signpost} message={formatVia(route.via)} />}
     </View>
   );
 }

@@ -2,11 +2,11 @@ import { formatDuration } from '@darbak/core/duration-text';
 import { View } from '@tamagui/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatClockTime, formatDistance, formatVia, joinFacts } from '@/i18n/format';
+import { formatClockTime, formatDistance, joinFacts } from '@/i18n/format';
 import { formatSource } from '@/i18n/source-text';
 import { findCrowdWarning } from '@/lib/prayer/holy-mosques';
 import type { PreviewedTrip } from '@/lib/route/previewed-trip';
-import { getTotalDurationS, getTotalStayS } from '@/lib/route/trip-times';
+import { getTotalDurationS } from '@/lib/route/trip-times';
 import { StatusBadge } from '../ui/badge';
 import { Row } from '../ui/layout';
 import { Text } from '../ui/text';
@@ -14,7 +14,6 @@ import { Text } from '../ui/text';
 export function RouteSummary({ trip, isStale }: { trip: PreviewedTrip; isStale: boolean }): ReactNode {
   const { t } = useTranslation();
   const { route, outlook, departAtMs, arriveAtMs } = trip;
-  const stayS = getTotalStayS(route);
   // The traffic model has no figures for the crowds at the holy mosques.
   const status = route.status === 'green' && findCrowdWarning(trip) ? 'unknown' : route.status;
   const time =
@@ -33,9 +32,6 @@ export function RouteSummary({ trip, isStale }: { trip: PreviewedTrip; isStale: 
         <Text variant="label">{joinFacts(formatDistance(route.lengthM), time)}</Text>
         <Text variant="caption">{formatSource(route)}</Text>
       </Row>
-      <Text variant="caption" numberOfLines={1}>
-        {stayS > 0 ? t('route.stops.totalStay', { duration: formatDuration(stayS) }) : formatVia(route.via)}
-      </Text>
     </View>
   );
 }

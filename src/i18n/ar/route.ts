@@ -71,7 +71,7 @@ export const route = {
     numbered: 'المحطة {{number}}',
     destination: 'الوجهة',
     gap: 'تبعد {{distance}} عن الطريق',
-    totalStay: 'منها {{duration}} للتوقف',
+    totalStay: 'المدة تشمل {{duration}} للتوقف.',
     stay: 'توقّف {{duration}}',
     edit: 'ملاحظة ومدة التوقف',
     note: 'الملاحظة',

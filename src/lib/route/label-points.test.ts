@@ -1,4 +1,4 @@
-import { movePoint } from '@darbak/core/geo';
+import { getDistanceM, movePoint } from '@darbak/core/geo';
 import { createPath, projectOntoPath } from '@darbak/core/path';
 import { encodePolyline } from '@darbak/core/polyline';
 import { listLabelPoints } from './label-points';
@@ -11,4 +11,15 @@ it('labels each route on a part that the other does not share', () => {
   const [directLabel, detourLabel] = listLabelPoints([direct, detour].map((points) => encodePolyline(points)));
   expect(projectOntoPath(createPath(detour), directLabel).distanceM).toBeGreaterThan(500);
   expect(projectOntoPath(createPath(direct), detourLabel).distanceM).toBeGreaterThan(500);
+});
+
+it('keeps the labels apart when the routes differ only on a short stretch', () => {
+  const start = { lat: 24.7, lng: 46.7 };
+  const [fork, join, end] = [4500, 5500, 10_000].map((distanceM) => movePoint(start, 0, distanceM));
+  const lines = [
+    [start, end],
+    [start, fork, movePoint(fork, 30, 600), join, end],
+  ];
+  const [first, second] = listLabelPoints(lines.map((points) => encodePolyline(points)));
+  expect(getDistanceM(first, second)).toBeGreaterThan(2000);
 });

@@ -46,6 +46,9 @@ test('long trip', async ({ page, phone, captureScreen }) => {
   await phone.startAsGuest({ lat: 24.5601, lng: 46.6701 });
   await phone.previewRouteTo('مطار الملك خالد');
   await captureScreen('route-airport');
+  await phone.tapButton('اختر الصالة');
+  await captureScreen('route-terminal-sheet');
+  await phone.tapButton('إغلاق');
   await phone.tapButton('عرض التفاصيل');
   await page.getByRole('radio', { name: /^الخروج 8:00/ }).click();
   await expect(phone.getButton('ذكّرني')).toBeEnabled();

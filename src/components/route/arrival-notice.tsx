@@ -8,12 +8,11 @@ import { Clock } from '../ui/icons';
 import { NoticeLine } from './notice-line';
 
 function describeOutlook({ status, arriveByMs, marginS, range }: ArrivalOutlook, arriveAtMs: number): string {
-  const deadline = formatClockTime(arriveByMs);
   if (status === 'late') {
     const delay = formatDuration((floorToMinute(arriveAtMs) - arriveByMs) / SECOND_MS, 'genitive');
-    return t('route.timing.late', { deadline, delay });
+    return t('route.timing.late', { delay });
   }
-  if (status === 'tight') return t('route.timing.tight', { deadline });
+  if (status === 'tight') return t('route.timing.tight', { deadline: formatClockTime(arriveByMs) });
   if (range) {
     const [earliest, latest] = [range.earliestMs, range.latestMs].map(formatClockTime);
     return t('route.timing.personalRange', { earliest, latest });

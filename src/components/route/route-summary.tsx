@@ -11,9 +11,13 @@ import { StatusBadge } from '../ui/badge';
 import { Row } from '../ui/layout';
 import { Text } from '../ui/text';
 
+/** A duration with hours and minutes needs smaller type to stay on one line. */
+const MAX_LARGE_DURATION_S = 3600;
+
 export function RouteSummary({ trip, isStale }: { trip: PreviewedTrip; isStale: boolean }): ReactNode {
   const { t } = useTranslation();
   const { route, outlook, departAtMs, arriveAtMs } = trip;
+  const durationS = getTotalDurationS(route);
   // The traffic model has no figures for the crowds at the holy mosques.
   const status = route.status === 'green' && findCrowdWarning(trip) ? 'unknown' : route.status;
   const time =
@@ -22,9 +26,13 @@ export function RouteSummary({ trip, isStale }: { trip: PreviewedTrip; isStale: 
       : t('route.arrivalAt', { time: formatClockTime(arriveAtMs) });
   return (
     <View opacity={isStale ? 0.4 : 1}>
-      <Row justifyContent="space-between">
-        <Text role="heading" variant="heading" maxFontSizeMultiplier={1.3}>
-          {formatDuration(getTotalDurationS(route))}
+      <Row justifyContent="space-between" minHeight={42}>
+        <Text
+          role="heading"
+          variant={durationS > MAX_LARGE_DURATION_S ? 'title' : 'heading'}
+          maxFontSizeMultiplier={1.3}
+        >
+          {formatDuration(durationS)}
         </Text>
         <StatusBadge status={status} />
       </Row>

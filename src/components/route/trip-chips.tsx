@@ -10,6 +10,7 @@ import { ShareArrivalChip } from '../navigation/share-arrival';
 import { Chip, ChipRow } from '../ui/chip';
 import { Plus } from '../ui/icons';
 import { BestOrderChip } from './best-order-chip';
+import { TerminalChip } from './terminal-chip';
 import { TimingChip } from './timing-chip';
 
 /** The secondary actions, in one scrolling row. */
@@ -18,6 +19,7 @@ export function TripChips({ preview, onToggleStops }: { preview: RoutePreview; o
   const stopCount = countStops(preview.draft);
   return (
     <ChipRow inset={PAGE_PADDING}>
+      <TerminalChip destination={preview.draft.destination} />
       <TimingChip draft={preview.draft} nowMs={preview.nowMs} />
       {stopCount > 1 && (
         <>

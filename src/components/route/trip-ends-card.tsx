@@ -11,9 +11,8 @@ import type { PlaceRequest } from '@/store/search/use-place-request';
 import { StarButton } from '../favourites/star-button';
 import { ShareButton } from '../search/share-button';
 import { IconButton } from '../ui/button';
-import { Chip, ChipRow } from '../ui/chip';
 import { Icon } from '../ui/icon';
-import { ArrowUpDown, CircleDot, MapPin, Plane } from '../ui/icons';
+import { ArrowUpDown, CircleDot, MapPin } from '../ui/icons';
 import { Card, Divider, Row } from '../ui/layout';
 import { BackButton } from '../ui/page';
 import { Text } from '../ui/text';
@@ -52,54 +51,32 @@ function TripEnd({
   );
 }
 
-/** The chosen terminal keeps the list of terminals, so that the choice can be changed. */
-function TerminalChips({ destination: { providerId, terminals } }: { destination: Place }): ReactNode {
-  if (!terminals) return null;
-  return (
-    <ChipRow inset={12}>
-      {terminals.map((terminal) => (
-        <Chip
-          key={terminal.providerId}
-          label={terminal.name}
-          icon={Plane}
-          isSelected={terminal.providerId === providerId}
-          isFloating
-          onPress={() => changeTripEnds({ destination: { ...terminal, terminals } })}
-        />
-      ))}
-    </ChipRow>
-  );
-}
-
 export function TripEndsCard({ preview: { origin, waypoints } }: { preview: RoutePreview }): ReactNode {
   const { t } = useTranslation();
   const originPlace = useNamedPlace(origin.place);
   const { place: destination, isStop: endsAtStop } = waypoints[waypoints.length - 1];
   return (
-    <>
-      <Card isFloating flexDirection="row" alignItems="flex-start" padding={4} gap={2}>
-        <BackButton />
-        <View flex={1}>
-          <Row>
-            <TripEnd field="origin" icon={CircleDot} place={originPlace} />
-            {!endsAtStop && (
-              <IconButton
-                icon={ArrowUpDown}
-                color="textMuted"
-                label={t('route.swap')}
-                onPress={() => swapTripEnds(origin)}
-              />
-            )}
-          </Row>
-          <Divider marginInlineEnd={12} />
-          <Row gap={0}>
-            <TripEnd field="destination" icon={MapPin} place={destination} />
-            <ShareButton place={destination} />
-            <StarButton place={destination} />
-          </Row>
-        </View>
-      </Card>
-      <TerminalChips destination={destination} />
-    </>
+    <Card isFloating flexDirection="row" alignItems="flex-start" padding={4} gap={2}>
+      <BackButton />
+      <View flex={1}>
+        <Row>
+          <TripEnd field="origin" icon={CircleDot} place={originPlace} />
+          {!endsAtStop && (
+            <IconButton
+              icon={ArrowUpDown}
+              color="textMuted"
+              label={t('route.swap')}
+              onPress={() => swapTripEnds(origin)}
+            />
+          )}
+        </Row>
+        <Divider marginInlineEnd={12} />
+        <Row gap={0}>
+          <TripEnd field="destination" icon={MapPin} place={destination} />
+          <ShareButton place={destination} />
+          <StarButton place={destination} />
+        </Row>
+      </View>
+    </Card>
   );
 }

@@ -1,6 +1,6 @@
 import { routeEndpoint, type ForecastEntry, type RouteRequest } from '@darbak/core/api/route';
 import { MINUTE_MS, toIsoString } from '@darbak/core/time';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { getChartPage, ROUND_BAR_COUNT } from '@/lib/route/departure-chart';
 import { useServices } from '../use-services';
 import type { FoundPreview } from './use-route-preview';
@@ -11,7 +11,10 @@ export interface DepartureBar extends ForecastEntry {
 
 const STALE_AFTER_MS = 5 * MINUTE_MS;
 
-function usePathForecast(request: RouteRequest, enabled: boolean): UseQueryResult<ForecastEntry[]> {
+function usePathForecast(
+  request: RouteRequest,
+  options: { enabled?: boolean; initialData?: ForecastEntry[] } = {},
+): UseQueryResult<ForecastEntry[]> {
   const { api } = useServices();
   return useQuery({
     queryKey: ['forecast', request],
@@ -19,7 +22,8 @@ function usePathForecast(request: RouteRequest, enabled: boolean): UseQueryResul
       const { routes, preferredIndex } = await api.call(routeEndpoint, request, { signal });
       return routes[preferredIndex ?? 0].forecast;
     },
-    enabled,
+    ...options,
+    placeholderData: keepPreviousData,
     staleTime: STALE_AFTER_MS,
     refetchInterval: STALE_AFTER_MS,
   });
@@ -31,9 +35,13 @@ export function useDepartureBars({ plan, trip, nowMs }: FoundPreview): Departure
   const { departAt, arriveBy, ...places } = plan.request;
   const request = { ...places, preferredPolyline: trip.route.polyline };
   const isPlannedForNow = !departAt && !arriveBy;
-  const roundQuery = usePathForecast({ ...request, departAt: toIsoString(startMs) }, true);
-  const nowQuery = usePathForecast(request, includesNow && !isPlannedForNow);
+  const roundQuery = usePathForecast({ ...request, departAt: toIsoString(startMs) });
+  const nowQuery = usePathForecast(request, {
+    enabled: includesNow && !isPlannedForNow,
+    initialData: isPlannedForNow ? trip.route.forecast : undefined,
+  });
 
+  if (roundQuery.isPlaceholderData && roundQuery.isPaused) return 'failed';
   if (!roundQuery.data) return roundQuery.isFetching ? 'loading' : 'failed';
   const roundBars = roundQuery.data.slice(0, ROUND_BAR_COUNT).map((entry) => ({ ...entry, isNow: false }));
   const nowEntry = isPlannedForNow ? trip.route.forecast[0] : nowQuery.data?.[0];

@@ -6,6 +6,7 @@ export const route = {
   changeOrigin: 'تغيير نقطة الانطلاق: {{name}}',
   changeDestination: 'تغيير الوجهة: {{name}}',
   swap: 'تبديل نقطة الانطلاق والوجهة',
+  chooseTerminal: 'اختر الصالة',
   expand: 'عرض التفاصيل',
   collapse: 'عرض الخريطة',
   calculating: 'جارٍ حساب أسرع مسار',
@@ -51,8 +52,8 @@ export const route = {
     leaveBy: 'اخرج قبل {{time}}',
     margin: 'تصل نحو {{time}}، بهامش {{margin}}.',
     personalRange: 'حسب رحلاتك السابقة، تصل بين {{earliest}} و{{latest}}.',
-    tight: 'اخرج الآن لتصل قبل {{deadline}}، فالوقت ضيق.',
-    late: 'لن تصل قبل {{deadline}}. إن خرجت الآن تتأخر نحو {{delay}}.',
+    tight: 'اخرج الآن لتصل قبل {{deadline}}.',
+    late: 'لن تصل في وقتك: تتأخر نحو {{delay}}.',
   },
   reminder: {
     add: 'ذكّرني',

@@ -129,7 +129,8 @@ describe('an airport with terminals', () => {
 
   it('switches between the terminals in Route Preview', async () => {
     await pressControl(/^المطار/);
-    await pressControl('صالة 5');
+    await pressControl('اختر الصالة');
+    await pressControl('صالة 5', 'radio');
     await pressControl('صالة 5');
     await pressControl('صالة 1', 'radio');
     expect(useTripDraft.getState().draft?.destination).toMatchObject(terminals[0]);

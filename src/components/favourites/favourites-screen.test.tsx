@@ -6,11 +6,13 @@ import { openDestination } from '@/hooks/route/trip-links';
 import { t } from '@/i18n';
 import { formatArrivalTime } from '@/i18n/format';
 import type { FavouriteRoute } from '@/lib/favourites/favourite-types';
-import { setRouteNotify, useFavourites } from '@/store/favourites/use-favourites';
+import { addFavourite, createFavouriteRoute, setRouteNotify, useFavourites } from '@/store/favourites/use-favourites';
 import { getActiveTrip } from '@/store/navigation/use-navigation';
+import { useTripDraft } from '@/store/route/use-trip-draft';
 import { HOME } from '@dev/simulators/commute';
 import { createJam, planCommute } from '@test/support/fixtures';
 import { advanceTime, installAsGuest, pressControl, renderApp, setSwitch, typeText } from '@test/support/render-app';
+import { getKerbPoint, planRound } from '@test/support/round';
 import { saveMonitoredRoute, shiftPhoneClock, type TestServices } from '@test/support/test-services';
 
 let services: TestServices;
@@ -179,5 +181,23 @@ describe("Route Preview to a saved route's destination", () => {
     await pressControl('حفظ المسار');
     await pressControl('استبداله بهذا المسار');
     expect(useFavourites.getState().routes).toMatchObject([{ name: 'العمل', origin: CITIES.riyadh.centre }]);
+  });
+});
+
+describe('a route with a stop', () => {
+  const { route, ...places } = planRound([getKerbPoint(2000)]);
+
+  beforeEach(() => {
+    addFavourite(createFavouriteRoute(services, { ...places, name: 'المدرسة', origin: favourite.origin }, route));
+    return renderApp(services, '/favourites');
+  });
+
+  it('counts the stay in its arrival time', () => {
+    expect(screen.getByText(`الوصول ${formatArrivalTime(Date.now(), route.durationS + 300)}`)).toBeOnTheScreen();
+  });
+
+  it('opens with its stop', async () => {
+    await pressControl(/عميل 1/);
+    expect(useTripDraft.getState().draft?.stops).toEqual(places.stops);
   });
 });

@@ -46,7 +46,8 @@ export function followVisit(
   const isInCar = isDriving(recentFixes);
   const visit = {
     hasReached: previous.hasReached || getVisitDistanceM(fix) <= REACHED_RADIUS_M,
-    hasHalted: previous.hasHalted || !isInCar,
+    // A long gap between locations is a halt too, as in an underground car park.
+    hasHalted: previous.hasHalted || !isInCar || fix.timeMs - recentFixes[0].timeMs >= PARKING_DELAY_MS,
   };
 
   const departureRadiusM = (visit.hasReached ? REACHED_RADIUS_M : PARKING_RADIUS_M) + DEPARTURE_MARGIN_M;

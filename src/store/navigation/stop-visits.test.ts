@@ -112,6 +112,14 @@ it('records a stop that the car passes without slowing as skipped', async () => 
   expect(getState().pastStops).toMatchObject([{ isSkipped: true }]);
 });
 
+it('records a stop as done when the car parked without a signal', async () => {
+  await startRound([FIRST, SECOND]);
+  await driver.driveLeg();
+  await jest.advanceTimersByTimeAsync(120_000);
+  await driveOn(120);
+  expect(getState().pastStops).toMatchObject([{ isSkipped: false }]);
+});
+
 it('does not arrive at a later stop that the route passes first', async () => {
   await startRound([SECOND, FIRST]);
   await driver.driveLeg(getActiveTrip()!.route.lengthM - 2000);

@@ -32,6 +32,10 @@ export function parseStayMinutes(text: string): number | null {
 }
 
 /** A pasted location is known by its note, such as a customer's name, better than by its address. */
+export function getStopName({ place, note }: PlannedStop): string {
+  return isolateBidi(isPinnedPlace(place) && note ? note : place.name);
+}
+
 export function joinStopNames(stops: PlannedStop[]): string {
-  return stops.map(({ place, note }) => isolateBidi(isPinnedPlace(place) && note ? note : place.name)).join(' · ');
+  return stops.map(getStopName).join(' · ');
 }

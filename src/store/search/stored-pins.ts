@@ -26,8 +26,12 @@ export function useUnnamedPins(): Place[] {
   const recentPlaces = useRecentPlaces((state) => state.places);
   const { from, to } = useManualTrip();
   const { home, work } = useCommute();
-  const routeEnds = routes.flatMap(({ origin, destination }) => [origin, destination]);
-  const pins = compact([home, work, ...places, ...routeEnds, ...recentPlaces, from, to]).filter((place) =>
+  const routePlaces = routes.flatMap((route) => [
+    route.origin,
+    ...route.stops.map(({ place }) => place),
+    route.destination,
+  ]);
+  const pins = compact([home, work, ...places, ...routePlaces, ...recentPlaces, from, to]).filter((place) =>
     needsName(place, places),
   );
   return uniqBy(pins, ({ providerId }) => providerId);
@@ -50,8 +54,12 @@ export function nameStoredPin(pin: Place, address: Address): void {
     if (place && isCopy(place)) setCommutePlace(role, { ...place, ...namedPin });
   }
   for (const { id } of places.filter(isCopy)) renameFavourite(id, namedPin.name);
-  for (const { id, name, origin, destination } of routes) {
+  for (const { id, name, origin, stops, destination } of routes) {
     if (isCopy(origin)) updateFavouriteRoute(id, { origin: namedPin });
+    if (stops.some(({ place }) => isCopy(place))) {
+      const namedStops = stops.map((stop) => (isCopy(stop.place) ? { ...stop, place: namedPin } : stop));
+      updateFavouriteRoute(id, { stops: namedStops });
+    }
     if (!isCopy(destination)) continue;
     const routeName = name === destination.name ? namedPin.name.slice(0, MAX_NAME_LENGTH) : name;
     updateFavouriteRoute(id, { destination: namedPin, name: routeName });

@@ -43,7 +43,7 @@ test.describe('a trip with a stop', () => {
     await phone.tapButton('ابدأ');
     await startDriving(page);
     await expect(phone.getText('وصلت إلى المحطة الأولى')).toBeVisible(LEG_TIMEOUT);
-    await expect(phone.getText('البوابة الخلفية')).toBeVisible();
+    await expect(page.getByTestId('stop-note')).toContainText('البوابة الخلفية');
     await expect(phone.getText(ARRIVED_TEXT)).toBeVisible(LEG_TIMEOUT);
   });
 
@@ -51,8 +51,7 @@ test.describe('a trip with a stop', () => {
     await phone.saveRoute('مشوار الصباح');
     await page.goto('/favourites');
     await phone.tapButton('ابدأ إلى مشوار الصباح');
-    await page.getByTestId('next-stop').click();
-    await expect(phone.getText('البوابة الخلفية')).toBeVisible();
+    await expect(page.getByTestId('next-stop')).toContainText('البوابة الخلفية');
   });
 });
 
@@ -66,10 +65,11 @@ test.describe('a pasted round', () => {
 
   test('is driven to its end', async ({ page, phone }) => {
     await startDriving(page);
-    for (const text of ['أبو خالد، الدور الثاني', 'أم سعد، الدفع نقدًا', ARRIVED_TEXT, 'مكتب النور']) {
-      await expect(phone.getText(text)).toBeVisible(LEG_TIMEOUT);
+    for (const note of ['أبو خالد، الدور الثاني', 'أم سعد، الدفع نقدًا', 'مكتب النور']) {
+      await expect(page.getByTestId('stop-note')).toContainText(note, LEG_TIMEOUT);
       await expect.poll(() => isCarUncovered(page)).toBe(true);
     }
+    await expect(phone.getText(ARRIVED_TEXT)).toBeVisible();
   });
 
   test('resumes at its stop after a kill', async ({ page, phone }) => {
@@ -80,7 +80,7 @@ test.describe('a pasted round', () => {
     await expect(phone.getButton('متابعة')).toBeVisible();
     await phone.setPosition(position);
     await phone.tapButton('متابعة');
-    await expect(phone.getText('أبو خالد، الدور الثاني')).toBeVisible();
+    await expect(page.getByTestId('stop-note')).toContainText('أبو خالد، الدور الثاني');
   });
 
   test('offers its skipped stop again on arrival', async ({ phone }) => {

@@ -27,11 +27,12 @@ test('a round', async ({ page, phone, captureScreen }) => {
   await expect(phone.getButton('ابدأ إلى جولة العليا')).toBeVisible();
   await captureScreen('stops-favourite');
   await phone.tapButton('ابدأ إلى جولة العليا');
+  await expect(page.getByTestId('next-stop')).toBeVisible();
+  await parkBeforeStop(page, 90);
+  await captureScreen('stops-approach');
   await phone.tapButton('عرض المسار كاملًا');
   await captureScreen('stops-overview');
   await phone.tapButton('العودة إلى موقعي');
-  await parkBeforeStop(page, 90);
-  await captureScreen('stops-approach');
   await parkBeforeStop(page, 0);
   await captureScreen('stops-at-stop');
   await phone.tapButton('التالي');

@@ -197,7 +197,7 @@ describe('a route with a stop', () => {
   });
 
   it('opens with its stop', async () => {
-    await pressControl(/عميل 1/);
+    await pressControl(/طرد 1/);
     expect(useTripDraft.getState().draft?.stops).toEqual(places.stops);
   });
 });

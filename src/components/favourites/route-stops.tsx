@@ -2,6 +2,7 @@ import { formatDuration } from '@darbak/core/duration-text';
 import { View } from '@tamagui/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getStopName } from '@/lib/route/planned-stop';
 import { listWaypoints, type WaypointFields } from '@/lib/route/waypoints';
 import { StopNumber } from '../navigation/stop-details';
 import { Row } from '../ui/layout';
@@ -16,13 +17,13 @@ export function RouteStops({ route }: { route: WaypointFields }): ReactNode {
   const hiddenCount = stops.length - shownStops.length;
   return (
     <View gap={4} marginTop={6}>
-      {shownStops.map(({ place, stayMinutes }, index) => (
+      {shownStops.map((stop, index) => (
         <Row key={index}>
           <StopNumber number={index + 1} tone="accent" />
-          <Text numberOfLines={1}>{place.name}</Text>
-          {stayMinutes > 0 && (
+          <Text numberOfLines={1}>{getStopName(stop)}</Text>
+          {stop.stayMinutes > 0 && (
             <Text variant="caption" flexShrink={0}>
-              {t('route.stops.stay', { duration: formatDuration(stayMinutes * 60, 'genitive') })}
+              {t('route.stops.stay', { duration: formatDuration(stop.stayMinutes * 60, 'genitive') })}
             </Text>
           )}
         </Row>

@@ -135,7 +135,7 @@ export function NavigationMap({ trip, viewport, cameraMode, onUserMove }: Naviga
         <MarkerLayer
           id="car"
           shape="disc"
-          markers={isFollowing ? [] : [{ point: position, image: 'arrow', rotationDeg: headingDeg }]}
+          markers={isFollowing ? [] : [{ point: { lat, lng }, image: 'arrow', rotationDeg: headingDeg }]}
         />
       </BaseMap>
       {isFollowing && <FixedCar centreY={carY} />}

@@ -4,10 +4,11 @@ import { View } from '@tamagui/core';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useNowMs } from '@/hooks/device/use-now';
+import { useServerNowMs } from '@/hooks/device/use-now';
 import { useServices } from '@/hooks/use-services';
 import { formatArrivalTime, formatClockTime, formatDistance, joinFacts } from '@/i18n/format';
 import { listArrivalDelaysS } from '@/lib/navigation/trip-stops';
+import { createStop, getStopName } from '@/lib/route/planned-stop';
 import { hasStops, type ActiveTrip } from '@/store/navigation/use-navigation';
 import { Button, IconButton } from '../ui/button';
 import { Icon } from '../ui/icon';
@@ -39,7 +40,7 @@ function NextStopRow({ trip, arriveAtMs, onPress }: NextStopRowProps): ReactNode
       {stop ? <StopNumber number={stop.number} /> : <DestinationBadge trip={trip} />}
       <Row flex={1}>
         <Text variant="label" numberOfLines={1}>
-          {(stop?.place ?? trip.destination).name}
+          {getStopName(stop ?? createStop(trip.destination, trip.finalStop))}
         </Text>
       </Row>
       {stop && <Text variant="caption">{t('navigation.stops.endsAt', { time: formatClockTime(arriveAtMs) })}</Text>}
@@ -53,7 +54,7 @@ export function ProgressPanel({ trip, onEnd, onStopsPress, children }: ProgressP
   const { t } = useTranslation();
   const services = useServices();
   const { guidance, state, destination } = trip;
-  const nowMs = useNowMs();
+  const nowMs = useServerNowMs();
   const delaysS = listArrivalDelaysS(guidance, state);
   const time = formatArrivalTime(nowMs, delaysS[0]);
   const arriveAtMs = nowMs + toWholeMinutes(delaysS[delaysS.length - 1]) * MINUTE_MS;

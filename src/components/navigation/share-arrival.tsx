@@ -35,8 +35,8 @@ function describeArrival({ destination, departAtMs, arriveAtMs }: Arrival, nowMs
   return t('navigation.shareText.planned', { name, time: isToday ? time : `${formatDay(arriveAtMs, nowMs)} ${time}` });
 }
 
-export function shareArrival({ clock, device }: Services, arrival: Arrival): void {
-  const text = `${describeArrival(arrival, clock.getNowMs())}\n${createPointLink(getRoutingPoint(arrival.destination))}`;
+export function shareArrival({ api, device }: Services, arrival: Arrival): void {
+  const text = `${describeArrival(arrival, api.getServerNowMs())}\n${createPointLink(getRoutingPoint(arrival.destination))}`;
   device.shareText(text).catch(() => showToast(t('search.shareFailed')));
 }
 

@@ -51,7 +51,7 @@ export function DestinationBadge({ trip: { finalStop, state } }: { trip: ActiveT
 export function StopNote({ note, title }: { note: string; title?: string }): ReactNode {
   if (note === '' && title === undefined) return null;
   return (
-    <Card backgroundColor="$accentSoft" flexDirection="row" alignItems="center" paddingVertical={10}>
+    <Card testID="stop-note" backgroundColor="$accentSoft" flexDirection="row" alignItems="center" paddingVertical={10}>
       <Icon icon={MessageSquareText} color="accent" />
       <View flex={1}>
         {title !== undefined && (

@@ -1,11 +1,11 @@
 import { formatStopTitle } from '@darbak/core/arrival-text';
 import { formatDuration } from '@darbak/core/duration-text';
-import { isolateBidi } from '@darbak/core/text';
 import { View } from '@tamagui/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '@/hooks/use-services';
 import { isNextAtSameAddress, listSameAddressStops } from '@/lib/navigation/trip-stops';
+import { createStop, getStopName } from '@/lib/route/planned-stop';
 import { finishNextStop } from '@/store/navigation/navigation-session';
 import { Button, IconButton } from '../ui/button';
 import { Check, Share2, X } from '../ui/icons';
@@ -17,7 +17,7 @@ import { TallPanel, type TripPanelProps } from './trip-panels';
 
 const BUTTON_HEIGHT = 64;
 
-export function StopPanel({ trip: { state, destination }, onEnd }: TripPanelProps): ReactNode {
+export function StopPanel({ trip: { state, destination, finalStop }, onEnd }: TripPanelProps): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
   const [stop] = state.stops;
@@ -64,7 +64,7 @@ export function StopPanel({ trip: { state, destination }, onEnd }: TripPanelProp
         <Text variant="muted" numberOfLines={1}>
           {t('navigation.stops.onward', {
             duration: formatDuration(stop.onwardLeg.durationS),
-            name: isolateBidi((state.stops.at(1)?.place ?? destination).name),
+            name: getStopName(state.stops.at(1) ?? createStop(destination, finalStop)),
           })}
         </Text>
       )}

@@ -3,7 +3,7 @@ import { View } from '@tamagui/core';
 import { useMutation } from '@tanstack/react-query';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useNowMs } from '@/hooks/device/use-now';
+import { useServerNowMs } from '@/hooks/device/use-now';
 import { formatArrivalTime } from '@/i18n/format';
 import { listArrivalDelaysS, listSkippedStops, type NumberedStop } from '@/lib/navigation/trip-stops';
 import { finishNextStop, insertNextStop } from '@/store/navigation/navigation-session';
@@ -92,7 +92,7 @@ function SkippedStops({ stops, onClose }: Pick<SheetControl, 'onClose'> & { stop
 export function StopsSheet({ trip, ...control }: SheetControl & { trip: ActiveTrip }): ReactNode {
   const { t } = useTranslation();
   const { guidance, state, destination, finalStop } = trip;
-  const nowMs = useNowMs();
+  const nowMs = useServerNowMs();
   const times = listArrivalDelaysS(guidance, state).map((delayS) => formatArrivalTime(nowMs, delayS));
   return (
     <Sheet title={t('navigation.stops.title')} {...control}>

@@ -51,7 +51,7 @@ it('asks before ending a trip with stops', async () => {
 it('skips the next stop from the list', async () => {
   await openStopsSheet();
   await pressControl('تخطّي');
-  expect(screen.getByTestId('next-stop')).toHaveTextContent(/عميل 2/);
+  expect(screen.getByTestId('next-stop')).toHaveTextContent(/طرد 2/);
 });
 
 it('reports that returning to a skipped stop failed', async () => {

@@ -1,5 +1,6 @@
 import { formatDuration } from '@darbak/core/duration-text';
 import { createPinnedPlace } from '@darbak/core/places';
+import { createStop } from '@/lib/route/planned-stop';
 import { HOME } from '@dev/simulators/commute';
 import { createJam } from '@test/support/fixtures';
 import { getKerbPoint, planRound } from '@test/support/round';
@@ -10,8 +11,9 @@ import {
   saveMonitoredRoute,
   type TestServices,
 } from '@test/support/test-services';
+import { nameStoredPin } from '../search/stored-pins';
 import { checkFavouriteRoutes } from './favourite-checks';
-import { addFavourite, createFavouriteRoute, useFavourites } from './use-favourites';
+import { addFavourite, createFavouriteRoute, updateFavouriteRoute, useFavourites } from './use-favourites';
 
 const SCHOOL = getKerbPoint(2000);
 const MINUTES_TO_RUSH_HOUR = 210;
@@ -34,6 +36,14 @@ it('keeps the notes and stays through a restart', () => {
   saveSchoolRun();
   restartApp(services);
   expect(getSavedRoute().stops).toMatchObject([{ place: SCHOOL, note: 'طرد 1', stayMinutes: 10 }]);
+});
+
+it('names a stop that was saved before its address arrived', () => {
+  saveSchoolRun();
+  const pin = createPinnedPlace(SCHOOL);
+  updateFavouriteRoute(getSavedRoute().id, { stops: [createStop(pin)] });
+  nameStoredPin(pin, { street: null, district: 'الورود' });
+  expect(getSavedRoute().stops[0].place.name).toBe('موقع في الورود');
 });
 
 it('saves a trip with a stop beside the direct route to its destination', () => {

@@ -83,6 +83,19 @@ export class Phone {
     return this.page.evaluate((args) => window.preview!.moveAlongRoute(args[0], args[1]), [offsetM, sidewaysM]);
   }
 
+  /** Sends a location every 20 m of the current leg at once, and parks on arrival or `shortM` before its end. */
+  driveLeg(shortM = 0) {
+    return this.page.evaluate((valueM) => {
+      const { car, getActiveTrip } = window.preview!;
+      const { guidance, state } = getActiveTrip()!;
+      const hasArrived = () => ['atStop', 'arrived'].includes(getActiveTrip()!.state.status);
+      for (let { offsetM } = state; offsetM < guidance.path.lengthM - valueM && !hasArrived(); offsetM += 20) {
+        car.moveAlongRoute(offsetM, 0);
+      }
+      car.stopDriving();
+    }, shortM);
+  }
+
   jumpToTime(nowMs: number) {
     return this.page.evaluate((value) => window.preview!.jumpToTime(value), nowMs);
   }

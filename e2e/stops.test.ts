@@ -28,7 +28,7 @@ test.describe('a trip with a stop', () => {
     await phone.tapButton('إضافة محطة');
     await phone.fillField('البحث عن مكان', 'الروضة https://maps.google.com/?q=24.7190,46.6790');
     await phone
-      .getButton(/^الروضة/)
+      .getButton(/الروضة/)
       .first()
       .click();
     await phone.tapButton(/^المحطة 1/);
@@ -73,7 +73,7 @@ test.describe('a pasted round', () => {
   });
 
   test('resumes at its stop after a kill', async ({ page, phone }) => {
-    await phone.moveAlongRoute(Infinity);
+    await phone.driveLeg();
     await expect(phone.getButton('التالي')).toBeVisible();
     const { position } = await page.evaluate(() => window.preview!.getActiveTrip()!.state);
     await page.goto('/');
@@ -85,7 +85,7 @@ test.describe('a pasted round', () => {
 
   test('offers its skipped stop again on arrival', async ({ phone }) => {
     for (const label of ['تخطّي', 'التالي', 'العودة']) {
-      await phone.moveAlongRoute(Infinity);
+      await phone.driveLeg();
       await phone.tapButton(label);
     }
     await expect(phone.getButton(/^المحطة 1.*أبو خالد/)).toBeVisible();

@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { test } from './fixtures';
 
 const ROUND_MESSAGE = [
@@ -8,14 +8,6 @@ const ROUND_MESSAGE = [
   'صيدلية الحي https://maps.google.com/?q=24.7300,46.6650',
   'مكتب النور، اتصل قبل الوصول https://maps.google.com/?q=24.7160,46.6680',
 ].join('\n');
-
-function parkBeforeStop(page: Page, distanceM: number) {
-  return page.evaluate((valueM) => {
-    const { car, getActiveTrip } = window.preview!;
-    car.moveAlongRoute(getActiveTrip()!.guidance.path.lengthM - valueM, 0);
-    car.stopDriving();
-  }, distanceM);
-}
 
 test('a round', async ({ page, phone, captureScreen }) => {
   test.slow();
@@ -28,12 +20,12 @@ test('a round', async ({ page, phone, captureScreen }) => {
   await captureScreen('stops-favourite');
   await phone.tapButton('ابدأ إلى جولة العليا');
   await expect(page.getByTestId('next-stop')).toBeVisible();
-  await parkBeforeStop(page, 90);
+  await phone.driveLeg(120);
   await captureScreen('stops-approach');
   await phone.tapButton('عرض المسار كاملًا');
   await captureScreen('stops-overview');
   await phone.tapButton('العودة إلى موقعي');
-  await parkBeforeStop(page, 0);
+  await phone.driveLeg();
   await captureScreen('stops-at-stop');
   await phone.tapButton('التالي');
   await phone.tapButton('التالي');
@@ -45,8 +37,8 @@ test('a round', async ({ page, phone, captureScreen }) => {
   await page.getByTestId('next-stop').click();
   await captureScreen('stops-list');
   await phone.tapButton('إغلاق');
-  await parkBeforeStop(page, 0);
+  await phone.driveLeg();
   await phone.tapButton('التالي');
-  await parkBeforeStop(page, 0);
+  await phone.driveLeg();
   await captureScreen('stops-arrival');
 });

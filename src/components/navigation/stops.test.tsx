@@ -1,4 +1,5 @@
-import { MINUTE_MS } from '@darbak/core/time';
+import { routeStatusesEndpoint } from '@darbak/core/api/route';
+import { HOUR_MS, MINUTE_MS } from '@darbak/core/time';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { formatArrivalTime } from '@/i18n/format';
 import { getEndPoint } from '@/lib/navigation/guidance';
@@ -6,7 +7,7 @@ import { startNavigation } from '@/store/navigation/navigation-session';
 import { getActiveTrip } from '@/store/navigation/use-navigation';
 import { advanceTime, installAsGuest, pressControl, renderApp } from '@test/support/render-app';
 import { getKerbPoint, planRound } from '@test/support/round';
-import type { TestServices } from '@test/support/test-services';
+import { shiftPhoneClock, type TestServices } from '@test/support/test-services';
 
 const ROUND = planRound([2000, 4500].map(getKerbPoint));
 let services: TestServices;
@@ -35,6 +36,14 @@ it("shows the next stop's arrival", () => {
 
 it("shows the whole trip's arrival, after its stays", () => {
   const time = formatArrivalTime(Date.now(), ROUND.route.durationS + 600);
+  expect(screen.getByText(`النهاية ${time}`)).toBeOnTheScreen();
+});
+
+it("shows the arrival by the server's clock", async () => {
+  const time = formatArrivalTime(Date.now() + 5000, ROUND.route.durationS + 600);
+  shiftPhoneClock(services, 3 * HOUR_MS);
+  await act(() => services.api.call(routeStatusesEndpoint, { polylines: [ROUND.route.polyline] }));
+  await advanceTime(5000);
   expect(screen.getByText(`النهاية ${time}`)).toBeOnTheScreen();
 });
 

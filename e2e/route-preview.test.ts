@@ -1,4 +1,5 @@
 import { expect, type Locator } from '@playwright/test';
+import { createDeliveries, toMessage } from '@test/support/deliveries';
 import { test } from './support/fixtures';
 import type { Phone } from './support/phone';
 
@@ -7,6 +8,8 @@ const WORK_MESSAGE = 'المكتب geo:24.6903,46.6853';
 const ROUND_MESSAGE = ['البعيد geo:24.6654,46.6708', 'القريب geo:24.7588,46.7302', 'الأوسط geo:24.7121,46.7005'].join(
   '\n',
 );
+
+const DRAG_ACTIVATION_MS = 400;
 
 test.use({ viewport: { width: 360, height: 640 } });
 
@@ -17,6 +20,23 @@ function getStopRows(phone: Phone) {
 async function getCentre(locator: Locator) {
   const { x, y, width, height } = (await locator.boundingBox())!;
   return [x + width / 2, y + height / 2] as const;
+}
+
+async function openRound(phone: Phone, message: string) {
+  await phone.startAsGuest(HOME);
+  await phone.shareText(message);
+  await phone.tapButton('اجعلها محطات في جولة');
+  await expect(phone.getButton('ابدأ')).toBeEnabled();
+  await phone.tapButton('عرض التفاصيل');
+}
+
+/** Leaves the pointer pressed over `target`. */
+async function dragFirstStop({ page }: Phone, target: Locator) {
+  await page.getByTestId('stop-handle').first().hover();
+  const centre = await getCentre(target);
+  await page.mouse.down();
+  await page.waitForTimeout(DRAG_ACTIVATION_MS);
+  await page.mouse.move(...centre, { steps: 20 });
 }
 
 test.describe('a trip with one destination', () => {
@@ -46,21 +66,10 @@ test.describe('a trip with one destination', () => {
 });
 
 test.describe('a shared round', () => {
-  test.beforeEach(async ({ phone }) => {
-    await phone.startAsGuest(HOME);
-    await phone.shareText(ROUND_MESSAGE);
-    await phone.tapButton('اجعلها محطات في جولة');
-    await expect(phone.getButton('ابدأ')).toBeEnabled();
-    await phone.tapButton('3 محطات');
-  });
+  test.beforeEach(({ phone }) => openRound(phone, ROUND_MESSAGE));
 
   test('is reordered by dragging', async ({ page, phone }) => {
-    const handles = page.getByTestId('stop-handle');
-    await handles.first().hover();
-    const target = await getCentre(handles.nth(1));
-    await page.mouse.down();
-    await page.waitForTimeout(400);
-    await page.mouse.move(...target, { steps: 20 });
+    await dragFirstStop(phone, page.getByTestId('stop-handle').nth(1));
     await page.mouse.up();
     await expect(phone.getButton(/^المحطة 1/)).toContainText('القريب');
   });
@@ -77,4 +86,12 @@ test.describe('a shared round', () => {
     await phone.tapButton(/^فتح جولة/);
     await expect(getStopRows(phone)).toContainText(['البعيد', 'القريب', 'الأوسط']);
   });
+});
+
+test('a stop that is held at the edge of a list of 20 scrolls to its end', async ({ page, phone }) => {
+  await openRound(phone, toMessage(createDeliveries(20)));
+  await dragFirstStop(phone, phone.getButton('حفظ المسار'));
+  await expect(phone.getText('محطاتك محفوظة')).toBeInViewport();
+  await page.mouse.up();
+  await expect(phone.getButton(/^المحطة 20 .* طلب 1 /)).toBeVisible();
 });

@@ -1,10 +1,10 @@
 import { CITIES } from '@darbak/core/cities';
 import { createPinnedPlace } from '@darbak/core/places';
 import { act, screen } from 'expo-router/testing-library';
-import { createStop, type PlannedStop } from '@/lib/route/planned-stop';
+import { createStop } from '@/lib/route/planned-stop';
 import { createRound } from '@/lib/route/waypoints';
 import { useNavigation } from '@/store/navigation/use-navigation';
-import { createDeliveries } from '@test/support/deliveries';
+import { createDeliveries, toMessage } from '@test/support/deliveries';
 import {
   advanceTime,
   getSourceProps,
@@ -25,10 +25,6 @@ beforeEach(() => void (services = installAsGuest()));
 
 function listNotes() {
   return listLabels(/^المحطة \d/).map((label) => label.match(/طلب \d+/)?.[0]);
-}
-
-function toMessage(stops: PlannedStop[]) {
-  return stops.map(({ note, place }) => `${note} geo:${place.lat.toFixed(5)},${place.lng.toFixed(5)}`).join('\n');
 }
 
 describe('a trip with two stops', () => {

@@ -13,12 +13,14 @@ export function TerminalChip({ destination: { providerId, terminals } }: { desti
   const [isOpen, setIsOpen] = useState(false);
   if (!terminals) return null;
   const terminalsById = keyBy(terminals, (terminal) => terminal.providerId);
+  const name = terminalsById[providerId]?.name;
   return (
     <>
       <Chip
         tone="accent"
         icon={Plane}
-        label={terminalsById[providerId]?.name ?? t('route.chooseTerminal')}
+        label={name ?? t('route.chooseTerminal')}
+        accessibilityLabel={name && t('route.changeTerminal', { name })}
         onPress={() => setIsOpen(true)}
       />
       <ChoiceSheet

@@ -7,6 +7,7 @@ export const route = {
   changeDestination: 'تغيير الوجهة: {{name}}',
   swap: 'تبديل نقطة الانطلاق والوجهة',
   chooseTerminal: 'اختر الصالة',
+  changeTerminal: 'تغيير الصالة: {{name}}',
   expand: 'عرض التفاصيل',
   collapse: 'عرض الخريطة',
   calculating: 'جارٍ حساب أسرع مسار',

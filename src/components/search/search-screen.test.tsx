@@ -131,7 +131,7 @@ describe('an airport with terminals', () => {
     await pressControl(/^المطار/);
     await pressControl('اختر الصالة');
     await pressControl('صالة 5', 'radio');
-    await pressControl('صالة 5');
+    await pressControl('تغيير الصالة: صالة 5');
     await pressControl('صالة 1', 'radio');
     expect(useTripDraft.getState().draft?.destination).toMatchObject(terminals[0]);
   });

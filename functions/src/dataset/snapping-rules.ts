@@ -1,10 +1,13 @@
 import type { Carriageway } from '@darbak/core/api/route';
-import type { LatLng } from '@darbak/core/geo';
+import { getBounds, getBoundsAround, type Bounds, type LatLng } from '@darbak/core/geo';
+import { crossesBarrier, listBarriers } from './motorway-barriers';
 import { getEdgeRoad, type Road, type RoadGraph, type TurnTable } from './road-graph';
 import {
   findBestPositions,
   findEdgePositions,
   getHeadingPenaltyM,
+  isLineWithin,
+  snapToRoad,
   TIE_TOLERANCE_M,
   type EdgePosition,
 } from './snapping';
@@ -25,8 +28,12 @@ const MOTORWAY_PENALTY_M = 500;
 const RAMP_OR_BRIDGE_PENALTY_M = 150;
 /** For the end of a street at a tunnel's portal or on a motorway. */
 const STREET_END_PENALTY_M = 150;
+/** For a street across a motorway. */
+const BARRIER_PENALTY_M = 300;
 const PRIVATE_ROAD_PENALTY_M = 10;
 const OTHER_CARRIAGEWAY_PENALTY_M = 60;
+/** Half of the width of three lanes. */
+const CARRIAGEWAY_HALF_WIDTH_M = 6;
 
 export function getCarriageway(graph: RoadGraph, edge: number): Carriageway | undefined {
   return CARRIAGEWAYS[graph.linkCarriageway[graph.edgeLink[edge]]];
@@ -63,14 +70,46 @@ function getStoppingPenaltyM(graph: RoadGraph, position: EdgePosition): number {
   );
 }
 
+/** Testing every road for barriers is slow, so it is done only when the best road is nearby and behind one. */
+function findStoppingPositions(graph: RoadGraph, point: LatLng, maxDistanceM: number): EdgePosition[] {
+  const listOtherBarriers = (bounds: Bounds): LatLng[][] =>
+    listBarriers(graph, bounds).filter((line) => !isLineWithin(line, point, CARRIAGEWAY_HALF_WIDTH_M));
+  const positions = findBestPositions(graph, point, maxDistanceM, (position) => getStoppingPenaltyM(graph, position));
+  const [best] = positions;
+  if (!best || best.distanceM > MOTORWAY_PENALTY_M) return positions;
+  if (!crossesBarrier(listOtherBarriers(getBounds([point, best.point])), point, best.point)) return positions;
+
+  const barriers = listOtherBarriers(getBoundsAround(point, best.distanceM + BARRIER_PENALTY_M));
+  return findBestPositions(graph, point, maxDistanceM, (position) => {
+    const penaltyM = getStoppingPenaltyM(graph, position);
+    // The motorway gets the same penalty, so that it gains nothing on the street behind it.
+    const isBlocked = penaltyM >= MOTORWAY_PENALTY_M || crossesBarrier(barriers, point, position.point);
+    return penaltyM + (isBlocked ? BARRIER_PENALTY_M : 0);
+  });
+}
+
 /** Returns the positions nearest to `point` at which a car can stop, or failing those, the least unsuitable. */
 export function snapToStoppingPlace(graph: RoadGraph, point: LatLng, maxDistanceM: number): EdgePosition[] {
-  const positions = findBestPositions(graph, point, maxDistanceM, (position) => getStoppingPenaltyM(graph, position));
+  const positions = findStoppingPositions(graph, point, maxDistanceM);
   // A point that is itself a junction can be left or reached by any of its roads.
   const isJunction = positions.some(
     (position) => position.distanceM <= TIE_TOLERANCE_M && listJunctionRoads(graph, position).length > 0,
   );
   return isJunction ? findEdgePositions(graph, point, TIE_TOLERANCE_M) : positions;
+}
+
+/**
+ * Snaps a car that has neither a heading nor a speed. On a carriageway at ground level it is in a queue, and keeps that
+ * road. Anywhere else it is parked, which may be above a tunnel or under a bridge.
+ */
+export function snapStationaryCar(graph: RoadGraph, point: LatLng, maxDistanceM: number): EdgePosition[] {
+  const parkedPositions = snapToStoppingPlace(graph, point, maxDistanceM);
+  if (parkedPositions.some(({ distanceM }) => distanceM <= CARRIAGEWAY_HALF_WIDTH_M)) return parkedPositions;
+  const queuePositions = snapToRoad(graph, point, CARRIAGEWAY_HALF_WIDTH_M).filter(({ edge }) => {
+    const { isTunnel, isBridge } = getEdgeRoad(graph, edge);
+    return !isTunnel && !isBridge;
+  });
+  return queuePositions.length > 0 ? queuePositions : parkedPositions;
 }
 
 /** Keeps a car on its own road, of any kind. A stationary car that has a position is above a tunnel, not inside it. */

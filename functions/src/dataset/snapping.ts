@@ -29,7 +29,7 @@ export function findLinksInBounds(graph: RoadGraph, { west, south, east, north }
   return getLinkIndex(graph).search(west, south, east, north);
 }
 
-function isLineWithin(line: LatLng[], point: LatLng, radiusM: number): boolean {
+export function isLineWithin(line: LatLng[], point: LatLng, radiusM: number): boolean {
   return line.some((end, index) => index > 0 && projectOntoSegment(point, line[index - 1], end).distanceM <= radiusM);
 }
 

@@ -3,7 +3,7 @@ import { areConnected, CITIES, type RegionId } from '@darbak/core/cities';
 import type { LatLng } from '@darbak/core/geo';
 import type { RoadGraph } from '../dataset/road-graph';
 import type { EdgePosition } from '../dataset/snapping';
-import { snapCarInTraffic, snapToStoppingPlace } from '../dataset/snapping-rules';
+import { snapCarInTraffic, snapStationaryCar, snapToStoppingPlace } from '../dataset/snapping-rules';
 import { Refusal, requireCity } from '../refusal';
 
 type TripPoints = Pick<RouteRequest, 'origin' | 'stops'> & { destination?: LatLng };
@@ -62,7 +62,7 @@ function requireRoad(positions: EdgePosition[], parameterName: string): EdgePosi
 
 function snapOrigin(graph: RoadGraph, { origin, headingDeg, speedMps, originRoad }: OriginFields): EdgePosition[] {
   const isStationary = speedMps === undefined ? headingDeg === undefined : speedMps < MIN_MOVING_SPEED_MPS;
-  if (isStationary && headingDeg === undefined) return snapToStoppingPlace(graph, origin, MAX_SNAP_DISTANCE_M);
+  if (isStationary && headingDeg === undefined) return snapStationaryCar(graph, origin, MAX_SNAP_DISTANCE_M);
   return snapCarInTraffic(graph, origin, MAX_SNAP_DISTANCE_M, { headingDeg, isStationary, carriageway: originRoad });
 }
 

@@ -55,6 +55,41 @@ describe('with x 20 m from one road and 60 m from a street', () => {
   });
 });
 
+it.each([
+  ['a motorway', 0, MOTORWAY],
+  ['a ramp', 0, { highway: 'trunk_link', ...ONE_WAY }],
+  ['a tunnel', 60, TUNNEL],
+  ['a bridge', 60, { ...MOTORWAY, bridge: 'yes' }],
+])('starts a car without a heading on the line of %s %d m away', (_, expectedM, tags) => {
+  const map = createAsciiMap(
+    `
+      A---------x---------B
+
+
+      D-------------------C`,
+    { AB: tags, BCDA: {} },
+  );
+  expect(getStartGapM(map.planTrip('x', 'C'), map.points.x)).toBe(expectedM);
+});
+
+it.each([
+  ['a motorway', 80, MOTORWAY],
+  ['a motorway bridge', 40, { ...MOTORWAY, bridge: 'yes' }],
+])('with %s before the nearest street, ends %d m away', (_, expectedM, tags) => {
+  const map = createAsciiMap(
+    `
+      E-------------------------------------F
+      A-------------------------------------B
+                         x
+
+
+
+      D-------------------------------------C`,
+    { AB: tags, BCDA: {}, AEFB: {} },
+  );
+  expect(map.planTrip('D', 'x').destinationGapM).toBe(expectedM);
+});
+
 it("does not end at a tunnel's portal", () => {
   const map = createAsciiMap(
     `

@@ -1,5 +1,6 @@
 import { CITIES } from '@darbak/core/cities';
 import { sampleDataset } from '@test/support/sample-dataset';
+import { range } from 'es-toolkit';
 import { getAddress } from './get-address';
 import { findPastedPlaces } from './pasted-location';
 
@@ -28,10 +29,20 @@ it.each([
   expect(() => findPlaces(query)).toThrow(expect.objectContaining({ code }));
 });
 
-it('refuses a query with hundreds of coordinates', () => {
-  expect(() => findPlaces('24.7136, 46.6753\n'.repeat(101))).toThrow(
-    expect.objectContaining({ code: 'invalid_request' }),
-  );
+it.each([
+  ['coordinates', '24.7136, 46.6753\n'.repeat(60)],
+  ['plus codes', 'PM6F+HQ '.repeat(100)],
+  ['links without a scheme', 'a.com/ '.repeat(150)],
+  ['link parameters', `https://maps.google.com/?${'a=b&'.repeat(1000)}`],
+  ['invalid escapes', `https://google.com/maps/${'%E0a'.repeat(1000)}`],
+  ['words', `24.7136, 46.6753${' كلام'.repeat(1000)}`],
+])('refuses a query with too many %s', (_, query) => {
+  expect(() => findPlaces(query)).toThrow(expect.objectContaining({ code: 'invalid_request' }));
+});
+
+it('reads a round of 21 links with notes', () => {
+  const lines = range(21).map((index) => `طلب أبو خالد https://maps.google.com/?q=24.7${10 + index}00,46.675300&z=17`);
+  expect(findPlaces(lines.join('\n'))).toHaveLength(21);
 });
 
 it.each(['مطعم', 'شارع 30', 'RRRD2929 شارع العليا'])('returns no place for the ordinary text %s', (query) => {

@@ -22,17 +22,33 @@ const REFUSAL_MESSAGES: Record<LocationProblem, string> = {
 
 /** Every link, coordinate and code has one of these characters, and most typed queries have none. */
 const LOCATION_CHARACTER = /[\d+/:?]/;
-/** A line break, a link, or a separator inside a number or a plus code. The parser's work is proportional to their count. */
-const LOCATION_TOKEN = /[\n\r\u2028]+|:\/\/|geo:|\+|\d[^\w%!]\d/gi;
-const MAX_LOCATION_TOKEN_COUNT = 200;
+/** What the parser's work is proportional to. The limits admit a round of 20 links with their notes. */
+const TOKEN_LIMITS = [
+  { name: 'lines', pattern: /[\n\r\u2028]+/g, maxCount: 60 },
+  {
+    name: 'links and plus codes',
+    pattern: /:\/\/|geo:|(?:^|\s)[\w.-]{1,80}\.[a-z]+[/?]|\b\w{4,8}\+\w{2,5}\b/gi,
+    maxCount: 25,
+  },
+  { name: 'separators between digits', pattern: /\d[^\w%!]\d/g, maxCount: 75 },
+  { name: 'words and parts of links', pattern: /[\s&/]+/g, maxCount: 300 },
+  { name: 'non-ASCII characters', pattern: /[\u0080-\uffff]/g, maxCount: 1000 },
+  { name: 'runs of percent escapes', pattern: /(?:%\w\w)+/g, maxCount: 150 },
+];
+
+function requireBoundedWork(query: string): void {
+  for (const { name, pattern, maxCount } of TOKEN_LIMITS) {
+    if ((query.match(pattern)?.length ?? 0) > maxCount) {
+      throw new Refusal('invalid_request', `query has over ${maxCount} ${name}`);
+    }
+  }
+}
 
 /** Returns every location in `query`, or none for ordinary text. Throws a `Refusal` for a location that cannot be read. */
 export function findPastedPlaces(dataset: Dataset, query: string, origin: LatLng): PastedPlace[] {
   const text = toWesternDigits(query);
   if (!LOCATION_CHARACTER.test(text)) return [];
-  if ((text.match(LOCATION_TOKEN)?.length ?? 0) > MAX_LOCATION_TOKEN_COUNT) {
-    throw new Refusal('invalid_request', `query has over ${MAX_LOCATION_TOKEN_COUNT} lines, links, numbers and codes`);
-  }
+  requireBoundedWork(text);
 
   const message = parseMessage(query, origin);
   const refusedLine = findRefusedLine(message);

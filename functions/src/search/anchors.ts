@@ -53,7 +53,9 @@ function canBeAnchor(index: PlaceIndex, query: ParsedQuery, match: Match): boole
   // In «مطعم العليا» the head describes what is sought. In «حي العليا» it describes the anchor.
   const isHeadOfAnchor =
     (mask | phrase.headMask) === phrase.mask && (!isFirstPhrase || isAddressKind(phrase.head?.kinds[0]));
-  if (isHeadOfAnchor && kindFit === 0) return false;
+  // «الجامعة» and «الشاطئ» are also the whole names of districts.
+  const isDistrictName = phrase.headMask === phrase.mask && getKind(index, placeId) === 'district';
+  if (isHeadOfAnchor && kindFit === 0 && !isDistrictName) return false;
 
   if (!isAddressKind(getKind(index, placeId))) {
     return prominence >= PROMINENCE.wellKnown || (!isFirstPhrase && mask === phrase.mask);
@@ -91,7 +93,12 @@ export function listAnchors(index: PlaceIndex, query: ParsedQuery, matches: Matc
       const hasLandmark = group.some(
         ({ prominence, coverage }) => prominence === PROMINENCE.landmark && coverage >= FULL_COVERAGE,
       );
+      const hasWellKnownPlace = group.some(
+        ({ placeId, prominence, coverage }) =>
+          prominence >= PROMINENCE.wellKnown && coverage >= FULL_COVERAGE && getKind(index, placeId) !== 'street',
+      );
       const likely = group
+        .filter(({ prominence }) => !hasWellKnownPlace || prominence >= PROMINENCE.district)
         .filter((match) => getAnchorScore(match) >= MIN_SCORE_RATIO * getAnchorScore(group[0]))
         .filter(({ placeId }) => !hasLandmark || getKind(index, placeId) !== 'street');
       return uniqBy(likely, ({ placeId }) => placeId).slice(0, MAX_SAME_WORDS_COUNT);

@@ -29,6 +29,7 @@ const ANCHOR_STAGES: Record<SubjectType, Anchor['type'][][]> = {
 /** The share of an anchor's score that a place gets at the anchor's edge, and at the end of its margin. */
 const EDGE_FACTOR = 0.95;
 const MARGIN_FACTOR = 0.45;
+const DISTRICT_NAMESAKE_FACTOR = 0.9;
 const RELAXED_MARGIN_SCALE = 3;
 const MAX_CROSSING_GAP_M = 300;
 
@@ -38,7 +39,8 @@ function isTown({ type }: Anchor): boolean {
 
 function getProximityFactor(anchor: Anchor, distanceM: number, marginM: number): number {
   const { radiusM } = anchor;
-  if (distanceM <= radiusM) return isTown(anchor) ? 1 : 1 - ((1 - EDGE_FACTOR) * distanceM) / radiusM;
+  const isUniform = isTown(anchor) || anchor.type === 'street';
+  if (distanceM <= radiusM) return isUniform ? 1 : 1 - ((1 - EDGE_FACTOR) * distanceM) / radiusM;
   return distanceM > radiusM + marginM
     ? 0
     : EDGE_FACTOR - ((EDGE_FACTOR - MARGIN_FACTOR) * (distanceM - radiusM)) / marginM;
@@ -85,10 +87,12 @@ export class AnchorApplier {
     // A landmark or a cross street follows what it locates. A district may also precede it.
     if (anchor.type === 'place') return anchor.mask > subject.mask;
     if (anchor.type !== 'street' || pointId !== null) return true;
-    // In «شارع سدير السويدي», the second name is the district rather than its main street.
-    return (
-      anchor.mask > subject.mask && (this.query.isJunction || !this.districtMasks.has(anchor.mask & this.exclusiveMask))
-    );
+    return anchor.mask > subject.mask && !this.isDistrictNamesake(anchor);
+  }
+
+  /** In «شارع سدير السويدي» and «دانكن الروضة», the second name is the district rather than the street of that name. */
+  private isDistrictNamesake({ type, mask }: Anchor): boolean {
+    return type === 'street' && !this.query.isJunction && this.districtMasks.has(mask & this.exclusiveMask);
   }
 
   private findNearestPoint({ subject, pointId }: AnchoredMatch, anchor: Anchor): NearestPoint | null {
@@ -117,7 +121,8 @@ export class AnchorApplier {
       const factor = nearest ? getProximityFactor(anchor, nearest.distanceM, anchor.marginM * this.marginScale) : 0;
       if (!nearest || factor === 0) continue;
       const sharedWeight = anchor.mask & match.mask ? getWeight(words, anchor.mask & match.mask) : 0;
-      const gain = (anchor.score - sharedWeight) * factor;
+      const gain =
+        (anchor.score - sharedWeight) * factor * (this.isDistrictNamesake(anchor) ? DISTRICT_NAMESAKE_FACTOR : 1);
       if (gain > (best?.gain ?? 0)) best = { anchor, gain, pointId: nearest.pointId, distanceM: nearest.distanceM };
     }
     if (best === null) return false;

@@ -5,7 +5,7 @@ import { PLACE_KINDS, type PlaceCategory, type PlaceKind } from '@darbak/core/pl
 import { orderBy } from 'es-toolkit';
 import { PROMINENCE } from '../dataset/place-files';
 import { FULL_COVERAGE, isExactMatch, matchPhrases } from './match-phrases';
-import { KIND_IDS } from './name-words';
+import { KIND_IDS, type KindFilter } from './name-words';
 import { getSoughtKinds, parseQuery, type ParsedQuery } from './parse-query';
 import { getKind, listPlacesOfKinds, type LocatedPlace, type PlaceIndex } from './place-index';
 import { rankCandidates } from './rank-candidates';
@@ -50,8 +50,15 @@ function findKindNamesake(index: PlaceIndex, query: ParsedQuery, origin: LatLng)
 }
 
 /** Answers a query that is only a kind phrase. For «شارع» it lists only the well-known roads. */
-function findByKind(index: PlaceIndex, query: ParsedQuery, kinds: PlaceKind[], origin: LatLng): FoundPlaces {
+function findByKind(
+  index: PlaceIndex,
+  query: ParsedQuery,
+  { kinds, relatedKinds }: KindFilter,
+  origin: LatLng,
+): FoundPlaces {
   const places = listPlacesOfKinds(index, kinds);
+  const substitutes = places.length === 0 ? listPlacesOfKinds(index, relatedKinds) : [];
+  if (substitutes.length > 0) return { ...NO_PLACES, places: substitutes, isApproximate: true };
   if (!kinds.includes('street')) return { ...NO_PLACES, places, namedPlace: findKindNamesake(index, query, origin) };
   const roads = places
     .filter(({ placeId }) => index.table.placeProminence[placeId] >= PROMINENCE.wellKnown)
@@ -64,7 +71,7 @@ function findByText(index: PlaceIndex, request: SearchRequest, text: string, rad
   const query = parseQuery(index.table, text);
   const head = query.phrases[0]?.head;
   if (head && !category && query.phrases[0].headMask === query.mask) {
-    return findByKind(index, query, head.kinds, request);
+    return findByKind(index, query, head, request);
   }
 
   const isInCategory = (placeId: number): boolean =>

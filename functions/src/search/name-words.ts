@@ -33,6 +33,7 @@ const HEAD_WEIGHT = 0.4;
 export const WEAK_WEIGHT = 0.3;
 const PATRONYMIC_WEIGHT = 0.5;
 const COMMON_NAME_FACTOR = 0.7;
+const LANDMARK_KINDS: PlaceKind[] = ['airport', 'beach', 'university', 'hospital', 'mosque', 'mall', 'park'];
 
 const FILTERS_BY_KEY = new Map(
   KIND_PHRASES.flatMap(([kinds, phrases, relatedKinds = []]) =>
@@ -68,6 +69,27 @@ function findHead(tokens: Token[]): KindPhrase | undefined {
     phrases.find(({ start }) => hasArabicLetter(tokens[start].stem)) ??
     phrases.findLast((phrase) => !isLocation(phrase))
   );
+}
+
+/**
+ * Separates a landmark from what is sought at it, where the landmark's kind would otherwise be the head of both:
+ * «ستاربكس المطار», «دانكن مستشفى الحرس», "parking Granada Mall".
+ */
+export function splitBeforeLandmark(tokens: Token[]): Token[][] {
+  const isLandmarkKind = ({ filter }: KindPhrase): boolean => LANDMARK_KINDS.includes(filter.kinds[0]);
+  const splitAt = (index: number): Token[][] => [tokens.slice(0, index), tokens.slice(index)];
+  const head = findHead(tokens);
+  if (!head || head.start === 0 || !isLandmarkKind(head)) return [tokens];
+
+  const { word, stem } = tokens[head.start];
+  if (hasArabicLetter(stem)) {
+    // «مول» ends a name, and a bare last word, as in «الحبيب مستشفى», is the kind of the name before it.
+    const beginsName = word !== stem || (head.end < tokens.length && head.filter.kinds[0] !== 'mall');
+    return beginsName ? splitAt(head.start) : [tokens];
+  }
+  const [first] = listKindPhrases(tokens);
+  const isSoughtKind = first.start === 0 && !isLandmarkKind(first) && !isAddressKind(first.filter.kinds[0]);
+  return isSoughtKind && first.end < head.start ? splitAt(first.end) : [tokens];
 }
 
 function getWordWeight(tokens: Token[], index: number, nameStart: number): number {

@@ -28,6 +28,7 @@ export interface Candidate extends LocatedPlace {
 const MIN_SCORE_RATIO = 0.7;
 /** A match that leaves words unexplained must account for this share of its phrase. */
 const MIN_PHRASE_SHARE = 0.45;
+const MIN_CORRECTED_COVERAGE = 0.4;
 const COVERAGE_BONUS = 0.25;
 const PROMINENCE_BONUS = 0.25;
 /** Streets are named after people and places, so a street is the least likely meaning of a bare name. */
@@ -36,8 +37,15 @@ const BEYOND_RADIUS_PENALTY = 0.2;
 /** A longer query is not searched a second time, which bounds its cost. */
 const MAX_RELAXED_WORD_COUNT = 4;
 
+/** True when every word but the head needs a corrected spelling, and even then is a small part of an ordinary name. */
+function isWeakCorrection({ mask, looseMask, coreCoverage, prominence, phrase }: Match): boolean {
+  const isAllCorrected = looseMask !== 0 && (mask & ~phrase.headMask & ~looseMask) === 0;
+  return isAllCorrected && coreCoverage < MIN_CORRECTED_COVERAGE && prominence < PROMINENCE.notable;
+}
+
 /** Nonsense always resembles some name in part, so a partial match must be spelled exactly or be prominent. */
 function isPlausible(query: ParsedQuery, { subject, mask, looseMask }: AnchoredMatch): boolean {
+  if (isWeakCorrection(subject)) return false;
   if (mask === query.mask) return true;
   if (subject.mask === subject.phrase.headMask) return mask !== subject.mask;
   const { words, mask: phraseMask, headMask } = subject.phrase;

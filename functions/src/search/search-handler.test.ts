@@ -70,6 +70,9 @@ describe('another city', () => {
     ['riyadh', 'مكة', 'mecca'],
     ['medina', 'الحرم', null],
     ['riyadh', 'makkah haram', 'mecca'],
+    ['riyadh', 'فندق قريب من الحرم المكي', 'mecca'],
+    ['dammam', 'سوق السمك', null],
+    ['jeddah', 'مستشفى العيون', null],
   ])('from %s, "%s" suggests %s', (city, query, expected) => {
     expect(searchFrom(city, query).suggestedCity).toBe(expected);
   });

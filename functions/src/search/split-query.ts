@@ -1,5 +1,7 @@
 import { foldText } from '@darbak/core/text';
+import { splitBeforeLandmark } from './name-words';
 import { isNumber, tokenizeText, type Token } from './normalize';
+import { QUERY_REWRITES } from './vocabulary/query-rewrites';
 import { FILLER_WORDS } from './vocabulary/word-classes';
 
 interface SplitQuery {
@@ -17,6 +19,7 @@ function createWordPattern(alternatives: string): RegExp {
   return new RegExp(`(?<![a-z0-9\u0621-\u064a])(?:${alternatives})(?![a-z0-9\u0621-\u064a])`, 'g');
 }
 
+const REWRITES = QUERY_REWRITES.map(([pattern, replacement]) => ({ pattern: createWordPattern(pattern), replacement }));
 const IGNORED_TEXT = createWordPattern(
   'المملكه العربيه السعوديه|(?<=[,،] ?)السعوديه|(?:kingdom of )?saudi arabia|ksa|المنطقه الشرقيه|eastern province|' +
     '24 ?(?:ساعه|hours?|h)|مني(?<=(?:قريبه?|اقرب) .*)|(?:near|around|close to) me|كيف (?:اروح|اوصل|اذهب)',
@@ -29,12 +32,12 @@ const ADDRESS_DETAILS = createWordPattern(
 const ADDRESS_SIGNS = createWordPattern('شارع|طريق|حي|street|st|road|rd|district|dist|[a-z]{4}\\d{4}|\\d{5}');
 const POSTCODE = /(?<!\d)\d{5}(?!\d)/;
 const JUNCTION_WORDS = createWordPattern(
-  'تقاطع|تقاطعه|(?:اشاره|كوبري|كبري)(?=.* مع )|مع|intersection|junction|corner of|with|x',
+  'تقاطع|تقاطعه|(?:اشاره|ملتقي)(?=.* و)|(?:اشاره|ملتقي|دوار|كوبري|كبري)(?=.* مع )|مع|intersection|junction|corner of|with|x',
 );
 const PUNCTUATION = /[,،؛;()|/\n&×]|\s[-–]|[-–]\s/g;
 const PREPOSITIONS = createWordPattern(
-  'في|فرع|قرب|بالقرب من|(?:ال)?قريبه? من|جنب|بجانب|جوار|بجوار|عند|مقابل|خلف|ورا|داخل|حول|بعد|قبل|علي(?= (?:شارع|طريق|الدايري))|' +
-    'in|on|near|next to|close to|opposite|behind|beside|inside',
+  'في|فرع|قرب|بالقرب من|(?:ال)?قريبه? من|جنب|بجانب|جوار|بجوار|عند|مقابل|خلف|ورا|داخل|حول|بعد|قبل|علي(?= (?:شارع|طريق|الدايري|الكورنيش))|' +
+    'in|on|near|around|next to|close to|opposite|behind|beside|inside',
 );
 /** An Arabic address word begins its part, and an English one ends it. */
 const LEADING_ADDRESS_WORDS = createWordPattern('(?<=\\S\\s+)[وب]?(شارع|طريق|حي|مخرج|exit)(?= +\\S)');
@@ -47,9 +50,13 @@ function removeFiller(parts: Token[][]): Token[][] {
   return parts.map((tokens) => tokens.filter((token) => !isFiller(token))).filter((tokens) => tokens.length > 0);
 }
 
+function applyRewrites(text: string): string {
+  return REWRITES.reduce((result, { pattern, replacement }) => result.replace(pattern, replacement), text);
+}
+
 /** Splits a query at punctuation, prepositions and address words, so that each part names at most one street. */
 export function splitQuery(query: string): SplitQuery {
-  const text = foldText(query).replace(IGNORED_TEXT, ' ');
+  const text = applyRewrites(foldText(query).trim()).replace(IGNORED_TEXT, ' ');
   const isAddress = text.search(ADDRESS_SIGNS) >= 0 || text.search(PUNCTUATION) >= 0;
   const parts = removeFiller(
     (isAddress ? text.replace(ADDRESS_DETAILS, ',') : text)
@@ -59,7 +66,9 @@ export function splitQuery(query: string): SplitQuery {
       .replace(TRAILING_ADDRESS_WORDS, '$1,')
       .split(PUNCTUATION)
       .map(tokenizeText),
-  ).filter((tokens) => !tokens.every(isNumber));
+  )
+    .filter((tokens) => !tokens.every(isNumber))
+    .flatMap(splitBeforeLandmark);
   const hasJunctionWord = text.search(JUNCTION_WORDS) >= 0;
   const postcode = POSTCODE.exec(text)?.[0] ?? null;
   return {

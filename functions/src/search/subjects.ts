@@ -9,6 +9,8 @@ import { getKind, type PlaceIndex } from './place-index';
 const WRONG_KIND_FACTOR = 0.6;
 const WRONG_ADDRESS_KIND_FACTOR = 0.35;
 const MIN_WRONG_KIND_COVERAGE = 0.5;
+/** Admits «النسيم» for «النسيم الشرقي». */
+const MIN_DISTRICT_COVERAGE = 0.45;
 /** These two bound the number of matches that are measured against the anchors. */
 const MAX_PARTIAL_COUNT = 200;
 const MAX_PARTIAL_STREET_COUNT = 12;
@@ -45,11 +47,24 @@ function penalizeWrongKind(index: PlaceIndex, match: Match): Match {
   return { ...match, score: match.score * (isAddressForPlace ? WRONG_ADDRESS_KIND_FACTOR : WRONG_KIND_FACTOR) };
 }
 
+/** Returns the sets of words that are at least `minCoverage` of a district's name. */
+function listDistrictMasks(index: PlaceIndex, matches: Match[], minCoverage: number): Set<WordMask> {
+  const isDistrictName = ({ placeId, coreCoverage, looseMask }: Match): boolean =>
+    coreCoverage >= minCoverage && !looseMask && getKind(index, placeId) === 'district';
+  return new Set(matches.filter(isDistrictName).map(({ mask }) => mask));
+}
+
+/** «مستشفى النسيم» asks for a hospital in that district, and not for a clinic that has the district in its name. */
+function isRelatedKindInDistrict(
+  { mask, kindFit, coreCoverage, phrase }: Match,
+  districtMasks: Set<WordMask>,
+): boolean {
+  return kindFit > 0 && kindFit < 1 && coreCoverage < FULL_COVERAGE && districtMasks.has(mask & ~phrase.headMask);
+}
+
 /** In a longer query, the bare name of a district or town means that area, and not a shop or street named after it. */
 function dropAreaNamesakes(index: PlaceIndex, { towns, isJunction }: ParsedQuery, matches: Match[]): Match[] {
-  const isDistrictName = ({ placeId, coreCoverage, looseMask }: Match): boolean =>
-    coreCoverage >= FULL_COVERAGE && !looseMask && getKind(index, placeId) === 'district';
-  const districtMasks = new Set(matches.filter(isDistrictName).map(({ mask }) => mask));
+  const districtMasks = listDistrictMasks(index, matches, FULL_COVERAGE);
   return matches.filter(({ placeId, mask, prominence }) => {
     const isStreet = getKind(index, placeId) === 'street';
     if (isStreet && isJunction) return true;
@@ -75,8 +90,10 @@ function selectBest(matches: Match[], count: number): Match[] {
 /** Returns the matches that may be what is sought, as opposed to where it is. */
 export function listSubjects(index: PlaceIndex, query: ParsedQuery, matches: Match[]): Match[] {
   const soughtMask = getSoughtMask(query, matches);
+  const districtMasks = listDistrictMasks(index, matches, MIN_DISTRICT_COVERAGE);
   const subjects = matches
     .filter((match) => match.mask & soughtMask && !isKindContradicted(index, match))
+    .filter((match) => !isRelatedKindInDistrict(match, districtMasks))
     .map((match) => penalizeWrongKind(index, match));
   const [complete, partial] = partition(subjects, ({ mask }) => mask === query.mask);
   const [streets, places] = partition(

@@ -1,3 +1,4 @@
+import { SEARCH_RADIUS_M } from '@darbak/core/api/search';
 import { findCity, type CityId } from '@darbak/core/cities';
 import type { LatLng } from '@darbak/core/geo';
 import { PROMINENCE } from '../dataset/place-files';
@@ -24,8 +25,17 @@ function findNamedCity(query: ParsedQuery, answer: Answer | null): CityId | unde
 function isNamedLocally(index: PlaceIndex, query: ParsedQuery, answer: Answer | null): boolean {
   if (!answer?.namedPlace || answer.isApproximate) return false;
   const { placeId, mask, coreCoverage, prominence } = answer.namedPlace.match.subject;
-  const minProminence = getKind(index, placeId) === 'street' ? PROMINENCE.wellKnown : PROMINENCE.notable;
+  const isUnlikely = getKind(index, placeId) === 'street' || answer.namedPlace.distanceM > SEARCH_RADIUS_M;
+  const minProminence = isUnlikely ? PROMINENCE.wellKnown : PROMINENCE.notable;
   return mask === query.mask && coreCoverage >= FULL_COVERAGE && prominence >= minProminence;
+}
+
+/** Finds a well-known place of another region in the whole query, or in a location that nothing here explains. */
+function findRemoteCity(index: PlaceIndex, query: ParsedQuery, answer: Answer | null): CityId | undefined {
+  if (isNamedLocally(index, query, answer)) return undefined;
+  const hasUnknownLocation = query.hasPreposition && query.phrases.length === 2 && (answer?.isApproximate ?? true);
+  const locationCity = hasUnknownLocation ? index.remoteCities.get(joinStems(query.phrases[1].words)) : undefined;
+  return index.remoteCities.get(joinStems(query.words)) ?? locationCity;
 }
 
 /** Returns the city other than that of `origin` that the query names, directly or by one of its places. */
@@ -35,9 +45,8 @@ export function findSuggestedCity(
   answer: Answer | null,
   origin: LatLng,
 ): CityId | null {
-  const remoteCity = isNamedLocally(index, query, answer) ? undefined : index.remoteCities.get(joinStems(query.words));
   const place = answer && (answer.namedPlace ?? (isAnchored(answer.mostRelevant) ? answer.mostRelevant : null));
   const placeCity = place && findCity(index.locations.getPoint(place.pointId));
-  const city = remoteCity ?? findNamedCity(query, answer) ?? placeCity;
+  const city = findRemoteCity(index, query, answer) ?? findNamedCity(query, answer) ?? placeCity;
   return city === findCity(origin) ? null : city;
 }

@@ -48,7 +48,7 @@ function selectVariants(
 
 /**
  * Lists the variants of `words[index]`, best first. Typos are considered for a word that the index lacks, and for
- * every word when `isTypoAssumed` is true.
+ * every word when `isTypoAssumed` is true, but never for a word of the vocabulary, such as «دوار».
  */
 export function listWordVariants(
   table: SearchTable,
@@ -78,10 +78,10 @@ export function listWordVariants(
       addVariant(termId, QUALITY.prefix, (prefixFactor * prefix.length) / table.terms[termId].length);
     }
   }
-  if (
-    isTypoAssumed ||
-    variants.every(({ quality, skipsTranslations }) => skipsTranslations || quality <= QUALITY.looseSound)
-  ) {
+  const isUnknown = variants.every(
+    ({ quality, skipsTranslations }) => skipsTranslations || quality <= QUALITY.looseSound,
+  );
+  if ((isTypoAssumed || isUnknown) && listSynonyms(stem).length === 0) {
     for (const termId of findTermsByTypo(table, stem, word.length)) addVariant(termId, QUALITY.typo);
     addVariant(findTerm(table, word.replace(MISTYPED_ARTICLE, '')), QUALITY.typo);
   }

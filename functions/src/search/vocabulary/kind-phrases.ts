@@ -36,7 +36,7 @@ export const KIND_PHRASES: KindPhraseRow[] = [
   [['pharmacy'], 'صيدلية, صيدليات, صيدلي, أدوية, pharmacy, pharmacies, drugstore, chemist'],
   [['optician'], 'نظارات, بصريات, optician, optics, optical', ['shop']],
   [['mosque'], 'مسجد, مساجد, جامع, جوامع, مصلى, مصلى نساء, أصلي, صلاة, mosque, mosques, masjid, masjed, prayer room'],
-  [['toilets'], 'حمام, حمامات, دورة مياه, دورات مياه, toilet, toilets, restroom, wc'],
+  [['toilets'], 'حمام, حمامات, دورة مياه, دورات مياه, toilet, toilets, restroom, washroom, bathroom, wc', ['fuel']],
   [['mall'], 'مول, مولات, مركز تسوق, مجمع تجاري, مركز تجاري, mall, malls, shopping, shopping mall, shopping center', ['market']],
   [['market', 'mall'], 'سوق, حراج, souq, souk, market', ['supermarket', 'grocery']],
   [['supermarket', 'market', 'mall'], 'أسواق, markets', ['grocery']],

@@ -17,7 +17,8 @@ const NAME_WORDS =
   'شمال شمالي شمالية north northern n, جنوب جنوبي جنوبية south southern s, ' +
   'شرق شرقي شرقية east eastern e, غرب غربي غربية west western w, ' +
   '1 أول أولى واحد first one, 2 ثاني ثانية اثنين second two, 3 ثالث ثالثة ثلاثة third three, 4 رابع رابعة أربعة fourth four, ' +
-  '5 خامس خامسة خمسة fifth five, 6 سادس ستة, 7 سابع سبعة, 8 ثامن ثمانية, 9 تاسع تسعة, 10 عاشر عشرة, ' +
+  '5 خامس خامسة خمسة fifth five, 6 سادس ستة six, 7 سابع سبعة seven, 8 ثامن ثمانية eight, 9 تاسع تسعة nine, 10 عاشر عشرة ten, ' +
+  '11 احدعش حدعش, 12 اثنعش اطنعش, 13 ثلطعش ثلاثطعش, 14 اربعطعش, 15 خمسطعش, 16 سطعش ستطعش, 17 سبعطعش, 18 ثمنطعش, ' +
   '20 عشرين, 30 ثلاثين, 40 أربعين, 50 خمسين, 60 ستين, 70 سبعين, 80 ثمانين, ' +
   'مكة mecca makkah, أمريكا أمريكية american usa us, بريطانيا بريطانية british uk, مصر مصرية egypt egyptian, ' +
   'هند هندية india indian, باكستان باكستانية pakistan, فلبين فلبينية philippines philippine, فرنسا فرنسية france french, ' +
@@ -28,6 +29,7 @@ const NAME_WORDS =
 const PRODUCT_WORDS =
   'برجر برغر برقر همبرجر burger burgers, بيتزا pizza, شاورما شاورمة shawarma, مندي mandi, كبسة kabsa, بخاري bukhari, ' +
   'بروست بروستد broast broasted, دجاج chicken, مشويات مشاوي grill kebab barbecue, سمك أسماك seafood fish, فلافل طعمية falafel, ' +
+  'مطبق, معصوب, مظبي, حنيذ, برياني biryani, كنافة kunafa, ممشى walkway, ' +
   'فول فوال, فطائر فطاير معجنات, سوشي sushi, عصير عصيرات عصائر juice, شاي شاهي tea, دونات donut donuts, ' +
   'هندي indian, صيني chinese, إيطالي italian, لبناني lebanese, باكستاني pakistani, يمني yemeni, ياباني japanese, ' +
   'عطور عطورات perfume perfumes perfumery, ذهب مجوهرات jewelry gold, أثاث مفروشات furniture, ملابس أزياء clothes, ' +

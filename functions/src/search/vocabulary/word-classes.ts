@@ -11,12 +11,13 @@ export const FILLER_WORDS = createStemSet(
   'أقرب قريب قريبة قريبين لي لنا جنبي حولي عندي هنا وين فين أين أبغى ابغا أبا بغيت ودي أريد عايز أحتاج محتاج أدور ابحث ' +
     'ودني وديني وصلني خذني دلني أروح روح اذهب أعبي عن إلى فيه مكان موقع موقعي لوكيشن الحين الآن لو سمحت ممكن ' +
     'مفتوح مفتوحة فاتح فاتحة مناوبة مناوب رخيص رخيصة أرخص أفضل أحسن كويس هادي رقم محل محلات ' +
+    'وش ايش عطني أعطني ورني أقدر نبي نبغى نروح تكفى عوائل عائلي فخم فخمة راقي نظيف نظيفة حكومي خاص ' +
     'nearest closest nearby me my to i want need find where is take go navigate directions please open now cheap best good no',
 );
 
 /** Titles and descriptions that distinguish little, so that a name matches almost as well without them. */
 export const WEAK_STEMS = createStemSet(
-  'ملك أمير أميرة إمام شيخ سماحة دكتور د مهندس خليفة سيدة أبو أبي مركز مجمع شركة مؤسسة محل محلات متجر مكتب مبنى وكالة منطقة محافظة ' +
+  'ملك أمير أميرة إمام شيخ سماحة دكتور د مهندس خليفة سيدة أبو أبي مركز مجمع شركة مؤسسة محل محلات متجر مكتب مبنى وكالة منطقة محافظة ضاحية مخطط ' +
     'دولي دولية عام عامة فرعي سريع مكرمة منورة كبير تجاري شارع طريق حي ' +
     'king prince princess amir imam sheikh shaikh dr abu abi center centre complex company co shop store office ' +
     'international general expressway street st road rd district',

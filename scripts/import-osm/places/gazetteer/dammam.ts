@@ -8,8 +8,8 @@ export const DAMMAM: CityGazetteer = {
     ['university', 'جامعة الملك فهد للبترول والمعادن | جامعة البترول, البترول, جامعة الملك فهد, KFUPM, King Fahd University'],
     ['mall', 'مجمع الظهران, Mall of Dhahran | الظهران مول'],
     ['mall', 'الراشد مول | مجمع الراشد, الراشد, Al Rashid Mall'],
-    ['beach', 'كورنيش الخبر, Khobar Corniche, Khobar Corniche Seawalk | الكورنيش, واجهة الخبر البحرية, corniche'],
-    ['beach', 'كورنيش الدمام, Dammam Corniche, Corniche | الكورنيش, واجهة الدمام البحرية', '26.465 50.11'],
+    ['beach', 'كورنيش الخبر, Khobar Corniche, Khobar Corniche Seawalk | الكورنيش, الواجهة البحرية, واجهة الخبر البحرية, corniche'],
+    ['beach', 'كورنيش الدمام, Dammam Corniche, Corniche | الكورنيش, الواجهة البحرية, واجهة الدمام البحرية', '26.465 50.11'],
     ['train', 'محطة قطار الدمام | سكة الحديد, محطة سار, Dammam Railway Station'],
   ],
   places: [

@@ -1,7 +1,9 @@
 import { CITIES, type CityId, type RegionId } from '@darbak/core/cities';
 import { uniqBy } from 'es-toolkit';
-import { getFullKey } from '../parsed-names';
-import { parseNames, type CityGazetteer } from './city-gazetteer';
+import { listSynonyms } from '@functions/search/vocabulary/synonyms';
+import { findTown } from '@functions/search/vocabulary/towns';
+import { getFullKey, getParsedName } from '../parsed-names';
+import { parseNames, type CityGazetteer, type GazetteerRow } from './city-gazetteer';
 import { DAMMAM } from './dammam';
 import { JEDDAH } from './jeddah';
 import { MECCA } from './mecca';
@@ -17,13 +19,24 @@ export const GAZETTEERS: Record<CityId, CityGazetteer> = {
   dammam: DAMMAM,
 };
 
+function listNames(rows: GazetteerRow[]): string[] {
+  return rows.flatMap(([, names]) => parseNames(names).allNames);
+}
+
+/** True for a name that any city may have, such as «سوق السمك» or «مستشفى العيون». */
+function isDescription(name: string): boolean {
+  return getParsedName(name).words.every(
+    ({ isHead, stem }) => isHead || (listSynonyms(stem).length > 0 && !findTown(stem)),
+  );
+}
+
 /** Lists the name keys of the well-known places outside `region`, each with its city. */
 export function listRemoteCities(region: RegionId): [string, CityId][] {
   const cities = (Object.keys(GAZETTEERS) as CityId[]).filter((city) => CITIES[city].region !== region);
-  const entries = cities.flatMap((city) =>
-    [...GAZETTEERS[city].landmarks, ...GAZETTEERS[city].places].flatMap(([, names]) =>
-      parseNames(names).allNames.map((name): [string, CityId] => [getFullKey(name), city]),
-    ),
-  );
+  const entries = cities.flatMap((city) => {
+    const { landmarks, places } = GAZETTEERS[city];
+    const names = [...listNames(landmarks), ...listNames(places).filter((name) => !isDescription(name))];
+    return names.map((name): [string, CityId] => [getFullKey(name), city]);
+  });
   return uniqBy(entries, ([key]) => key);
 }

@@ -3,7 +3,7 @@ import type { CityGazetteer } from './city-gazetteer';
 // prettier-ignore
 export const MECCA: CityGazetteer = {
   landmarks: [
-    ['mosque', 'المسجد الحرام, Masjid al-Haram | الحرم, الحرم المكي, الحرم المكي الشريف, الكعبة, الكعبة المشرفة, بيت الله الحرام, Haram, Grand Mosque, Holy Mosque, Kaaba', '21.4225 39.8262'],
+    ['mosque', 'المسجد الحرام, Masjid al-Haram | الحرم, الحرم المكي, الحرم المكي الشريف, الكعبة, الكعبة المشرفة, بيت الله الحرام, الصفا والمروة, المسعى, بئر زمزم, Haram, Grand Mosque, Holy Mosque, Kaaba', '21.4225 39.8262'],
     ['attraction', 'أبراج البيت, أبراج الساعة, Abraj Al Bait | برج الساعة, ساعة مكة, وقف الملك عبدالعزيز, Clock Tower'],
     ['mosque', 'مسجد التنعيم, مسجد عائشة, مسجد السيدة عائشة, مسجد أم المؤمنين عائشة, Masjid Aisha | مسجد العمرة, ميقات التنعيم, الميقات', '21.4677 39.8013'],
     ['attraction', 'جبل الرحمة | جبل عرفات, جبل عرفة, عرفات, عرفة, Arafat, Mount Arafat'],

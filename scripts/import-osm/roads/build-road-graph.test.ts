@@ -136,3 +136,25 @@ describe('at an airport', () => {
     expect(findEdge(map, 'q')).toBeDefined();
   });
 });
+
+describe('a divided road whose carriageways end without a junction', () => {
+  const createMap = (highway: string) =>
+    createAsciiMap(
+      `
+      E---------A---------x---------B
+      F---------D-------------------C`,
+      { AB: { highway, oneway: 'yes' }, CD: { highway, oneway: 'yes' }, BC: { highway: 'footway' }, DFEA: {} },
+    );
+
+  it('can be driven to', () => {
+    expect(createMap('tertiary').planTrip('E', 'x').destinationGapM).toBe(0);
+  });
+
+  it('is closed to through traffic', () => {
+    expect(getZone(createMap('tertiary'), 'x')).toBeGreaterThan(PUBLIC_ZONE);
+  });
+
+  it('gets no turnaround when it is a motorway', () => {
+    expect(findEdge(createMap('motorway'), 'x')).toBeUndefined();
+  });
+});

@@ -11,6 +11,7 @@ import { packGraph } from './pack-graph';
 import { parseRestrictions } from './restrictions';
 import { getRoundaboutExitBearings } from './roundabout-exits';
 import { applyTurnRules, type TurnRule } from './turn-rules';
+import { listTurnarounds } from './turnarounds';
 import { connectEdges, listMedianUTurns } from './turns';
 import { markUntaggedRoundabouts } from './untagged-roundabouts';
 
@@ -28,7 +29,8 @@ export function buildRoadGraph({ nodes, ways, restrictions }: RegionElements): R
   const airsideWays = findAirsideWays(ways, controls);
   const landsideWays = ways.filter((way) => !airsideWays.has(way));
 
-  const links = buildLinks(landsideWays, controls.keys());
+  const mappedLinks = buildLinks(landsideWays, controls.keys());
+  const links = mappedLinks.concat(listTurnarounds(mappedLinks));
   const edges = links.flatMap(createEdges);
   markUntaggedRoundabouts(edges);
   connectEdges(edges, controls);

@@ -82,27 +82,30 @@ function listTownAnchors({ towns, words }: ParsedQuery): Anchor[] {
   });
 }
 
+/** `group` holds the matches of one set of words, best first. */
+function selectLikeliest(index: PlaceIndex, query: ParsedQuery, group: Match[]): Match[] {
+  const isStreet = ({ placeId }: Match): boolean => getKind(index, placeId) === 'street';
+  const hasWholeName = (minProminence: number): boolean =>
+    group.some((match) => match.prominence >= minProminence && match.coverage >= FULL_COVERAGE && !isStreet(match));
+
+  let likely = group.filter((match) => getAnchorScore(match) >= MIN_SCORE_RATIO * getAnchorScore(group[0]));
+  if (hasWholeName(PROMINENCE.wellKnown)) likely = likely.filter(({ prominence }) => prominence >= PROMINENCE.district);
+  if (hasWholeName(PROMINENCE.landmark)) {
+    // «مواقف المطار» does not mean the road of that name, and «جنب الحرم» does not mean the district either.
+    likely = likely.filter((match) =>
+      query.hasPreposition ? match.prominence === PROMINENCE.landmark : !isStreet(match),
+    );
+  }
+  return uniqBy(likely, ({ placeId }) => placeId).slice(0, MAX_SAME_WORDS_COUNT);
+}
+
 /** Returns the likeliest anchors among `matches`, and the towns that the query names. */
 export function listAnchors(index: PlaceIndex, query: ParsedQuery, matches: Match[]): Anchor[] {
   const anchorMatches = matches
     .filter((match) => canBeAnchor(index, query, match))
     .sort((first, second) => getAnchorScore(second) - getAnchorScore(first));
   return [...groupIntoMap(anchorMatches, ({ mask }) => mask).values()]
-    .flatMap((group) => {
-      // «مواقف المطار» means the airport, and not the road that is named after it.
-      const hasLandmark = group.some(
-        ({ prominence, coverage }) => prominence === PROMINENCE.landmark && coverage >= FULL_COVERAGE,
-      );
-      const hasWellKnownPlace = group.some(
-        ({ placeId, prominence, coverage }) =>
-          prominence >= PROMINENCE.wellKnown && coverage >= FULL_COVERAGE && getKind(index, placeId) !== 'street',
-      );
-      const likely = group
-        .filter(({ prominence }) => !hasWellKnownPlace || prominence >= PROMINENCE.district)
-        .filter((match) => getAnchorScore(match) >= MIN_SCORE_RATIO * getAnchorScore(group[0]))
-        .filter(({ placeId }) => !hasLandmark || getKind(index, placeId) !== 'street');
-      return uniqBy(likely, ({ placeId }) => placeId).slice(0, MAX_SAME_WORDS_COUNT);
-    })
+    .flatMap((group) => selectLikeliest(index, query, group))
     .filter(({ mask }, position) => position < MAX_ANCHOR_COUNT || mask === query.postcodeMask)
     .map((match) => createAnchor(index, query, match))
     .concat(listTownAnchors(query));

@@ -31,6 +31,8 @@ it.each([
   ['مطعم عوائل فخم', 'مطعم النخبة'],
   ['ابي اتقهوى', 'مقهى الرصيف'],
   ['ابي اسحب فلوس', 'صراف الوسام'],
+  ['nearest cash point', 'صراف الوسام'],
+  ['ابغى اشتري قهوه', 'مقهى الرصيف'],
   ['البنزين خلص', 'محطة الهدى'],
   ['وش اقرب محطه على طريقي', 'محطة الهدى'],
   ['سيارتي خربانه', 'ورشة الإتقان'],
@@ -95,6 +97,16 @@ it('prefers a hospital in a district to a clinic that is named after the distric
   expect(findFirstRow(places, 'مستشفى النسيم الشرقي').name).toBe('مستشفى الجزيرة');
 });
 
+it('looks beside a landmark, not across the district of its name', () => {
+  const places = [
+    createPlace('الحرم', 'mosque', [0, 5], PROMINENCE.landmark),
+    createDistrict('الحرم', [0, 4.8]),
+    createPlace('صيدلية الشفاء', 'pharmacy', [0, 3.7]),
+    createPlace('صيدلية الأبراج', 'pharmacy', [0, 5.2]),
+  ];
+  expect(findFirstRow(places, 'صيدليه جنب الحرم').name).toBe('صيدلية الأبراج');
+});
+
 it('reads a side of the city as a location', () => {
   const places = [createPlace('مطعم الشمال', 'restaurant', [0, -12]), createPlace('النخبة', 'restaurant', [-2, 13])];
   expect(findFirstRow(places, 'مطعم شمال الرياض').name).toBe('النخبة');
@@ -108,6 +120,7 @@ it('lists a related kind as approximate when the map lacks the kind itself', () 
 });
 
 it.each([
+  ['سطحه', 'سمحة'],
   ['كبري', 'الطبري'],
   ['الباقه', 'سمنان لحلول الطاقة'],
   ['ههههههه', 'Sunglass Hut'],

@@ -29,7 +29,7 @@ const NAME_WORDS =
 const PRODUCT_WORDS =
   'برجر برغر برقر همبرجر burger burgers, بيتزا pizza, شاورما شاورمة shawarma, مندي mandi, كبسة kabsa, بخاري bukhari, ' +
   'بروست بروستد broast broasted, دجاج chicken, مشويات مشاوي grill kebab barbecue, سمك أسماك seafood fish, فلافل طعمية falafel, ' +
-  'مطبق, معصوب, مظبي, حنيذ, برياني biryani, كنافة kunafa, ممشى walkway, ' +
+  'مطبق, معصوب, مظبي, حنيذ, برياني biryani, كنافة kunafa, ممشى walkway, سطحة ونش towing, ' +
   'فول فوال, فطائر فطاير معجنات, سوشي sushi, عصير عصيرات عصائر juice, شاي شاهي tea, دونات donut donuts, ' +
   'هندي indian, صيني chinese, إيطالي italian, لبناني lebanese, باكستاني pakistani, يمني yemeni, ياباني japanese, ' +
   'عطور عطورات perfume perfumes perfumery, ذهب مجوهرات jewelry gold, أثاث مفروشات furniture, ملابس أزياء clothes, ' +

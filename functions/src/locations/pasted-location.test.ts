@@ -35,6 +35,7 @@ it.each([
   ['links without a scheme', 'a.com/ '.repeat(150)],
   ['link parameters', `https://maps.google.com/?${'a=b&'.repeat(1000)}`],
   ['invalid escapes', `https://google.com/maps/${'%E0a'.repeat(1000)}`],
+  ['ligatures', `PM6F+HQ ${'ﷺ'.repeat(500)}`],
   ['words', `24.7136, 46.6753${' كلام'.repeat(1000)}`],
 ])('refuses a query with too many %s', (_, query) => {
   expect(() => findPlaces(query)).toThrow(expect.objectContaining({ code: 'invalid_request' }));

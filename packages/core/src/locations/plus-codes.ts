@@ -10,6 +10,8 @@ const DIGIT = '[2-9CFGHJMPQRVWX]';
 export const PLUS_CODE_PATTERN = String.raw`(?<![a-z0-9])((?:${DIGIT}{2}){2,4}\+${DIGIT}{2})(${DIGIT}{0,3})(?![a-z0-9])`;
 const PLUS_CODE = new RegExp(PLUS_CODE_PATTERN, 'gi');
 const FULL_CODE_LENGTH = 11;
+/** A town that is named farther from a code than this is not part of its address. */
+const MAX_ADDRESS_LENGTH = 200;
 
 /** In the spelling of `foldText`. A short code repeats every degree, so a code from another town must be recognized. */
 const LOCALITY_NAMES: Record<Locality, string> = {
@@ -71,8 +73,8 @@ export function findPlusCodes(line: string, origin: LatLng): Finding[] {
   return matches.flatMap((match, index) => {
     const [code, pairCode, gridDigits] = match.map((text) => text.toUpperCase());
     const locality =
-      findLocality(line.slice(match.index, matches[index + 1]?.index)) ??
-      findLocality(line.slice(matches[index - 1]?.index, match.index));
+      findLocality(line.slice(match.index, matches[index + 1]?.index).slice(0, MAX_ADDRESS_LENGTH)) ??
+      findLocality(line.slice(matches[index - 1]?.index, match.index).slice(-MAX_ADDRESS_LENGTH));
     const isArithmetic = !/[A-Z]/.test(code) && locality === undefined;
     return isArithmetic ? [] : { ...readPlusCode(pairCode, gridDigits, locality, origin), ...getMatchSpan(match) };
   });

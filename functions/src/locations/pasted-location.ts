@@ -31,7 +31,7 @@ const TOKEN_LIMITS = [
     maxCount: 25,
   },
   { name: 'separators between digits', pattern: /\d[^\w%!]\d/g, maxCount: 75 },
-  { name: 'words and parts of links', pattern: /[\s&/]+/g, maxCount: 300 },
+  { name: 'words and parts of links', pattern: /[\s&/=]+/g, maxCount: 300 },
   { name: 'non-ASCII characters', pattern: /[\u0080-\uffff]/g, maxCount: 1000 },
   // Normalization expands each of these to as many as 18 characters.
   { name: 'word ligatures', pattern: /[\ufdf0-\ufdfd]/g, maxCount: 30 },

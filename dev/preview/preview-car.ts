@@ -1,6 +1,6 @@
 import { createGuidance, getEndPoint } from '@/lib/navigation/guidance';
 import type { Leg } from '@/lib/navigation/legs';
-import { isNextAtSameAddress } from '@/lib/navigation/trip-stops';
+import { getDepartureLeg } from '@/lib/navigation/trip-stops';
 import { getActiveTrip, type ActiveTrip } from '@/store/navigation/use-navigation';
 import { movePoint, toLatLng } from '@darbak/core/geo';
 import { getBearingAt, getPointAt } from '@darbak/core/path';
@@ -13,7 +13,7 @@ const OFF_ROUTE_DISTANCE_M = 70;
 const STOP_PAUSE_S = 4;
 
 function getDrivenLeg({ route, state }: ActiveTrip): Leg {
-  return (state.visit && state.stops.find((stop) => !isNextAtSameAddress(stop))?.onwardLeg) ?? route;
+  return state.visit ? getDepartureLeg(state.stops) : route;
 }
 
 /** Moves the simulated phone along the active trip's route. */

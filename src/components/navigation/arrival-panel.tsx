@@ -1,14 +1,12 @@
 import { formatDuration } from '@darbak/core/duration-text';
 import { View } from '@tamagui/core';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { openNewRound } from '@/hooks/route/trip-links';
 import { useServices } from '@/hooks/use-services';
 import { formatDistance } from '@/i18n/format';
 import { listSkippedStops, type NumberedStop } from '@/lib/navigation/trip-stops';
 import { plannedStopSchema } from '@/lib/route/planned-stop';
-import { createRound } from '@/lib/route/waypoints';
-import { setTripDraft } from '@/store/route/use-trip-draft';
 import { StarButton } from '../favourites/star-button';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
@@ -22,21 +20,15 @@ import { StopNote } from './stop-details';
 import { TallPanel, type TripPanelProps } from './trip-panels';
 import { SpeedSharingQuestion } from './trip-questions';
 
-function SkippedStopsBanner({ stops, onEnd }: Pick<TripPanelProps, 'onEnd'> & { stops: NumberedStop[] }): ReactNode {
+function SkippedStopsBanner({ stops }: { stops: NumberedStop[] }): ReactNode {
   const { t } = useTranslation();
   if (stops.length === 0) return null;
-
-  function previewSkippedStops(): void {
-    setTripDraft(createRound(stops.map((stop) => plannedStopSchema.parse(stop))));
-    router.replace('/route');
-    onEnd();
-  }
-
+  const plannedStops = stops.map((stop) => plannedStopSchema.parse(stop));
   return (
     <Banner
       icon={MapPinOff}
       message={t('navigation.stops.skippedCount', { count: stops.length })}
-      action={{ label: t('navigation.stops.return'), onPress: previewSkippedStops }}
+      action={{ label: t('navigation.stops.return'), onPress: () => openNewRound(plannedStops) }}
     />
   );
 }
@@ -69,7 +61,7 @@ export function ArrivalPanel({ trip: { destination, finalStop, state, summary },
         <StarButton place={destination} />
       </Row>
       {finalStop && <StopNote note={finalStop.note} />}
-      <SkippedStopsBanner stops={listSkippedStops(state.pastStops)} onEnd={onEnd} />
+      <SkippedStopsBanner stops={listSkippedStops(state.pastStops)} />
       {summary && (
         <Row>
           <Figure label={t('navigation.tripDuration')} value={formatDuration(summary.durationS)} />

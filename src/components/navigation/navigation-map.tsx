@@ -5,6 +5,7 @@ import { View } from '@tamagui/core';
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { Image } from 'react-native';
 import { FOLLOW_PITCH_DEG, getFollowCamera, type MapViewport } from '@/lib/navigation/camera';
+import { getDepartureLeg } from '@/lib/navigation/trip-stops';
 import type { CameraHandle } from '@/services/map';
 import type { ActiveTrip } from '@/store/navigation/use-navigation';
 import { BaseMap } from '../map/base-map';
@@ -50,7 +51,7 @@ function FixedCar({ centreY }: { centreY: number }): ReactNode {
 /** At a stop, it shows the way out. */
 function CurrentLegLine({ trip: { route, guidance, state } }: { trip: ActiveTrip }): ReactNode {
   const isLeaving = state.visit?.hasReached ?? false;
-  const { polyline, spans, lengthM } = isLeaving ? state.stops[0].onwardLeg : { ...route, spans: guidance.spans };
+  const { polyline, spans, lengthM } = isLeaving ? getDepartureLeg(state.stops) : { ...route, spans: guidance.spans };
   const travelledFraction = isLeaving ? 0 : Math.min(1, state.offsetM / guidance.path.lengthM);
   return (
     lengthM >= MIN_LINE_LENGTH_M && (

@@ -45,6 +45,11 @@ export function listSameAddressStops(stops: RemainingStop[]): RemainingStop[] {
   return stops.slice(1, takeWhile(stops, isNextAtSameAddress).length + 1);
 }
 
+/** Returns the leg that leaves the address of the first of `stops`. */
+export function getDepartureLeg(stops: RemainingStop[]): Leg {
+  return stops[listSameAddressStops(stops).length].onwardLeg;
+}
+
 /** Returns 0 between `roadPoint` and the stop's place, and never more than the distance to either. */
 export function getStopDistanceM({ stop, roadPoint }: Omit<PastStop, 'isSkipped'>, position: LatLng): number {
   const detourM = getDistanceM(roadPoint, position) + getDistanceM(position, stop.place);

@@ -42,7 +42,7 @@ export const navigation = {
     skippedCount_other: 'تخطّيت {{count}} محطة',
     return: 'العودة',
     returnTo: 'العودة إلى {{name}}',
-    indirectRoute: 'يمرّ مسارك بالمحطة السابقة حتى يعود الاتصال',
+    indirectRoute: 'لا اتصال، فسنمرّ بالمحطة السابقة',
     endBody: 'ستُلغى المحطات المتبقية، ويتوقف التوجيه الصوتي وتتبّع موقعك.',
   },
   speed: 'سرعتك {{value}} كم/س',

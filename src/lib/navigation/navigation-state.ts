@@ -6,7 +6,7 @@ import type { RouteMatch } from './route-matching';
 import type { PastStop, RemainingStop } from './trip-stops';
 
 export const stopVisitSchema = z.object({
-  /** False while the phone has stayed where the car parked, short of the stop. */
+  /** False for a car that parked short of the stop and may still drive up to it. */
   hasReached: z.boolean(),
   /** False while the car has kept a driving speed. */
   hasHalted: z.boolean(),

@@ -11,6 +11,7 @@ import type { LocationFix } from '../location-fix';
 import { createGuidance, getRemainingDurationS, type Guidance } from './guidance';
 import type { NavigationEvent } from './navigation-state';
 import { applyLocation, applyTick, createNavigationState } from './state-machine';
+import type { RemainingStop } from './trip-stops';
 
 const TURN = 'انعطف';
 
@@ -27,8 +28,8 @@ function createRoute(legs: [number, number][], span: Partial<RouteSpan> = {}, de
 }
 
 /** A number in `inputs` is a clock tick at that time. */
-function runMachine(guidance: Guidance, inputs: (LocationFix | number)[]) {
-  let state = createNavigationState(guidance, 0);
+function runMachine(guidance: Guidance, inputs: (LocationFix | number)[], stops?: RemainingStop[]) {
+  let state = createNavigationState(guidance, 0, stops);
   const events: (NavigationEvent & { offsetM: number; index: number })[] = [];
   const offsetsM = inputs.map((input, index) => {
     const update =
@@ -271,4 +272,20 @@ describe('arrival', () => {
 
 it('counts the remaining duration down with progress', () => {
   expect(getRemainingDurationS(createRoute([[0, 1000]], { durationS: 100 }), 250)).toBeCloseTo(75, 0);
+});
+
+describe('a stop across a median, 80 m before the U-turn', () => {
+  const guidance = createRoute([[0, 1080], [270, 20], [180, 80]]); // prettier-ignore
+  const stops = [{ place: guidance.destination }] as RemainingStop[];
+
+  it('is reached after the U-turn', () => {
+    const { statusEvents } = runMachine(guidance, simulateDrive(guidance.path), stops);
+    expect(statusEvents).toMatchObject([{ type: 'stopReached', offsetM: expect.closeTo(1160, -2) }]);
+  });
+
+  it('is not left by a car that queued opposite it', () => {
+    const getSpeedMps = (offsetM: number) => (Math.abs(offsetM - 1000) < 15 ? 0.4 : 10);
+    const { statusEvents } = runMachine(guidance, simulateDrive(guidance.path, { getSpeedMps }), stops);
+    expect(statusEvents).toMatchObject([{ type: 'stopReached' }]);
+  });
 });

@@ -31,6 +31,8 @@ const MAX_OUTLIER_DURATION_MS = 2 * SECOND_MS;
 const ARRIVAL_RADIUS_M = 30;
 /** With more than this left to drive, a driver near the destination is passing it, as across a median. */
 const MAX_REMAINING_AT_ARRIVAL_M = 200;
+/** Lower, because driving on to a U-turn after an early arrival would count as leaving the stop. */
+const MAX_REMAINING_AT_STOP_M = 50;
 const MIN_MOVE_FOR_HEADING_M = 5;
 /** A match of this age lets the next location match anywhere on the rest of a route. */
 const RESUMED_MATCH_AGE_MS = 2 * HOUR_MS;
@@ -204,8 +206,11 @@ export function applyLocation(guidance: Guidance, previous: NavigationState, fix
 
   const match = matchLocation(guidance.path, state.match, recentFixes, motion);
   const update = match ? followRoute(guidance, state, match, fix) : followDeviation(guidance, state, fix);
-  const hasReached = hasArrived(guidance, fix, match);
-  return hasReached || hasParkedNearStop(guidance, update.state, fix) ? finishLeg(update, hasReached) : update;
+  const isBesideEnd = hasArrived(guidance, fix, match);
+  const isPassingStop =
+    state.stops.length > 0 && match !== null && guidance.path.lengthM - match.offsetM > MAX_REMAINING_AT_STOP_M;
+  if (isBesideEnd && !isPassingStop) return finishLeg(update, true);
+  return hasParkedNearStop(guidance, update.state, fix, isBesideEnd) ? finishLeg(update, false) : update;
 }
 
 /** Runs at `TICK_INTERVAL_MS`. Without locations, it moves a car that was on the route at its last speed. */

@@ -1,7 +1,7 @@
 import { getDistanceM, toLatLng, type LatLng } from '@darbak/core/geo';
 import { SECOND_MS } from '@darbak/core/time';
 import { getTravelHeadingDeg, type LocationFix } from '../location-fix';
-import { getEndPoint, type Guidance } from './guidance';
+import { createGuidance, getEndPoint, type Guidance } from './guidance';
 import { DRIVING_FIX_COUNT, isDriving } from './motion';
 import type { NavigationState, NavigationUpdate, StopVisit } from './navigation-state';
 import { getStopDistanceM } from './trip-stops';
@@ -10,18 +10,29 @@ import { getStopDistanceM } from './trip-stops';
 const PARKING_RADIUS_M = 150;
 const PARKING_DELAY_MS = 30 * SECOND_MS;
 const REACHED_RADIUS_M = 30;
-/** Driving this far outside the radius that the phone has been in ends the visit. */
-const DEPARTURE_MARGIN_M = 20;
+/** Driving farther than these from a stop ends the visit: after a halt there, before any, and after parking short. */
+const DEPARTURE_RADIUS_M = 50;
+const OVERSHOOT_RADIUS_M = 100;
+const UNREACHED_RADIUS_M = PARKING_RADIUS_M + 20;
+const MAX_BRAKING_DURATION_MS = 10 * SECOND_MS;
 /** Beyond this distance the visit ends at any speed, as when the car leaves in a queue. */
 const MAX_WALKING_DISTANCE_M = 400;
 
-/** A car that waits before a turn is more likely to be at a signal, and still needs that turn's instruction. */
-export function hasParkedNearStop(guidance: Guidance, state: NavigationState, fix: LocationFix): boolean {
-  const { stops, drivenAtMs, deviatedAtMs, instructionIndex } = state;
+function hasTurnAhead({ instructions }: Guidance, { deviatedAtMs, instructionIndex }: NavigationState): boolean {
+  return deviatedAtMs === null && instructionIndex < instructions.length - 1;
+}
+
+/** Unless it `isBesideStop`, a car that waits before a turn is more likely to be at a signal. */
+export function hasParkedNearStop(
+  guidance: Guidance,
+  state: NavigationState,
+  fix: LocationFix,
+  isBesideStop: boolean,
+): boolean {
+  const { stops, drivenAtMs } = state;
   if (stops.length === 0 || drivenAtMs === null || fix.timeMs - drivenAtMs < PARKING_DELAY_MS) return false;
-  const hasTurnAhead = deviatedAtMs === null && instructionIndex < guidance.instructions.length - 1;
   const isNear = [stops[0].place, getEndPoint(guidance)].some((point) => getDistanceM(fix, point) <= PARKING_RADIUS_M);
-  return isNear && !hasTurnAhead;
+  return isBesideStop || (isNear && !hasTurnAhead(guidance, state));
 }
 
 /** True from the arrival at a stop until the car is driven again, when the phone may be carried on foot. */
@@ -31,6 +42,17 @@ export function isParked({ visit, drivenAtMs, pastStops, position }: NavigationS
   return (
     drivenAtMs === null && lastStop !== undefined && getStopDistanceM(lastStop, position) <= MAX_WALKING_DISTANCE_M
   );
+}
+
+function getDepartureRadiusM({ hasReached, hasHalted }: StopVisit): number {
+  if (!hasReached) return UNREACHED_RADIUS_M;
+  return hasHalted ? DEPARTURE_RADIUS_M : OVERSHOOT_RADIUS_M;
+}
+
+/** On a short leg, the car slows down again before it is outside the departure radius. */
+function hasDrivenToNextStop({ stops, drivenAtMs }: NavigationState, fix: LocationFix): boolean {
+  if (drivenAtMs === null || fix.timeMs - drivenAtMs > MAX_BRAKING_DURATION_MS) return false;
+  return getDistanceM(fix, getEndPoint(createGuidance(stops[0].onwardLeg))) <= REACHED_RADIUS_M;
 }
 
 /** Follows the phone around the first of `state.stops`, without guidance, and reports when the car has left. */
@@ -45,15 +67,16 @@ export function followVisit(
     getStopDistanceM({ stop: stops[0], roadPoint: getEndPoint(guidance) }, position);
   const isInCar = isDriving(recentFixes);
   const visit = {
-    hasReached: previous.hasReached || getVisitDistanceM(fix) <= REACHED_RADIUS_M,
+    hasReached: previous.hasReached || (getVisitDistanceM(fix) <= REACHED_RADIUS_M && !hasTurnAhead(guidance, state)),
     // A long gap between locations is a halt too, as in an underground car park.
     hasHalted: previous.hasHalted || !isInCar || fix.timeMs - recentFixes[0].timeMs >= PARKING_DELAY_MS,
   };
 
-  const departureRadiusM = (visit.hasReached ? REACHED_RADIUS_M : PARKING_RADIUS_M) + DEPARTURE_MARGIN_M;
-  const hasLeft = isInCar
-    ? getVisitDistanceM(fix) > departureRadiusM
-    : recentFixes.filter((recent) => getVisitDistanceM(recent) > MAX_WALKING_DISTANCE_M).length >= DRIVING_FIX_COUNT;
+  const distanceM = getVisitDistanceM(fix);
+  const hasLeft =
+    (isInCar && distanceM > getDepartureRadiusM(visit)) ||
+    (visit.hasReached && distanceM > DEPARTURE_RADIUS_M && hasDrivenToNextStop(state, fix)) ||
+    recentFixes.filter((recent) => getVisitDistanceM(recent) > MAX_WALKING_DISTANCE_M).length >= DRIVING_FIX_COUNT;
   const headingDeg = (isInCar ? getTravelHeadingDeg(fix) : undefined) ?? state.headingDeg;
   return {
     state: { ...state, visit, position: toLatLng(fix), headingDeg },

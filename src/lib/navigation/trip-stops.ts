@@ -24,7 +24,8 @@ export const pastStopSchema = z.object({
 });
 export type PastStop = z.infer<typeof pastStopSchema>;
 
-const MAX_SAME_ADDRESS_LEG_M = 30;
+/** A drive of this length cannot be told from a walk. */
+const MAX_SAME_ADDRESS_LEG_M = 60;
 
 /** Returns the first leg of `route`, and those of `stops` that it has an onward leg for. It may end at one of them. */
 export function assignLegs(route: Route, stops: NumberedStop[]): { firstLeg: Leg; stops: RemainingStop[] } {

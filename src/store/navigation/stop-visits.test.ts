@@ -112,6 +112,14 @@ it('records a stop that the car passes without slowing as skipped', async () => 
   expect(getState().pastStops).toMatchObject([{ isSkipped: true }]);
 });
 
+it('stays at a stop when the car parks 75 m beyond it', async () => {
+  await startRound([FIRST, SECOND]);
+  await driver.driveLeg();
+  await driveOn(75);
+  await driver.waitInPlace(20);
+  expect(getProgress()).toEqual(['atStop', 1]);
+});
+
 it('records a stop as done when the car parked without a signal', async () => {
   await startRound([FIRST, SECOND]);
   await driver.driveLeg();

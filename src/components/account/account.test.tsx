@@ -1,4 +1,6 @@
-import { act, screen } from 'expo-router/testing-library';
+import { delay } from 'es-toolkit';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { ApiError } from '@/services/api-client';
 import { AuthError } from '@/services/auth';
 import { advanceTime, installAsGuest, pressControl, renderApp, typeText } from '@test/support/render-app';
 import type { TestServices } from '@test/support/test-services';
@@ -61,6 +63,29 @@ describe('deleting the account', () => {
   it('makes the user a guest again', async () => {
     await pressControl('حذف الحساب نهائيًا');
     expect(screen.getByText('تستخدم دربك كضيف')).toBeOnTheScreen();
+  });
+
+  it("submits with the keyboard's return key", async () => {
+    fireEvent(screen.getByLabelText('كلمة المرور'), 'submitEditing');
+    await advanceTime();
+    expect(services.api.listRequests('deleteAccount')).toHaveLength(1);
+  });
+
+  it('reports a server error that arrives after the sheet was closed', async () => {
+    services.api.handlers.deleteAccount = () => delay(2000).then(() => Promise.reject(new ApiError('unreachable')));
+    await pressControl('حذف الحساب نهائيًا');
+    await pressControl('إغلاق');
+    await advanceTime(2000);
+    expect(screen.getByText(/^لم يؤكد الخادم/)).toBeOnTheScreen();
+  });
+
+  it('reports a wrong password that is refused after the sheet was closed', async () => {
+    const refusal = new AuthError('wrongCredentials');
+    services.auth.reauthenticate.mockImplementation(() => delay(2000).then(() => Promise.reject(refusal)));
+    await pressControl('حذف الحساب نهائيًا');
+    await pressControl('إغلاق');
+    await advanceTime(2000);
+    expect(screen.getByText('تعذّر حذف حسابك. كلمة المرور غير صحيحة')).toBeOnTheScreen();
   });
 
   it('sends no request when reauthentication fails', async () => {

@@ -16,7 +16,9 @@ export const account = {
   delete: 'حذف الحساب',
   deleteBody: 'سنحذف حسابك ومساراتك المرفوعة وصلتك ببلاغاتك نهائيًا. تبقى مفضلتك على جهازك. اكتب كلمة المرور للتأكيد.',
   deleteConfirm: 'حذف الحساب نهائيًا',
-  deletionUnconfirmed: 'لم يؤكد الخادم الحذف. حاول مرة أخرى، وسنخبرك إن تبيّن أنه تم.',
+  deletionFailed: 'تعذّر حذف حسابك. {{reason}}',
+  wrongPassword: 'كلمة المرور غير صحيحة',
+  deletionUnconfirmed: 'لم يؤكد الخادم حذف حسابك. حاول مرة أخرى، وسنخبرك إن تبيّن أنه تم.',
   notices: { sessionEnded: 'انتهت جلستك، وتستخدم دربك الآن كضيف', accountDeleted: 'حُذف حسابك' },
   errors: {
     wrongCredentials: 'البريد الإلكتروني أو كلمة المرور غير صحيحة',

@@ -1,5 +1,6 @@
 import { createPointLink } from '@darbak/core/locations/links';
 import { createPinnedPlace } from '@darbak/core/places';
+import { TrueSheet } from '@lodev09/react-native-true-sheet';
 import { act, screen } from 'expo-router/testing-library';
 import { redirectSystemPath } from '@/app/+native-intent';
 import { openDestination } from '@/hooks/route/trip-links';
@@ -94,6 +95,20 @@ describe('with the app open', () => {
   it('reads a link of over 500 characters', async () => {
     await shareText(`${MESSAGE}&g_ep=${'A'.repeat(600)}`);
     expect(listRowLabels()).toEqual(MESSAGE_ROWS);
+  });
+
+  it.each(['إضافة بلاغ', /^تغيير المدينة/])('closes the sheet that %s opened', async (buttonName) => {
+    await pressControl(buttonName);
+    await shareText(MESSAGE);
+    expect(screen.UNSAFE_queryAllByType(TrueSheet).length).toBe(0);
+  });
+
+  it('measures a share from the user after a search in another city', async () => {
+    await pressControl(SEARCH_FIELD);
+    await pressControl(/^مدينة البحث/);
+    await pressControl('جدة', 'radio');
+    await shareText(MESSAGE);
+    expect(screen.getByText('المسافات من موقعك')).toBeOnTheScreen();
   });
 
   it('reads a message offline', async () => {

@@ -72,7 +72,11 @@ export function useSearchForm(): SearchForm {
   }
 
   const isFocused = useIsFocused();
-  const receiveSharedText = useEffectEvent(receiveText);
+  // Unlike a paste, a share has nothing to do with the city that was chosen for an earlier search.
+  const receiveSharedText = useEffectEvent((text: string) => {
+    changeCriteria({ chosenCity: undefined });
+    receiveText(text);
+  });
   useEffect(() => (isFocused ? consumeSharedText((text) => receiveSharedText(text)) : undefined), [isFocused]);
 
   return {

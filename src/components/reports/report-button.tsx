@@ -2,10 +2,10 @@ import { findNearestCity } from '@darbak/core/cities';
 import { router } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { LocationFix } from '@/lib/location-fix';
-import { getReportLocation } from '@/lib/reports/report-location';
+import { getCarLocation, getReportLocation, type ReportLocation } from '@/lib/reports/report-location';
 import { useDevice } from '@/store/device/use-device';
 import { useCity } from '@/store/map/use-city';
+import { getActiveTrip } from '@/store/navigation/use-navigation';
 import { FLOATING_SHADOW } from '@/tamagui.config';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
@@ -18,8 +18,12 @@ const MAX_ACCURACY_M = 100;
 
 /** One opening of the sheet. Closing the sheet aborts `controller`. */
 interface Opening {
-  fix: LocationFix;
+  location: ReportLocation;
   controller: AbortController;
+}
+
+function readCarLocation(): ReportLocation | null {
+  return getCarLocation(useDevice.getState().position, getActiveTrip()?.state);
 }
 
 export function ReportButton({ isDriving = false }: { isDriving?: boolean }): ReactNode {
@@ -27,6 +31,8 @@ export function ReportButton({ isDriving = false }: { isDriving?: boolean }): Re
   const [opening, setOpening] = useState<Opening | null>(null);
   const closeSheet = (): void => setOpening(null);
   useEffect(() => () => opening?.controller.abort(), [opening]);
+  const hasPosition = useDevice(({ position }) => position !== null);
+  if (opening && !hasPosition && !isDriving) closeSheet();
 
   function pickOnMap(): void {
     closeSheet();
@@ -38,8 +44,9 @@ export function ReportButton({ isDriving = false }: { isDriving?: boolean }): Re
     const { pickedCity } = useCity.getState();
     const isElsewhere =
       !position || position.accuracyM > MAX_ACCURACY_M || (pickedCity && pickedCity !== findNearestCity(position));
+    const location = readCarLocation();
     if (isElsewhere && !isDriving) pickOnMap();
-    else if (position) setOpening({ fix: position, controller: new AbortController() });
+    else if (location) setOpening({ location, controller: new AbortController() });
   }
 
   return (
@@ -61,7 +68,7 @@ export function ReportButton({ isDriving = false }: { isDriving?: boolean }): Re
         )}
         {opening && (
           <ReportForm
-            getLocation={() => getReportLocation(opening.fix, useDevice.getState().position)}
+            getLocation={() => getReportLocation(opening.location, readCarLocation())}
             isOpen={() => !opening.controller.signal.aborted}
             hasNote={!isDriving}
             onDone={closeSheet}

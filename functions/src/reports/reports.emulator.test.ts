@@ -1,4 +1,5 @@
 import type { ReportVote } from '@darbak/core/api/reports';
+import { movePoint } from '@darbak/core/geo';
 import { HOUR_MS, MINUTE_MS, toIsoString } from '@darbak/core/time';
 import { HOME, WORK } from '@dev/simulators/commute';
 import { NIGHT_MS } from '@dev/times';
@@ -55,6 +56,13 @@ describe('expiry', () => {
 it('refuses a point in the sea', async () => {
   const draft = createDraft({ lat: 21.45, lng: 39.06 });
   await expect(submitReport(context, AUTHOR, draft)).rejects.toMatchObject({ code: 'no_road_nearby' });
+});
+
+it.each([
+  ['on a road', {}, false],
+  ['over 100 m from every road', movePoint(HOME, 0, 500), true],
+])('sets isOffRoad for a report %s', async (_, point, expected) => {
+  expect((await submitReport(context, AUTHOR, createDraft(point))).isOffRoad).toBe(expected);
 });
 
 it('refuses a report that arrives after its withdrawal', async () => {

@@ -39,6 +39,7 @@ function createReportDocument(context: Context, caller: Caller, draft: ReportDra
     ...toLatLng(position?.point ?? draft),
     note: note || null,
     roadName: position ? getEdgeRoad(graph, position.edge).name : null,
+    isOffRoad: !position,
     headingDeg: position && headingDeg !== null ? Math.round(position.bearingDeg) : null,
     authorId: getAuthorId(caller.identity, id),
     confirmCount: 0,

@@ -20,14 +20,15 @@ import { ReportVoteQuestion } from './report-vote';
 
 function ReportDetails({ report, isOwn }: { report: Report; isOwn: boolean }): ReactNode {
   const { t } = useTranslation();
-  const { type, confirmCount, dismissCount } = report;
+  const { type, confirmCount, dismissCount, isOffRoad } = report;
+  const needsConfirmation = type === 'closure' && confirmCount === 0 && !isOffRoad;
   const age = formatAge(report.createdAt, useServerNowMs());
   return (
     <>
       <Row>
         <RowContent
           {...REPORT_APPEARANCE[type]}
-          title={report.roadName ?? t('map.unnamedRoad')}
+          title={report.roadName ?? t(isOffRoad ? 'reports.offRoad' : 'map.unnamedRoad')}
           subtitle={joinFacts(
             isOwn && t('reports.yours'),
             age,
@@ -37,7 +38,7 @@ function ReportDetails({ report, isOwn }: { report: Report; isOwn: boolean }): R
         />
       </Row>
       {report.note !== null && <Banner icon={MessageSquareText} message={report.note} />}
-      {isOwn && type === 'closure' && confirmCount === 0 && <Banner message={t('reports.needsConfirmation')} />}
+      {isOwn && needsConfirmation && <Banner message={t('reports.needsConfirmation')} />}
       {!isOwn && <ReportVoteQuestion report={report} />}
     </>
   );

@@ -57,12 +57,12 @@ export function ReportForm({ getLocation, isOpen, hasNote, onDone }: ReportFormP
   async function sendReport(type: ReportType): Promise<void> {
     setSendingType(type);
     const result = await submitReport(services, { ...getLocation(), type, note: note.data || undefined });
-    if (result !== 'sent' && result !== 'queued') return showFailure(result);
+    if (typeof result !== 'string') return showFailure(result);
 
     clearReportNote(noteText);
     services.device.signalSuccess();
-    if (result === 'sent') showToast(t(type === 'closure' ? 'reports.closureSent' : 'reports.sent'));
-    else showToast(t(useDevice.getState().isOnline ? 'reports.delayed' : 'reports.queued'));
+    if (result === 'queued') showToast(t(useDevice.getState().isOnline ? 'reports.delayed' : 'reports.queued'));
+    else showToast(t(type === 'closure' ? `reports.closure.${result}` : 'reports.sent'));
     if (isOpen()) onDone();
   }
 

@@ -95,6 +95,24 @@ it("tells a closure's author that it needs a confirmation", async () => {
   expect(screen.getByText(/بعد أن يؤكده سائق آخر/)).toBeOnTheScreen();
 });
 
+describe('a closure that lies on no road', () => {
+  beforeEach(async () => {
+    services.api.handlers.submitReport = ({ id, type }) =>
+      createReport({ id, type, authorId: getAuthorId(listIdentities()[0], id), isOffRoad: true });
+    await pressControl('إضافة بلاغ');
+    await pressControl('إرسال بلاغ: إغلاق');
+  });
+
+  it('is confirmed to its author as only a pin', () => {
+    expect(screen.getByText(/^وصل بلاغك.*لن يغلق طريقًا/)).toBeOnTheScreen();
+  });
+
+  it('does not promise a closed road in its details', async () => {
+    await pressFeature('reports');
+    expect(screen.queryAllByText(/بعد أن يؤكده سائق آخر/).length).toBe(0);
+  });
+});
+
 it('blocks sending while the note has 141 characters', async () => {
   await pressControl('إضافة بلاغ');
   await typeText('ملاحظة (اختيارية)', 'م'.repeat(141));

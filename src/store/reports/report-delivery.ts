@@ -19,7 +19,7 @@ import {
   type ReportFailure,
   type Withdrawal,
 } from './use-report-queue';
-import { findAuthorIdentity, removeReport } from './use-reports';
+import { findAuthorIdentity, findReport, removeReport } from './use-reports';
 
 type NewReport = Omit<ReportDraft, 'id' | 'observedAt' | 'ageS'>;
 
@@ -67,7 +67,7 @@ function refuseReport(report: QueuedReport, reason: FailureReason): ReportFailur
 export async function submitReport(
   services: Services,
   newReport: NewReport,
-): Promise<'sent' | 'queued' | ReportFailure> {
+): Promise<'sent' | 'sentOffRoad' | 'queued' | ReportFailure> {
   const report = createQueuedReport(services, newReport);
   if (findCity(report) === null) return refuseReport(report, 'outside_cities');
   enqueueReport(report);
@@ -75,6 +75,7 @@ export async function submitReport(
 
   const queuedReport = findQueuedReport(report.id);
   if (queuedReport?.limit) return refuseReport(report, queuedReport.limit.reason);
+  if (findReport(report.id)?.isOffRoad) return 'sentOffRoad';
   return findFailure(report.id) ?? (queuedReport ? 'queued' : 'sent');
 }
 

@@ -23,7 +23,13 @@ const MAX_STORED_VOTE_COUNT = 100;
 export const useReports = createPersistedStore('reports', {
   schemas: { reports: createListSchema(reportSchema), votedReportIds: z.array(z.string()) },
   initialState: { reports: [], votedReportIds: [] },
+  // The field that version 2 adds is optional.
+  migrations: [(state) => state],
 });
+
+export function findReport(reportId: string): Report | undefined {
+  return useReports.getState().reports.find(({ id }) => id === reportId);
+}
 
 export function removeReport(reportId: string): void {
   useReports.setState(({ reports }) => ({ reports: reports.filter(({ id }) => id !== reportId) }));

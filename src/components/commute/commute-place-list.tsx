@@ -1,4 +1,4 @@
-import { router, useIsFocused } from 'expo-router';
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { deleteCommutePlace, requestCommutePlace } from '@/hooks/commute/commute-actions';
@@ -17,8 +17,6 @@ export function CommutePlaceList(): ReactNode {
   const { t } = useTranslation();
   const places = useCommute();
   const [menuRole, setMenuRole] = useState<CommuteRole>();
-  // A sheet is drawn above every screen, including one that a notification opens.
-  if (!useIsFocused() && menuRole) setMenuRole(undefined);
 
   function listMenuItems(role: CommuteRole): MenuItem[] {
     const openPinScreen = (): void => router.push({ pathname: '/commute-pin', params: { role } });

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { View } from '@tamagui/core';
-import { router, useIsFocused } from 'expo-router';
+import { router } from 'expo-router';
 import ServerOff from 'lucide-react-native/icons/server-off';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -42,8 +42,6 @@ export function FavouritesScreen(): ReactNode {
   const [isRefreshing, setIsRefreshing] = useState(false);
   const [isOfferingBackground, setIsOfferingBackground] = useState(false);
   const [menuTarget, setMenuTarget] = useState<MenuTarget | null>(null);
-  // A sheet is drawn above every screen, including one that a notification opens.
-  if (!useIsFocused() && menuTarget) setMenuTarget(null);
 
   async function refreshStatuses(): Promise<void> {
     setIsRefreshing(true);

@@ -1,6 +1,7 @@
 import { TrueSheet } from '@lodev09/react-native-true-sheet';
 import { noop } from 'es-toolkit';
-import { createContext, use, useEffect, useRef, useState, type ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { createContext, use, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -42,6 +43,13 @@ export function Sheet(props: SheetProps): ReactNode {
   useEffect(() => {
     if (!isOpen) void sheetRef.current?.dismiss();
   }, [isOpen]);
+
+  // A sheet is drawn above every screen, including one that a notification or a share opens.
+  const isFocused = useIsFocused();
+  const closeIfOpen = useEffectEvent(() => isOpen && onClose());
+  useEffect(() => {
+    if (!isFocused) closeIfOpen();
+  }, [isFocused]);
 
   function handleDismissal(): void {
     setShownProps(null);

@@ -12,7 +12,7 @@ interface DeviceState {
   /** Null until it has been read. */
   locationAccess: LocationAccess | null;
   notificationPermission: PermissionState | null;
-  /** Null without location, and until the first one arrives. */
+  /** Null without location, until the first one arrives, and when a resume leaves it outdated. */
   position: LocationFix | null;
 }
 
@@ -28,7 +28,7 @@ export function canLocate({ locationAccess }: DeviceState): boolean {
   return locationAccess?.foreground === 'granted' && locationAccess.areServicesEnabled;
 }
 
-export function setPosition(position: LocationFix): void {
+export function setPosition(position: LocationFix | null): void {
   useDevice.setState({ position });
 }
 

@@ -1,4 +1,5 @@
 import type { LevelSpan, RouteConditions, RouteLeg, RouteSpan } from '@darbak/core/api/route';
+import { getStatedExtraMinutes } from '@darbak/core/conditions-text';
 import { SECOND_MS } from '@darbak/core/time';
 import { getRouteStatus, getTrafficLevel, type SpeedSource } from '@darbak/core/traffic-level';
 import { memoize, round, sum, sumBy } from 'es-toolkit';
@@ -24,12 +25,13 @@ function sumDurationsS(traversals: Traversal[]): number {
   return Math.round(traversals.reduce((totalS, { durationS }) => totalS + durationS, 0));
 }
 
-function getSource(traversals: Traversal[], lengthM: number): SpeedSource {
+/** Without a report, only measurements can make a duration unusual, however little of the path they cover. */
+function getSource(traversals: Traversal[], lengthM: number, isUnusual: boolean): SpeedSource {
   if (traversals.some(({ speed }) => speed.source === 'reported')) return 'reported';
   const live = traversals.filter(({ speed }) => speed.source === 'live');
   const hasLiveJam = live.some(({ speed }) => getTrafficLevel(speed) === 'red');
   const liveLengthM = sumBy(live, ({ stretch }) => stretch.lengthM);
-  return hasLiveJam || liveLengthM > lengthM * MIN_LIVE_LENGTH_SHARE ? 'live' : 'typical';
+  return isUnusual || hasLiveJam || liveLengthM > lengthM * MIN_LIVE_LENGTH_SHARE ? 'live' : 'typical';
 }
 
 /** Evaluates the legs of one route for any departure. Each method takes the speed model of the time of departure. */
@@ -73,7 +75,7 @@ export class PathEvaluator {
     const durationS = sumDurationsS(traversals);
     const usualDurationS = this.isObserved(speedModel) ? this.getDurationS(speedModel.getTypicalModel()) : durationS;
     const status = getRouteStatus({ hasClosure, lengthM, redLengthM, delayS, usualDurationS });
-    const source = getSource(traversals, lengthM);
+    const source = getSource(traversals, lengthM, getStatedExtraMinutes(durationS, usualDurationS) !== 0);
     const conditions = { status, source, lengthM, durationS, delayS, usualDurationS };
     return source === 'live' && !this.hasRecentMeasurement(speedModel)
       ? { ...conditions, isForecast: true }

@@ -11,6 +11,7 @@ import { NIGHT_MS, RUSH_HOUR_MS } from '@dev/times';
 import { createJam } from '@test/support/fixtures';
 import { createClosure, planSampleTrip, replanRoute } from '@test/support/routing';
 import { sampleDataset } from '@test/support/sample-dataset';
+import { NO_OBSERVATIONS } from '../speed-model/observations';
 import { createRegionState } from './region-state';
 
 const COMMUTE = { origin: HOME, destination: WORK };
@@ -68,6 +69,13 @@ it.each([
   for (const speed of jam.liveSpeedsBySegment.values()) speed.corroboratedAtMs = RUSH_HOUR_MS;
   const { source, isForecast } = replanRoute(COMMUTE, commute, RUSH_HOUR_MS + minutes * MINUTE_MS, jam);
   expect({ source, isForecast }).toEqual({ source: 'live', isForecast: expected });
+});
+
+it('labels a route live when one measured wait makes it longer than usual', () => {
+  const segmentId = commute.spans.find((span) => span.segmentId !== null)!.segmentId!;
+  const speedKmh = speedModel.getSegmentSpeed(segmentId).freeFlowSpeed;
+  const liveSpeedsBySegment = new Map([[segmentId, { speedKmh, extraWaitS: 240, corroboratedAtMs: RUSH_HOUR_MS }]]);
+  expect(replanRoute(COMMUTE, commute, RUSH_HOUR_MS, { ...NO_OBSERVATIONS, liveSpeedsBySegment }).source).toBe('live');
 });
 
 it('forecasts the duration that a later departure on the same path gets', () => {

@@ -14,9 +14,14 @@ function formatDifference(minutes: number): string {
 }
 
 /** Subtracts whole minutes, so that the difference agrees with the two durations wherever they are shown. */
-export function describeUsualDifference({ durationS, usualDurationS }: Durations): string {
+export function getStatedExtraMinutes(durationS: number, usualDurationS: number): number {
   const extraMinutes = toWholeMinutes(durationS) - toWholeMinutes(usualDurationS);
-  if (Math.abs(extraMinutes) < MIN_STATED_DIFFERENCE_MINUTES) return 'كالمعتاد في هذا الوقت';
+  return Math.abs(extraMinutes) < MIN_STATED_DIFFERENCE_MINUTES ? 0 : extraMinutes;
+}
+
+export function describeUsualDifference({ durationS, usualDurationS }: Durations): string {
+  const extraMinutes = getStatedExtraMinutes(durationS, usualDurationS);
+  if (extraMinutes === 0) return 'كالمعتاد في هذا الوقت';
   return `${extraMinutes > 0 ? 'أطول' : 'أسرع'} من المعتاد ${formatDifference(Math.abs(extraMinutes))}`;
 }
 

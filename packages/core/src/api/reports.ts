@@ -42,6 +42,8 @@ export const reportSchema = latLngSchema.extend({
   note: z.string().nullable(),
   city: cityIdSchema,
   roadName: z.string().nullable(),
+  /** True for a report that is too far from every road to affect one. Absent in reports from version 1. */
+  isOffRoad: z.boolean().optional(),
   /** The author's direction of travel, which selects the carriageway. Null when it is unknown. */
   headingDeg: headingSchema.nullable(),
   authorId: z.string(),

@@ -36,7 +36,7 @@ test.describe('a trip with a stop', () => {
     await phone.fillField('الملاحظة', 'البوابة الخلفية');
     await phone.fillField('مدة التوقف بالدقائق', '10');
     await phone.tapButton('حفظ');
-    await expect(phone.getText(/منها 10 دقائق/)).toBeVisible();
+    await expect(phone.getText(/10 دقائق للتوقف/)).toBeVisible();
   });
 
   test('is driven to its end', async ({ page, phone }) => {

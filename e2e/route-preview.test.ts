@@ -9,8 +9,6 @@ const ROUND_MESSAGE = ['البعيد geo:24.6654,46.6708', 'القريب geo:24.
   '\n',
 );
 
-const DRAG_ACTIVATION_MS = 400;
-
 test.use({ viewport: { width: 360, height: 640 } });
 
 function getStopRows(phone: Phone) {
@@ -28,14 +26,21 @@ async function openRound(phone: Phone, message: string) {
   await phone.tapButton('اجعلها محطات في جولة');
   await expect(phone.getButton('ابدأ')).toBeEnabled();
   await phone.tapButton('عرض التفاصيل');
+  await expect(phone.getButton(/^المحطة 3 /)).toBeInViewport({ ratio: 1 });
+  await phone.page.waitForFunction(() => document.getAnimations().every(({ playState }) => playState !== 'running'));
+  await phone.waitForMaps();
 }
 
 /** Leaves the pointer pressed over `target`. */
 async function dragFirstStop({ page }: Phone, target: Locator) {
-  await page.getByTestId('stop-handle').first().hover();
+  const handle = page.getByTestId('stop-handle').first();
+  const getWidth = async () => (await handle.boundingBox())!.width;
+  await handle.hover();
+  const restingWidth = await getWidth();
   const centre = await getCentre(target);
   await page.mouse.down();
-  await page.waitForTimeout(DRAG_ACTIVATION_MS);
+  // A row grows when its drag has started.
+  await expect.poll(getWidth).toBeGreaterThan(restingWidth);
   await page.mouse.move(...centre, { steps: 20 });
 }
 

@@ -5,6 +5,7 @@ import type { default as Animated, AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import type { RoutePreview } from '@/hooks/route/use-route-preview';
 import { clearUnreadLines, moveWaypoint } from '@/store/route/stop-actions';
+import { TOUCH_TARGET_SIZE } from '@/tamagui.config';
 import { UnreadLineCard } from '../search/unread-line-card';
 import { BookmarkCheck } from '../ui/icons';
 import { SectionTitle } from '../ui/list';
@@ -49,6 +50,7 @@ export function StopList({ preview, scrollRef }: StopListProps): ReactNode {
         overDrag="vertical"
         enableActiveItemSnap={false}
         dragActivationDelay={0}
+        dragActivationFailOffset={TOUCH_TARGET_SIZE}
         activeItemScale={1.03}
         inactiveItemOpacity={0.7}
         scrollableRef={scrollRef}

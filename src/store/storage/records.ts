@@ -9,7 +9,7 @@ export function readJson(storage: KeyValueStorage, key: string): unknown {
 }
 
 /** Returns false when the write fails, as it does when the phone's storage is full. */
-export function writeText(storage: KeyValueStorage, key: string, text: string): boolean {
+function writeText(storage: KeyValueStorage, key: string, text: string): boolean {
   const [error] = attempt(() => storage.set(key, text));
   if (error) reportStorageProblem('writeFailed');
   return !error;

@@ -4,6 +4,7 @@ import { HOUR_MS, MINUTE_MS } from '@darbak/core/time';
 import { delay } from 'es-toolkit';
 import { act, screen } from 'expo-router/testing-library';
 import { ApiError } from '@/services/api-client';
+import { signOut, startSession } from '@/store/account/account';
 import { listIdentities } from '@/store/account/credentials';
 import { HOME } from '@dev/simulators/commute';
 import { refuseNextCall } from '@test/support/firebase.fake';
@@ -145,6 +146,15 @@ it.each([
   await pressFeature('reports');
   await pressControl('نعم');
   expect(screen.getByText(message)).toBeOnTheScreen();
+});
+
+it('offers no vote on a report that this phone sent before signing out', async () => {
+  await act(() => startSession(services, 'signIn', 'driver@example.com', 'password'));
+  await pressControl('إضافة بلاغ');
+  await pressControl('إرسال بلاغ: إغلاق');
+  act(signOut);
+  await pressFeature('reports');
+  expect(screen.queryAllByRole('button', { name: 'نعم' }).length).toBe(0);
 });
 
 it("withdraws the user's own report", async () => {

@@ -19,7 +19,7 @@ import {
   type ReportFailure,
   type Withdrawal,
 } from './use-report-queue';
-import { findAuthorIdentity, findReport, removeReport } from './use-reports';
+import { findAuthorIdentity, findReport, recordVote, removeReport } from './use-reports';
 
 type NewReport = Omit<ReportDraft, 'id' | 'observedAt' | 'ageS'>;
 
@@ -71,6 +71,8 @@ export async function submitReport(
   const report = createQueuedReport(services, newReport);
   if (findCity(report) === null) return refuseReport(report, 'outside_cities');
   enqueueReport(report);
+  // After a sign-out on another network, the server cannot tell this phone from an independent voter.
+  recordVote(report.id);
   await sendImmediately(() => sendReport(services, report));
 
   const queuedReport = findQueuedReport(report.id);

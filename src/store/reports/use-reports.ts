@@ -50,6 +50,12 @@ export function findAuthorIdentity({ id, authorId }: Report): Identity | undefin
   return listIdentities().find((identity) => getAuthorId(identity, id) === authorId);
 }
 
+export function recordVote(reportId: string): void {
+  useReports.setState(({ votedReportIds }) => ({
+    votedReportIds: [...votedReportIds, reportId].slice(-MAX_STORED_VOTE_COUNT),
+  }));
+}
+
 function getRefusedVoteResult(error: unknown): VoteResult {
   if (!(error instanceof ApiError)) throw error;
   if (error.code === 'not_found') return 'reportEnded';
@@ -67,10 +73,6 @@ export async function voteOnReport(services: Services, reportId: string, vote: R
     getRefusedVoteResult,
   );
   if (result === 'reportEnded') removeReport(reportId);
-  if (result !== 'sharedAddress') {
-    useReports.setState(({ votedReportIds }) => ({
-      votedReportIds: [...votedReportIds, reportId].slice(-MAX_STORED_VOTE_COUNT),
-    }));
-  }
+  if (result !== 'sharedAddress') recordVote(reportId);
   return result;
 }

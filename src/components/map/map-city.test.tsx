@@ -180,3 +180,10 @@ it.each([
   await renderApp(services);
   expect(screen.getByText(message)).toBeOnTheScreen();
 });
+
+it('answers Locate with a message while no location has arrived', async () => {
+  services.location.watchPositionAsync = () => new Promise(() => {});
+  await renderApp(services);
+  await pressControl('الانتقال إلى موقعي');
+  expect(screen.getByText('جارٍ تحديد موقعك')).toBeOnTheScreen();
+});

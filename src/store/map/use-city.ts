@@ -1,9 +1,11 @@
 import { CITIES, findCity, type CityId } from '@darbak/core/cities';
 import { toLatLng, type LatLng } from '@darbak/core/geo';
 import { create } from 'zustand';
+import { t } from '@/i18n';
 import type { Services } from '@/services/services';
 import { canLocate, requestLocation, useDevice } from '../device/use-device';
 import { updatePreferences, usePreferences } from '../settings/use-preferences';
+import { showToast } from '../ui/use-toast';
 import { dismissLocationProblem, getLocationProblem, getPositionCity, type DeviceState } from './location-problem';
 import { useMapPreferences } from './use-map-preferences';
 import { requestViewport, ZOOMS } from './use-map-viewport';
@@ -45,8 +47,9 @@ export function setDefaultCity(defaultCity: CityId): void {
 }
 
 export function locateUser(services: Services): void {
-  const { position } = useDevice.getState();
-  if (position) showPosition(position, ZOOMS.street);
+  const device = useDevice.getState();
+  if (device.position) showPosition(device.position, ZOOMS.street);
+  else if (canLocate(device)) showToast(t('route.locating'));
   else void requestLocation(services);
 }
 

@@ -1,7 +1,8 @@
-import { getDistanceM, toLatLng } from '@darbak/core/geo';
+import { getDistanceM } from '@darbak/core/geo';
 import { SECOND_MS } from '@darbak/core/time';
-import { maxBy, sumBy } from 'es-toolkit';
-import type { ObservedStop, Visit } from './smart-alert-types';
+import { maxBy, pick, sumBy } from 'es-toolkit';
+import { findPlaceAt } from './places';
+import type { LearnedPlace, ObservedStop, Visit } from './smart-alert-types';
 
 /** One trip that the user made. */
 export interface Departure {
@@ -29,27 +30,43 @@ function listVisitChains(visits: Visit[]): Visit[][] {
   return endIndexes.slice(1).map((endIndex, index) => visits.slice(endIndexes[index], endIndex + 1));
 }
 
-/** A chain that returns to its origin, such as a school run from home, is a trip to its farthest visit. */
-function removeReturnLeg(chain: Visit[]): Visit[] {
-  const [origin] = chain;
-  if (origin.placeId === null || origin.placeId !== chain[chain.length - 1].placeId) return chain;
-  const farthest = maxBy(chain.slice(1, -1), (visit) => getDistanceM(origin, visit));
-  return farthest ? chain.slice(0, chain.indexOf(farthest) + 1) : chain;
+/** Returns the stops on the way to `visit` that lie at one of `places`, each as a visit to that place. */
+function listStopVisits(visit: Visit, places: LearnedPlace[]): Visit[] {
+  return visit.stops.flatMap(({ stayS, ...stop }, index) => {
+    const place = findPlaceAt(places, stop);
+    if (!place || place.id === visit.placeId) return [];
+    const leftAtMs = stop.arrivedAtMs + stayS * SECOND_MS;
+    return { ...stop, leftAtMs, placeId: place.id, isApproximate: false, stops: visit.stops.slice(0, index) };
+  });
+}
+
+/**
+ * A chain that returns to its origin, such as a school run from home, is a trip to its farthest visit, or without any,
+ * to its farthest stop at a learned place.
+ */
+function removeReturnLeg(chain: Visit[], places: LearnedPlace[]): Visit[] {
+  const [origin, end] = [chain[0], chain[chain.length - 1]];
+  if (origin.placeId === null || origin.placeId !== end.placeId) return chain;
+  const visits = chain.length > 2 ? chain.slice(1, -1) : listStopVisits(end, places);
+  const farthest = maxBy(visits, (visit) => getDistanceM(origin, visit));
+  return farthest ? [origin, ...visits.slice(0, visits.indexOf(farthest) + 1)] : chain;
+}
+
+function toObservedStop(visit: Visit): ObservedStop {
+  return { ...pick(visit, ['lat', 'lng', 'arrivedAtMs', 'drift']), stayS: getStayS(visit) };
 }
 
 function toDeparture(chain: Visit[]): Departure {
   const [from, to] = [chain[0], chain[chain.length - 1]];
   const departAtMs = from.leftAtMs ?? to.arrivedAtMs;
-  const stops = chain
-    .slice(1, -1)
-    .flatMap((visit) => [...visit.stops, { ...toLatLng(visit), stayS: getStayS(visit), drift: visit.drift }]);
+  const stops = chain.slice(1, -1).flatMap((visit) => [...visit.stops, toObservedStop(visit)]);
   const durationS = Math.round((to.arrivedAtMs - departAtMs) / SECOND_MS);
   return { from, to, stops: [...stops, ...to.stops], departAtMs, durationS };
 }
 
-export function listDepartures(visits: Visit[]): Departure[] {
+export function listDepartures(visits: Visit[], places: LearnedPlace[]): Departure[] {
   return listVisitChains(visits)
-    .map((chain) => toDeparture(removeReturnLeg(chain)))
+    .map((chain) => toDeparture(removeReturnLeg(chain, places)))
     .filter(({ from, to }) => from.placeId === null || from.placeId !== to.placeId)
     .filter(({ durationS }) => durationS > 0 && durationS <= MAX_TRIP_DURATION_S);
 }

@@ -1,5 +1,5 @@
 import { movePoint } from '@darbak/core/geo';
-import { DAY_MS, getLocalDay, HOUR_MS, WORKDAYS } from '@darbak/core/time';
+import { DAY_MS, getLocalDay, HOUR_MS, MINUTE_MS, WORKDAYS } from '@darbak/core/time';
 import { sortBy } from 'es-toolkit';
 import {
   addStop,
@@ -178,5 +178,23 @@ describe('further learning', () => {
   it('discards visits after 90 days', () => {
     const { visits } = learnTrips(planDays(listWeekOffsets(15, 2)), history);
     expect(visits[0].arrivedAtMs).toBeGreaterThan(NIGHT_MS + 10 * DAY_MS);
+  });
+});
+
+describe('a school run from home whose drop-off is shorter than a visit', () => {
+  const school = movePoint(HOME, 90, 3600);
+  const planRuns = (leaveHour: number, stayMinutes: number) =>
+    planDays(listWeekOffsets(0), leaveHour, leaveHour, school).map((trip, index) =>
+      index % 2 ? { ...trip, departAtMs: trip.departAtMs + (5 + stayMinutes) * MINUTE_MS } : trip,
+    );
+
+  it('is a trip once the pick-ups have made the school a place', () => {
+    const patterns = listOutboundPatterns(learnTrips([...planRuns(7, 7), ...planRuns(13, 16)]));
+    expect(patterns.map(({ minuteOfDay }) => Math.round(minuteOfDay / 60))).toEqual([7, 13]);
+  });
+
+  it('is timed until the arrival at the school', () => {
+    const [{ recentTrips }] = listOutboundPatterns(learnTrips([...planRuns(7, 7), ...planRuns(13, 16)]));
+    expect(recentTrips[0].durationS / 60).toBeCloseTo(5, 0);
   });
 });

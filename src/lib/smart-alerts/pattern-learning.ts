@@ -1,5 +1,5 @@
 import type { LatLng } from '@darbak/core/geo';
-import { DAY_MS } from '@darbak/core/time';
+import { DAY_MS, getLocalDay } from '@darbak/core/time';
 import { groupBy, intersection, partition, pick } from 'es-toolkit';
 import { isLocalTrip, listDepartures, type Departure } from './departures';
 import { createPattern, isReminder, isUserScheduled, resolveTrips, type SmartAlertTrip } from './patterns';
@@ -31,7 +31,8 @@ function listRoutines(visits: Visit[], { departures, latestVisit }: Observations
     const [fromPlaceId, toPlaceId] = [group[0].from.placeId, group[0].to.placeId];
     if (fromPlaceId === null || toPlaceId === null) return [];
     const endVisits = visits.filter(({ placeId }) => placeId === fromPlaceId || placeId === toPlaceId);
-    const routines = findRoutines(group, (timeMs) => wasObserved(endVisits, timeMs, latestVisit.arrivedAtMs));
+    const nowMs = latestVisit.arrivedAtMs;
+    const routines = findRoutines(group, (timeMs) => wasObserved(endVisits, timeMs, nowMs), getLocalDay(nowMs));
     return routines.map((routine) => ({ ...routine, fromPlaceId, toPlaceId }));
   });
 }
@@ -114,7 +115,7 @@ export function updatePatterns(
 ): DeparturePattern[] {
   const latestVisit = visits.at(-1);
   if (!latestVisit) return patterns;
-  const departures = listDepartures(visits).filter(
+  const departures = listDepartures(visits, places).filter(
     ({ departAtMs }) => departAtMs > latestVisit.arrivedAtMs - LOOKBACK_MS,
   );
   const observations = { departures, latestVisit, trail };

@@ -15,7 +15,11 @@ function findWeekdaysByHour(calendar: string, sunday = SUNDAY) {
   const departures = days.flatMap((day, index) =>
     Number(day) ? createDeparture(sunday + index, Number(day) * 60) : [],
   );
-  const routines = findRoutines(departures, (timeMs) => days[getLocalDay(timeMs) - sunday] === '.');
+  const routines = findRoutines(
+    departures,
+    (timeMs) => days[getLocalDay(timeMs) - sunday] === '.',
+    sunday + days.length - 1,
+  );
   return Object.fromEntries(routines.map(({ minuteOfDay, weekdays }) => [minuteOfDay / 60, weekdays]));
 }
 
@@ -53,4 +57,19 @@ it.each([
 ])('gives departures at the minutes %j the routines %j', (minutes, expected) => {
   const departures = minutes.map((minute, index) => createDeparture(SUNDAY + index, minute));
   expect(findRoutines(departures, () => false).map(({ minuteOfDay }) => minuteOfDay)).toEqual(expected);
+});
+
+describe('around Ramadan, which starts on the second Monday', () => {
+  const sunday = getLocalDay(Date.parse('2027-01-31T12:00+03:00'));
+  const RAMADAN = '9999.. 99999.. 99999.. 99999.. 99';
+
+  it.each([
+    ['keeps the Ramadan time until its last day', `77777.. 7${RAMADAN}`, { 9: WORKDAYS }],
+    ['returns to the earlier time at Eid', `77777.. 7${RAMADAN}.....`, { 7: WORKDAYS }],
+    ['has the earlier time after the first workday', `77777.. 7${RAMADAN}..... 7`, { 7: WORKDAYS }],
+    ['keeps a time that continues after Eid', `77777.. 7${RAMADAN}..... 9`, { 9: WORKDAYS }],
+    ['keeps the Ramadan time without an earlier one', `??????? ?${RAMADAN}.....`, { 9: WORKDAYS }],
+  ])('%s', (_, calendar, expected) => {
+    expect(findWeekdaysByHour(calendar, sunday)).toEqual(expected);
+  });
 });

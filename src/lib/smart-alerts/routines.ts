@@ -1,4 +1,4 @@
-import { getPublicHoliday } from '@darbak/core/calendar';
+import { getPublicHoliday, isRamadan } from '@darbak/core/calendar';
 import {
   ALL_WEEKDAYS,
   getLocalDay,
@@ -8,7 +8,7 @@ import {
   MINUTE_MS,
   wrapMinuteOfDay,
 } from '@darbak/core/time';
-import { difference, maxBy, medianBy, uniq } from 'es-toolkit';
+import { difference, intersection, maxBy, medianBy, uniq } from 'es-toolkit';
 import type { Departure } from './departures';
 import { getCurrentRun, selectWeekdays, type RoutineDay } from './routine-days';
 import { getMinuteDifference } from './schedule';
@@ -77,9 +77,37 @@ function createRoutine(cluster: Departure[], allDepartures: Departure[], isObser
   return { weekdays, minuteOfDay, departures: cluster.filter((departure) => currentDays.includes(getDay(departure))) };
 }
 
-/** Finds the current routines in the `departures` from one place to another, which are oldest first. */
-export function findRoutines(departures: Departure[], isObserved: ObservationCheck): Routine[] {
+function createRoutines(departures: Departure[], isObserved: ObservationCheck): Routine[] {
   return clusterByTime(departures)
     .map((cluster) => createRoutine(cluster, departures, isObserved))
     .filter((routine) => routine.departures.length >= MIN_DEPARTURE_COUNT);
+}
+
+function isInRamadan({ departAtMs }: Departure): boolean {
+  return isRamadan(getLocalDay(departAtMs));
+}
+
+function sharesWeekday(first: Routine, second: Routine): boolean {
+  return intersection(first.weekdays, second.weekdays).length > 0;
+}
+
+function hasSameTime(first: Routine, second: Routine): boolean {
+  return Math.abs(getMinuteDifference(first.minuteOfDay, second.minuteOfDay)) <= TIME_TOLERANCE_MINUTES;
+}
+
+/**
+ * Finds the routines that are current on `localDay` in the `departures` from one place to another, which are oldest
+ * first. After Ramadan, a routine that was kept only in Ramadan is replaced by the one that preceded it.
+ */
+export function findRoutines(departures: Departure[], isObserved: ObservationCheck, localDay: number): Routine[] {
+  const routines = createRoutines(departures, isObserved);
+  const ramadanRoutines = routines.filter((routine) => routine.departures.every(isInRamadan));
+  if (isRamadan(localDay) || ramadanRoutines.length === 0) return routines;
+
+  const otherDepartures = departures.filter((departure) => !isInRamadan(departure));
+  const resumed = createRoutines(otherDepartures, (timeMs) => !isRamadan(getLocalDay(timeMs)) && isObserved(timeMs))
+    .filter((routine) => ramadanRoutines.some((other) => sharesWeekday(routine, other)))
+    .filter((routine) => !routines.some((other) => hasSameTime(routine, other)));
+  const ended = ramadanRoutines.filter((routine) => resumed.some((other) => sharesWeekday(routine, other)));
+  return [...difference(routines, ended), ...resumed];
 }

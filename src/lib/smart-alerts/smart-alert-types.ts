@@ -10,7 +10,11 @@ const driftSchema = z.object({ northMps: z.number(), eastMps: z.number() });
 export type Drift = z.infer<typeof driftSchema>;
 
 /** A short stay during one trip. */
-export const observedStopSchema = latLngSchema.extend({ stayS: z.number(), drift: driftSchema.optional() });
+export const observedStopSchema = latLngSchema.extend({
+  arrivedAtMs: z.number(),
+  stayS: z.number(),
+  drift: driftSchema.optional(),
+});
 export type ObservedStop = z.infer<typeof observedStopSchema>;
 
 export const visitSchema = latLngSchema.extend({

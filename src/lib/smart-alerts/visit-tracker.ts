@@ -72,9 +72,10 @@ function hasStopped({ fixes }: Stay): boolean {
 
 /** Adds a stay that ended at `leftAtMs` without becoming a visit. */
 function extendProgress({ trail, stops }: TripProgress, stay: Stay, leftAtMs: number): TripProgress {
-  const stayS = Math.round((leftAtMs - stay.arrivedAtMs) / SECOND_MS);
+  const { arrivedAtMs } = stay;
+  const stayS = Math.round((leftAtMs - arrivedAtMs) / SECOND_MS);
   if (stayS < MIN_STOP_DURATION_S || !hasStopped(stay)) return { trail: extendTrail(trail, stay), stops };
-  const stop: ObservedStop = { ...roundPoint(stay, POSITION_DECIMALS), stayS, drift: getDrift(stay) };
+  const stop: ObservedStop = { ...roundPoint(stay, POSITION_DECIMALS), arrivedAtMs, stayS, drift: getDrift(stay) };
   return { trail: extendTrail(trail, stay), stops: [...stops, stop].slice(-MAX_STOP_COUNT) };
 }
 

@@ -3,14 +3,13 @@ import { describeConditions } from '@darbak/core/conditions-text';
 import { formatDuration, toWholeMinutes } from '@darbak/core/duration-text';
 import { createPinnedPlace } from '@darbak/core/places';
 import { isolateBidi } from '@darbak/core/text';
-import { SECOND_MS } from '@darbak/core/time';
 import { compact } from 'es-toolkit';
 import type { Estimate } from '@/lib/smart-alerts/estimates';
 import type { SmartAlertTrip } from '@/lib/smart-alerts/patterns';
 import type { LearnedPlace, TripStop } from '@/lib/smart-alerts/smart-alert-types';
 import type { UpcomingDeparture } from '@/lib/smart-alerts/upcoming-departures';
 import { t } from '.';
-import { formatClockTime } from './format';
+import { formatArrivalTime, formatClockTime } from './format';
 
 interface TripPlaces {
   origin: Place;
@@ -91,8 +90,8 @@ function describeArrival(departure: UpcomingDeparture, fireAtMs: number): string
   if (departure.arriveByMs !== null && departure.departAtMs > fireAtMs) {
     return t('smartAlerts.alert.arriveBy', { duration, margin: describeMargin(departure) });
   }
-  const arrivalMs = Math.max(departure.departAtMs, fireAtMs) + departure.duration.expectedS * SECOND_MS;
-  return t('smartAlerts.alert.arrival', { duration, arrival: formatClockTime(arrivalMs) });
+  const arrival = formatArrivalTime(Math.max(departure.departAtMs, fireAtMs), departure.duration.expectedS);
+  return t('smartAlerts.alert.arrival', { duration, arrival });
 }
 
 /** Uses clock times, because the system may show the alert late. After the `isLast` alert, none is scheduled. */

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useLikelyTrip } from '@/hooks/commute/use-likely-trip';
 import { useNowMs } from '@/hooks/device/use-now';
 import { usePolledQuery } from '@/hooks/map/use-polled-query';
-import { createRegularTripDraft, openRoutePreview, openSmartAlertTrip } from '@/hooks/route/trip-links';
+import { createRegularTripDraft, openDeparture, openRoutePreview } from '@/hooks/route/trip-links';
 import { useServices } from '@/hooks/use-services';
 import {
   describeDepartureTime,
@@ -26,9 +26,8 @@ function RegularTripCard({ trip }: { trip: RegularTrip }): ReactNode {
   const nowMs = useNowMs();
   const { isFailing } = usePolledQuery(getEstimateQuery(useServices(), trip));
   const { departure } = trip;
-  const { estimate, pattern, scheduledAtMs, departAtMs, stops } = departure;
-  const alternative = estimate?.alternative ?? null;
-  const previewTiming = departAtMs > nowMs ? { timeKind: pattern.timeKind, timeMs: scheduledAtMs } : undefined;
+  const { estimate, stops } = departure;
+  const alternative = estimate?.alternative;
   const figures = estimate && {
     duration: formatShortDuration(departure),
     status: estimate.status,
@@ -43,7 +42,7 @@ function RegularTripCard({ trip }: { trip: RegularTrip }): ReactNode {
       note={joinFacts(alternative && describeAlternative(alternative), stops.length > 0 && describeStops(stops))}
       isFailing={isFailing}
       canStart={trip.isDue}
-      onOpen={() => openSmartAlertTrip(departure, alternative !== null, previewTiming)}
+      onOpen={() => openDeparture(departure, nowMs)}
     />
   );
 }

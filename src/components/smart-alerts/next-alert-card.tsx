@@ -3,7 +3,7 @@ import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNowMs } from '@/hooks/device/use-now';
-import { openSmartAlertTrip } from '@/hooks/route/trip-links';
+import { openDeparture } from '@/hooks/route/trip-links';
 import { formatClockTime, formatDay, joinFacts } from '@/i18n/format';
 import {
   describeAlternative,
@@ -46,12 +46,10 @@ function DurationDetails({ departure, isOverdue }: { departure: UpcomingDepartur
 export function NextAlertCard({ departure }: { departure: UpcomingDeparture }): ReactNode {
   const { t } = useTranslation();
   const nowMs = useNowMs();
-  const { pattern, scheduledAtMs, departAtMs, estimate } = departure;
+  const { departAtMs, estimate } = departure;
   const isOverdue = departAtMs <= nowMs;
   return (
-    <Touchable
-      onPress={() => openSmartAlertTrip(departure, false, { timeKind: pattern.timeKind, timeMs: scheduledAtMs })}
-    >
+    <Touchable onPress={() => openDeparture(departure, nowMs)}>
       <Card flex={1} backgroundColor="$banner" padding={18} gap={2}>
         <Row justifyContent="space-between">
           <Text color="$onBanner">{t('smartAlerts.nextDeparture')}</Text>

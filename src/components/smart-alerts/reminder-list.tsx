@@ -8,7 +8,7 @@ import { formatClockTime, formatDay, joinFacts } from '@/i18n/format';
 import { getTripName } from '@/i18n/smart-alert-text';
 import type { SmartAlertTrip } from '@/lib/smart-alerts/patterns';
 import { getScheduledTimeMs } from '@/lib/smart-alerts/schedule';
-import { getTripTiming } from '@/lib/smart-alerts/upcoming-departures';
+import { getTripTiming } from '@/lib/smart-alerts/trip-preview';
 import { cancelReminder } from '@/store/smart-alerts/reminders';
 import { updatePattern } from '@/store/smart-alerts/use-smart-alerts';
 import { IconButton } from '../ui/button';

@@ -1,5 +1,5 @@
 import { floorToMinute } from '@darbak/core/time';
-import { MAX_LATENESS_MS, selectLikelyTrip, type LikelyTrip } from '@/lib/commute/likely-trip';
+import { selectLikelyTrip, type LikelyTrip } from '@/lib/commute/likely-trip';
 import { useCommute } from '@/store/commute/use-commute';
 import { canLocate, useDevice } from '@/store/device/use-device';
 import { useTickingValue } from '../device/use-now';
@@ -17,7 +17,7 @@ export function useLikelyTrip(): LikelyTrip | null {
   const position = useSettledPosition();
   const isLocationOff = useDevice((device) => device.locationAccess !== null && !canLocate(device));
   const { home, work, dismissedTripId } = useCommute();
-  const departures = useUpcomingDepartures(nowMs - MAX_LATENESS_MS);
+  const departures = useUpcomingDepartures(nowMs);
   const resumableTrip = useResumableTrip();
   if (resumableTrip || (!position && !isLocationOff)) return null;
 

@@ -25,6 +25,8 @@ export interface TripContext {
   departures: UpcomingDeparture[];
 }
 
+type DepartureContext = Pick<TripContext, 'nowMs' | 'position' | 'departures'>;
+
 export interface RegularTrip {
   type: 'regular';
   id: string;
@@ -77,12 +79,23 @@ function isCompleted({ pattern, departAtMs }: UpcomingDeparture, nowMs: number):
   return pattern.lastTripAtMs !== null && pattern.lastTripAtMs > departAtMs && pattern.lastTripAtMs <= nowMs;
 }
 
-function findRegularTrip({ departures, city, position, nowMs }: TripContext): RegularTrip | null {
-  const candidates = departures
+function canDepart(departure: UpcomingDeparture, { position, nowMs }: DepartureContext): boolean {
+  return !isCompleted(departure, nowMs) && (position === null || isAtOrigin(position, departure));
+}
+
+/** Returns the departure nearest to `nowMs`. An overdue one counts only while the user can still make it. */
+export function selectNextDeparture(context: DepartureContext): UpcomingDeparture | undefined {
+  const { departures, nowMs } = context;
+  const candidates = departures.filter((departure) => departure.departAtMs > nowMs || canDepart(departure, context));
+  return minBy(candidates, ({ departAtMs }) => Math.abs(departAtMs - nowMs));
+}
+
+function findRegularTrip(context: TripContext): RegularTrip | null {
+  const { city, nowMs } = context;
+  const departures = context.departures
     .filter(({ from, to }) => findCity(from) === city && findCity(to) === city)
-    .filter((departure) => departure.departAtMs - nowMs <= MAX_LEAD_MS && !isCompleted(departure, nowMs))
-    .filter((departure) => position === null || isAtOrigin(position, departure));
-  const departure = minBy(candidates, ({ departAtMs }) => Math.abs(departAtMs - nowMs));
+    .filter((departure) => departure.departAtMs - nowMs <= MAX_LEAD_MS && canDepart(departure, context));
+  const departure = selectNextDeparture({ ...context, departures });
   if (!departure) return null;
   const isDue = departure.departAtMs - nowMs <= DUE_LEAD_MS;
   return { type: 'regular', id: `${departure.id}/${isDue ? 'due' : 'later'}`, departure, isDue };

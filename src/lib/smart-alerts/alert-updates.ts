@@ -40,7 +40,9 @@ export function needsEstimate(departure: UpcomingDeparture, nowMs: number): bool
 /** A departure whose alert has been `shown` gets another only when that one has become wrong. */
 export function needsAnotherAlert(shown: ScheduledAlert, departure: UpcomingDeparture, nowMs: number): boolean {
   const { pattern, estimate, scheduledAtMs, arriveByMs, departAtMs, alertAtMs } = departure;
-  if (isUserScheduled(pattern) && scheduledAtMs !== shown.scheduledAtMs) return alertAtMs > nowMs;
+  const hadArrivalTime = shown.departAtMs !== shown.scheduledAtMs;
+  const isRescheduled = scheduledAtMs !== shown.scheduledAtMs || hadArrivalTime !== (arriveByMs !== null);
+  if (isUserScheduled(pattern) && isRescheduled) return alertAtMs > nowMs;
   if (shown.departAtMs <= nowMs || !estimate || estimate.source === 'typical') return false;
   const mustLeaveEarlier = arriveByMs !== null && shown.departAtMs - departAtMs >= MIN_ANNOUNCED_ADVANCE_MS;
   return mustLeaveEarlier || (estimate.alternative !== null && !shown.hasAlternative);

@@ -1,5 +1,5 @@
 import { inRange, mean, median, sumBy } from 'es-toolkit';
-import { findEstimate, type Estimate } from './estimates';
+import { findEstimate, getModelDurationS, type Estimate } from './estimates';
 import type { SmartAlertTrip } from './patterns';
 import { getActualTimeMs } from './schedule';
 import type { TripStop } from './smart-alert-types';
@@ -35,7 +35,7 @@ function getTotalStayS(stops: TripStop[]): number {
 export function listDurationRatios({ pattern, stops }: SmartAlertTrip, estimates: Estimate[]): number[] {
   return pattern.recentTrips.flatMap((trip) => {
     const estimate = findEstimate(estimates, pattern.id, getActualTimeMs(pattern, trip));
-    return estimate ? (trip.durationS - getTotalStayS(stops)) / estimate.durationS : [];
+    return estimate ? (trip.durationS - getTotalStayS(stops)) / getModelDurationS(estimate, pattern) : [];
   });
 }
 

@@ -33,6 +33,7 @@ export const TIME_STEP_MS = 15 * MINUTE_MS;
 const MAX_TRAIL_DISTANCE_M = 1000;
 /** Another weekday's traffic is taken to differ as much as that of a time this far away. */
 const OTHER_WEEKDAY_PENALTY_MINUTES = 30;
+const MIN_DURATION_S = 60;
 
 export function roundToGrid({ lat, lng }: LatLng): LatLng {
   const roundToStep = (value: number, step: number): number => round(Math.round(value / step) * step, 4);
@@ -83,6 +84,11 @@ export function createEstimate(
 export function isEstimateFor(estimate: Estimate, patternId: string, scheduledAtMs: number): boolean {
   const gapMs = Math.abs(estimate.scheduledAtMs - scheduledAtMs);
   return estimate.patternId === patternId && gapMs <= SCHEDULE_TOLERANCE_MINUTES * MINUTE_MS;
+}
+
+/** Returns the speed model's driving time between the exact ends of `pattern`. */
+export function getModelDurationS({ durationS }: Estimate, pattern: DeparturePattern): number {
+  return Math.max(MIN_DURATION_S, durationS + pattern.roundingOffsetS);
 }
 
 /** Without an estimate of its own, as when offline, a departure takes the pattern's most similar typical one. */

@@ -1,5 +1,7 @@
+import type { Stop } from '@darbak/core/api/route';
+import { getDistanceM, type LatLng } from '@darbak/core/geo';
 import { sortBy } from 'es-toolkit';
-import { findPlaceAt } from './places';
+import { findPlaceAt, PLACE_RADIUS_M } from './places';
 import {
   NEW_ENTRY,
   type DeparturePattern,
@@ -16,6 +18,15 @@ export interface SmartAlertTrip {
   to: LearnedPlace;
   stops: TripStop[];
 }
+
+interface Itinerary {
+  from: LatLng;
+  to: LatLng;
+  stops: Stop[];
+}
+
+/** Route Preview rounds a stay to whole minutes. */
+const STAY_TOLERANCE_S = 30;
 
 export function createPattern(
   ids: Pick<DeparturePattern, 'id' | 'fromPlaceId' | 'toPlaceId'>,
@@ -35,6 +46,8 @@ export function createPattern(
     isMuted: false,
     trails: [],
     usualPolyline: null,
+    selectedPolyline: null,
+    roundingOffsetS: 0,
     recentTrips: [],
     lastTripAtMs: null,
     resumedAtMs: 0,
@@ -47,6 +60,15 @@ export function isReminder({ reminderDay }: DeparturePattern): boolean {
 
 export function isUserScheduled({ origin }: DeparturePattern): boolean {
   return origin !== 'learned';
+}
+
+export function hasSameItinerary(first: Itinerary, second: Itinerary): boolean {
+  const [firstPoints, secondPoints] = [first, second].map(({ from, stops, to }) => [from, ...stops, to]);
+  return (
+    firstPoints.length === secondPoints.length &&
+    firstPoints.every((point, index) => getDistanceM(point, secondPoints[index]) <= PLACE_RADIUS_M) &&
+    first.stops.every(({ stayS = 0 }, index) => Math.abs(stayS - (second.stops[index].stayS ?? 0)) <= STAY_TOLERANCE_S)
+  );
 }
 
 /** A learned stop takes the name of the place that it lies at, and is omitted when the user has deleted that place. */

@@ -80,7 +80,12 @@ export const departurePatternSchema = entrySchema.extend({
   isMuted: z.boolean(),
   /** Coarse outlines of the latest trips, by which the usual path is chosen. */
   trails: z.array(z.array(latLngSchema)),
+  /** The usual path between the rounded ends. */
   usualPolyline: z.string().nullable(),
+  /** The path that was selected for a reminder. Its ends are exact, so no background request contains it. */
+  selectedPolyline: z.string().nullable().default(null),
+  /** The typical duration between the exact ends minus that between the rounded ones. */
+  roundingOffsetS: z.number().default(0),
   /** The latest real trips. `durationS` includes the stays at stops. */
   recentTrips: z.array(z.object({ departAtMs: z.number(), durationS: z.number() })).default([]),
   /** The end of the latest trip between the two places, in either direction. */

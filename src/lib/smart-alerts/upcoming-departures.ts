@@ -2,8 +2,7 @@ import type { LatLng } from '@darbak/core/geo';
 import { createPath } from '@darbak/core/path';
 import { getTravelTimeS } from '@darbak/core/speed';
 import { DAY_MS, floorToMinute, getLocalDay, HOUR_MS, MINUTE_MS, SECOND_MS } from '@darbak/core/time';
-import { orderBy, partition, range, sortBy } from 'es-toolkit';
-import type { TripTiming } from '../route/trip-draft';
+import { orderBy, partition, range, sortBy, uniqWith } from 'es-toolkit';
 import {
   fitCorrection,
   listDurationRatios,
@@ -11,8 +10,8 @@ import {
   type Correction,
   type PredictedDuration,
 } from './correction';
-import { findEstimate, type Estimate } from './estimates';
-import { isReminder, isUserScheduled, listSmartAlertTrips, type SmartAlertTrip } from './patterns';
+import { findEstimate, getModelDurationS, type Estimate } from './estimates';
+import { hasSameItinerary, isReminder, isUserScheduled, listSmartAlertTrips, type SmartAlertTrip } from './patterns';
 import { getPauseReason } from './pauses';
 import { isNearPlace } from './places';
 import { getScheduledTimeMs, isScheduledOn } from './schedule';
@@ -52,7 +51,9 @@ const MAX_PENDING_ALERTS = 60;
 /** A user who is elsewhere this close to a departure has left already. Coming back schedules the alert again. */
 const PRESENCE_LEAD_MS = 4 * HOUR_MS;
 const DUPLICATE_WINDOW_MS = 30 * MINUTE_MS;
-const STRAIGHT_LINE_SPEED_KMH = 25;
+/** Speeds along the straight line. A trip's length beyond `MAX_STREET_LENGTH_M` is taken to be on a highway. */
+const GUESSED_SPEEDS_KMH = { street: 25, highway: 60 };
+const MAX_STREET_LENGTH_M = 15_000;
 
 function listScheduledDays(pattern: DeparturePattern, nowMs: number): number[] {
   const endMs = nowMs + (isUserScheduled(pattern) ? USER_HORIZON_DAYS : LEARNED_HORIZON_DAYS) * DAY_MS;
@@ -63,14 +64,17 @@ function listScheduledDays(pattern: DeparturePattern, nowMs: number): number[] {
 }
 
 function guessDurationS({ from, stops, to }: SmartAlertTrip): number {
-  return getTravelTimeS(createPath([from, ...stops, to]).lengthM, STRAIGHT_LINE_SPEED_KMH);
+  const { lengthM } = createPath([from, ...stops, to]);
+  const streetLengthM = Math.min(lengthM, MAX_STREET_LENGTH_M);
+  const { street, highway } = GUESSED_SPEEDS_KMH;
+  return getTravelTimeS(streetLengthM, street) + getTravelTimeS(lengthM - streetLengthM, highway);
 }
 
 function planDeparture(trip: CorrectedTrip, localDay: number, estimates: Estimate[]): UpcomingDeparture {
   const { pattern } = trip;
   const scheduledAtMs = getScheduledTimeMs(pattern, localDay);
   const estimate = findEstimate(estimates, pattern.id, scheduledAtMs);
-  const duration = predictDuration(estimate?.durationS ?? guessDurationS(trip), trip);
+  const duration = predictDuration(estimate ? getModelDurationS(estimate, pattern) : guessDurationS(trip), trip);
   const arriveByMs = pattern.timeKind === 'arrive' ? scheduledAtMs : null;
   const departAtMs = arriveByMs === null ? scheduledAtMs : floorToMinute(arriveByMs - duration.maxS * SECOND_MS);
   const times = { scheduledAtMs, arriveByMs, departAtMs, alertAtMs: departAtMs - ALERT_LEAD_MS };
@@ -82,9 +86,18 @@ function hasLeft({ pattern, from, departAtMs }: UpcomingDeparture, position: Lat
   return departAtMs - nowMs <= PRESENCE_LEAD_MS && !isNearPlace(from, position);
 }
 
-/** Removes each learned departure that coincides with one that the user scheduled or with a more frequent one. */
+function isRepeatedEntry(first: UpcomingDeparture, second: UpcomingDeparture): boolean {
+  const hasSameTime = first.scheduledAtMs === second.scheduledAtMs && first.arriveByMs === second.arriveByMs;
+  return hasSameTime && hasSameItinerary(first, second);
+}
+
+/**
+ * Removes each departure that the user entered twice, and each learned one that coincides with one that the user
+ * scheduled or with a more frequent one.
+ */
 function removeDuplicates(departures: UpcomingDeparture[]): UpcomingDeparture[] {
-  const [kept, learned] = partition(departures, ({ pattern }) => isUserScheduled(pattern));
+  const [userScheduled, learned] = partition(departures, ({ pattern }) => isUserScheduled(pattern));
+  const kept = uniqWith(userScheduled, isRepeatedEntry);
   for (const departure of orderBy(learned, [({ pattern }) => pattern.samples], ['desc'])) {
     const isSameDeparture = ({ from, departAtMs }: UpcomingDeparture): boolean =>
       Math.abs(departAtMs - departure.departAtMs) <= DUPLICATE_WINDOW_MS && isNearPlace(from, departure.from);
@@ -109,13 +122,4 @@ export function listUpcomingDepartures(state: SmartAlertState, nowMs: number): U
     .flatMap((trip) => listScheduledDays(trip.pattern, nowMs).map((day) => planDeparture(trip, day, estimates)))
     .filter((departure) => !hasLeft(departure, position, nowMs));
   return sortBy(removeDuplicates(departures), ['departAtMs']).slice(0, MAX_PENDING_ALERTS);
-}
-
-/** Returns the time of a reminder, or of today's trip, for Route Preview. Undefined means leaving now. */
-export function getTripTiming(pattern: DeparturePattern, nowMs: number): TripTiming | undefined {
-  const { timeKind, reminderDay } = pattern;
-  const localDay = reminderDay ?? getLocalDay(nowMs);
-  const timeMs = getScheduledTimeMs(pattern, localDay);
-  const isAhead = timeMs > nowMs + (timeKind === 'depart' ? ALERT_LEAD_MS : 0);
-  return isAhead && isScheduledOn(pattern, localDay) ? { timeKind, timeMs } : undefined;
 }

@@ -1,8 +1,10 @@
-import { getDistanceM } from '@darbak/core/geo';
+import { getDistanceM, movePoint } from '@darbak/core/geo';
+import { createPinnedPlace } from '@darbak/core/places';
 import { getMinuteOfDay, getTimeMs, MINUTE_MS, SECOND_MS, WORKDAYS } from '@darbak/core/time';
 import { createSchedule } from '@/lib/smart-alerts/schedule';
 import { Random } from '@dev/random';
 import { HOME, listWorkdays, WORK } from '@dev/simulators/commute';
+import { planCommute } from '@test/support/fixtures';
 import {
   addTrip,
   installWithLearning,
@@ -112,5 +114,25 @@ describe("a commuter whose trips take 1.5 times the model's time", () => {
 
   it('is shown a range', () => {
     expect(getNextAlert().body).toMatch(/المدة من \d+ إلى \d+ دقيقة/);
+  });
+});
+
+describe('a trip as long as from Jeddah to Mecca', () => {
+  beforeEach(() => {
+    services = installWithLearning();
+    const schedule = { ...createSchedule([1], ARRIVAL_MINUTE), timeKind: 'arrive' as const };
+    addTrip(services, schedule, createPinnedPlace(movePoint(HOME, 180, 75_000)));
+  });
+
+  it('assumes a highway without an estimate', async () => {
+    services.device.setOnline(false);
+    await services.background.wakeApp();
+    expect(getNextAlert().title).toMatch(/^اخرج قبل 6:0\d ص/);
+  });
+
+  it('repeats its request in the same wake when the first estimate moves the departure', async () => {
+    services.api.handlers.route = () => ({ routes: [{ ...planCommute(), durationS: 2870 }], preferredIndex: 0 });
+    await services.background.wakeApp();
+    expect(Date.parse(services.api.listRequests('route').at(-1).departAt)).toBe(getTimeMs(SUNDAY + 1, 7 * 60));
   });
 });

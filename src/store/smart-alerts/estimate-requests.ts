@@ -1,4 +1,4 @@
-import { routeEndpoint } from '@darbak/core/api/route';
+import { routeEndpoint, type Route } from '@darbak/core/api/route';
 import { DAY_MS } from '@darbak/core/time';
 import {
   createEstimate,
@@ -8,6 +8,7 @@ import {
   selectUsualRoute,
   type Estimate,
 } from '@/lib/smart-alerts/estimates';
+import { isReminder } from '@/lib/smart-alerts/patterns';
 import type { UpcomingDeparture } from '@/lib/smart-alerts/upcoming-departures';
 import type { Services } from '@/services/services';
 import { updatePattern, useScheduledAlerts } from './use-smart-alerts';
@@ -33,6 +34,12 @@ async function fetchUsualPolyline({ api, clock }: Services, departure: UpcomingD
   return selectUsualRoute(response, pattern).polyline;
 }
 
+/** A reminder's first estimate is that of Route Preview, so the first rounded `route` shows what rounding changes. */
+function calibrateNewReminder({ pattern, estimate }: UpcomingDeparture, route: Route): void {
+  if (!isReminder(pattern) || pattern.usualPolyline !== null || !estimate?.comparison) return;
+  updatePattern(pattern.id, { roundingOffsetS: estimate.comparison.usualDurationS - route.usualDurationS });
+}
+
 export async function fetchEstimate(services: Services, departure: UpcomingDeparture): Promise<void> {
   const { api, clock } = services;
   const usualPolyline = departure.pattern.usualPolyline ?? (await fetchUsualPolyline(services, departure));
@@ -41,6 +48,7 @@ export async function fetchEstimate(services: Services, departure: UpcomingDepar
   const response = await api.call(routeEndpoint, createEstimateRequest({ ...departure, pattern }, departAtMs));
 
   const usual = selectUsualRoute(response, pattern);
+  calibrateNewReminder(departure, usual);
   if (usual.polyline !== departure.pattern.usualPolyline) updatePattern(pattern.id, { usualPolyline: usual.polyline });
   const times = { scheduledAtMs: departure.scheduledAtMs, departAtMs, fetchedAtMs: clock.getNowMs() };
   saveEstimate(createEstimate({ ...times, patternId: pattern.id }, response.routes, usual));

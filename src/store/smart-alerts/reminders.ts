@@ -7,9 +7,15 @@ import { floorToMinute, getLocalDay, getMinuteOfDay, getTimeMs, getWeekday } fro
 import { isEqual } from 'es-toolkit';
 import { createEstimate } from '@/lib/smart-alerts/estimates';
 import { createManualPattern, createPickedPlace } from '@/lib/smart-alerts/manual-trip';
-import { listSmartAlertTrips } from '@/lib/smart-alerts/patterns';
+import { hasSameItinerary, listSmartAlertTrips, type SmartAlertTrip } from '@/lib/smart-alerts/patterns';
 import { createSchedule } from '@/lib/smart-alerts/schedule';
-import type { DeparturePattern, LearnedPlace, SmartAlertHistory, TimeKind } from '@/lib/smart-alerts/smart-alert-types';
+import type {
+  DeparturePattern,
+  LearnedPlace,
+  SmartAlertHistory,
+  TimeKind,
+  TripStop,
+} from '@/lib/smart-alerts/smart-alert-types';
 import { extendTrail } from '@/lib/smart-alerts/visit-tracker';
 import type { Services } from '@/services/services';
 import { requestNotifications } from '../device/use-device';
@@ -18,36 +24,47 @@ import { syncSmartAlerts } from './smart-alert-sync';
 import { updatePattern, useSmartAlerts } from './use-smart-alerts';
 
 interface ReminderKey {
+  origin: Place;
+  stops: (Place & { stayS?: number })[];
   destination: Place;
   timeKind: TimeKind;
   timeMs: number;
 }
 
 interface PlannedTrip extends ReminderKey {
-  origin: Place;
-  stops: (Place & { stayS?: number })[];
   /** The route that the user selected. */
   route: Route;
 }
 
-function findReminderId(
+function toTripStops(stops: ReminderKey['stops']): TripStop[] {
+  return stops.map((stop) => ({ ...getRoutingPoint(stop), name: stop.name, stayS: stop.stayS ?? 0 }));
+}
+
+/** Returns the reminder for this destination and time, whatever its origin and stops. */
+function findReminder(
   history: SmartAlertHistory,
   { destination, timeKind, timeMs }: ReminderKey,
-): string | undefined {
+): SmartAlertTrip | undefined {
   return listSmartAlertTrips(history).find(
     ({ pattern, to }) =>
       pattern.reminderDay !== null &&
       pattern.timeKind === timeKind &&
       getTimeMs(pattern.reminderDay, pattern.minuteOfDay) === floorToMinute(timeMs) &&
       isEqual(toLatLng(to), getRoutingPoint(destination)),
-  )?.pattern.id;
+  );
+}
+
+function findReminderId(history: SmartAlertHistory, key: ReminderKey): string | undefined {
+  const reminder = findReminder(history, key);
+  if (!reminder) return undefined;
+  const itinerary = { from: getRoutingPoint(key.origin), stops: toTripStops(key.stops), to: reminder.to };
+  return hasSameItinerary(reminder, itinerary) ? reminder.pattern.id : undefined;
 }
 
 export function useReminderId(key: ReminderKey): string | undefined {
   return useSmartAlerts((history) => findReminderId(history, key));
 }
 
-/** The selected path has exact ends, so it is stored as a trail, which no background request contains. */
 function createReminder(
   id: string,
   ends: LearnedPlace[],
@@ -58,13 +75,16 @@ function createReminder(
   return {
     ...createManualPattern(id, ends, schedule),
     reminderDay,
-    stops: stops.map((stop) => ({ ...getRoutingPoint(stop), name: stop.name, stayS: stop.stayS ?? 0 })),
+    stops: toTripStops(stops),
+    selectedPolyline: route.polyline,
     trails: [decodePolyline(route.polyline).reduce(extendTrail, [])],
   };
 }
 
 function saveReminder({ clock, device }: Services, trip: PlannedTrip): string {
   const { origin, destination, timeMs, route } = trip;
+  const replaced = findReminder(useSmartAlerts.getState(), trip);
+  if (replaced) cancelReminder(replaced.pattern.id);
   const ends = [origin, destination].map((place) => createPickedPlace(device.createId(), place));
   const reminder = createReminder(device.createId(), ends, trip);
   const times = { scheduledAtMs: timeMs, departAtMs: Date.parse(route.departAt), fetchedAtMs: clock.getNowMs() };
@@ -76,7 +96,10 @@ function saveReminder({ clock, device }: Services, trip: PlannedTrip): string {
   return reminder.id;
 }
 
-/** Sets a one-off alert for `trip`, unless it has one, and returns the reminder's id. */
+/**
+ * Sets a one-off alert for `trip`, unless it has one, and returns the reminder's id. It replaces a reminder that differs
+ * only in its origin or stops.
+ */
 export async function addReminder(services: Services, trip: PlannedTrip): Promise<string> {
   const id = findReminderId(useSmartAlerts.getState(), trip) ?? saveReminder(services, trip);
   await requestNotifications(services);

@@ -1,5 +1,6 @@
 import { difference } from 'es-toolkit';
 import { needsEstimate } from '@/lib/smart-alerts/alert-updates';
+import { TIME_STEP_MS } from '@/lib/smart-alerts/estimates';
 import { isReminder } from '@/lib/smart-alerts/patterns';
 import { listUpcomingDepartures, type UpcomingDeparture } from '@/lib/smart-alerts/upcoming-departures';
 import { isTransientError } from '@/services/api-client';
@@ -19,24 +20,29 @@ function listDueDepartures({ clock }: Services): UpcomingDeparture[] {
   return listUpcomingDepartures(state, clock.getNowMs());
 }
 
+/** An estimate can move a departure that has an arrival time into other traffic, which takes another request. */
+function getRequestKey({ id, departAtMs }: UpcomingDeparture): string {
+  return `${id}/${Math.round(departAtMs / TIME_STEP_MS)}`;
+}
+
 /**
  * Updates the estimates and the notifications from the patterns. It schedules before each request, because the system
  * can suspend a background task at any time. Only an alert that would show at once waits for its estimate.
  */
 export const syncSmartAlerts = serializeCalls(async (services: Services): Promise<void> => {
   removeExpiredEntries(services);
-  const requestedIds = new Set<string>();
+  const requestedKeys = new Set<string>();
   for (;;) {
     const nowMs = services.clock.getNowMs();
     const departures = listDueDepartures(services);
     const outdated = departures.filter(
-      (departure) => !requestedIds.has(departure.id) && needsEstimate(departure, nowMs),
+      (departure) => !requestedKeys.has(getRequestKey(departure)) && needsEstimate(departure, nowMs),
     );
     const deferred = outdated.filter(({ alertAtMs }) => alertAtMs <= nowMs);
     await scheduleAlerts(services, departures, difference(departures, deferred));
     if (outdated.length === 0) return;
 
-    requestedIds.add(outdated[0].id);
+    requestedKeys.add(getRequestKey(outdated[0]));
     try {
       await fetchEstimate(services, outdated[0]);
     } catch (error) {

@@ -124,3 +124,17 @@ it('asks the user to open the app in the last scheduled alert only', async () =>
   const alerts = services.notifications.listPending();
   expect(alerts.filter(({ body }) => body.includes('آخر تنبيه مجدول'))).toEqual(alerts.slice(-1));
 });
+
+it('sends one alert a day for a trip that was added twice', async () => {
+  addTrip(services, AT_SEVEN);
+  addTrip(services, AT_SEVEN);
+  expect(await listMorningAlerts()).toHaveLength(5);
+});
+
+it('alerts again when an arrival time becomes the departure time after its alert', async () => {
+  addTrip(services, { ...createSchedule([0], 9 * 60), timeKind: 'arrive' });
+  await services.background.wakeApp();
+  await wakeAppAt(services, getTimeMs(SUNDAY, 8 * 60 + 30));
+  reschedulePattern(services, listMorningTrips()[0].pattern, createSchedule([0], 9 * 60));
+  expect(await listMorningAlerts()).toMatchObject([{ fireAtMs: getTimeMs(SUNDAY, 8 * 60 + 45) }]);
+});

@@ -9,6 +9,7 @@ import { useServices } from '@/hooks/use-services';
 import type { PreviewedTrip } from '@/lib/route/previewed-trip';
 import type { TripTiming } from '@/lib/route/trip-draft';
 import { isAtPlace } from '@/lib/route/trip-ends';
+import { isReminder } from '@/lib/smart-alerts/patterns';
 import { ALERT_LEAD_MS } from '@/lib/smart-alerts/upcoming-departures';
 import { requestLocation, useDevice } from '@/store/device/use-device';
 import { planFromPosition } from '@/store/route/use-trip-draft';
@@ -70,7 +71,7 @@ function ReminderActions({ trip, timing, isStale, children }: ActionsProps & { t
     trip.origin.isCurrentPosition ? createPinnedPlace(trip.origin.place) : trip.origin.place,
   );
   const stops = trip.stops.map(({ place, stayMinutes }) => ({ ...place, stayS: stayMinutes * 60 }));
-  const reminderId = useReminderId({ destination, ...timing });
+  const reminderId = useReminderId({ origin, stops, destination, ...timing });
   const canNotify = useDevice((state) => state.notificationPermission === 'granted');
   const { mutate } = useMutation({
     mutationFn: () => addReminder(services, { origin, destination, stops, route, ...timing }),
@@ -102,11 +103,13 @@ function ReminderActions({ trip, timing, isStale, children }: ActionsProps & { t
   );
 }
 
-/** A reminder replaces Start while the departure is further away than the reminder's lead. */
-export function RouteActions({ preview: { draft, plan, trip, nowMs } }: { preview: FoundPreview }): ReactNode {
+/** A reminder replaces Start while the departure is over `ALERT_LEAD_MS` away, unless it is a regular trip's. */
+export function RouteActions({ preview }: { preview: FoundPreview }): ReactNode {
+  const { draft, plan, trip, nowMs, departure } = preview;
+  const hasRegularAlert = departure !== undefined && !isReminder(departure.pattern);
   // The key closes its sheet when a notification replaces the previewed trip.
   const saveButton = <SaveRouteButton key={trip.destination.providerId} {...trip} />;
-  return draft.timing && trip.departAtMs - nowMs > ALERT_LEAD_MS ? (
+  return draft.timing && !hasRegularAlert && trip.departAtMs - nowMs > ALERT_LEAD_MS ? (
     <ReminderActions trip={trip} timing={draft.timing} isStale={plan.isRetiming}>
       {saveButton}
     </ReminderActions>

@@ -11,6 +11,7 @@ import { getTotalStayS } from '@/lib/route/trip-times';
 import { chooseRoute } from '@/store/route/use-trip-draft';
 import { AdhanNotice } from '../prayer/adhan-notice';
 import { HolyMosqueNotice } from '../prayer/holy-mosque-notice';
+import { PersonalRangeNotice } from '../smart-alerts/personal-range-notice';
 import { Construction, Footprints, Gauge, RouteOff, Signpost, SquareParking, WifiOff, Zap } from '../ui/icons';
 import { ArrivalNotice } from './arrival-notice';
 import { NoticeLine } from './notice-line';
@@ -35,6 +36,7 @@ export function RouteNotices({ preview }: { preview: FoundPreview }): ReactNode 
       <HolyMosqueNotice preview={preview} />
       <StopNotices preview={preview} />
       {!plan.isRetiming && <ArrivalNotice trip={trip} />}
+      {!plan.isRetiming && <PersonalRangeNotice preview={preview} />}
       {savingS >= MIN_NOTED_SAVING_S && (
         <NoticeLine
           icon={Zap}

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 import type { NotificationTarget } from '@/lib/notification-target';
 import { listSmartAlertTrips } from '@/lib/smart-alerts/patterns';
-import { getTripTiming } from '@/lib/smart-alerts/upcoming-departures';
+import { getTripTiming } from '@/lib/smart-alerts/trip-preview';
 import type { Services } from '@/services/services';
 import { useFavourites } from '@/store/favourites/use-favourites';
 import { getActiveTrip } from '@/store/navigation/use-navigation';

@@ -6,6 +6,8 @@ import { createStop, type PlannedStop } from '@/lib/route/planned-stop';
 import type { TripDraft, TripTiming } from '@/lib/route/trip-draft';
 import { createRound } from '@/lib/route/waypoints';
 import type { SmartAlertTrip } from '@/lib/smart-alerts/patterns';
+import { getDepartureTiming, getPreviewPolyline } from '@/lib/smart-alerts/trip-preview';
+import type { UpcomingDeparture } from '@/lib/smart-alerts/upcoming-departures';
 import { setTripDraft, syncSavedRound } from '@/store/route/use-trip-draft';
 
 export function openRoutePreview(draft: TripDraft): void {
@@ -37,7 +39,12 @@ export function openSmartAlertTrip(trip: SmartAlertTrip, selectsRecommended: boo
   openRoutePreview({
     ...createRegularTripDraft(trip),
     timing,
-    preferredPolyline: trip.pattern.usualPolyline ?? undefined,
+    preferredPolyline: getPreviewPolyline(trip.pattern, selectsRecommended),
     selectsRecommended,
   });
+}
+
+export function openDeparture(departure: UpcomingDeparture, nowMs: number): void {
+  const timing = departure.scheduledAtMs > nowMs ? getDepartureTiming(departure) : undefined;
+  openSmartAlertTrip(departure, Boolean(departure.estimate?.alternative), timing);
 }

@@ -8,10 +8,12 @@ import { getTripTimes } from '@/lib/route/trip-times';
 import { listWaypoints, toWaypointFields, type Waypoint } from '@/lib/route/waypoints';
 import { fitCorrection, listDurationRatios, type Correction } from '@/lib/smart-alerts/correction';
 import { listSmartAlertTrips } from '@/lib/smart-alerts/patterns';
+import type { UpcomingDeparture } from '@/lib/smart-alerts/upcoming-departures';
 import { useTripDraft } from '@/store/route/use-trip-draft';
 import { getAddressQuery } from '@/store/search/address-query';
 import { useScheduledAlerts, useSmartAlerts } from '@/store/smart-alerts/use-smart-alerts';
 import { useServerNowMs } from '../device/use-now';
+import { usePreviewedDeparture } from '../smart-alerts/use-previewed-departure';
 import { useServices } from '../use-services';
 import { useRoutePlan, useTripOrigin, type FoundPlan, type PendingPlan } from './use-route-plan';
 
@@ -24,6 +26,8 @@ interface PreviewBase {
   /** The index in `waypoints` of the end of each leg. It skips those that have a problem. */
   waypointIndexes: number[];
   nowMs: number;
+  /** The regular trip or reminder that `draft` equals. */
+  departure: UpcomingDeparture | undefined;
 }
 
 export interface FoundPreview extends PreviewBase {
@@ -67,9 +71,10 @@ export function useRoutePreview(draft: TripDraft): RoutePreview {
   const chosenPolyline = useTripDraft((state) => state.chosenPolyline);
   const correction = useDriverCorrection();
   const nowMs = useServerNowMs();
+  const departure = usePreviewedDeparture(draft, plan, nowMs);
   const problems = plan.status === 'found' ? plan.problems : {};
   const waypointIndexes = range(waypoints.length).filter((index) => !problems[index]);
-  const base = { draft, origin, waypoints, problems, waypointIndexes, nowMs };
+  const base = { draft, origin, waypoints, problems, waypointIndexes, nowMs, departure };
   if (plan.status !== 'found') return { ...base, plan, trip: null };
 
   const chosenRoute = findChosenRoute(plan, chosenPolyline);
@@ -78,7 +83,7 @@ export function useRoutePreview(draft: TripDraft): RoutePreview {
     route,
     origin,
     ...toWaypointFields(waypointIndexes.map((index) => waypoints[index])),
-    ...getTripTimes(route, draft.timing, nowMs, correction),
+    ...getTripTimes(route, draft.timing, nowMs, departure?.correction ?? correction),
   };
   return { ...base, plan, trip, waypointIndexes, isChoiceLost: chosenPolyline !== null && !chosenRoute };
 }

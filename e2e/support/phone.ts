@@ -89,7 +89,10 @@ export class Phone {
       const { car, getActiveTrip } = window.preview!;
       const { guidance, state } = getActiveTrip()!;
       const hasArrived = () => ['atStop', 'arrived'].includes(getActiveTrip()!.state.status);
-      for (let { offsetM } = state; offsetM < guidance.path.lengthM - valueM && !hasArrived(); offsetM += 20) {
+      const endM = guidance.path.lengthM - valueM;
+      let { offsetM } = state;
+      while (offsetM < endM && !hasArrived()) {
+        offsetM = Math.min(endM, offsetM + 20);
         car.moveAlongRoute(offsetM, 0);
       }
       car.stopDriving();

@@ -12,6 +12,7 @@ import { HOME, WORK } from '@dev/simulators/commute';
 import { learnCommute, MORNING_MS } from '@test/support/commute';
 import { planCommute } from '@test/support/fixtures';
 import { advanceTime, installAsGuest, pressControl, renderApp } from '@test/support/render-app';
+import { setOnline } from '@test/support/search-screen';
 import { addTrip, measureJam, planUsualRoute, SUNDAY } from '@test/support/smart-alerts';
 import { grantPermissions, type TestServices } from '@test/support/test-services';
 
@@ -107,6 +108,14 @@ describe('the Smart Alerts screen', () => {
     await renderApp(services, '/smart-alerts');
     await pressControl(/البديل عبر/);
     expect(requireDraft().selectsRecommended).toBe(true);
+  });
+
+  it('shows the duration as soon as the connection returns', async () => {
+    services.device.setOnline(false);
+    addTrip(services, SCHEDULE);
+    await renderApp(services, '/smart-alerts');
+    await setOnline(services, true);
+    expect(screen.getByText(/كالمعتاد/)).toBeOnTheScreen();
   });
 
   describe('ten minutes after a departure time', () => {

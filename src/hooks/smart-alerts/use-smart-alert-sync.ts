@@ -11,6 +11,7 @@ import { useServices } from '../use-services';
 export function useSmartAlertSync(): void {
   const services = useServices();
   const isForeground = useDevice((state) => state.isForeground);
+  const isOnline = useDevice((state) => state.isOnline);
   const locationAccess = useDevice((state) => state.locationAccess);
   const notificationPermission = useDevice((state) => state.notificationPermission);
   const isLearning = usePreferences((state) => state.smartAlerts);
@@ -29,5 +30,5 @@ export function useSmartAlertSync(): void {
   useInterval(() => void syncSmartAlerts(services).catch(console.warn), MINUTE_MS);
   useEffect(() => {
     syncSmartAlerts(services).catch(console.warn);
-  }, [notificationPermission, notifySmartAlerts, patterns, places, services]);
+  }, [isOnline, notificationPermission, notifySmartAlerts, patterns, places, services]);
 }

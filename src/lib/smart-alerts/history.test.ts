@@ -198,3 +198,8 @@ describe('a school run from home whose drop-off is shorter than a visit', () => 
     expect(recentTrips[0].durationS / 60).toBeCloseTo(5, 0);
   });
 });
+
+it("keeps today's second shift after the trip to the first", () => {
+  const trips = [...planDays([0, 1, 2, 3], 7, 12), ...planDays([0, 1, 2], 16, 20)];
+  expect(listOutboundPatterns(learnTrips(trips))[1].weekdays).toEqual(WORKDAYS);
+});

@@ -1,5 +1,5 @@
 import type { LatLng } from '@darbak/core/geo';
-import { DAY_MS, getLocalDay } from '@darbak/core/time';
+import { DAY_MS } from '@darbak/core/time';
 import { groupBy, intersection, partition, pick } from 'es-toolkit';
 import { isLocalTrip, listDepartures, type Departure } from './departures';
 import { createPattern, isReminder, isUserScheduled, resolveTrips, type SmartAlertTrip } from './patterns';
@@ -32,7 +32,7 @@ function listRoutines(visits: Visit[], { departures, latestVisit }: Observations
     if (fromPlaceId === null || toPlaceId === null) return [];
     const endVisits = visits.filter(({ placeId }) => placeId === fromPlaceId || placeId === toPlaceId);
     const nowMs = latestVisit.arrivedAtMs;
-    const routines = findRoutines(group, (timeMs) => wasObserved(endVisits, timeMs, nowMs), getLocalDay(nowMs));
+    const routines = findRoutines(group, (timeMs) => wasObserved(endVisits, timeMs, nowMs), nowMs);
     return routines.map((routine) => ({ ...routine, fromPlaceId, toPlaceId }));
   });
 }

@@ -18,7 +18,7 @@ function findWeekdaysByHour(calendar: string, sunday = SUNDAY) {
   const routines = findRoutines(
     departures,
     (timeMs) => days[getLocalDay(timeMs) - sunday] === '.',
-    sunday + days.length - 1,
+    getTimeMs(sunday + days.length, 0) - 1,
   );
   return Object.fromEntries(routines.map(({ minuteOfDay, weekdays }) => [minuteOfDay / 60, weekdays]));
 }
@@ -56,7 +56,9 @@ it.each([
   [[1435, 1445, 1438], [1438]],
 ])('gives departures at the minutes %j the routines %j', (minutes, expected) => {
   const departures = minutes.map((minute, index) => createDeparture(SUNDAY + index, minute));
-  expect(findRoutines(departures, () => false).map(({ minuteOfDay }) => minuteOfDay)).toEqual(expected);
+  expect(findRoutines(departures, () => false, getTimeMs(SUNDAY + 7, 0)).map(({ minuteOfDay }) => minuteOfDay)).toEqual(
+    expected,
+  );
 });
 
 describe('around Ramadan, which starts on the second Monday', () => {

@@ -59,7 +59,12 @@ function listDaysOfWeeks(tripDays: number[]): number[] {
   return sundays.flatMap((sunday) => ALL_WEEKDAYS.map((weekday) => sunday + weekday));
 }
 
-function createRoutine(cluster: Departure[], allDepartures: Departure[], isObserved: ObservationCheck): Routine {
+function createRoutine(
+  cluster: Departure[],
+  allDepartures: Departure[],
+  isObserved: ObservationCheck,
+  nowMs: number,
+): Routine {
   const minuteOfDay = getMedianMinute(cluster.slice(-RECENT_DEPARTURE_COUNT));
   const getDay = (departure: Departure): number => getRoutineDay(departure, minuteOfDay);
   const keptDays = cluster.map(getDay);
@@ -67,9 +72,11 @@ function createRoutine(cluster: Departure[], allDepartures: Departure[], isObser
 
   const days = listDaysOfWeeks(tripDays).flatMap((localDay): RoutineDay | [] => {
     if (keptDays.includes(localDay)) return { localDay, outcome: 'kept' };
-    if (getPublicHoliday(localDay)) return [];
+    const timeMs = getTimeMs(localDay, minuteOfDay);
+    // A split shift makes the same trip twice a day, so an earlier trip today says nothing about a time still ahead.
+    if (timeMs > nowMs || getPublicHoliday(localDay)) return [];
     if (tripDays.includes(localDay)) return { localDay, outcome: 'moved' };
-    return isObserved(getTimeMs(localDay, minuteOfDay)) ? { localDay, outcome: 'missed' } : [];
+    return isObserved(timeMs) ? { localDay, outcome: 'missed' } : [];
   });
   const run = getCurrentRun(days);
   const weekdays = selectWeekdays(run);
@@ -77,9 +84,9 @@ function createRoutine(cluster: Departure[], allDepartures: Departure[], isObser
   return { weekdays, minuteOfDay, departures: cluster.filter((departure) => currentDays.includes(getDay(departure))) };
 }
 
-function createRoutines(departures: Departure[], isObserved: ObservationCheck): Routine[] {
+function createRoutines(departures: Departure[], isObserved: ObservationCheck, nowMs: number): Routine[] {
   return clusterByTime(departures)
-    .map((cluster) => createRoutine(cluster, departures, isObserved))
+    .map((cluster) => createRoutine(cluster, departures, isObserved, nowMs))
     .filter((routine) => routine.departures.length >= MIN_DEPARTURE_COUNT);
 }
 
@@ -96,16 +103,17 @@ function hasSameTime(first: Routine, second: Routine): boolean {
 }
 
 /**
- * Finds the routines that are current on `localDay` in the `departures` from one place to another, which are oldest
+ * Finds the routines that are current at `nowMs` in the `departures` from one place to another, which are oldest
  * first. After Ramadan, a routine that was kept only in Ramadan is replaced by the one that preceded it.
  */
-export function findRoutines(departures: Departure[], isObserved: ObservationCheck, localDay: number): Routine[] {
-  const routines = createRoutines(departures, isObserved);
+export function findRoutines(departures: Departure[], isObserved: ObservationCheck, nowMs: number): Routine[] {
+  const routines = createRoutines(departures, isObserved, nowMs);
   const ramadanRoutines = routines.filter((routine) => routine.departures.every(isInRamadan));
-  if (isRamadan(localDay) || ramadanRoutines.length === 0) return routines;
+  if (isRamadan(getLocalDay(nowMs)) || ramadanRoutines.length === 0) return routines;
 
   const otherDepartures = departures.filter((departure) => !isInRamadan(departure));
-  const resumed = createRoutines(otherDepartures, (timeMs) => !isRamadan(getLocalDay(timeMs)) && isObserved(timeMs))
+  const isObservedOutsideRamadan: ObservationCheck = (timeMs) => !isRamadan(getLocalDay(timeMs)) && isObserved(timeMs);
+  const resumed = createRoutines(otherDepartures, isObservedOutsideRamadan, nowMs)
     .filter((routine) => ramadanRoutines.some((other) => sharesWeekday(routine, other)))
     .filter((routine) => !routines.some((other) => hasSameTime(routine, other)));
   const ended = ramadanRoutines.filter((routine) => resumed.some((other) => sharesWeekday(routine, other)));

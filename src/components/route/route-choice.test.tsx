@@ -30,6 +30,28 @@ it('starts on the chosen alternative after the car has moved', async () => {
   expect(Math.max(...points.map((point) => projectOntoPath(chosenPath, point).distanceM))).toBeLessThan(30);
 });
 
+describe('a lost reply after the car has moved', () => {
+  beforeEach(async () => {
+    await renderPreview(services);
+    services.api.isServerUp = false;
+    await movePhone(services, getPointAt(getDrawnPath(), 300));
+  });
+
+  it('marks the route as outdated', () => {
+    expect(screen.getByText('بيانات غير محدّثة')).toBeOnTheScreen();
+  });
+
+  it('leaves Start usable', async () => {
+    await pressControl('ابدأ');
+    expect(screen).toHavePathname('/navigation');
+  });
+
+  it('shows the failure once the ends change', async () => {
+    await pressControl(SWAP_BUTTON);
+    expect(screen.getByText(/^تعذّر إيجاد المسار/)).toBeOnTheScreen();
+  });
+});
+
 it('says so when the chosen alternative no longer fits the roads', async () => {
   await renderPreview(services);
   await pressFeature('alternatives');

@@ -5,6 +5,7 @@ import { MINUTE_MS } from '@darbak/core/time';
 import { useQuery } from '@tanstack/react-query';
 import { compact, isEqual } from 'es-toolkit';
 import { useIsFocused } from 'expo-router';
+import { useState } from 'react';
 import { t } from '@/i18n';
 import { getTravelHeadingDeg } from '@/lib/location-fix';
 import { toRequestStop } from '@/lib/route/planned-stop';
@@ -69,24 +70,31 @@ export function useRoutePlan(draft: TripDraft, origin: TripOrigin): RoutePlan {
   const points = { waypoints: listWaypoints(draft).map(toRequestStop), endsAtStop: draft.finalStop !== undefined };
   const query = { ...points, origin: getRoutingPoint(place), headingDeg, speedMps, timing, preferredPolyline };
   const tripKey = [isCurrentPosition || query.origin, points, preferredPolyline];
-  const { data, error, isFetching, refetch } = useQuery({
+  const {
+    data: fetched,
+    error,
+    isFetching,
+    refetch,
+  } = useQuery({
     queryKey: ['route', tripKey, query],
-    queryFn: async ({ signal }) => ({ plan: await planTrip(api, query, signal), timing }),
-    // The routes stay on screen while the car moves or the time changes, but never once the places have changed.
-    placeholderData: (previous, previousQuery) => (isEqual(previousQuery?.queryKey[1], tripKey) ? previous : undefined),
+    queryFn: async ({ signal }) => ({ plan: await planTrip(api, query, signal), timing, tripKey }),
     enabled: isFocused && !destinationCity,
     staleTime: MINUTE_MS,
     refetchInterval: MINUTE_MS,
     gcTime: 0,
   });
+  // The routes stay on screen while the car moves or the time changes, but never once the places have changed.
+  // `placeholderData` cannot hold them, because a failed request discards it.
+  const [latest, setLatest] = useState(fetched);
+  if (fetched && fetched !== latest) setLatest(fetched);
+  const refusal = TRIP_ERRORS.find((code) => error !== null && code === getErrorCode(error));
+  const data = fetched ?? (!refusal && isEqual(latest?.tripKey, tripKey) ? latest : undefined);
 
   if (destinationCity) return { status: 'unconnected', originCity: findCity(place), destinationCity };
   const isRetiming = !isEqual(data?.timing, timing);
-  if (data && (isOnline || !isRetiming)) {
-    return { status: 'found', ...data.plan, isOutdated: !isOnline || error !== null, isRetiming };
-  }
+  const isOutdated = !isOnline || error !== null;
+  if (data && !(isOutdated && isRetiming)) return { status: 'found', ...data.plan, isOutdated, isRetiming };
   if (!isOnline) return { status: 'offline' };
   if (!error || isFetching) return { status: 'loading' };
-  const reason = TRIP_ERRORS.find((code) => code === getErrorCode(error)) ?? 'unreachable';
-  return { status: 'failed', reason, retryRequest: () => void refetch() };
+  return { status: 'failed', reason: refusal ?? 'unreachable', retryRequest: () => void refetch() };
 }

@@ -7,7 +7,15 @@ import { createDeliveries } from '@test/support/deliveries';
 import { installApp, restartApp, type TestServices } from '@test/support/test-services';
 import { useToast } from '../ui/use-toast';
 import { applyBestOrder, undoBestOrder } from './best-order';
-import { addPastedStops, addStop, moveWaypoint, openNextRound, removeWaypoint, updateStop } from './stop-actions';
+import {
+  addPastedStops,
+  addStop,
+  addStopOnRoute,
+  moveWaypoint,
+  openNextRound,
+  removeWaypoint,
+  updateStop,
+} from './stop-actions';
 import { useSavedRounds } from './use-saved-rounds';
 import { endTripAt, requireDraft, setTripDraft, swapTripEnds, syncSavedRound } from './use-trip-draft';
 
@@ -27,6 +35,19 @@ function listNames(trip = requireDraft()) {
 function openRound(stopCount: number) {
   setTripDraft(syncSavedRound(createRound(createDeliveries(stopCount))));
 }
+
+describe('addStopOnRoute', () => {
+  it('creates no saved round', () => {
+    addStopOnRoute(createStop(START), 0);
+    expect(useSavedRounds.getState().rounds).toEqual([]);
+  });
+
+  it('updates an existing saved round', () => {
+    openRound(2);
+    addStopOnRoute(createStop(START), 0);
+    expect(useSavedRounds.getState().rounds.map(listNames)).toEqual([['start', 'طلب 1', 'طلب 2']]);
+  });
+});
 
 describe('a trip with an ordinary destination', () => {
   beforeEach(() => createDeliveries(2).forEach(addStop));

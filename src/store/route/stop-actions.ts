@@ -19,9 +19,12 @@ export function addStop(stop: PlannedStop): void {
   if (checkStopLimit()) replanTrip(insertStops(requireDraft(), [stop]));
 }
 
-/** Adds a stop that lies along the selected route, before the waypoint at `waypointIndex`. */
+/**
+ * Adds a stop that lies along the selected route, before the waypoint at `waypointIndex`. It creates no saved round,
+ * which would evict an older one.
+ */
 export function addStopOnRoute(stop: PlannedStop, waypointIndex: number): void {
-  if (checkStopLimit()) amendTrip(insertStops(requireDraft(), [stop], waypointIndex));
+  if (checkStopLimit()) amendTrip(insertStops(requireDraft(), [stop], waypointIndex), { createsRound: false });
 }
 
 export function addPastedStops(stops: PlannedStop[], unreadLines: UnreadLine[]): void {

@@ -43,8 +43,10 @@ export function syncSavedRound(draft: TripDraft): TripDraft {
 }
 
 /** For an edit after which the known path and the chosen route still apply. */
-export function amendTrip(changes: Partial<TripDraft>): void {
-  useTripDraft.setState({ draft: syncSavedRound({ ...requireDraft(), ...changes }), reordering: null });
+export function amendTrip(changes: Partial<TripDraft>, { createsRound = true } = {}): void {
+  const draft = { ...requireDraft(), ...changes };
+  const isSaved = createsRound || draft.roundId !== undefined;
+  useTripDraft.setState({ draft: isSaved ? syncSavedRound(draft) : draft, reordering: null });
 }
 
 /** For an edit that makes it another trip, to which neither the known path nor the chosen route belongs. */

@@ -136,6 +136,14 @@ describe('the best order', () => {
     expect(screen.getByText(/^الترتيب الجديد يوفّر \d+/)).toBeOnTheScreen();
   });
 
+  it('says that the saving counts a return that it added', async () => {
+    const { getStopOrder } = services.api.handlers;
+    services.api.handlers.getStopOrder = (request) => ({ ...getStopOrder(request)!, durationS: 0 });
+    await pressControl(/^بالعودة إلى البداية/);
+    await advanceTime();
+    expect(screen.getByText(/يوفّر .* مع احتساب العودة/)).toBeOnTheScreen();
+  });
+
   it('reports a lost reply', async () => {
     services.api.isServerUp = false;
     await pressControl(/^عند أي محطة/);

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FoundPreview } from '@/hooks/route/use-route-preview';
 import { joinStopNames } from '@/lib/route/planned-stop';
+import { listWaypoints } from '@/lib/route/waypoints';
 import { undoBestOrder } from '@/store/route/best-order';
 import { openNextRound } from '@/store/route/stop-actions';
 import { useTripDraft } from '@/store/route/use-trip-draft';
@@ -12,17 +13,21 @@ import { NoticeLine } from './notice-line';
 
 export function StopNotices({ preview: { draft, plan, waypoints } }: { preview: FoundPreview }): ReactNode {
   const { t } = useTranslation();
-  const savingS = useTripDraft(({ reordering }) => reordering?.savingS);
+  const reordering = useTripDraft((state) => state.reordering);
+  // The total on screen then changes by another amount than the saving.
+  const hasAddedReturn = reordering !== null && waypoints.length > listWaypoints(reordering.previous).length;
   const unreachable = waypoints.filter((_, index) => plan.problems[index]);
   const extraCount = draft.extraStops?.length ?? 0;
   return (
     <>
-      {savingS !== undefined && (
+      {reordering && (
         <NoticeLine
           icon={Sparkles}
           message={
-            savingS > 0
-              ? t('route.order.saved', { duration: formatDuration(savingS, 'genitive') })
+            reordering.savingS > 0
+              ? t(hasAddedReturn ? 'route.order.savedWithReturn' : 'route.order.saved', {
+                  duration: formatDuration(reordering.savingS, 'genitive'),
+                })
               : t('route.order.unchanged')
           }
           action={{ label: t('common.undo'), onPress: undoBestOrder }}

@@ -101,6 +101,7 @@ export const route = {
     working: 'جارٍ ترتيب المحطات',
     failed: 'تعذّر الترتيب. تأكّد من الاتصال وحاول مرة أخرى.',
     saved: 'الترتيب الجديد يوفّر {{duration}}.',
+    savedWithReturn: 'الترتيب الجديد يوفّر {{duration}} مع احتساب العودة.',
     unchanged: 'لم نجد ترتيبًا أسرع من ترتيبك.',
   },
   rounds: {

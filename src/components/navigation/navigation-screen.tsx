@@ -20,6 +20,7 @@ import { DrivingControls, getControlsInset } from './driving-controls';
 import { ManeuverBanner } from './maneuver-banner';
 import { NavigationMap, type CameraMode } from './navigation-map';
 import { ProgressPanel } from './progress-panel';
+import { ShareSheet } from './share-sheet';
 import { StepsSheet } from './steps-sheet';
 import { StopPanel } from './stop-panel';
 import { StopsSheet } from './stops-sheet';
@@ -37,7 +38,7 @@ function TripView({ trip }: { trip: ActiveTrip }): ReactNode {
   const [mapHeight, setMapHeight] = useState(0);
   const [reportSheetTop, setReportSheetTop] = useState(Infinity);
   const [bannerBottom, setBannerBottom] = useState(0);
-  const [openSheet, setOpenSheet] = useState<'steps' | 'stops' | 'end' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'steps' | 'stops' | 'share' | 'end' | null>(null);
   const [searchedKind, setSearchedKind] = useState<AlongRouteKind | null>(null);
   const [hadGuidance, setHadGuidance] = useState(hasGuidance);
   const hasArrived = trip.state.status === 'arrived';
@@ -101,7 +102,12 @@ function TripView({ trip }: { trip: ActiveTrip }): ReactNode {
         <AlongRoutePanel trip={trip} selectedKind={searchedKind} onSelectKind={setSearchedKind} />
       )}
       {!hasTallPanel && (
-        <ProgressPanel trip={trip} onEnd={requestEnd} onStopsPress={() => setOpenSheet('stops')}>
+        <ProgressPanel
+          trip={trip}
+          onEnd={requestEnd}
+          onStopsPress={() => setOpenSheet('stops')}
+          onChooseArrival={() => setOpenSheet('share')}
+        >
           <View marginTop={8}>
             <KindBar selectedKind={null} onSelectKind={setSearchedKind} />
           </View>
@@ -109,6 +115,7 @@ function TripView({ trip }: { trip: ActiveTrip }): ReactNode {
       )}
       <StepsSheet trip={trip} isOpen={openSheet === 'steps'} onClose={closeSheet} />
       <StopsSheet trip={trip} isOpen={openSheet === 'stops'} onClose={closeSheet} />
+      <ShareSheet trip={trip} isOpen={openSheet === 'share'} onClose={closeSheet} />
       <ConfirmSheet
         isOpen={openSheet === 'end'}
         title={t('navigation.endTitle')}

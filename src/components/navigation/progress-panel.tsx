@@ -22,6 +22,8 @@ import type { TripPanelProps } from './trip-panels';
 
 interface ProgressPanelProps extends TripPanelProps {
   onStopsPress: () => void;
+  /** Called instead of sharing at once while stops remain. */
+  onChooseArrival: () => void;
   children?: ReactNode;
 }
 
@@ -50,7 +52,7 @@ function NextStopRow({ trip, arriveAtMs, onPress }: NextStopRowProps): ReactNode
 }
 
 /** Its large figures are those of the next stop, or of the destination when no stop remains. */
-export function ProgressPanel({ trip, onEnd, onStopsPress, children }: ProgressPanelProps): ReactNode {
+export function ProgressPanel({ trip, onEnd, onStopsPress, onChooseArrival, children }: ProgressPanelProps): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
   const { guidance, state, destination } = trip;
@@ -73,7 +75,7 @@ export function ProgressPanel({ trip, onEnd, onStopsPress, children }: ProgressP
         <IconButton
           icon={Share2}
           label={t('navigation.share')}
-          onPress={() => shareArrival(services, { destination, arriveAtMs })}
+          onPress={state.stops.length > 0 ? onChooseArrival : () => shareArrival(services, { destination, arriveAtMs })}
         />
         <Button label={t('navigation.end')} tone="danger" onPress={onEnd} />
       </Row>

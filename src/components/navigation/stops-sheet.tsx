@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useServerNowMs } from '@/hooks/device/use-now';
 import { formatArrivalTime } from '@/i18n/format';
 import { listArrivalDelaysS, listSkippedStops, type NumberedStop } from '@/lib/navigation/trip-stops';
-import { finishNextStop, insertNextStop } from '@/store/navigation/navigation-session';
+import { finishNextStop, insertNextStops } from '@/store/navigation/navigation-session';
 import type { ActiveTrip } from '@/store/navigation/use-navigation';
 import { TOUCH_TARGET_SIZE } from '@/tamagui.config';
 import { Banner } from '../ui/banner';
@@ -66,7 +66,7 @@ function NextStopButtons({ onClose }: Pick<SheetControl, 'onClose'>): ReactNode 
 
 function SkippedStops({ stops, onClose }: Pick<SheetControl, 'onClose'> & { stops: NumberedStop[] }): ReactNode {
   const { t } = useTranslation();
-  const { mutate, variables, isPending, isError } = useMutation({ mutationFn: insertNextStop, onSuccess: onClose });
+  const { mutate, variables, isPending, isError } = useMutation({ mutationFn: insertNextStops, onSuccess: onClose });
   if (stops.length === 0) return null;
   return (
     <>
@@ -79,8 +79,8 @@ function SkippedStops({ stops, onClose }: Pick<SheetControl, 'onClose'> & { stop
             label={t('navigation.stops.return')}
             aria-label={t('navigation.stops.returnTo', { name: stop.place.name })}
             disabled={isPending}
-            isBusy={isPending && variables === stop}
-            onPress={() => mutate(stop)}
+            isBusy={isPending && variables.includes(stop)}
+            onPress={() => mutate([stop])}
           />
         </StopRow>
       ))}

@@ -5,6 +5,7 @@ import { formatArrivalTime } from '@/i18n/format';
 import { getEndPoint } from '@/lib/navigation/guidance';
 import { startNavigation } from '@/store/navigation/navigation-session';
 import { getActiveTrip } from '@/store/navigation/use-navigation';
+import { createDeliveries, toMessage } from '@test/support/deliveries';
 import { advanceTime, installAsGuest, pressControl, renderApp } from '@test/support/render-app';
 import { getKerbPoint, planRound } from '@test/support/round';
 import { shiftPhoneClock, type TestServices } from '@test/support/test-services';
@@ -54,7 +55,7 @@ it("shows a stop's note on arrival", async () => {
 
 it('asks before ending a trip with stops', async () => {
   await pressControl('إنهاء');
-  expect(screen.getByText(/ستُلغى المحطات المتبقية/)).toBeOnTheScreen();
+  expect(screen.getByText(/التوجيه إلى المحطات المتبقية/)).toBeOnTheScreen();
 });
 
 it('skips the next stop from the list', async () => {
@@ -70,6 +71,48 @@ it('reports that returning to a skipped stop failed', async () => {
   await openStopsSheet();
   await pressControl('العودة إلى عميل 1');
   expect(screen.getByText(/تعذّر إيجاد المسار/)).toBeOnTheScreen();
+});
+
+it.each([
+  ['the next stop', /^المحطة التالية/, 'عميل 1', ROUND.route.legs[0].durationS],
+  ['the destination', /^نهاية الرحلة/, 'المستودع', ROUND.route.durationS + 600],
+])('shares the arrival at %s when it is chosen', async (_, label, name, delayS) => {
+  await pressControl('مشاركة وقت الوصول');
+  await pressControl(label);
+  const expectedText = `إلى ${name}، ووصولي المتوقع ${formatArrivalTime(Date.now(), delayS)}`;
+  expect(services.device.sharedTexts).toEqual([expect.stringContaining(expectedText)]);
+});
+
+describe('locations that are shared during the trip', () => {
+  const ADD_BUTTON = /إلى رحلتك الحالية/;
+
+  async function shareMessage(message: string) {
+    act(() => services.sharing.receiveText(message));
+    await advanceTime(500);
+  }
+
+  it('become the next stops with their notes', async () => {
+    await shareMessage(toMessage(createDeliveries(2)));
+    await pressControl(ADD_BUTTON);
+    expect(getActiveTrip()!.state.stops.map(({ note }) => note)).toEqual(['طلب 1', 'طلب 2', 'طرد 1', 'طرد 2']);
+  });
+
+  it('lead back to Navigation once added', async () => {
+    await shareMessage(toMessage(createDeliveries(1)));
+    await pressControl(ADD_BUTTON);
+    expect(screen).toHavePathname('/navigation');
+  });
+
+  it('are refused with the reason when one is in another city', async () => {
+    await shareMessage('geo:21.5433,39.1728');
+    await pressControl(ADD_BUTTON);
+    expect(screen.getByText(/ومسارك لم يتغير.*في مدينة أخرى/)).toBeOnTheScreen();
+  });
+
+  it('are refused beyond MAX_STOP_COUNT', async () => {
+    await shareMessage(toMessage(createDeliveries(19)));
+    expect(screen.getByText(/^لا تتسع رحلتك الحالية/)).toBeOnTheScreen();
+  });
 });
 
 describe('on arrival', () => {

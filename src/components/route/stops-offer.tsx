@@ -10,25 +10,37 @@ import { openNewRound } from '@/hooks/route/trip-links';
 import { useOpeningRequest } from '@/hooks/search/request-place';
 import { createStop } from '@/lib/route/planned-stop';
 import { countFreeStops } from '@/lib/route/waypoints';
+import { useNavigation } from '@/store/navigation/use-navigation';
 import { addPastedStops } from '@/store/route/stop-actions';
 import { useTripDraft } from '@/store/route/use-trip-draft';
+import { NextStopsOffer } from '../navigation/next-stops-offer';
 import { Button } from '../ui/button';
 import { MapPinOff } from '../ui/icons';
 import { Card } from '../ui/layout';
 import { NoticeLine } from './notice-line';
 
-/** Offers a message's locations as a new round, or as further stops when Search was opened to add one. */
+/** Returns how many more stops the running trip can take, or null when none is running. */
+function useRunningTripFreeCount(): number | null {
+  return useNavigation(({ trip }) =>
+    trip && trip.state.status !== 'arrived' ? countFreeStops({ ...trip, stops: trip.state.stops }) : null,
+  );
+}
+
+/** Offers a message's locations as a new round, or as further stops of the previewed trip or the running one. */
 export function StopsOffer({ message: { locations, unreadLines } }: { message: ParsedMessage }): ReactNode {
   const { t } = useTranslation();
   const request = useOpeningRequest();
   const isAppending = request?.role === 'stop';
   const freeCount = useTripDraft(({ draft }) => (isAppending && draft ? countFreeStops(draft) : MAX_STOP_COUNT));
-  if (!isAppending && (request || locations.length < 2)) return null;
+  const runningFreeCount = useRunningTripFreeCount();
+  const offersNextStops = !request && runningFreeCount !== null && locations.length > 0;
+  const offersRound = isAppending || (!request && locations.length > 1);
+  if (!offersNextStops && !offersRound) return null;
+  const stops = locations.map(({ point, note }) => createStop(createPinnedPlace(point), { note }));
   const extraCount = locations.length - freeCount;
 
   function acceptStops(): void {
     Keyboard.dismiss();
-    const stops = locations.map(({ point, note }) => createStop(createPinnedPlace(point), { note }));
     if (!isAppending) return openNewRound(stops, unreadLines);
     addPastedStops(stops, unreadLines);
     router.back();
@@ -36,11 +48,15 @@ export function StopsOffer({ message: { locations, unreadLines } }: { message: P
 
   return (
     <Card gap={6} padding={10} marginBottom={4}>
-      <Button
-        icon={ListOrdered}
-        label={t(isAppending ? 'route.rounds.append' : 'route.rounds.create')}
-        onPress={acceptStops}
-      />
+      {offersNextStops && <NextStopsOffer stops={stops} freeCount={runningFreeCount} />}
+      {offersRound && (
+        <Button
+          tone={offersNextStops ? 'accent' : 'primary'}
+          icon={ListOrdered}
+          label={t(isAppending ? 'route.rounds.append' : 'route.rounds.create')}
+          onPress={acceptStops}
+        />
+      )}
       {extraCount > 0 && (
         <NoticeLine isWarning message={t('route.rounds.overLimit', { max: MAX_STOP_COUNT, extraCount })} />
       )}

@@ -1,7 +1,5 @@
 import type { Route } from '@darbak/core/api/route';
-import { applyAddress, isUnnamedPin } from '@darbak/core/places';
-import { useQueries } from '@tanstack/react-query';
-import { range, uniqBy } from 'es-toolkit';
+import { range } from 'es-toolkit';
 import type { PreviewedTrip, TripOrigin } from '@/lib/route/previewed-trip';
 import type { TripDraft } from '@/lib/route/trip-draft';
 import { getTripTimes } from '@/lib/route/trip-times';
@@ -10,11 +8,10 @@ import { fitCorrection, listDurationRatios, type Correction } from '@/lib/smart-
 import { listSmartAlertTrips } from '@/lib/smart-alerts/patterns';
 import type { UpcomingDeparture } from '@/lib/smart-alerts/upcoming-departures';
 import { useTripDraft } from '@/store/route/use-trip-draft';
-import { getAddressQuery } from '@/store/search/address-query';
 import { useScheduledAlerts, useSmartAlerts } from '@/store/smart-alerts/use-smart-alerts';
 import { useServerNowMs } from '../device/use-now';
 import { usePreviewedDeparture } from '../smart-alerts/use-previewed-departure';
-import { useServices } from '../use-services';
+import { useNamedStops } from './use-named-stops';
 import { useRoutePlan, useTripOrigin, type FoundPlan, type PendingPlan } from './use-route-plan';
 
 interface PreviewBase {
@@ -39,20 +36,6 @@ export interface FoundPreview extends PreviewBase {
 
 export type RoutePreview = FoundPreview | (PreviewBase & { plan: PendingPlan; trip: null });
 
-function useNamedWaypoints(draft: TripDraft): Waypoint[] {
-  const { api } = useServices();
-  const waypoints = listWaypoints(draft);
-  const pins = uniqBy(waypoints.map(({ place }) => place).filter(isUnnamedPin), ({ providerId }) => providerId);
-  const addresses = useQueries({
-    queries: pins.map((pin) => getAddressQuery(api, pin)),
-    combine: (results) => results.map(({ data }) => data),
-  });
-  return waypoints.map((waypoint) => {
-    const address = addresses[pins.findIndex(({ providerId }) => providerId === waypoint.place.providerId)];
-    return address ? { ...waypoint, place: applyAddress(waypoint.place, address) } : waypoint;
-  });
-}
-
 function useDriverCorrection(): Correction | null {
   const history = useSmartAlerts();
   const estimates = useScheduledAlerts((state) => state.estimates);
@@ -67,7 +50,7 @@ function findChosenRoute({ routes, followed }: FoundPlan, chosenPolyline: string
 export function useRoutePreview(draft: TripDraft): RoutePreview {
   const origin = useTripOrigin(draft);
   const plan = useRoutePlan(draft, origin);
-  const waypoints = useNamedWaypoints(draft);
+  const waypoints = useNamedStops(listWaypoints(draft));
   const chosenPolyline = useTripDraft((state) => state.chosenPolyline);
   const correction = useDriverCorrection();
   const nowMs = useServerNowMs();

@@ -24,6 +24,7 @@ import { ReportWatcher } from './report-watcher';
 import { RouteUpdater } from './route-updater';
 import { SpeedSharing } from './speed-sharing';
 import { TripRecorder } from './trip-recorder';
+import { saveSkippedStops, saveUnfinishedStops } from './unfinished-stops';
 import {
   getActiveTrip,
   updateTrip,
@@ -145,6 +146,7 @@ class NavigationSession {
 
   private finishTrip(trip: ActiveTrip): void {
     updateTrip({ summary: this.recorder.createSummary(trip), detour: null, reportNotice: null });
+    saveSkippedStops(trip.state.pastStops);
     useSavedTrip.setState({ savedTrip: null });
     this.releaseResources();
     this.services.device.signalSuccess();
@@ -154,7 +156,7 @@ class NavigationSession {
 
 const useSession = create<{ session: NavigationSession | null }>(() => ({ session: null }));
 
-export function endNavigation({ speech }: Services): void {
+function closeSession({ speech }: Services): void {
   useSession.getState().session?.releaseResources();
   useSession.setState({ session: null });
   useSavedTrip.setState({ savedTrip: null });
@@ -162,8 +164,15 @@ export function endNavigation({ speech }: Services): void {
   void speech.stopSpeaking();
 }
 
+export function endNavigation(services: Services): void {
+  const { savedTrip } = useSavedTrip.getState();
+  if (savedTrip) saveUnfinishedStops(savedTrip);
+  closeSession(services);
+}
+
 function startSession(services: Services, start: TripStart, resumedTrip?: SavedTrip): void {
-  endNavigation(services);
+  if (resumedTrip) closeSession(services);
+  else endNavigation(services);
   const trip: ActiveTrip = {
     ...start,
     hasRerouteFailed: false,
@@ -208,14 +217,14 @@ export function finishNextStop(outcome: 'done' | 'skipped'): void {
   useSession.getState().session?.leaveStop(trip, { isSkipped: outcome === 'skipped', hasDrivenOn: false });
 }
 
-/** Routes through `stop`, which may be a skipped one, before the remaining stops. Rejects with the trip unchanged. */
-export async function insertNextStop(stop: NumberedStop): Promise<void> {
+/** Routes through `stops`, which may be skipped ones, before those not yet reached. Rejects with the trip unchanged. */
+export async function insertNextStops(stops: NumberedStop[]): Promise<void> {
   const trip = getActiveTrip();
-  if (trip) await useSession.getState().session?.routeUpdater.insertNextStop(trip, stop);
+  if (trip) await useSession.getState().session?.routeUpdater.insertNextStops(trip, stops);
 }
 
 export function addNextStop(place: Place): Promise<void> {
-  return insertNextStop({ ...createStop(placeSchema.parse(place)), number: null });
+  return insertNextStops([{ ...createStop(placeSchema.parse(place)), number: null }]);
 }
 
 /** Recalculates from `carriageway`, which GPS cannot tell from the one beside it. */

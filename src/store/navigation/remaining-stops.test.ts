@@ -8,7 +8,7 @@ import { getKerbPoint, planRound } from '@test/support/round';
 import { restartApp } from '@test/support/test-services';
 import { TripDriver } from '@test/support/trip-driver';
 import { updatePreferences } from '../settings/use-preferences';
-import { addNextStop, finishNextStop, insertNextStop, resumeNavigation } from './navigation-session';
+import { addNextStop, finishNextStop, insertNextStops, resumeNavigation } from './navigation-session';
 import { adoptRoute } from './route-updater';
 import { canResumeTrip, getActiveTrip, useSavedTrip } from './use-navigation';
 
@@ -77,7 +77,7 @@ describe('skipping a stop before reaching it', () => {
 
   it('can be undone', async () => {
     finishNextStop('skipped');
-    await insertNextStop(listSkippedStops(getState().pastStops)[0]);
+    await insertNextStops(listSkippedStops(getState().pastStops));
     expect([listStopNumbers(), getState().pastStops]).toEqual([[1, 2, 3, 4, 5], []]);
   });
 
@@ -128,10 +128,38 @@ describe('addNextStop', () => {
     expect(getActiveTrip()).toBe(trip);
   });
 
+  it('resolves both calls of a double tap with one added stop', async () => {
+    await Promise.all([addNextStop(STATION), addNextStop(STATION)]);
+    expect(listStopNumbers()).toEqual([null, 1, 2, 3, 4, 5]);
+  });
+
   it('rejects when a stop is skipped before the reply', async () => {
     const request = addNextStop(STATION);
     finishNextStop('skipped');
     await expect(request).rejects.toThrow('The leg ended');
+  });
+});
+
+describe('addNextStop at a stop', () => {
+  beforeEach(async () => {
+    await driver.driveLeg();
+    await driver.waitInPlace(5);
+    await addNextStop(createPinnedPlace(getKerbPoint(3500)));
+  });
+
+  it('inserts after that stop', () => {
+    expect([getState().status, listStopNumbers()]).toEqual(['atStop', [1, null, 2, 3, 4, 5]]);
+  });
+
+  it('guides to the added stop after Next', async () => {
+    finishNextStop('done');
+    await driver.driveLeg();
+    expect(driver.services.speech.spokenTexts.at(-1)).toBe('وصلت إلى المحطة الإضافية');
+  });
+
+  it('saves the added stop within a second', async () => {
+    await driver.waitInPlace(1);
+    expect(useSavedTrip.getState().savedTrip!.stops).toHaveLength(6);
   });
 });
 

@@ -125,6 +125,16 @@ describe('a closure', () => {
     expect(getActiveTrip()!.route.spans.map((span) => span.segmentId)).not.toContain(segmentId);
   });
 
+  it('is avoided although the best route has another closure', async () => {
+    editRouteResponses(({ routes: [route] }) => ({
+      routes: [1, 2].map((closureCount) => ({ ...route, closureCount })),
+      preferredIndex: 1,
+    }));
+    addClosureAt(8000);
+    await driver.driveRoute(0, 15);
+    expect(listSpokenTexts('إغلاق')).toEqual(['غيّرنا المسار لتجنّب إغلاق أمامك']);
+  });
+
   describe('on a crossing road', () => {
     beforeEach(async () => {
       rankRouteSecond({ closureCount: 0 });

@@ -9,13 +9,14 @@ import { slicePath } from '@darbak/core/path';
 import { getRoutingPoint } from '@darbak/core/places';
 import { decodePolyline, encodePolyline } from '@darbak/core/polyline';
 import { MINUTE_MS, SECOND_MS } from '@darbak/core/time';
+import { isEqual } from 'es-toolkit';
 import { t } from '@/i18n';
-import { updateRemainingSpans } from '@/lib/navigation/guidance';
+import { getEndPoint, updateRemainingSpans } from '@/lib/navigation/guidance';
 import { isGuiding } from '@/lib/navigation/navigation-state';
 import { switchRoute } from '@/lib/navigation/state-machine';
 import { createLegGuidance } from '@/lib/navigation/stop-departure';
 import { isParked } from '@/lib/navigation/stop-visit';
-import { assignLegs, type NumberedStop, type RemainingStop } from '@/lib/navigation/trip-stops';
+import { assignLegs, listSameAddressStops, type NumberedStop, type RemainingStop } from '@/lib/navigation/trip-stops';
 import { findFasterRoute } from '@/lib/route/faster-route';
 import { toRequestStop } from '@/lib/route/planned-stop';
 import type { Services } from '@/services/services';
@@ -56,6 +57,13 @@ export function adoptRoute(
   updateTrip({ route: firstLeg, guidance, state, detour: null, hasRerouteFailed: false, needsDirectRoute: false });
 }
 
+/** `route` leads from `state.stops[stopIndex]`, where the car stands, through `stops`. */
+function adoptOnwardRoute({ state }: ActiveTrip, route: Route, stopIndex: number, stops: NumberedStop[]): void {
+  const { firstLeg, stops: laterStops } = assignLegs(route, stops);
+  const reachedStops = [...state.stops.slice(0, stopIndex), { ...state.stops[stopIndex], onwardLeg: firstLeg }];
+  updateTrip({ state: { ...state, stops: [...reachedStops, ...laterStops] } });
+}
+
 function createRequest({ destination, state }: ActiveTrip, stops: NumberedStop[] = state.stops): RouteRequest {
   return {
     origin: state.position,
@@ -78,12 +86,13 @@ function getReviewFields({ guidance: { path }, state, destination }: ActiveTrip)
 
 function isOnSameLeg(earlier: ActiveTrip, { destination, state }: ActiveTrip): boolean {
   const hasSameStops = state.pastStops === earlier.state.pastStops && state.stops.length === earlier.state.stops.length;
-  return destination === earlier.destination && hasSameStops && isGuiding(state);
+  return destination === earlier.destination && hasSameStops && isGuiding(state) === isGuiding(earlier.state);
 }
 
 /** Makes one trip's route requests. Guidance continues on the loaded route when one fails. */
 export class RouteUpdater {
   private pendingRequest: RouteRequest | null = null;
+  private pendingInsertion: { stops: NumberedStop[]; result: Promise<void> } | null = null;
   private requestedAtMs: number;
   private hasReportedClosure = false;
 
@@ -129,15 +138,30 @@ export class RouteUpdater {
     else if (reply) showToast(t('navigation.switchFailed'));
   }
 
+  /** A repeated call for the same `stops`, as from a double tap, shares the pending result. */
+  insertNextStops(trip: ActiveTrip, stops: NumberedStop[]): Promise<void> {
+    if (this.pendingInsertion && isEqual(this.pendingInsertion.stops, stops)) return this.pendingInsertion.result;
+    const result = this.requestInsertion(trip, stops).finally(() => (this.pendingInsertion = null));
+    this.pendingInsertion = { stops, result };
+    return result;
+  }
+
   /** Unlike the automatic requests, this one stays valid through a recalculation, and its failure is thrown. */
-  async insertNextStop(earlier: ActiveTrip, stop: NumberedStop): Promise<void> {
-    const stops = [stop, ...earlier.state.stops];
+  private async requestInsertion(earlier: ActiveTrip, addedStops: NumberedStop[]): Promise<void> {
+    const { state, guidance } = earlier;
+    const reachedCount = state.visit ? 1 + listSameAddressStops(state.stops).length : 0;
+    const stops = [...addedStops, ...state.stops.slice(reachedCount)];
+    // At a stop, the phone may have been carried away from the car.
+    const origin = state.visit ? getEndPoint(guidance) : state.position;
     const plannedAtMs = this.services.clock.getMonotonicMs();
-    const { routes } = await this.services.api.call(routeEndpoint, createRequest(earlier, stops));
+    const { routes } = await this.services.api.call(routeEndpoint, { ...createRequest(earlier, stops), origin });
     const trip = getActiveTrip();
     if (!trip || !isOnSameLeg(earlier, trip)) throw new Error('The leg ended while the route was being requested');
-    const pastStops = trip.state.pastStops.filter((pastStop) => pastStop.stop !== stop);
-    adoptRoute({ ...trip, state: { ...trip.state, pastStops } }, routes[0], plannedAtMs, stops);
+
+    const pastStops = trip.state.pastStops.filter(({ stop }) => !addedStops.includes(stop));
+    const updatedTrip = { ...trip, state: { ...trip.state, pastStops } };
+    if (reachedCount > 0) adoptOnwardRoute(updatedTrip, routes[0], reachedCount - 1, stops);
+    else adoptRoute(updatedTrip, routes[0], plannedAtMs, stops);
   }
 
   /** Returns null when the reply is obsolete: a later request was made, or the trip's route or status has changed. */
@@ -161,7 +185,7 @@ export class RouteUpdater {
     const { routes, preferredIndex } = reply.response;
     const current = routes[preferredIndex];
     this.reportWatcher.setCrossingClosures(current.closureCount === 0 ? closures : []);
-    if (current.closureCount > 0 && routes[0].closureCount === 0) {
+    if (routes[0].closureCount < current.closureCount) {
       adoptRoute(trip, routes[0], this.requestedAtMs);
       return this.announceNotice(t('navigation.closureAvoided'));
     }

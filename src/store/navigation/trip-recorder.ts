@@ -31,7 +31,10 @@ export class TripRecorder {
 
   saveWhenDue(trip: ActiveTrip): void {
     const { savedTrip } = useSavedTrip.getState();
-    const hasChanged = savedTrip?.route !== trip.route || !isEqual(savedTrip.visit, trip.state.visit);
+    const hasChanged =
+      savedTrip?.route !== trip.route ||
+      savedTrip.stops.length !== trip.state.stops.length ||
+      !isEqual(savedTrip.visit, trip.state.visit);
     if (hasChanged || this.services.clock.getMonotonicMs() - this.savedAtMs >= SAVE_INTERVAL_MS) this.saveTrip(trip);
   }
 

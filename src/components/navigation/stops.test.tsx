@@ -8,7 +8,7 @@ import { getActiveTrip } from '@/store/navigation/use-navigation';
 import { createDeliveries, toMessage } from '@test/support/deliveries';
 import { advanceTime, installAsGuest, pressControl, renderApp } from '@test/support/render-app';
 import { getKerbPoint, planRound } from '@test/support/round';
-import { shiftPhoneClock, type TestServices } from '@test/support/test-services';
+import { restartApp, shiftPhoneClock, type TestServices } from '@test/support/test-services';
 
 const ROUND = planRound([2000, 4500].map(getKerbPoint));
 let services: TestServices;
@@ -64,6 +64,19 @@ it('skips the next stop from the list', async () => {
   expect(screen.getByTestId('next-stop')).toHaveTextContent(/طرد 2/);
 });
 
+it('says that the route still passes a skipped stop after a lost reply', async () => {
+  services.api.isServerUp = false;
+  await openStopsSheet();
+  await pressControl('تخطّي');
+  expect(screen.getByText(/بالمحطة السابقة/)).toBeOnTheScreen();
+});
+
+it('names the next stop in the offer to resume', async () => {
+  screen.unmount();
+  await renderApp(restartApp(services));
+  expect(screen.getByText('لم تكتمل رحلتك إلى عميل 1')).toBeOnTheScreen();
+});
+
 it('reports that returning to a skipped stop failed', async () => {
   await finishLeg();
   await pressControl('تخطّي');
@@ -95,6 +108,11 @@ describe('locations that are shared during the trip', () => {
     await shareMessage(toMessage(createDeliveries(2)));
     await pressControl(ADD_BUTTON);
     expect(getActiveTrip()!.state.stops.map(({ note }) => note)).toEqual(['طلب 1', 'طلب 2', 'طرد 1', 'طرد 2']);
+  });
+
+  it('show beside the name of the next stop', async () => {
+    await shareMessage(toMessage(createDeliveries(1)));
+    expect(screen.getByText('الملاحة مستمرة إلى عميل 1')).toBeOnTheScreen();
   });
 
   it('lead back to Navigation once added', async () => {

@@ -4,7 +4,7 @@ import { formatDistance } from '@/i18n/format';
 import { useDevice } from '@/store/device/use-device';
 import type { ActiveTrip } from '@/store/navigation/use-navigation';
 import { REPORT_APPEARANCE } from '../reports/report-appearance';
-import { SatelliteDish, WifiOff } from '../ui/icons';
+import { RouteOff, SatelliteDish, WifiOff } from '../ui/icons';
 
 /** Returns the notice with the highest priority. */
 export function useTripNotice(trip: ActiveTrip): { icon: LucideIcon; message: string } | null {
@@ -17,6 +17,7 @@ export function useTripNotice(trip: ActiveTrip): { icon: LucideIcon; message: st
     const distance = formatDistance(Math.max(0, reportNotice.offsetM - state.offsetM));
     return { icon: REPORT_APPEARANCE[type].icon, message: t(`navigation.reportAhead.${type}`, { distance }) };
   }
-  if (isOnline || state.status !== 'onRoute') return null;
+  if (state.status !== 'onRoute') return null;
+  if (isOnline) return needsDirectRoute ? { icon: RouteOff, message: t('navigation.stops.findingDirectRoute') } : null;
   return { icon: WifiOff, message: t(needsDirectRoute ? 'navigation.stops.indirectRoute' : 'navigation.offline') };
 }

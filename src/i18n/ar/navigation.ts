@@ -44,6 +44,7 @@ export const navigation = {
     skippedCount_other: 'تخطّيت {{count}} محطة',
     return: 'العودة',
     returnTo: 'العودة إلى {{name}}',
+    findingDirectRoute: 'جارٍ حساب مسار لا يمرّ بالمحطة السابقة',
     indirectRoute: 'لا اتصال، فسنمرّ بالمحطة السابقة',
     endBody: 'سيتوقف التوجيه إلى المحطات المتبقية وتتبّع موقعك.',
     unfinishedSaved: 'حفظنا محطاتك المتبقية، وتجدها في البحث',

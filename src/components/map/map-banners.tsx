@@ -49,7 +49,7 @@ function ResumeTripBanner(): ReactNode {
     <Banner
       tone="surface"
       icon={Navigation}
-      message={t('map.resumeTrip', { name: isolateBidi(savedTrip.destination.name) })}
+      message={t('map.resumeTrip', { name: isolateBidi((savedTrip.stops.at(0)?.place ?? savedTrip.destination).name) })}
       action={{ label: t('map.resume'), onPress: () => resumeTrip(savedTrip) }}
       onDismiss={() => endNavigation(services)}
     />

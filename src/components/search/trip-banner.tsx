@@ -9,7 +9,9 @@ import { Navigation } from '../ui/icons';
 /** Leads back to the running trip that a shared location has covered. */
 export function TripBanner({ isFloating }: { isFloating: boolean }): ReactNode {
   const { t } = useTranslation();
-  const name = useNavigation(({ trip }) => (trip?.state.status === 'arrived' ? undefined : trip?.destination.name));
+  const name = useNavigation(({ trip }) =>
+    trip?.state.status === 'arrived' ? undefined : (trip?.state.stops.at(0)?.place ?? trip?.destination)?.name,
+  );
   if (name === undefined) return null;
   return (
     <Banner

@@ -1,4 +1,5 @@
 import type { Place } from '@darbak/core/api/search';
+import { isPinnedPlace } from '@darbak/core/places';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FoundPreview } from '@/hooks/route/use-route-preview';
@@ -9,10 +10,14 @@ import { TriangleAlert } from '../ui/icons';
 import { Sheet } from '../ui/sheet';
 import { CarParkList } from './car-park-list';
 
-function CrowdNotice({ warning, waypointIndex }: { warning: CrowdWarning; waypointIndex: number }): ReactNode {
+function CrowdNotice({ warning, preview }: { warning: CrowdWarning; preview: FoundPreview }): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const mosque = t(`prayer.holyMosques.${warning.mosque.city}`);
+  const waypointIndex = preview.waypointIndexes[warning.legIndex];
+  const { place, isStop } = preview.waypoints[waypointIndex];
+  // A pinned stop, such as a customer's location, cannot be searched for again once a car park has replaced it.
+  const isReplaceable = !(isStop && isPinnedPlace(place));
 
   function selectCarPark(carPark: Place): void {
     setIsOpen(false);
@@ -25,7 +30,7 @@ function CrowdNotice({ warning, waypointIndex }: { warning: CrowdWarning; waypoi
         icon={TriangleAlert}
         isWarning
         message={t('prayer.crowdNotice', { mosque, period: t(`prayer.crowdPeriods.${warning.period}`) })}
-        action={{ label: t('prayer.showCarParks'), onPress: () => setIsOpen(true) }}
+        action={isReplaceable ? { label: t('prayer.showCarParks'), onPress: () => setIsOpen(true) } : undefined}
       />
       <Sheet isOpen={isOpen} title={t('prayer.carParksTitle', { mosque })} onClose={() => setIsOpen(false)}>
         <CarParkList centre={warning.mosque.centre} onSelect={selectCarPark} />
@@ -36,5 +41,5 @@ function CrowdNotice({ warning, waypointIndex }: { warning: CrowdWarning; waypoi
 
 export function HolyMosqueNotice({ preview }: { preview: FoundPreview }): ReactNode {
   const warning = findCrowdWarning(preview.trip);
-  return warning && <CrowdNotice warning={warning} waypointIndex={preview.waypointIndexes[warning.legIndex]} />;
+  return warning && <CrowdNotice warning={warning} preview={preview} />;
 }

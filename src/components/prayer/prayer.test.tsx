@@ -3,6 +3,8 @@ import { movePoint } from '@darbak/core/geo';
 import { createPinnedPlace } from '@darbak/core/places';
 import { HOUR_MS } from '@darbak/core/time';
 import { screen } from 'expo-router/testing-library';
+import { createStop } from '@/lib/route/planned-stop';
+import { createRound } from '@/lib/route/waypoints';
 import { requireDraft } from '@/store/route/use-trip-draft';
 import { updatePreferences, usePreferences } from '@/store/settings/use-preferences';
 import { parseLocalTime } from '@test/support/prayer';
@@ -73,6 +75,11 @@ describe('arrive-by', () => {
     expect(requireDraft().timing).toEqual({ timeKind: 'arrive', timeMs: parseLocalTime('2027-02-08 17:29') });
   });
 
+  it('words its deadline differently from the expected arrival', async () => {
+    await renderPreview(installAsGuest(), { timing: { timeKind: 'arrive', timeMs: FRIDAY_NOON_MS } });
+    expect(screen.getByText('الوصول الجمعة قبل 11:55 ص')).toBeOnTheScreen();
+  });
+
   it('does not offer iftar outside Ramadan', async () => {
     await renderPreview(installAsGuest());
     await pressControl(/^وقت الرحلة/);
@@ -85,6 +92,10 @@ describe("a trip to the Prophet's Mosque at Friday noon", () => {
     const services = installAsGuest(FRIDAY_NOON_MS);
     services.location.setPosition(movePoint(CITIES.medina.centre, 270, 6000));
     await renderPreview(services, { destination: createPinnedPlace(CITIES.medina.centre, 'الحرم') });
+  });
+
+  it('does not describe the traffic as typical', () => {
+    expect(screen.queryByText(/كالمعتاد|دون زحمة/)).toBeNull();
   });
 
   it('says that crowds are not in the estimate', () => {
@@ -100,4 +111,14 @@ describe("a trip to the Prophet's Mosque at Friday noon", () => {
     await pressControl(/مواقف العنبرية/);
     expect(requireDraft().destination.name).toBe('مواقف العنبرية');
   });
+});
+
+it("offers no car park to replace a pasted stop beside the Prophet's Mosque", async () => {
+  const { centre } = CITIES.medina;
+  const services = installAsGuest(FRIDAY_NOON_MS);
+  services.location.setPosition(movePoint(centre, 270, 6000));
+  const stops = [centre, movePoint(centre, 270, 3000)].map((point) => createStop(createPinnedPlace(point)));
+  await renderPreview(services, createRound(stops));
+  expect(screen.getByText(/^يُتوقع زحام/)).toBeOnTheScreen();
+  expect(screen.queryByText('المواقف')).toBeNull();
 });

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FoundPreview } from '@/hooks/route/use-route-preview';
 import { formatDistance, formatVia } from '@/i18n/format';
+import { findCrowdWarning } from '@/lib/prayer/holy-mosques';
 import { MIN_NOTED_GAP_M } from '@/lib/route/previewed-trip';
 import { getTotalStayS } from '@/lib/route/trip-times';
 import { chooseRoute } from '@/store/route/use-trip-draft';
@@ -58,7 +59,7 @@ export function RouteNotices({ preview }: { preview: FoundPreview }): ReactNode 
           message={t('route.stops.totalStay', { duration: formatDuration(stayS, 'genitive') })}
         />
       )}
-      <NoticeLine icon={Gauge} message={describeConditions(route)} />
+      {!findCrowdWarning(trip) && <NoticeLine icon={Gauge} message={describeConditions(route)} />}
       {trip.stops.length === 0 && <NoticeLine icon={Signpost} message={formatVia(route.via)} />}
     </View>
   );

@@ -11,7 +11,8 @@ import { formatTripDay, TimingForm } from './timing-form';
 
 function formatTiming({ timeKind, timeMs }: TripTiming, nowMs: number): string {
   const isToday = getLocalDay(timeMs) === getLocalDay(nowMs);
-  const time = isToday ? formatClockTime(timeMs) : `${formatTripDay(timeMs, nowMs)} ${formatClockTime(timeMs)}`;
+  const clockTime = t(`route.timing.clockTime.${timeKind}`, { time: formatClockTime(timeMs) });
+  const time = isToday ? clockTime : `${formatTripDay(timeMs, nowMs)} ${clockTime}`;
   return t(`route.timing.chosen.${timeKind}`, { time });
 }
 

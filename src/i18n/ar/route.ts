@@ -46,6 +46,7 @@ export const route = {
     kinds: { now: 'الآن', depart: 'أخرج في', arrive: 'أصل قبل' },
     fields: { depart: 'وقت الخروج', arrive: 'وقت الوصول' },
     chosen: { depart: 'الخروج {{time}}', arrive: 'الوصول {{time}}' },
+    clockTime: { depart: '{{time}}', arrive: 'قبل {{time}}' },
     nextWeek: '{{weekday}} القادم',
     morning: 'صباحًا',
     evening: 'مساءً',

@@ -38,8 +38,9 @@ export function replaySpeeds(series: SpeedRow[]): SpeedsReplay {
   const firstScoredIndex = rows.findIndex(
     ({ timeMs }) => timeMs > rows[rows.length - 1].timeMs - SCORED_DAY_COUNT * DAY_MS,
   );
-  if (firstScoredIndex === 0)
+  if (firstScoredIndex === 0) {
     throw new Error(`The file needs rows before the last ${SCORED_DAY_COUNT} days, which are scored.`);
+  }
   const unscoredRows = rows.slice(0, firstScoredIndex);
   const roads = range(rows[0].speedsKmh.length);
   const server = new SpeedsServer(Uint8Array.from(roads, (road) => getFreeFlowKmh(unscoredRows, road)));

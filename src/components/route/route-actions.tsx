@@ -1,10 +1,8 @@
-import { createPinnedPlace } from '@darbak/core/places';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getStartBlocker, openNavigation } from '@/hooks/favourites/start-trip';
 import type { FoundPreview } from '@/hooks/route/use-route-preview';
-import { useNamedPlace } from '@/hooks/search/use-pin-names';
+import { useTripReminder } from '@/hooks/route/use-trip-reminder';
 import { useServices } from '@/hooks/use-services';
 import type { PreviewedTrip } from '@/lib/route/previewed-trip';
 import type { TripTiming } from '@/lib/route/trip-draft';
@@ -13,8 +11,7 @@ import { isReminder } from '@/lib/smart-alerts/patterns';
 import { ALERT_LEAD_MS } from '@/lib/smart-alerts/upcoming-departures';
 import { requestLocation, useDevice } from '@/store/device/use-device';
 import { planFromPosition } from '@/store/route/use-trip-draft';
-import { addReminder, cancelReminder, useReminderId } from '@/store/smart-alerts/reminders';
-import { showToast } from '@/store/ui/use-toast';
+import { cancelReminder } from '@/store/smart-alerts/reminders';
 import { NotificationPermissionHint } from '../alert-blockers';
 import { SaveRouteButton } from '../favourites/save-route-button';
 import { Button } from '../ui/button';
@@ -65,23 +62,13 @@ function StartActions({ trip, isStale, children }: ActionsProps): ReactNode {
 
 function ReminderActions({ trip, timing, isStale, children }: ActionsProps & { timing: TripTiming }): ReactNode {
   const { t } = useTranslation();
-  const services = useServices();
-  const { route, destination } = trip;
-  const origin = useNamedPlace(
-    trip.origin.isCurrentPosition ? createPinnedPlace(trip.origin.place) : trip.origin.place,
-  );
-  const stops = trip.stops.map(({ place, stayMinutes }) => ({ ...place, stayS: stayMinutes * 60 }));
-  const reminderId = useReminderId({ origin, stops, destination, ...timing });
+  const { reminderId, setReminder } = useTripReminder(trip, timing, isStale);
   const canNotify = useDevice((state) => state.notificationPermission === 'granted');
-  const { mutate } = useMutation({
-    mutationFn: () => addReminder(services, { origin, destination, stops, route, ...timing }),
-    onError: () => showToast(t('route.reminder.failed')),
-  });
 
   if (reminderId === undefined) {
     return (
       <Row>
-        <Button flex={1} icon={BellRing} label={t('route.reminder.add')} disabled={isStale} onPress={() => mutate()} />
+        <Button flex={1} icon={BellRing} label={t('route.reminder.add')} disabled={isStale} onPress={setReminder} />
         {children}
       </Row>
     );

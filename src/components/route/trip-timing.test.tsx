@@ -1,6 +1,12 @@
+import { movePoint } from '@darbak/core/geo';
+import { createPinnedPlace } from '@darbak/core/places';
 import { DAY_MS, MINUTE_MS, toIsoString } from '@darbak/core/time';
-import { screen } from 'expo-router/testing-library';
-import { useScheduledAlerts } from '@/store/smart-alerts/use-smart-alerts';
+import { act, screen } from 'expo-router/testing-library';
+import { listSmartAlertTrips } from '@/lib/smart-alerts/patterns';
+import { replaceWaypointPlace } from '@/store/route/stop-actions';
+import { useTripDraft } from '@/store/route/use-trip-draft';
+import { useScheduledAlerts, useSmartAlerts } from '@/store/smart-alerts/use-smart-alerts';
+import { WORK } from '@dev/simulators/commute';
 import { advanceTime, installAsGuest, pressControl } from '@test/support/render-app';
 import { getLastTripRequest, listLabels, renderPreview } from '@test/support/route-preview';
 import { delayReplies } from '@test/support/search-screen';
@@ -60,6 +66,22 @@ describe('a reminder', () => {
     const [, time] = screen.getByText(/اخرج قبل/).props.children.match(/اخرج قبل (\S+)/);
     // The reminder's own request has rounded ends, so its duration can differ a little.
     expect(Math.abs(toMs(`0${time}`) - 15 * MINUTE_MS - fireAtMs)).toBeLessThanOrEqual(2 * MINUTE_MS);
+  });
+
+  it('follows the choice of another route', async () => {
+    await pressControl(listLabels(/كم.*عبر/)[1], 'radio');
+    const selectedPolyline = useTripDraft.getState().chosenPolyline;
+    expect(listSmartAlertTrips(useSmartAlerts.getState())).toMatchObject([{ pattern: { selectedPolyline } }]);
+  });
+
+  it('follows the replacement of the destination by a car park', async () => {
+    const carPark = movePoint(WORK, 0, 900);
+    act(() => replaceWaypointPlace(0, createPinnedPlace(carPark, 'مواقف')));
+    await advanceTime(1000);
+    await advanceTime();
+    expect(listSmartAlertTrips(useSmartAlerts.getState())).toMatchObject([
+      { to: { lat: expect.closeTo(carPark.lat, 4) } },
+    ]);
   });
 
   it('can be cancelled', async () => {

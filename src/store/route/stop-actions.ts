@@ -58,8 +58,10 @@ export function moveWaypoint(fromIndex: number, toIndex: number): void {
 
 export function replaceWaypointPlace(index: number, place: Place): void {
   const waypoints = listWaypoints(requireDraft());
+  const replacedWaypoints = toWaypointFields(waypoints);
   waypoints[index] = { ...waypoints[index], place };
   replanTrip(toWaypointFields(waypoints));
+  useTripDraft.setState({ replacedWaypoints });
 }
 
 export function updateStop(index: number, details: StopDetails): void {

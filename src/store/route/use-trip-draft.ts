@@ -15,9 +15,11 @@ interface TripDraftState {
   chosenPolyline: string | null;
   /** The outcome of the best order, until the next edit. */
   reordering: { savingS: number; previous: WaypointFields } | null;
+  /** The waypoints before `replaceWaypointPlace`, until the next edit. Their reminder moves to the new ones. */
+  replacedWaypoints: WaypointFields | null;
 }
 
-const INITIAL_STATE: TripDraftState = { draft: null, chosenPolyline: null, reordering: null };
+const INITIAL_STATE: TripDraftState = { draft: null, chosenPolyline: null, reordering: null, replacedWaypoints: null };
 
 export const useTripDraft = create<TripDraftState>(() => INITIAL_STATE);
 
@@ -46,7 +48,7 @@ export function syncSavedRound(draft: TripDraft): TripDraft {
 export function amendTrip(changes: Partial<TripDraft>, { createsRound = true } = {}): void {
   const draft = { ...requireDraft(), ...changes };
   const isSaved = createsRound || draft.roundId !== undefined;
-  useTripDraft.setState({ draft: isSaved ? syncSavedRound(draft) : draft, reordering: null });
+  useTripDraft.setState({ draft: isSaved ? syncSavedRound(draft) : draft, reordering: null, replacedWaypoints: null });
 }
 
 /** For an edit that makes it another trip, to which neither the known path nor the chosen route belongs. */

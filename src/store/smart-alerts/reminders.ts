@@ -54,15 +54,15 @@ function findReminder(
   );
 }
 
-function findReminderId(history: SmartAlertHistory, key: ReminderKey): string | undefined {
+function findExactReminder(history: SmartAlertHistory, key: ReminderKey): DeparturePattern | undefined {
   const reminder = findReminder(history, key);
   if (!reminder) return undefined;
   const itinerary = { from: getRoutingPoint(key.origin), stops: toTripStops(key.stops), to: reminder.to };
-  return hasSameItinerary(reminder, itinerary) ? reminder.pattern.id : undefined;
+  return hasSameItinerary(reminder, itinerary) ? reminder.pattern : undefined;
 }
 
-export function useReminderId(key: ReminderKey): string | undefined {
-  return useSmartAlerts((history) => findReminderId(history, key));
+export function useReminder(key: ReminderKey): DeparturePattern | undefined {
+  return useSmartAlerts((history) => findExactReminder(history, key));
 }
 
 function createReminder(
@@ -98,10 +98,11 @@ function saveReminder({ clock, device }: Services, trip: PlannedTrip): string {
 
 /**
  * Sets a one-off alert for `trip`, unless it has one, and returns the reminder's id. It replaces a reminder that differs
- * only in its origin or stops.
+ * only in its origin, stops or route.
  */
 export async function addReminder(services: Services, trip: PlannedTrip): Promise<string> {
-  const id = findReminderId(useSmartAlerts.getState(), trip) ?? saveReminder(services, trip);
+  const existing = findExactReminder(useSmartAlerts.getState(), trip);
+  const id = existing?.selectedPolyline === trip.route.polyline ? existing.id : saveReminder(services, trip);
   await requestNotifications(services);
   await syncSmartAlerts(services);
   return id;

@@ -10,6 +10,7 @@ import { Icon } from '../ui/icon';
 import { Search, Star } from '../ui/icons';
 import { TopOverlay } from '../ui/layout';
 import { Text } from '../ui/text';
+import { InlineToast } from '../ui/toast-host';
 import { Touchable } from '../ui/touchable';
 import { CityChip } from './city-chip';
 import { MapBanners } from './map-banners';
@@ -42,6 +43,7 @@ export function MapHeader(): ReactNode {
         ))}
       </ChipRow>
       <MapBanners />
+      <InlineToast />
     </TopOverlay>
   );
 }

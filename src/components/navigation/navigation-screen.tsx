@@ -14,6 +14,7 @@ import { Banner } from '../ui/banner';
 import { ConfirmSheet } from '../ui/confirm-sheet';
 import { TopOverlay } from '../ui/layout';
 import { SheetTopContext } from '../ui/sheet';
+import { InlineToast } from '../ui/toast-host';
 import { Touchable } from '../ui/touchable';
 import { ArrivalPanel } from './arrival-panel';
 import { DrivingControls, getControlsInset } from './driving-controls';
@@ -25,6 +26,7 @@ import { StepsSheet } from './steps-sheet';
 import { StopPanel } from './stop-panel';
 import { StopsSheet } from './stops-sheet';
 import { QuestionPanel, findTripQuestion } from './trip-questions';
+import { useStopCompletion } from './use-stop-completion';
 import { useTripNotice } from './use-trip-notice';
 
 function TripView({ trip }: { trip: ActiveTrip }): ReactNode {
@@ -32,6 +34,7 @@ function TripView({ trip }: { trip: ActiveTrip }): ReactNode {
   const services = useServices();
   const isFocused = useIsFocused();
   const notice = useTripNotice(trip);
+  const { finishStop, isInputLocked } = useStopCompletion();
   const hasGuidance = isGuiding(trip.state);
   const question = hasGuidance ? findTripQuestion(trip) : null;
   const [cameraMode, setCameraMode] = useState<CameraMode>('follow');
@@ -60,7 +63,7 @@ function TripView({ trip }: { trip: ActiveTrip }): ReactNode {
   }, [hasArrived, isFocused, services]);
 
   return (
-    <View flex={1} backgroundColor="$page">
+    <View flex={1} backgroundColor="$page" pointerEvents={isInputLocked ? 'none' : 'auto'}>
       <NativeView style={{ flex: 1 }} onLayout={({ nativeEvent }) => setMapHeight(nativeEvent.layout.height)}>
         <NavigationMap
           trip={trip}
@@ -80,7 +83,7 @@ function TripView({ trip }: { trip: ActiveTrip }): ReactNode {
             onCameraModeChange={setCameraMode}
           />
         </SheetTopContext>
-        {hasGuidance && (
+        {hasGuidance ? (
           <TopOverlay onLayout={({ nativeEvent: { layout } }) => setBannerBottom(layout.y + layout.height)}>
             <Touchable
               testID="maneuver-banner"
@@ -92,11 +95,16 @@ function TripView({ trip }: { trip: ActiveTrip }): ReactNode {
               <ManeuverBanner trip={trip} hasNotice={notice !== null} />
             </Touchable>
             {notice && <Banner tone="surface" {...notice} />}
+            <InlineToast />
+          </TopOverlay>
+        ) : (
+          <TopOverlay>
+            <InlineToast />
           </TopOverlay>
         )}
       </NativeView>
       {hasArrived && <ArrivalPanel trip={trip} onEnd={endTrip} />}
-      {trip.state.status === 'atStop' && <StopPanel trip={trip} onEnd={requestEnd} />}
+      {trip.state.status === 'atStop' && <StopPanel trip={trip} onFinishStop={finishStop} onEnd={requestEnd} />}
       {question && <QuestionPanel trip={trip} question={question} />}
       {searchedKind && !question && (
         <AlongRoutePanel trip={trip} selectedKind={searchedKind} onSelectKind={setSearchedKind} />
@@ -114,7 +122,7 @@ function TripView({ trip }: { trip: ActiveTrip }): ReactNode {
         </ProgressPanel>
       )}
       <StepsSheet trip={trip} isOpen={openSheet === 'steps'} onClose={closeSheet} />
-      <StopsSheet trip={trip} isOpen={openSheet === 'stops'} onClose={closeSheet} />
+      <StopsSheet trip={trip} onFinishStop={finishStop} isOpen={openSheet === 'stops'} onClose={closeSheet} />
       <ShareSheet trip={trip} isOpen={openSheet === 'share'} onClose={closeSheet} />
       <ConfirmSheet
         isOpen={openSheet === 'end'}

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '@/hooks/use-services';
 import { isNextAtSameAddress, listSameAddressStops } from '@/lib/navigation/trip-stops';
 import { createStop, getStopName } from '@/lib/route/planned-stop';
-import { finishNextStop } from '@/store/navigation/navigation-session';
 import { Button, IconButton } from '../ui/button';
 import { Check, Share2, X } from '../ui/icons';
 import { Row } from '../ui/layout';
@@ -14,10 +13,15 @@ import { Text } from '../ui/text';
 import { shareArrival } from './share-arrival';
 import { StopNote, StopNumber } from './stop-details';
 import { TallPanel, type TripPanelProps } from './trip-panels';
+import type { FinishStop } from './use-stop-completion';
+
+interface StopPanelProps extends TripPanelProps {
+  onFinishStop: FinishStop;
+}
 
 const BUTTON_HEIGHT = 64;
 
-export function StopPanel({ trip: { state, destination, finalStop }, onEnd }: TripPanelProps): ReactNode {
+export function StopPanel({ trip: { state, destination, finalStop }, onEnd, onFinishStop }: StopPanelProps): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
   const [stop] = state.stops;
@@ -28,14 +32,14 @@ export function StopPanel({ trip: { state, destination, finalStop }, onEnd }: Tr
         minHeight={BUTTON_HEIGHT}
         icon={Check}
         label={t('navigation.stops.next')}
-        onPress={() => finishNextStop('done')}
+        onPress={() => onFinishStop('done')}
       />
       <Button
         flex={1}
         minHeight={BUTTON_HEIGHT}
         tone="neutral"
         label={t('navigation.stops.skip')}
-        onPress={() => finishNextStop('skipped')}
+        onPress={() => onFinishStop('skipped')}
       />
     </Row>
   );

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useServerNowMs } from '@/hooks/device/use-now';
 import { formatArrivalTime } from '@/i18n/format';
 import { listArrivalDelaysS, listSkippedStops, type NumberedStop } from '@/lib/navigation/trip-stops';
-import { finishNextStop, insertNextStops } from '@/store/navigation/navigation-session';
+import { insertNextStops } from '@/store/navigation/navigation-session';
 import type { ActiveTrip } from '@/store/navigation/use-navigation';
 import { TOUCH_TARGET_SIZE } from '@/tamagui.config';
 import { Banner } from '../ui/banner';
@@ -17,6 +17,12 @@ import { SectionTitle } from '../ui/list';
 import { Sheet, type SheetControl } from '../ui/sheet';
 import { Text } from '../ui/text';
 import { DestinationBadge, StopNumber } from './stop-details';
+import type { FinishStop } from './use-stop-completion';
+
+interface StopsSheetProps extends SheetControl {
+  trip: ActiveTrip;
+  onFinishStop: FinishStop;
+}
 
 interface StopRowProps extends Pick<NumberedStop, 'place' | 'note'> {
   badge: ReactNode;
@@ -42,12 +48,12 @@ function StopRow({ place, note, badge, children }: StopRowProps): ReactNode {
   );
 }
 
-function NextStopButtons({ onClose }: Pick<SheetControl, 'onClose'>): ReactNode {
+function NextStopButtons({ onClose, onFinishStop }: Pick<StopsSheetProps, 'onClose' | 'onFinishStop'>): ReactNode {
   const { t } = useTranslation();
 
   function finishStop(outcome: 'done' | 'skipped'): void {
     onClose();
-    finishNextStop(outcome);
+    onFinishStop(outcome);
   }
 
   return (
@@ -89,7 +95,7 @@ function SkippedStops({ stops, onClose }: Pick<SheetControl, 'onClose'> & { stop
   );
 }
 
-export function StopsSheet({ trip, ...control }: SheetControl & { trip: ActiveTrip }): ReactNode {
+export function StopsSheet({ trip, onFinishStop, ...control }: StopsSheetProps): ReactNode {
   const { t } = useTranslation();
   const { guidance, state, destination, finalStop } = trip;
   const nowMs = useServerNowMs();
@@ -101,7 +107,7 @@ export function StopsSheet({ trip, ...control }: SheetControl & { trip: ActiveTr
           <StopRow {...stop} badge={<StopNumber number={stop.number} tone={index === 0 ? 'primary' : 'accent'} />}>
             <Text>{times[index]}</Text>
           </StopRow>
-          {index === 0 && <NextStopButtons onClose={control.onClose} />}
+          {index === 0 && <NextStopButtons onClose={control.onClose} onFinishStop={onFinishStop} />}
           <Divider />
         </Fragment>
       ))}

@@ -53,6 +53,13 @@ it("shows a stop's note on arrival", async () => {
   expect(screen.getByText(/طرد 1/)).toBeOnTheScreen();
 });
 
+it.each(['تخطّي', 'التالي'])('ignores the second tap of a double tap on %s', async (label) => {
+  await finishLeg();
+  await pressControl(label);
+  await pressControl(/وقود/);
+  expect(screen.getByTestId('next-stop')).toBeOnTheScreen();
+});
+
 it('asks before ending a trip with stops', async () => {
   await pressControl('إنهاء');
   expect(screen.getByText(/التوجيه إلى المحطات المتبقية/)).toBeOnTheScreen();
@@ -80,6 +87,7 @@ it('names the next stop in the offer to resume', async () => {
 it('reports that returning to a skipped stop failed', async () => {
   await finishLeg();
   await pressControl('تخطّي');
+  await advanceTime(1000);
   act(() => services.device.setOnline(false));
   await openStopsSheet();
   await pressControl('العودة إلى عميل 1');

@@ -50,7 +50,8 @@ function ScopeChip({ form: { area, city, changeCriteria } }: { form: SearchForm 
 /** Says where the search is and from where distances count, and switches between the list and the map. */
 export function ScopeBar({ form, canShowMap }: { form: SearchForm; canShowMap: boolean }): ReactNode {
   const { t } = useTranslation();
-  const { city, isCityCentre, isMapRequested } = form;
+  const { area, city, isCityCentre, isMapRequested } = form;
+  const originCaption = isCityCentre ? t('search.fromCentre', { city: CITIES[city].name }) : t('search.fromPosition');
 
   function toggleMap(): void {
     Keyboard.dismiss();
@@ -63,9 +64,7 @@ export function ScopeBar({ form, canShowMap }: { form: SearchForm; canShowMap: b
         {form.hasMovedAway && canShowMap ? (
           <TextButton label={t('search.refresh')} onPress={() => form.changeCriteria({})} />
         ) : (
-          <Text variant="caption">
-            {isCityCentre ? t('search.fromCentre', { city: CITIES[city].name }) : t('search.fromPosition')}
-          </Text>
+          <Text variant="caption">{area ? t('search.fromArea') : originCaption}</Text>
         )}
       </View>
       <ScopeChip form={form} />

@@ -35,11 +35,12 @@ export function SearchResults({ form, outcome, onSelect }: SearchResultsProps): 
       return <SectionTitle title={t(`search.sections.${row.section}`, { count: row.rowCount })} />;
     }
     if (row.type === 'unread') return <UnreadLineCard line={row.line} />;
-    const distanceM = isEqual(form.centre, form.origin) ? row.distanceM : undefined;
+    const origin = form.area ?? form.origin;
+    const distanceM = isEqual(form.centre, origin) ? row.distanceM : undefined;
     return (
       <PlaceCard
         {...row}
-        origin={form.origin}
+        origin={origin}
         distanceM={distanceM}
         isHighlighted={index === selectedIndex}
         onPress={onSelect}

@@ -2,6 +2,7 @@ import { CITIES } from '@darbak/core/cities';
 import { movePoint } from '@darbak/core/geo';
 import { FlashList } from '@shopify/flash-list';
 import { act, screen } from 'expo-router/testing-library';
+import { formatDistance } from '@/i18n/format';
 import { HOME, WORK } from '@dev/simulators/commute';
 import { advanceTime, installAsGuest, panMap, pressControl, renderApp } from '@test/support/render-app';
 import { delayReplies, editSearchResponses, movePhone, typeQuery } from '@test/support/search-screen';
@@ -139,6 +140,15 @@ describe('"search this area"', () => {
     await panMap(WORK);
     await pressControl('ابحث في هذه المنطقة');
     expect(getLastRequest()).toMatchObject({ ...WORK, category: 'fuel' });
+  });
+
+  it('shows the distances by which its rows are ordered', async () => {
+    await panMap(WORK);
+    await pressControl('ابحث في هذه المنطقة');
+    const [{ place, distanceM }] = getListProps().data;
+    expect(
+      screen.getByLabelText(new RegExp(`^${place.name}.*، ${formatDistance(distanceM).replace(/\s/g, ' ')}$`)),
+    ).toBeOnTheScreen();
   });
 
   it('ends with new text', async () => {

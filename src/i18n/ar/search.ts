@@ -9,6 +9,7 @@ export const search = {
   clipboardEmpty: 'لا يوجد نص للصقه. انسخ الموقع، واسمح باللصق إن سُئلت.',
   categories: { restaurant: 'مطاعم', hospital: 'مستشفيات', mosque: 'مساجد', fuel: 'وقود', other: 'أخرى' },
   fromPosition: 'المسافات من موقعك',
+  fromArea: 'المسافات من وسط المنطقة',
   fromCentre: 'المسافات من وسط {{city}}',
   changeCity: 'مدينة البحث: {{city}}',
   searchIn: 'ابحث في {{city}}',

@@ -58,3 +58,10 @@ it.each(['مخرج 5 و 6', 'من 8.30 - 10.45', '21,500 39,250 ريال', '055 
     expect(parseText(text).unreadLines).toEqual([{ text, reason: 'no_location' }]);
   },
 );
+
+it.each(['السعر 21.50 و 39.75 ريال', 'الوزن 21.5, 39.2 كيلو', 'من 24.75 - 46.70'])(
+  'ignores the short decimals in %s',
+  (text) => {
+    expect(parseText(text).unreadLines).toEqual([{ text, reason: 'no_location' }]);
+  },
+);

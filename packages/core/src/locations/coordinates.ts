@@ -54,6 +54,7 @@ const UNPAIRED_COORDINATE =
   /(?<![\d.])[2-5]\d\.\d{4}|\d ?° ?\d{1,2}[.\d]* ?'|(?:\blat|\blo?ng?|itude|خط ال(?:عرض|طول))[ :=]{1,3}\d\d\.\d/i;
 /** Precedes coordinates in the tail of a link that a space has broken, where their role is unknown. */
 const LINK_SYNTAX = /\/@$|&\w+=$/;
+const WORD = /[a-zء-ي]{2}/i;
 
 function findMarker(text: string | undefined): AxisMarker | undefined {
   return text === undefined ? undefined : MARKERS.find(({ regExp }) => regExp.test(text));
@@ -102,8 +103,11 @@ function createCandidate(line: string, angles: [Angle, Angle]): Candidate | null
   };
 }
 
-function isPlausible({ point, resolutionDeg, hasMarkers }: Candidate): boolean {
-  return hasMarkers || resolutionDeg <= MAX_UNMISTAKABLE_RESOLUTION_DEG || findCity(point) !== null;
+/** Among words, two unmarked numbers with one or two decimals are prices, weights or times. */
+function isPlausible({ point, resolutionDeg, hasMarkers, start, end }: Candidate, line: string): boolean {
+  if (hasMarkers || resolutionDeg <= MAX_UNMISTAKABLE_RESOLUTION_DEG) return true;
+  const isShortDecimal = resolutionDeg > MAX_PRECISE_RESOLUTION_DEG && !line.slice(start, end).includes('°');
+  return findCity(point) !== null && !(isShortDecimal && WORD.test(line));
 }
 
 /** Among overlapping candidates the lowest rank wins, and then the leftmost. */
@@ -122,7 +126,7 @@ export function createPointReading(point: LatLng, resolutionDeg: number): PointR
 export function findCoordinates(line: string): Finding[] {
   const candidates = listAnglePairs(line)
     .flatMap((angles) => createCandidate(line, angles) ?? [])
-    .filter(isPlausible)
+    .filter((candidate) => isPlausible(candidate, line))
     .sort((first, second) => getRank(first) - getRank(second) || first.start - second.start);
   const findings: Finding[] = [];
   for (const { start, end, point, resolutionDeg } of candidates) {

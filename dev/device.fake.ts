@@ -15,6 +15,7 @@ export class FakeDevice implements DeviceService {
   isForeground = true;
   isScreenKeptAwake = false;
   settingsOpenCount = 0;
+  readonly openExactAlarmSettings: DeviceService['openExactAlarmSettings'];
   readonly sharedTexts: string[] = [];
   readonly backButton = new Listeners<[]>();
   /** The task events that JavaScript has not finished. */
@@ -26,7 +27,9 @@ export class FakeDevice implements DeviceService {
   constructor(
     private readonly clock: Clock,
     readonly OS: PhonePlatform,
-  ) {}
+  ) {
+    this.openExactAlarmSettings = OS === 'android' ? this.openAppSettings : undefined;
+  }
 
   get currentState(): 'active' | 'background' {
     return this.isForeground ? 'active' : 'background';

@@ -64,6 +64,7 @@ test.describe('a trip with one destination', () => {
     await phone.tapButton(/^وقت الرحلة/);
     await phone.tapButton('تم');
     await phone.tapButton('ذكّرني');
+    await phone.declineExactAlarmOffer();
     await expect(phone.getText('سنذكّرك')).toBeVisible();
     await phone.jumpToTime(Date.parse('2027-01-10T18:30:00+03:00'));
     await expect.poll(() => phone.listNotifications()).toHaveLength(1);

@@ -14,6 +14,7 @@ test.beforeEach(async ({ phone }) => {
 
 test('a generated week leads to one smart alert with a faster alternative', async ({ page, phone }) => {
   const usualRoute = await page.evaluate(() => window.preview!.loadGeneratedWeek());
+  await phone.declineExactAlarmOffer();
   await expect(phone.getButton(/^البيت \d زيارات/)).toBeVisible();
   await expect(phone.getButton(/^العمل \d زيارات/)).toBeVisible();
   await expect(phone.getText(/^في الطريق: المدرسة/)).toBeVisible();
@@ -41,6 +42,7 @@ test('a trip with an arrival time alerts with the time to leave', async ({ page,
     .click();
   await phone.tapButton('أصل قبل');
   await phone.tapButton('حفظ');
+  await phone.declineExactAlarmOffer();
   await expect(phone.getText(/^لتصل قبل 7:00 ص، بهامش/)).toBeVisible();
 
   await advanceTime(page, 180 * MINUTE_MS);

@@ -28,6 +28,7 @@ test('route', async ({ page, phone, captureScreen }) => {
   await captureScreen('route-timing');
   await phone.tapButton('تم');
   await phone.tapButton('ذكّرني');
+  await phone.declineExactAlarmOffer();
   await captureScreen('route-arrive-by');
 
   await phone.tapButton(/^وقت الرحلة/);

@@ -8,6 +8,7 @@ test('smart alerts', async ({ page, phone, captureScreen }) => {
   await page.getByRole('switch').click();
   await captureScreen('smart-alerts-consent');
   await phone.tapButton('متابعة');
+  await phone.declineExactAlarmOffer();
   await captureScreen('smart-alerts-learning');
 
   await phone.tapButton('إضافة رحلة');

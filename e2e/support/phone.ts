@@ -60,6 +60,14 @@ export class Phone {
     await expect(this.getButton('محفوظ')).toBeVisible();
   }
 
+  /** Answers the sheet that Android shows once, at the first alert or reminder. */
+  async declineExactAlarmOffer() {
+    const title = this.getText('ليصلك التنبيه في وقته');
+    await expect(title).toBeVisible();
+    await this.tapButton('ليس الآن');
+    await expect(title).toBeHidden();
+  }
+
   /** From Route Preview that was opened from Search. */
   async returnToMap() {
     await this.tapButton('رجوع');

@@ -1,11 +1,13 @@
 import { CITIES } from '@darbak/core/cities';
 import { movePoint } from '@darbak/core/geo';
+import { createPinnedPlace } from '@darbak/core/places';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@darbak/core/time';
 import { act, screen } from 'expo-router/testing-library';
 import { openDestination } from '@/hooks/route/trip-links';
 import { t } from '@/i18n';
 import { formatArrivalTime } from '@/i18n/format';
 import type { FavouriteRoute } from '@/lib/favourites/favourite-types';
+import { HOLY_MOSQUES } from '@/lib/prayer/holy-mosques';
 import { addFavourite, createFavouriteRoute, setRouteNotify, useFavourites } from '@/store/favourites/use-favourites';
 import { getActiveTrip } from '@/store/navigation/use-navigation';
 import { useTripDraft } from '@/store/route/use-trip-draft';
@@ -41,6 +43,27 @@ it('shows the last status as outdated offline', async () => {
   await renderApp(services, '/favourites');
   act(() => services.device.setOnline(false));
   for (const text of ['سالك', 'بيانات غير محدّثة']) expect(screen.getByText(text)).toBeOnTheScreen();
+});
+
+describe('a route to a holy mosque during the Friday prayer', () => {
+  beforeEach(async () => {
+    services = installAsGuest(Date.parse('2027-01-15T11:00:00+03:00'));
+    services.api.isServerUp = false;
+    const route = saveMonitoredRoute(services);
+    const destination = createPinnedPlace(HOLY_MOSQUES[0].centre);
+    useFavourites.setState({
+      routes: [{ ...route, destination, conditions: { ...route.conditions!, status: 'green' } }],
+    });
+    await renderApp(services, '/favourites');
+  });
+
+  it('is not shown as clear', () => {
+    expect(screen.queryByText('سالك')).toBeNull();
+  });
+
+  it('says that its duration excludes the crowds', () => {
+    expect(screen.getByText(/والمدة لا تشملها/)).toBeOnTheScreen();
+  });
 });
 
 it('renames a route from its menu', async () => {

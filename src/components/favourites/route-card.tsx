@@ -8,10 +8,12 @@ import { useTranslation } from 'react-i18next';
 import { useServerNowMs } from '@/hooks/device/use-now';
 import { useStartTrip } from '@/hooks/favourites/start-trip';
 import { openFavouriteRoute } from '@/hooks/route/trip-links';
+import { formatCrowdWarning } from '@/i18n/crowd-text';
 import { formatAge, formatArrivalTime, formatSchedule, formatVia, joinFacts } from '@/i18n/format';
 import { formatSource } from '@/i18n/source-text';
 import type { FavouriteRoute } from '@/lib/favourites/favourite-types';
 import { hasRecentStatus } from '@/lib/favourites/status-age';
+import { findFavouriteCrowdWarning, getDisplayedStatus } from '@/lib/prayer/holy-mosques';
 import { usePreferences } from '@/store/settings/use-preferences';
 import { TOUCH_TARGET_SIZE } from '@/tamagui.config';
 import { StatusBadge } from '../ui/badge';
@@ -47,6 +49,7 @@ function RouteConditions({ route, nowMs }: { route: FavouriteRoute; nowMs: numbe
 
   const totalS = conditions.durationS + sumStaysS(route.stays);
   const duration = formatDuration(totalS);
+  const crowdWarning = findFavouriteCrowdWarning(route, nowMs);
   if (!hasRecentStatus(route, nowMs)) return <Text variant="muted">{t('favourites.lastDuration', { duration })}</Text>;
   return (
     <>
@@ -58,7 +61,9 @@ function RouteConditions({ route, nowMs }: { route: FavouriteRoute; nowMs: numbe
             <Text variant="heading">{duration}</Text>
             <Text>{t('favourites.arrival', { time: formatArrivalTime(nowMs, totalS) })}</Text>
           </Row>
-          <Text variant="muted">{describeConditions(conditions)}</Text>
+          <Text variant="muted">
+            {crowdWarning ? formatCrowdWarning(crowdWarning) : describeConditions(conditions)}
+          </Text>
         </View>
       )}
       <TrafficStrip spans={conditions.spans} />
@@ -90,6 +95,9 @@ export function RouteCard(props: RouteCardProps): ReactNode {
   const nowMs = useServerNowMs();
   const { startTrip, isStarting } = useStartTrip({ stops, destination, finalStop, preferredPolyline: polyline });
   const conditions = hasRecentStatus(route, nowMs) ? route.conditions : null;
+  const status = conditions
+    ? getDisplayedStatus(conditions.status, findFavouriteCrowdWarning(route, nowMs))
+    : 'unknown';
   const checked = t('favourites.checked', { age: formatAge(route.lastCheckedAtMs, nowMs) });
   return (
     <Card gap={8} paddingBottom={4}>
@@ -98,7 +106,7 @@ export function RouteCard(props: RouteCardProps): ReactNode {
           <Text variant="subtitle" numberOfLines={2}>
             {name}
           </Text>
-          <StatusBadge status={conditions?.status ?? 'unknown'} />
+          <StatusBadge status={status} />
         </Row>
         <RouteConditions route={route} nowMs={nowMs} />
         {stops.length > 0 && <RouteStops route={route} />}

@@ -3,6 +3,7 @@ import { isPinnedPlace } from '@darbak/core/places';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FoundPreview } from '@/hooks/route/use-route-preview';
+import { formatCrowdWarning } from '@/i18n/crowd-text';
 import { findCrowdWarning, type CrowdWarning } from '@/lib/prayer/holy-mosques';
 import { replaceWaypointPlace } from '@/store/route/stop-actions';
 import { NoticeLine } from '../route/notice-line';
@@ -29,7 +30,7 @@ function CrowdNotice({ warning, preview }: { warning: CrowdWarning; preview: Fou
       <NoticeLine
         icon={TriangleAlert}
         isWarning
-        message={t('prayer.crowdNotice', { mosque, period: t(`prayer.crowdPeriods.${warning.period}`) })}
+        message={formatCrowdWarning(warning)}
         action={isReplaceable ? { label: t('prayer.showCarParks'), onPress: () => setIsOpen(true) } : undefined}
       />
       <Sheet isOpen={isOpen} title={t('prayer.carParksTitle', { mosque })} onClose={() => setIsOpen(false)}>

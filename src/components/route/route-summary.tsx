@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatClockTime, formatDistance, joinFacts } from '@/i18n/format';
 import { formatSource } from '@/i18n/source-text';
-import { findCrowdWarning } from '@/lib/prayer/holy-mosques';
+import { findCrowdWarning, getDisplayedStatus } from '@/lib/prayer/holy-mosques';
 import type { PreviewedTrip } from '@/lib/route/previewed-trip';
 import { getTotalDurationS } from '@/lib/route/trip-times';
 import { StatusBadge } from '../ui/badge';
@@ -18,8 +18,7 @@ export function RouteSummary({ trip, isStale }: { trip: PreviewedTrip; isStale: 
   const { t } = useTranslation();
   const { route, outlook, departAtMs, arriveAtMs } = trip;
   const durationS = getTotalDurationS(route);
-  // The traffic model has no figures for the crowds at the holy mosques.
-  const status = route.status === 'green' && findCrowdWarning(trip) ? 'unknown' : route.status;
+  const status = getDisplayedStatus(route.status, findCrowdWarning(trip));
   const time =
     outlook?.status === 'onTime'
       ? t('route.timing.leaveBy', { time: formatClockTime(departAtMs) })

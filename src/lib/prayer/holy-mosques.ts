@@ -1,9 +1,11 @@
+import type { Route } from '@darbak/core/api/route';
 import type { Place, SearchResult } from '@darbak/core/api/search';
 import { isHajjDay, isMeccaPermitDay, isRamadan } from '@darbak/core/calendar';
 import { getDistanceM, type LatLng } from '@darbak/core/geo';
 import { PLACE_KINDS } from '@darbak/core/place-kinds';
-import { getLocalDay, HOUR_MS } from '@darbak/core/time';
-import { sortBy } from 'es-toolkit';
+import { getLocalDay, HOUR_MS, MINUTE_MS, SECOND_MS } from '@darbak/core/time';
+import { sortBy, sumBy } from 'es-toolkit';
+import type { FavouriteRoute } from '../favourites/favourite-types';
 import type { PreviewedTrip } from '../route/previewed-trip';
 import { getPrayerTimesMs, isFriday } from './prayer-times';
 import { listVisits } from './trip-visits';
@@ -55,14 +57,38 @@ function findHolyMosque(place: Place): HolyMosque | undefined {
   return HOLY_MOSQUES.find(({ centre }) => getDistanceM(centre, place) <= radiusM);
 }
 
-/** Returns a warning for the first place that `trip` reaches at a holy mosque during a crowd period. */
-export function findCrowdWarning(trip: PreviewedTrip): CrowdWarning | null {
-  for (const [legIndex, { place, arriveAtMs }] of listVisits(trip).entries()) {
+function findVisitWarning(visits: { place: Place; arriveAtMs: number }[]): CrowdWarning | null {
+  for (const [legIndex, { place, arriveAtMs }] of visits.entries()) {
     const mosque = findHolyMosque(place);
     const period = mosque && findCrowdPeriod(mosque, arriveAtMs);
     if (period) return { mosque, period, legIndex };
   }
   return null;
+}
+
+/** Returns a warning for the first place that `trip` reaches at a holy mosque during a crowd period. */
+export function findCrowdWarning(trip: PreviewedTrip): CrowdWarning | null {
+  return findVisitWarning(listVisits(trip));
+}
+
+/** Like `findCrowdWarning`, for a departure at `nowMs`. A favourite has no leg durations, so its legs count as equal. */
+export function findFavouriteCrowdWarning(
+  { stops, destination, conditions }: FavouriteRoute,
+  nowMs: number,
+): CrowdWarning | null {
+  if (!conditions) return null;
+  const places = [...stops.map(({ place }) => place), destination];
+  const visits = places.map((place, index) => {
+    const drivingMs = (conditions.durationS * SECOND_MS * (index + 1)) / places.length;
+    const stayMs = sumBy(stops.slice(0, index), ({ stayMinutes }) => stayMinutes * MINUTE_MS);
+    return { place, arriveAtMs: nowMs + drivingMs + stayMs };
+  });
+  return findVisitWarning(visits);
+}
+
+/** The traffic model has no figures for the crowds, so a route with a `warning` is never shown as clear. */
+export function getDisplayedStatus(status: Route['status'], warning: CrowdWarning | null): Route['status'] | 'unknown' {
+  return status === 'green' && warning ? 'unknown' : status;
 }
 
 /** Selects car parks that lie apart from each other, preferring named ones, and returns them nearest first. */

@@ -27,8 +27,8 @@ export function AlongRouteChips({ preview }: { preview: FoundPreview }): ReactNo
           key={kind}
           tone="neutral"
           icon={PLACE_ICONS[kind]}
-          label={t(`alongRoute.kinds.${kind}`)}
-          accessibilityLabel={t('alongRoute.findKind', { kind: t(`alongRoute.kinds.${kind}`) })}
+          isIconOnly
+          label={t('alongRoute.findKind', { kind: t(`alongRoute.kinds.${kind}`) })}
           onPress={() => openSheet(kind)}
         />
       ))}

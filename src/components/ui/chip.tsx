@@ -14,6 +14,8 @@ interface ChipProps extends Action {
   tone?: Tone;
   isSelected?: boolean;
   isFloating?: boolean;
+  /** Leaves `label` to screen readers. */
+  isIconOnly?: boolean;
 }
 
 export function Chip({
@@ -23,6 +25,7 @@ export function Chip({
   tone = 'surface',
   isSelected,
   isFloating,
+  isIconOnly,
   onPress,
 }: ChipProps): ReactNode {
   const { background, foreground } = TONES[isSelected ? 'primary' : tone];
@@ -38,9 +41,11 @@ export function Chip({
         gap={6}
       >
         {icon && <Icon icon={icon} size={17} color={isSelected ? foreground : 'accent'} />}
-        <Text variant="label" color={`$${foreground}`} numberOfLines={1}>
-          {label}
-        </Text>
+        {!isIconOnly && (
+          <Text variant="label" color={`$${foreground}`} numberOfLines={1}>
+            {label}
+          </Text>
+        )}
       </Row>
     </Touchable>
   );

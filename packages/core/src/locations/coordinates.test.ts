@@ -59,9 +59,10 @@ it.each(['مخرج 5 و 6', 'من 8.30 - 10.45', '21,500 39,250 ريال', '055 
   },
 );
 
-it.each(['السعر 21.50 و 39.75 ريال', 'الوزن 21.5, 39.2 كيلو', 'من 24.75 - 46.70'])(
-  'ignores the short decimals in %s',
-  (text) => {
-    expect(parseText(text).unreadLines).toEqual([{ text, reason: 'no_location' }]);
-  },
-);
+it.each(['السعر 21.50 و 39.75 ريال', 'من 24.75 - 46.70'])('ignores the short decimals in %s', (text) => {
+  expect(parseText(text).unreadLines).toEqual([{ text, reason: 'no_location' }]);
+});
+
+it('reads short decimals that a comma pairs in a sentence', () => {
+  expect(parseText('موقعي 24.71, 46.67').locations).toMatchObject([{ point: { lat: 24.71, lng: 46.67 } }]);
+});

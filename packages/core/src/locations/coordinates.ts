@@ -103,10 +103,10 @@ function createCandidate(line: string, angles: [Angle, Angle]): Candidate | null
   };
 }
 
-/** Among words, two unmarked numbers with one or two decimals are prices, weights or times. */
+/** Among words, two unmarked numbers with one or two decimals are prices or times, unless a comma pairs them. */
 function isPlausible({ point, resolutionDeg, hasMarkers, start, end }: Candidate, line: string): boolean {
   if (hasMarkers || resolutionDeg <= MAX_UNMISTAKABLE_RESOLUTION_DEG) return true;
-  const isShortDecimal = resolutionDeg > MAX_PRECISE_RESOLUTION_DEG && !line.slice(start, end).includes('°');
+  const isShortDecimal = resolutionDeg > MAX_PRECISE_RESOLUTION_DEG && !/[°,]/.test(line.slice(start, end));
   return findCity(point) !== null && !(isShortDecimal && WORD.test(line));
 }
 

@@ -19,18 +19,18 @@ export class FakeReportFeed implements ReportFeed {
     };
     const removeListener = this.subscribers.addListener((event) => {
       if (event instanceof Error) {
-        unsubscribe();
+        removeSubscriber();
         return onError();
       }
       this.documents = event;
       deliverSnapshot();
     });
-    function unsubscribe() {
+    function removeSubscriber() {
       isActive = false;
       removeListener();
     }
     void Promise.resolve().then(deliverSnapshot);
-    return unsubscribe;
+    return removeSubscriber;
   };
 
   /** Writes the report with `reportId`, or deletes it when `report` is null. */

@@ -6,18 +6,11 @@ import { SCREENSHOT_DIRECTORY } from './paths';
 import { exportPreview, startPreviewServer } from './preview-server/server';
 import { exitCleanly, runCommand, runMain } from './processes';
 
-const DOCS_IMAGES = {
-  map: 'large-light',
-  search: 'large-light',
-  route: 'large-light',
-  navigation: 'large-dark',
-  favourites: 'large-dark',
-  'smart-alerts': 'large-dark',
-};
+const DOCS_IMAGES = ['map', 'search', 'route', 'navigation', 'favourites', 'smart-alerts'];
 
 async function writeDocsImages(): Promise<void> {
-  for (const [name, variant] of Object.entries(DOCS_IMAGES)) {
-    const screenshot = sharp(join(SCREENSHOT_DIRECTORY, variant, `${name}.png`));
+  for (const name of DOCS_IMAGES) {
+    const screenshot = sharp(join(SCREENSHOT_DIRECTORY, 'large-light', `${name}.png`));
     await screenshot.resize(560).webp({ quality: 85 }).toFile(`docs/images/${name}.webp`);
   }
 }

@@ -2,6 +2,7 @@ import { join } from 'node:path';
 import { test as base } from '@playwright/test';
 import { SCREENSHOT_DIRECTORY } from '@dev/paths';
 import { Phone } from '../support/phone';
+import { ANDROID_INSETS, IPHONE_INSETS, setSafeAreaInsets, SYSTEM_BARS_STYLE } from '../support/safe-areas';
 
 const ANIMATION_MS = 700;
 
@@ -18,12 +19,16 @@ function enlargeText() {
 }
 
 export const test = base.extend<{ phone: Phone; captureScreen: (name: string) => Promise<void> }>({
-  phone: ({ page }, provide) => provide(new Phone(page)),
+  phone: async ({ page }, provide, { project }) => {
+    await setSafeAreaInsets(page, project.name.startsWith('small') ? ANDROID_INSETS : IPHONE_INSETS);
+    await provide(new Phone(page));
+  },
   captureScreen: ({ page, phone }, provide, { project }) =>
     provide(async (name) => {
       if (project.name.endsWith('enlarged')) await page.evaluate(enlargeText);
       await page.waitForTimeout(ANIMATION_MS);
       await phone.waitForMaps();
-      await page.screenshot({ animations: 'disabled', path: join(SCREENSHOT_DIRECTORY, project.name, `${name}.png`) });
+      const path = join(SCREENSHOT_DIRECTORY, project.name, `${name}.png`);
+      await page.screenshot({ animations: 'disabled', style: SYSTEM_BARS_STYLE, path });
     }),
 });

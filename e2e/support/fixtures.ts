@@ -4,6 +4,7 @@ import { getBackendNowMs, setBackendNowMs } from '@dev/backend/clock';
 import { clearEmulatorData } from '@dev/backend/emulator-data';
 import { RUSH_HOUR_MS } from '@dev/times';
 import { Phone } from './phone';
+import { IPHONE_INSETS, setSafeAreaInsets } from './safe-areas';
 
 /** Each test gets a fresh install and an empty backend at `startMs`, and fails on any uncaught error in the page. */
 export const test = base.extend<{ startMs: number; phone: Phone }>({
@@ -12,6 +13,7 @@ export const test = base.extend<{ startMs: number; phone: Phone }>({
     await clearEmulatorData();
     setBackendNowMs(startMs);
     await page.clock.install();
+    await setSafeAreaInsets(page, IPHONE_INSETS);
     await provide(new Phone(page));
     expect(await page.pageErrors()).toEqual([]);
   },

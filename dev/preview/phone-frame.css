@@ -68,3 +68,8 @@ div:has(> [role='switch']) > :nth-child(2) {
 div:has(> [role='switch']:checked) > :nth-child(2) {
   right: 23px !important;
 }
+
+/* On a phone, TrueSheet adds the bottom inset to an `auto` detent. Its web version measures the content alone. */
+[data-vaul-auto-size-wrapper] {
+  padding-bottom: env(safe-area-inset-bottom);
+}

@@ -9,6 +9,7 @@ export class FakeSpeech {
   isArabicVoiceInstalled = true;
   /** Only the utterances that the driver can hear. */
   readonly spokenTexts: string[] = [];
+  isSpeakerphoneOn = false;
   private readonly queuedUtterances: SpeechOptions[] = [];
   private audioMode: Partial<AudioMode> = {};
   private isSessionActive = false;
@@ -20,9 +21,13 @@ export class FakeSpeech {
     return this.isSessionActive && this.audioMode.interruptionMode === 'duckOthers';
   }
 
-  setAudioModeAsync = async (mode: Partial<AudioMode>): Promise<void> => void (this.audioMode = mode);
   stop = async (): Promise<void> => void this.queuedUtterances.splice(0);
   setIsAudioActiveAsync = async (isActive: boolean): Promise<void> => void (this.isSessionActive = isActive);
+
+  async setAudioModeAsync(mode: Partial<AudioMode>): Promise<void> {
+    this.audioMode = mode;
+    if (this.device.OS === 'android') this.isSpeakerphoneOn = !mode.shouldRouteThroughEarpiece;
+  }
 
   async getAvailableVoicesAsync(): Promise<Voice[]> {
     const languages = this.isArabicVoiceInstalled ? ['en-US', ARABIC_LANGUAGE_TAGS[this.device.OS]] : ['en-US'];

@@ -7,6 +7,12 @@ it('is audible on a locked phone', async () => {
   expect(speech.spokenTexts).toEqual(['انعطف يمينًا']);
 });
 
+it('leaves the speakerphone off', async () => {
+  const { speech } = installApp();
+  await speech.speakText('انعطف يمينًا');
+  expect(speech.isSpeakerphoneOn).toBe(false);
+});
+
 it('ducks music until the last queued utterance has finished', async () => {
   const { speech } = installApp();
   await speech.speakText('أولًا');

@@ -1,13 +1,28 @@
 import type { SpeechService } from '../speech';
 import type { NativeLibraries } from './libraries';
 
-/** On iOS, music stays ducked while the audio session is active. On Android, the patched module takes audio focus. */
-export function createSpeechService({ Audio, Speech }: NativeLibraries): SpeechService {
+export function createSpeechService({ Audio, Platform, Speech }: NativeLibraries): SpeechService {
   let queuedUtteranceCount = 0;
+
+  /**
+   * On iOS, an active session overrides the silent switch and ducks music. On Android, the patched expo-speech takes
+   * audio focus itself, and `setAudioModeAsync` would turn the speakerphone on.
+   */
+  async function setSessionActive(isActive: boolean): Promise<void> {
+    if (Platform.OS !== 'ios') return;
+    if (isActive) {
+      await Audio.setAudioModeAsync({
+        playsInSilentMode: true,
+        shouldPlayInBackground: true,
+        interruptionMode: 'duckOthers',
+      });
+    }
+    await Audio.setIsAudioActiveAsync(isActive);
+  }
 
   function finishUtterance(): void {
     queuedUtteranceCount = Math.max(0, queuedUtteranceCount - 1);
-    if (queuedUtteranceCount === 0) Audio.setIsAudioActiveAsync(false).catch(console.warn);
+    if (queuedUtteranceCount === 0) setSessionActive(false).catch(console.warn);
   }
 
   return {
@@ -17,13 +32,7 @@ export function createSpeechService({ Audio, Speech }: NativeLibraries): SpeechS
     async speakText(text) {
       queuedUtteranceCount++;
       // A phone call refuses the session. The utterance still runs, so that its callback decrements the count.
-      await Audio.setAudioModeAsync({
-        playsInSilentMode: true,
-        shouldPlayInBackground: true,
-        interruptionMode: 'duckOthers',
-      })
-        .then(() => Audio.setIsAudioActiveAsync(true))
-        .catch(console.warn);
+      await setSessionActive(true).catch(console.warn);
       Speech.speak(text, { language: 'ar', onDone: finishUtterance, onError: finishUtterance });
     },
 
@@ -31,7 +40,7 @@ export function createSpeechService({ Audio, Speech }: NativeLibraries): SpeechS
       if (queuedUtteranceCount === 0) return;
       queuedUtteranceCount = 0;
       await Speech.stop();
-      await Audio.setIsAudioActiveAsync(false).catch(console.warn);
+      await setSessionActive(false).catch(console.warn);
     },
   };
 }

@@ -59,6 +59,13 @@ describe('smart alerts', () => {
     await sendLocations(1);
     expect(countFixes('smartAlerts')).toBe(1);
   });
+
+  it('keep their location request when the system starts the app', async () => {
+    const registeredTask = phone.background.tasks.locations;
+    phone.device.setForeground(false);
+    await restartProcess();
+    expect(phone.background.tasks.locations).toBe(registeredTask);
+  });
 });
 
 describe('a trip with smart alerts on and the screen locked', () => {

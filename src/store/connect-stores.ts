@@ -3,6 +3,7 @@ import type { Services } from '@/services/services';
 import { applySessionUser } from './account/account';
 import { useSession } from './account/use-session';
 import { useCommute } from './commute/use-commute';
+import { useBackgroundSync } from './device/use-background-sync';
 import { useDevice } from './device/use-device';
 import { useFavourites } from './favourites/use-favourites';
 import { connectMapStores } from './map/connect-map-stores';
@@ -27,7 +28,7 @@ const USER_DATA_STORES: Persistence[] = [
   useSavedRounds,
   useMapPreferences,
 ];
-const CACHE_STORES: Persistence[] = [useReports];
+const CACHE_STORES: Persistence[] = [useReports, useBackgroundSync];
 const ENCRYPTED_STORES: Persistence[] = [useSmartAlerts, useVisitTracker, useScheduledAlerts];
 
 /** Loads the stored state, and keeps the stores in step with the device and the session for the life of the process. */

@@ -1,9 +1,9 @@
 import { MINUTE_MS } from '@darbak/core/time';
 import type { LocationFix } from '@/lib/location-fix';
 import type { BackgroundHandlers } from '@/services/background';
-import { getElapsedMs, readClock, type ClockReading } from '@/services/clock';
 import type { Services } from '@/services/services';
 import { syncAccount } from '@/store/account/account';
+import { setBackgroundSyncStart, useBackgroundSync } from '@/store/device/use-background-sync';
 import { checkMonitoredRoutes } from '@/store/favourites/favourite-checks';
 import { handleNavigationLocations } from '@/store/navigation/navigation-session';
 import { isTripNearTunnel } from '@/store/navigation/use-navigation';
@@ -17,10 +17,8 @@ const MIN_SYNC_INTERVAL_MS = 5 * MINUTE_MS;
 
 /** These run without any screen. One job that fails never stops the others, and is retried on the next wake. */
 export function createBackgroundHandlers(services: Services): BackgroundHandlers {
-  let lastSync: ClockReading | null = null;
-
   async function runSyncJobs(): Promise<void> {
-    lastSync = readClock(services.clock);
+    setBackgroundSyncStart(services.clock.getNowMs());
     await Promise.allSettled(
       [syncSmartAlerts, checkMonitoredRoutes, flushReportQueue, syncAccount].map((job) => job(services)),
     );
@@ -29,8 +27,8 @@ export function createBackgroundHandlers(services: Services): BackgroundHandlers
   async function handleSmartAlertLocations(fixes: LocationFix[]): Promise<void> {
     if (!usePreferences.getState().smartAlerts) return services.background.stopTracking('smartAlerts');
     learnFromLocations(services, fixes);
-    const isSyncDue = !lastSync || getElapsedMs(services.clock, lastSync) >= MIN_SYNC_INTERVAL_MS;
-    await (isSyncDue ? runSyncJobs() : syncSmartAlerts(services));
+    const syncAgeMs = Math.abs(services.clock.getNowMs() - useBackgroundSync.getState().startedAtMs);
+    await (syncAgeMs >= MIN_SYNC_INTERVAL_MS ? runSyncJobs() : syncSmartAlerts(services));
   }
 
   return {

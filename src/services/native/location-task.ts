@@ -34,30 +34,37 @@ export class LocationTask {
   }
 
   addPurpose(purpose: TrackingPurpose): Promise<void> {
-    return this.queueUpdate(() => this.purposes.add(purpose));
-  }
-
-  removePurpose(purpose: TrackingPurpose): Promise<void> {
-    return this.queueUpdate(() => this.purposes.delete(purpose));
-  }
-
-  /** Takes over what an earlier process registered. Smart alerts continue, and a trip ended with its process. */
-  restorePurposes(): Promise<void> {
-    return this.queueUpdate(async () => {
-      if (await this.isRegisteredForSmartAlerts()) this.purposes.add('smartAlerts');
-      for (const name of V1_TASKS) await unregisterTask(this.libraries, name);
+    return this.queueUpdate(() => {
+      this.purposes.add(purpose);
+      return this.applyPurposes();
     });
   }
 
-  private async isRegisteredForSmartAlerts(): Promise<boolean> {
-    const { TaskManager } = this.libraries;
-    const options = await TaskManager.getTaskOptionsAsync<LocationTaskOptions | null>(LOCATION_TASK);
-    if (!options) return TaskManager.isTaskRegisteredAsync(V1_SMART_ALERTS_TASK);
-    return !options.foregroundService?.killServiceOnDestroy;
+  removePurpose(purpose: TrackingPurpose): Promise<void> {
+    return this.queueUpdate(() => {
+      this.purposes.delete(purpose);
+      return this.applyPurposes();
+    });
   }
 
-  private queueUpdate(changePurposes: () => unknown): Promise<void> {
-    const update = this.lastUpdate.then(changePurposes).then(() => this.applyPurposes());
+  /** Reads what an earlier JavaScript runtime registered. Smart alerts continue, and a trip ended with its runtime. */
+  restorePurposes(): Promise<void> {
+    const { Location, TaskManager } = this.libraries;
+    return this.queueUpdate(async () => {
+      const options = await TaskManager.getTaskOptionsAsync<LocationTaskOptions | null>(LOCATION_TASK);
+      const hasSmartAlerts = options
+        ? !options.foregroundService?.killServiceOnDestroy
+        : await TaskManager.isTaskRegisteredAsync(V1_SMART_ALERTS_TASK);
+      if (hasSmartAlerts) this.purposes.add('smartAlerts');
+      for (const name of V1_TASKS) await unregisterTask(this.libraries, name);
+      // Android starts a runtime for each location, and a new registration can produce the next location at once.
+      const isUpToDate = hasSmartAlerts && options?.accuracy === Location.Accuracy.Balanced;
+      if (!isUpToDate) await this.applyPurposes();
+    });
+  }
+
+  private queueUpdate(runUpdate: () => Promise<void>): Promise<void> {
+    const update = this.lastUpdate.then(runUpdate);
     this.lastUpdate = update.catch(noop);
     return update;
   }

@@ -1,9 +1,12 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import type { ExpoConfig } from 'expo/config';
-import { withEntitlementsPlist } from 'expo/config-plugins';
+import { withEntitlementsPlist, withFinalizedMod, type ConfigPlugin } from 'expo/config-plugins';
 import { version } from './package.json';
 
 const ACCENT = '#5A48D6';
 const APP_ID = 'app.darbak';
+const ARABIC_NAME = 'دربك';
 const FOREGROUND_LOCATION_TEXT = 'يستخدم دربك موقعك ليعرض الزحمة والأماكن من حولك، وليرشدك أثناء القيادة.';
 const BACKGROUND_LOCATION_TEXT =
   'يستخدم دربك موقعك في الخلفية ليتعلّم أوقات خروجك على جهازك، وينبّهك إلى حال طريقك قبل أن تخرج.';
@@ -15,6 +18,8 @@ const SHARE_ACTIVATION_RULE =
   'ANY $attachment.registeredTypeIdentifiers UTI-CONFORMS-TO "public.plain-text" OR ' +
   'ANY $attachment.registeredTypeIdentifiers UTI-EQUALS "public.url").@count > 0).@count > 0';
 
+const [major, minor, patch] = version.split('.').map(Number);
+
 const config: ExpoConfig = {
   // The native projects take their file names from this. `locales` gives the name on the home screen.
   name: 'Darbak',
@@ -25,7 +30,7 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  locales: { ar: { ios: { CFBundleDisplayName: 'دربك' }, android: { app_name: 'دربك' } } },
+  locales: { ar: { ios: { CFBundleDisplayName: ARABIC_NAME }, android: { app_name: ARABIC_NAME } } },
   ios: {
     bundleIdentifier: APP_ID,
     config: { usesNonExemptEncryption: false },
@@ -37,6 +42,8 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    // Google Play refuses a release unless this is higher than the previous one's.
+    versionCode: major * 10_000 + minor * 100 + patch,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
@@ -93,8 +100,23 @@ const config: ExpoConfig = {
   experiments: { typedRoutes: true, reactCompiler: true },
 };
 
-// expo-notifications adds the entitlement for remote push, and every notification of this app is local.
-export default withEntitlementsPlist(config, (modConfig) => {
-  delete modConfig.modResults['aps-environment'];
-  return modConfig;
-});
+/** expo-notifications adds the entitlement for remote push, and every notification of this app is local. */
+const withoutPushEntitlement: ConfigPlugin = (baseConfig) =>
+  withEntitlementsPlist(baseConfig, (modConfig) => {
+    delete modConfig.modResults['aps-environment'];
+    return modConfig;
+  });
+
+/** expo-sharing has no option for the extension's display name, which would be "expo-sharing-extension". */
+const withShareExtensionName: ConfigPlugin = (baseConfig) =>
+  withFinalizedMod(baseConfig, [
+    'ios',
+    (modConfig) => {
+      const path = join(modConfig.modRequest.platformProjectRoot, 'expo-sharing-extension/Info.plist');
+      const plist = readFileSync(path, 'utf8');
+      writeFileSync(path, plist.replace(/(?<=<key>CFBundleDisplayName<\/key>\s*<string>)[^<]*/, ARABIC_NAME));
+      return modConfig;
+    },
+  ]);
+
+export default withShareExtensionName(withoutPushEntitlement(config));

@@ -2,7 +2,8 @@ import { execFileSync } from 'node:child_process';
 import { hasArabicLetter } from '@darbak/core/text';
 
 const output = execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], { encoding: 'utf8' });
-const { android, ios } = JSON.parse(output)._internal.modResults;
+const config = JSON.parse(output);
+const { android, ios } = config._internal.modResults;
 
 describe('Android', () => {
   function listPermissions(toolsNode?: 'remove') {
@@ -22,6 +23,10 @@ describe('Android', () => {
       'SCHEDULE_EXACT_ALARM',
       'VIBRATE',
     ]);
+  });
+
+  it("has a higher versionCode than version 1.0's", () => {
+    expect(config.android.versionCode).toBeGreaterThan(1);
   });
 
   it("blocks the template's overlay and storage permissions", () => {

@@ -21,6 +21,10 @@ service cloud.firestore {
       return value is string && value.size() >= minSize && value.size() <= maxSize;
     }
 
+    function isUuid(value) {
+      return value.matches('[0-9a-f-]{36}');
+    }
+
     function isMinuteOfDay(value) {
       return value is int && value >= 0 && value < 1440;
     }
@@ -45,7 +49,7 @@ service cloud.firestore {
       return (hasExactKeys(route, keys) || hasExactKeys(route, keys.concat(['stays'])))
         && hasRouteFields(route)
         && route.get('stays', '').matches('([0-9]{1,7}:[0-9]{1,5};){0,20}')
-        && route.routeId.matches('[0-9a-f-]{36}')
+        && isUuid(route.routeId)
         && isText(route.phoneId, 1, 64)
         && route.expiresAt is timestamp;
     }
@@ -82,8 +86,10 @@ service cloud.firestore {
         allow create, update: if isExistingOwner(userId)
           && documentId.matches('1?[0-9]')
           && isMonitoredRoute(request.resource.data);
-        // Version 1 used the route's UUID as documentId. It can still edit those documents.
-        allow update: if isExistingOwner(userId) && documentId.size() == 36 && isVersion1Route(request.resource.data);
+        // Version 1 uses the route's UUID as documentId. checkFavourites deletes those documents beyond the limit.
+        allow create, update: if isExistingOwner(userId)
+          && isUuid(documentId)
+          && isVersion1Route(request.resource.data);
       }
 
       match /alerts/{alertId} {

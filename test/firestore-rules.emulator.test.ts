@@ -86,7 +86,7 @@ describe.each<[string, object, string[], string[]]>([
   ['reports/a', { type: 'jam' }, ['get', 'list'], ['get', 'list']],
   ['users/owner', { pushToken: 'token' }, ['get', 'create', 'update', 'delete'], []],
   [ROUTE_PATH, { ...ROUTE, schedule: SCHEDULE }, ['get', 'list', 'create', 'update', 'delete'], []],
-  [VERSION_1_ROUTE_PATH, VERSION_1_ROUTE, ['get', 'list', 'update', 'delete'], []],
+  [VERSION_1_ROUTE_PATH, VERSION_1_ROUTE, ['get', 'list', 'create', 'update', 'delete'], []],
   ['alertStates/owner', { routes: {} }, ['delete'], []],
   ['users/owner/alerts/a', { title: 'x' }, ['get', 'list', 'delete'], []],
   ...SERVER_COLLECTIONS.map((name): [string, object, [], []] => [`${name}/owner`, { value: 1 }, [], []]),
@@ -114,6 +114,8 @@ it.each([
   ['a 21st stay', ROUTE_PATH, { ...ROUTE, stays: '2000:300;'.repeat(21) }],
   ['stays of the wrong type', ROUTE_PATH, { ...ROUTE, stays: [2000, 300] }],
   ['text among the stays', ROUTE_PATH, { ...ROUTE, stays: '2000:300;note' }],
+  ['a version 1 route with a plan', VERSION_1_ROUTE_PATH, { ...VERSION_1_ROUTE, plan: 'paid' }],
+  ['a version 1 route whose id is not a UUID', `users/owner/favouriteRoutes/${'z'.repeat(36)}`, VERSION_1_ROUTE],
   ['an eighth weekday', ROUTE_PATH, { ...ROUTE, schedule: { ...SCHEDULE, weekdays: [7] } }],
   ['a schedule with a role', ROUTE_PATH, { ...ROUTE, schedule: { ...SCHEDULE, role: 'admin' } }],
 ])('refuses the owner %s', async (_, path, data) => {
@@ -135,6 +137,7 @@ it('lets the owner create 20 routes', async () => {
 
 it.each([
   [ROUTE_PATH, ROUTE],
+  [VERSION_1_ROUTE_PATH, VERSION_1_ROUTE],
   ['users/owner', { pushToken: 'token' }],
 ])('refuses %s to the token of a deleted user', async (path, data) => {
   await writeAsServer('deletedUsers/owner', {});

@@ -20,6 +20,11 @@ it('signs in with an address that has stray spaces and capitals', async () => {
   expect(screen.getByText('driver@example.com')).toBeOnTheScreen();
 });
 
+it('confirms a sign-in', async () => {
+  await pressControl('دخول');
+  expect(screen.getByText('سجّلت الدخول')).toBeOnTheScreen();
+});
+
 it('shows the cause of a failed sign-in', async () => {
   services.auth.signIn.mockRejectedValue(new AuthError('wrongCredentials'));
   await pressControl('دخول');

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '@/hooks/use-services';
 import { getAuthErrorCode, sendPasswordReset, startSession } from '@/store/account/account';
 import { usePreferences } from '@/store/settings/use-preferences';
+import { showToast } from '@/store/ui/use-toast';
 import { Banner } from '../ui/banner';
 import { Button, TextButton } from '../ui/button';
 import { Chip } from '../ui/chip';
@@ -38,9 +39,10 @@ export function SignInScreen(): ReactNode {
 
   useEffect(() => {
     if (!isSignedIn) return;
-    if (usePreferences.getState().hasOnboarded) router.dismissTo('/settings');
-    else router.replace('/location-permission');
-  }, [isSignedIn]);
+    if (!usePreferences.getState().hasOnboarded) return router.replace('/location-permission');
+    router.dismissTo('/settings');
+    showToast(t('account.signedIn'));
+  }, [isSignedIn, t]);
 
   function changeMode(newMode: LoginMode): void {
     setMode(newMode);

@@ -76,6 +76,7 @@ export function SettingsScreen(): ReactNode {
         <ToggleRow
           icon={BellRing}
           title={t('smartAlerts.title')}
+          subtitle={t(preferences.smartAlerts ? 'settings.smartAlertsBody' : 'settings.learningOffBody')}
           isOn={preferences.notifySmartAlerts}
           onChange={(isOn) => setAlerts('notifySmartAlerts', isOn)}
         />

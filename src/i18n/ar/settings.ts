@@ -8,6 +8,8 @@ export const settings = {
   themes: { system: 'حسب الجهاز', light: 'فاتح', dark: 'داكن' },
   notifications: 'الإشعارات',
   favouriteAlerts: 'تنبيهات المفضلة',
+  smartAlertsBody: 'إشعار قبل موعد خروجك',
+  learningOffBody: 'التعلّم متوقف. شغّله من تبويب «التنبيهات»',
   exactAlarms: 'دقة موعد التنبيه',
   exactAlarmsBody: 'اسمح بـ«المنبّهات والتذكيرات» كي لا تتأخر التنبيهات الذكية',
   navigation: 'الملاحة',

@@ -1,6 +1,6 @@
 import { defineConfig, type Project } from '@playwright/test';
-import which from 'which';
 import { PREVIEW_SERVER_URL } from './dev/addresses';
+import { findChromiumPath } from './dev/paths';
 
 const SMALL_PHONE = { width: 360, height: 640 };
 const LARGE_PHONE = { width: 430, height: 932 };
@@ -26,7 +26,7 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+    launchOptions: { executablePath: findChromiumPath() },
   },
   projects: [
     { name: 'e2e', testMatch: '*.test.ts' },

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import type { Server } from 'node:http';
 import { openDataset } from '@functions/dataset/dataset';
 import cors from 'cors';
 import express from 'express';
@@ -9,7 +10,7 @@ import { runCommand } from '../processes';
 import { buildOverlayFeatures } from './overlay-features';
 import { buildStreetTile } from './street-tiles';
 
-export async function startPreviewServer(datasetDirectory: string): Promise<void> {
+export async function startPreviewServer(datasetDirectory: string): Promise<Server> {
   const dataset = openDataset(datasetDirectory);
   const overlayFeatures = buildOverlayFeatures(datasetDirectory);
   const app = express().use(cors(), express.json());
@@ -28,7 +29,9 @@ export async function startPreviewServer(datasetDirectory: string): Promise<void
   app.use(express.static(PREVIEW_EXPORT_DIRECTORY));
   app.use((_request, response) => response.sendFile('index.html', { root: PREVIEW_EXPORT_DIRECTORY }));
 
-  await once(app.listen(PREVIEW_SERVER_PORT, HOST), 'listening');
+  const server = app.listen(PREVIEW_SERVER_PORT, HOST);
+  await once(server, 'listening');
+  return server;
 }
 
 export function exportPreview(): Promise<void> {

@@ -38,23 +38,33 @@ export function Sheet(props: SheetProps): ReactNode {
   const reportTop = use(SheetTopContext);
   const sheetRef = useRef<TrueSheet>(null);
   const [shownProps, setShownProps] = useState<SheetProps | null>(null);
-  if (isOpen && shownProps !== props) setShownProps(props);
+  const isFocused = useIsFocused();
+  if (isFocused && isOpen && shownProps !== props) setShownProps(props);
+  // When another screen opens, TrueSheet hides a mounted sheet without an event, and presents it again on return.
+  if (!isFocused && shownProps) setShownProps(null);
 
   useEffect(() => {
     if (!isOpen) void sheetRef.current?.dismiss();
   }, [isOpen]);
 
-  // A sheet is drawn above every screen, including one that a notification or a share opens.
-  const isFocused = useIsFocused();
-  const closeIfOpen = useEffectEvent(() => isOpen && onClose());
+  function reportClosing(): void {
+    reportTop(Infinity);
+    if (isOpen) onClose();
+  }
+
+  const handleBlur = useEffectEvent(reportClosing);
   useEffect(() => {
-    if (!isFocused) closeIfOpen();
+    if (!isFocused) handleBlur();
   }, [isFocused]);
+
+  /** TrueSheet ignores `dismiss` until the presentation has finished. */
+  function handlePresentation(): void {
+    if (!isOpen) void sheetRef.current?.dismiss();
+  }
 
   function handleDismissal(): void {
     setShownProps(null);
-    reportTop(Infinity);
-    if (isOpen) onClose();
+    reportClosing();
   }
 
   if (!shownProps) return null;
@@ -68,6 +78,7 @@ export function Sheet(props: SheetProps): ReactNode {
       backgroundColor={colors.surface}
       grabberOptions={{ color: colors.border, adaptive: false }}
       accessibilityOptions={{ grabberLabel: t('common.sheetHandle'), paneTitle: shownProps.title }}
+      onDidPresent={handlePresentation}
       onDidDismiss={handleDismissal}
     >
       <ScrollView

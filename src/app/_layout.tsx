@@ -2,7 +2,6 @@ import { View } from '@tamagui/core';
 import { Stack, type ErrorBoundaryProps } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StorageNotice } from '@/components/storage/storage-notice';
 import { EmptyState } from '@/components/ui/empty-state';
 import { TriangleAlert } from '@/components/ui/icons';
 import { ToastHost } from '@/components/ui/toast-host';
@@ -40,7 +39,6 @@ export default function RootLayout(): ReactNode {
         </Stack.Protected>
       </Stack>
       {hasOnboarded && <AppSync />}
-      <StorageNotice />
       <ToastHost />
     </>
   );

@@ -6,6 +6,7 @@ import { useReportSync } from './reports/use-report-sync';
 import { useIncomingShares } from './search/use-incoming-shares';
 import { useStoredPinNaming } from './search/use-pin-names';
 import { useSmartAlertSync } from './smart-alerts/use-smart-alert-sync';
+import { useStorageToast } from './storage/use-storage-toast';
 import { useServices } from './use-services';
 
 /** The work that goes on whichever screen is open. */
@@ -18,6 +19,7 @@ export function useAppSync(): void {
   useNotificationTaps();
   useIncomingShares();
   useStoredPinNaming();
+  useStorageToast();
 
   useEffect(() => {
     background.registerPeriodicWake().catch(console.warn);

@@ -11,6 +11,7 @@ import { resumeNavigation, endNavigation } from '@/store/navigation/navigation-s
 import type { SavedTrip } from '@/store/navigation/use-navigation';
 import { SessionNoticeBanner } from '../account/session-notice-banner';
 import { ReportFailureBanner } from '../reports/report-failure-banner';
+import { StorageBanner } from '../storage/storage-banner';
 import { Banner } from '../ui/banner';
 import { MapPinOff, Navigation } from '../ui/icons';
 
@@ -63,6 +64,7 @@ export function MapBanners(): ReactNode {
       <ResumeTripBanner />
       <SessionNoticeBanner tone="surface" />
       <ReportFailureBanner />
+      <StorageBanner />
     </>
   );
 }

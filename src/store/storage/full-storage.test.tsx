@@ -1,5 +1,5 @@
-import { screen } from 'expo-router/testing-library';
-import { installAsGuest, advanceTime, pressControl, renderApp } from '@test/support/render-app';
+import { screen, within } from 'expo-router/testing-library';
+import { installAsGuest, advanceTime, pressControl, renderApp, setSwitch } from '@test/support/render-app';
 import { restartApp } from '@test/support/test-services';
 import { updatePreferences, usePreferences } from '../settings/use-preferences';
 
@@ -21,9 +21,22 @@ it('tells the user that saving fails', async () => {
   expect(screen.getByText(NOTICE)).toBeVisible();
 });
 
+it('shows a toast when the first write fails on another screen', async () => {
+  await renderApp(installWithFullStorage(), '/settings');
+  await setSwitch('التوجيه الصوتي', false);
+  expect(within(screen.getByTestId('toast')).getByText(NOTICE)).toBeVisible();
+});
+
+it('leaves nothing over another screen after the toast', async () => {
+  await renderApp(installWithFullStorage(), '/settings');
+  await setSwitch('التوجيه الصوتي', false);
+  await advanceTime(10_000);
+  expect(screen.queryByText(NOTICE)).toBeNull();
+});
+
 it('does not repeat a dismissed notice on the next failed write', async () => {
   await renderApp(installWithFullStorage());
-  await pressControl('حسنًا');
+  await pressControl('إغلاق');
   await advanceTime(60_000);
   expect(screen.queryByText(NOTICE)).toBeNull();
 });

@@ -2,11 +2,14 @@ import { create } from 'zustand';
 
 export type StorageProblem = 'writeFailed' | 'newerVersion';
 
-/** The storage problems that this process has met, and those that the user has acknowledged. */
-export const useStorageNotices = create<Record<'problems' | 'dismissedProblems', StorageProblem[]>>(() => ({
-  problems: [],
-  dismissedProblems: [],
-}));
+type StorageNotices = Record<'problems' | 'dismissedProblems', StorageProblem[]>;
+
+/** The storage problems that have occurred in this process, and those that the user has dismissed. */
+export const useStorageNotices = create<StorageNotices>(() => ({ problems: [], dismissedProblems: [] }));
+
+export function getStorageProblem({ problems, dismissedProblems }: StorageNotices): StorageProblem | undefined {
+  return problems.find((problem) => !dismissedProblems.includes(problem));
+}
 
 export function reportStorageProblem(problem: StorageProblem): void {
   const { problems } = useStorageNotices.getState();

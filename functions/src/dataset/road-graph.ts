@@ -103,15 +103,30 @@ export function getEdgePoints(graph: RoadGraph, edge: number): LatLng[] {
   return graph.edgeIsReversed[edge] ? points.reverse() : points;
 }
 
+export function listLinkEdges({ linkFirstEdge }: RoadGraph, link: number): number[] {
+  return range(linkFirstEdge[link], linkFirstEdge[link + 1]);
+}
+
+/** True when the two edges run along one link in opposite directions. */
+export function isReversal({ edgeLink, edgeIsReversed }: RoadGraph, edge: number, other: number): boolean {
+  return edgeLink[edge] === edgeLink[other] && edgeIsReversed[edge] !== edgeIsReversed[other];
+}
+
 /** Returns the original of `edge`, then its copies. */
 export function listEquivalentEdges(graph: RoadGraph, edge: number): number[] {
-  const link = graph.edgeLink[edge];
-  const linkEdges = range(graph.linkFirstEdge[link], graph.linkFirstEdge[link + 1]);
-  return linkEdges.filter((other) => graph.edgeIsReversed[other] === graph.edgeIsReversed[edge]);
+  return listLinkEdges(graph, graph.edgeLink[edge]).filter((other) => !isReversal(graph, edge, other));
+}
+
+export function listOppositeEdges(graph: RoadGraph, edge: number): number[] {
+  return listLinkEdges(graph, graph.edgeLink[edge]).filter((other) => isReversal(graph, edge, other));
 }
 
 export function listNextEdges({ turns }: RoadGraph, edge: number): Uint32Array {
   return turns.turnEdge.subarray(turns.edgeFirstTurn[edge], turns.edgeFirstTurn[edge + 1]);
+}
+
+export function listPreviousEdges({ reverseTurns }: RoadGraph, edge: number): Uint32Array {
+  return reverseTurns.turnEdge.subarray(reverseTurns.edgeFirstTurn[edge], reverseTurns.edgeFirstTurn[edge + 1]);
 }
 
 export function getTurnDurationS({ turns }: RoadGraph, fromEdge: number, toEdge: number): number {

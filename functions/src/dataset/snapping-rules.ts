@@ -1,7 +1,7 @@
 import type { Carriageway } from '@darbak/core/api/route';
 import { getBounds, getBoundsAround, type Bounds, type LatLng } from '@darbak/core/geo';
 import { crossesBarrier, listBarriers } from './motorway-barriers';
-import { getEdgeRoad, type Road, type RoadGraph, type TurnTable } from './road-graph';
+import { getEdgeRoad, listNextEdges, listPreviousEdges, type Road, type RoadGraph } from './road-graph';
 import {
   findBestPositions,
   findEdgePositions,
@@ -28,8 +28,8 @@ const MOTORWAY_PENALTY_M = 500;
 const RAMP_OR_BRIDGE_PENALTY_M = 150;
 /** For the end of a street at a tunnel's portal or on a motorway. */
 const STREET_END_PENALTY_M = 150;
-/** For a street across a motorway. */
-const BARRIER_PENALTY_M = 300;
+/** For a street across a motorway. From 100 m beyond that, it loses to the motorway's near carriageway. */
+const BARRIER_PENALTY_M = 400;
 const PRIVATE_ROAD_PENALTY_M = 10;
 const OTHER_CARRIAGEWAY_PENALTY_M = 60;
 /** Half of the width of three lanes. */
@@ -45,16 +45,13 @@ function getNoStoppingPenaltyM(road: Road): number {
   return road.isRamp || road.isBridge ? RAMP_OR_BRIDGE_PENALTY_M : 0;
 }
 
-function listTurnEdges({ edgeFirstTurn, turnEdge }: TurnTable, edge: number): number[] {
-  return [...turnEdge.subarray(edgeFirstTurn[edge], edgeFirstTurn[edge + 1])];
-}
-
 /** Returns the roads that enter or leave the junction at `position`, or none when it is not at an end of its edge. */
 function listJunctionRoads(graph: RoadGraph, { edge, fraction }: EdgePosition): Road[] {
   if (fraction > 0 && fraction < 1) return [];
-  const [across, back] = fraction === 0 ? [graph.reverseTurns, graph.turns] : [graph.turns, graph.reverseTurns];
-  return listTurnEdges(across, edge)
-    .flatMap((other) => [other, ...listTurnEdges(back, other)])
+  const [listAcross, listBack] =
+    fraction === 0 ? [listPreviousEdges, listNextEdges] : [listNextEdges, listPreviousEdges];
+  return [...listAcross(graph, edge)]
+    .flatMap((other) => [other, ...listBack(graph, other)])
     .map((other) => getEdgeRoad(graph, other));
 }
 
@@ -80,12 +77,12 @@ function findStoppingPositions(graph: RoadGraph, point: LatLng, maxDistanceM: nu
   if (!crossesBarrier(listOtherBarriers(getBounds([point, best.point])), point, best.point)) return positions;
 
   const barriers = listOtherBarriers(getBoundsAround(point, best.distanceM + BARRIER_PENALTY_M));
-  return findBestPositions(graph, point, maxDistanceM, (position) => {
-    const penaltyM = getStoppingPenaltyM(graph, position);
-    // The motorway gets the same penalty, so that it gains nothing on the street behind it.
-    const isBlocked = penaltyM >= MOTORWAY_PENALTY_M || crossesBarrier(barriers, point, position.point);
-    return penaltyM + (isBlocked ? BARRIER_PENALTY_M : 0);
-  });
+  return findBestPositions(graph, point, maxDistanceM, (position) =>
+    Math.max(
+      getStoppingPenaltyM(graph, position),
+      crossesBarrier(barriers, point, position.point) ? BARRIER_PENALTY_M : 0,
+    ),
+  );
 }
 
 /** Returns the positions nearest to `point` at which a car can stop, or failing those, the least unsuitable. */

@@ -1,11 +1,10 @@
 import type { Side } from '@darbak/core/maneuver';
 import { minBy } from 'es-toolkit';
 import { getRoadRank, isHighway, isLocalStreet } from '../dataset/road-graph';
-import type { Branch, Junction } from './junctions';
+import { STRAIGHT_MAX_ANGLE_DEG, type Branch, type Junction } from './junctions';
 import { getRoadName, haveSameName } from './road-names';
 import type { StepManeuver } from './step';
 
-export const STRAIGHT_MAX_ANGLE_DEG = 25;
 /** Beyond this angle, a change of road is a turn even where no other road leads straight on. */
 const CORNER_MIN_ANGLE_DEG = 45;
 export const SLIGHT_MAX_ANGLE_DEG = 55;

@@ -82,6 +82,12 @@ describe('where a road divides', () => {
     expect(listSteps(createAsciiMap(DRAWING, { ...ways, BD: tags }), 'A', 'C')).toEqual([]);
   });
 
+  it('a branch that keeps the name says to stay on the road', () => {
+    const name = 'طريق الملك فهد';
+    const map = createAsciiMap(DRAWING, { AB: { ...RAMP, name }, BC: { ...MOTORWAY, name }, BD: RAMP });
+    expect(listSteps(map, 'A', 'C')).toMatchObject([{ text: 'الزم اليسار للبقاء على طريق الملك فهد' }]);
+  });
+
   it('a service road has its own instruction', () => {
     const map = createAsciiMap(DRAWING, { ABC: ONE_WAY, BD: { ...ONE_WAY, name: 'طريق الخدمة' } });
     expect(listSteps(map, 'A', 'D')).toMatchObject([{ text: 'ادخل طريق الخدمة على اليمين' }]);
@@ -100,6 +106,59 @@ it('announces a long ramp and then the merge', () => {
     'خذ اليمين إلى طريق الملك فهد',
     'ادخل طريق الملك فهد',
   ]);
+});
+
+it('announces an ordinary road that becomes a motorway of another name', () => {
+  const map = createAsciiMap(`A${'-'.repeat(50)}B---------C`, {
+    AB: { ...ONE_WAY, name: 'طريق المطار' },
+    BC: { ...MOTORWAY, name: 'طريق الملك فهد' },
+  });
+  expect(listSteps(map, 'A', 'C')).toMatchObject([{ text: 'ادخل طريق الملك فهد' }]);
+});
+
+it('announces no merge after a piece of the same motorway that is tagged as a ramp', () => {
+  const motorway = { ...MOTORWAY, name: 'طريق الملك فهد' };
+  const map = createAsciiMap(`A${'-'.repeat(50)}B---------C---------D`, { AB: motorway, BC: RAMP, CD: motorway });
+  expect(listSteps(map, 'A', 'D')).toEqual([]);
+});
+
+describe('where a road ends in a curve onto a one-way cross road', () => {
+  const map = createAsciiMap(
+    `
+      E-----------------------F-----------G
+                         C
+                      B
+
+
+
+
+
+
+
+                      A`,
+    { ABCF: ONE_WAY, EFG: { ...ONE_WAY, name: 'طريق صاري' } },
+  );
+  const steps = listSteps(map, 'A', 'G');
+
+  it('announces the turn', () => {
+    expect(steps).toMatchObject([{ text: 'انعطف يمينًا إلى طريق صاري' }]);
+  });
+
+  it('places the turn in the curve, before the junction at 250 m', () => {
+    expect(steps[0].offsetM).toBeLessThan(220);
+  });
+});
+
+it('tells a driver who has just entered a service road to keep right at its next fork', () => {
+  const serviceRoad = { ...ONE_WAY, highway: 'tertiary', name: 'طريق الخدمة' };
+  const map = createAsciiMap(
+    `
+      A-------B-----------------------------------------C
+                    D----------------E-----------------F
+                                              G--------H`,
+    { ABC: ONE_WAY, BD: serviceRoad, DEF: { ...ONE_WAY, name: 'طريق خريص' }, EGH: serviceRoad },
+  );
+  expect(listSteps(map, 'A', 'H').map(({ type }) => type)).toEqual(['service-road', 'fork']);
 });
 
 it('makes two left turns across a median one U-turn', () => {
@@ -168,17 +227,23 @@ describe('road names', () => {
   it.each([
     ['التحلية', 'شارع التحلية'],
     ['خطاب بن عمر', 'شارع خطاب بن عمر'],
-    ['شَارِع إبراهيم الخليل', 'شَارِع إبراهيم الخليل'],
-    ['شـارع قباء', 'شـارع قباء'],
-    ['(شارع السلام) أبو بكر', '(شارع السلام) أبو بكر'],
+    ['شَارِع إبراهيم الخليل', 'شارع إبراهيم الخليل'],
+    ['شـارع قباء', 'شارع قباء'],
+    ['( شارع السلام ) أبو بكر', 'شارع السلام'],
+    ['طريق مكة - المدينة / طريق الهجرة', 'طريق مكة - المدينة'],
+    ['الطريق الدائري الأول (طريق الملك فيصل)', 'الطريق الدائري الأول'],
+    ['طريق -سيد الشهداء', 'طريق سيد الشهداء'],
+    ['شارع 5/2', 'شارع 5/2'],
+    ['Road - 18', 'طريق 18'],
     ['طريق 15 - طريق الملك خالد', 'طريق الملك خالد'],
-    ['10th Street', '\u206810th Street\u2069'],
+    ['10th Street', 'شارع 10'],
+    ['Al Bustan', '\u2068Al Bustan\u2069'],
   ])('shows %s as %s', (name, expected) => {
     expect(getTurnInto(name).text).toBe(`انعطف يمينًا إلى ${expected}`);
   });
 
   it('leaves a Latin name out of speech', () => {
-    expect(getTurnInto('10th Street').spokenText).toBe('انعطف يمينًا');
+    expect(getTurnInto('Al Bustan').spokenText).toBe('انعطف يمينًا');
   });
 });
 

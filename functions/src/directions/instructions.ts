@@ -6,7 +6,7 @@ import { encodeManeuver, type Maneuver } from '@darbak/core/maneuver';
 import { createPath, getPointAt, type Path } from '@darbak/core/path';
 import { removeBidiControls } from '@darbak/core/text';
 import type { EdgePath } from '../dataset/edge-path';
-import { getEdgeRoad, type Road, type RoadGraph } from '../dataset/road-graph';
+import { getEdgeRoad, isReversal, type Road, type RoadGraph } from '../dataset/road-graph';
 import { getSide } from './classify-junction';
 import { joinCloseSteps } from './join-steps';
 import { listJunctions } from './junctions';
@@ -15,12 +15,13 @@ import { phraseDeparture, phraseStep, phraseStopDeparture, type Medium } from '.
 import { getRoadNames, listStretches } from './road-stretches';
 import type { Step } from './step';
 import { addTargets } from './step-targets';
-import { applyTurnAngles } from './turn-angles';
+import { addForcedTurns, applyTurnAngles } from './turn-angles';
 
 /** The position of a path in a trip with stops. */
 interface Leg {
   index: number;
   isLast: boolean;
+  endsAtStop: boolean;
   /** The length of the earlier legs. */
   startOffsetM: number;
   /** The edge on which the previous leg ended. */
@@ -35,13 +36,8 @@ interface PendingInstruction extends Maneuver {
   getText(medium: Medium): string;
 }
 
-const ONLY_LEG: Leg = { index: 0, isLast: true, startOffsetM: 0 };
 const BEARING_BASELINE_M = 10;
 const MIN_SIDE_OFFSET_M = 5;
-
-function isReversal({ edgeLink, edgeIsReversed }: RoadGraph, fromEdge: number, toEdge: number): boolean {
-  return edgeLink[fromEdge] === edgeLink[toEdge] && edgeIsReversed[fromEdge] !== edgeIsReversed[toEdge];
-}
 
 function createDeparture(line: Path, road: Road, leg: Leg, isTurningBack: boolean): PendingInstruction {
   const bearingDeg = getBearingDeg(line.points[0], getPointAt(line, BEARING_BASELINE_M));
@@ -65,7 +61,7 @@ function createArrival(line: Path, destination: LatLng, leg: Leg): PendingInstru
   // A leg without length has no heading.
   const hasSide = line.lengthM > 0 && sideOffsetM >= Math.max(MIN_SIDE_OFFSET_M, gapM / 2) && gapM <= FAR_FROM_ROAD_M;
   const modifier = hasSide ? getSide(angleDeg) : null;
-  const text = phraseArrival(leg.isLast ? 'وجهتك' : formatStopTitle(leg.index + 1), modifier, gapM);
+  const text = phraseArrival(leg.endsAtStop ? formatStopTitle(leg.index + 1) : 'وجهتك', modifier, gapM);
   const type = leg.isLast ? 'arrive' : 'stop';
   return { type, modifier, startM: line.lengthM, endM: line.lengthM, getText: () => text };
 }
@@ -76,13 +72,14 @@ export function buildInstructions(
   path: EdgePath,
   points: LatLng[],
   destination: LatLng,
-  leg = ONLY_LEG,
+  leg: Leg,
 ): Instruction[] {
   const line = createPath(points);
   const junctions = listJunctions(graph, path);
   const firstRoad = junctions[0]?.from ?? getEdgeRoad(graph, path.edges[Math.floor(path.edges.length / 2)]);
   const stretches = listStretches(firstRoad, junctions, line.lengthM);
-  const steps = addTargets(joinCloseSteps(applyTurnAngles(listSteps(junctions), line)), junctions, stretches);
+  const junctionSteps = addForcedTurns(applyTurnAngles(listSteps(junctions), line), junctions, line);
+  const steps = addTargets(joinCloseSteps(junctionSteps), junctions, stretches);
   const isTurningBack = leg.previousEdge !== undefined && isReversal(graph, leg.previousEdge, path.edges[0]);
 
   const instructions = [

@@ -1,7 +1,7 @@
 import { getTravelTimeS } from '@darbak/core/speed';
 import { isLocalStreet } from '../dataset/road-graph';
-import { classifyAngle, getSide, SLIGHT_MAX_ANGLE_DEG, STRAIGHT_MAX_ANGLE_DEG } from './classify-junction';
-import { getTotalAngleDeg } from './junctions';
+import { classifyAngle, getSide, SLIGHT_MAX_ANGLE_DEG } from './classify-junction';
+import { getTotalAngleDeg, STRAIGHT_MAX_ANGLE_DEG } from './junctions';
 import { isBranch, isTurn, type Step } from './step';
 
 /** A second instruction within this time cannot be spoken before its fork. */

@@ -1,8 +1,16 @@
 import { getBearingDeg, getDistanceM, getTurnAngleDeg, type LatLng } from '@darbak/core/geo';
 import { memoize, sum } from 'es-toolkit';
 import { getCoveredLengthsM, type EdgePath } from '../dataset/edge-path';
-import { getEdgeRoad, isHighway, listNextEdges, type Road, type RoadGraph } from '../dataset/road-graph';
+import {
+  getEdgeRoad,
+  isHighway,
+  listNextEdges,
+  listPreviousEdges,
+  type Road,
+  type RoadGraph,
+} from '../dataset/road-graph';
 import { getCarriageway } from '../dataset/snapping-rules';
+import { haveSameName } from './road-names';
 
 /** A road that leaves a junction. A positive angle is to the right of the direction of arrival. */
 export interface Branch {
@@ -24,11 +32,14 @@ export interface Junction {
   taken: Branch;
   /** The other legal ways on, except turning back. */
   others: Branch[];
+  /** True where the path ends one road and joins the through traffic of another, one-way road. */
+  joinsOtherRoad: boolean;
   exitNumber: string | null;
   /** The angle of every road that leaves a roundabout here, whether or not a car may use it. */
   roundaboutExitAnglesDeg: number[];
 }
 
+export const STRAIGHT_MAX_ANGLE_DEG = 25;
 /** Bearings are taken to the first point at least this far from the junction, to ignore kinks in the drawing. */
 const BEARING_BASELINE_M = 12;
 /** A junction this close to either end of the path needs no instruction. */
@@ -70,18 +81,32 @@ function isUnnamedServiceRoad(graph: RoadGraph, edge: number): boolean {
   return road.name === null && !isHighway(road) && getCarriageway(graph, edge) === 'service';
 }
 
-function describeJunction(graph: RoadGraph, edge: number, takenEdge: number, index: number, offsetM: number): Junction {
-  const { edgeLink, edgeIsReversed } = graph;
+function getStartBearingDeg(graph: RoadGraph, edge: number): number {
+  return getInwardBearingDeg(graph, graph.edgeLink[edge], graph.edgeIsReversed[edge] === 1);
+}
+
+function joinsOtherRoad(graph: RoadGraph, edge: number, takenEdge: number): boolean {
+  const [from, road] = [getEdgeRoad(graph, edge), getEdgeRoad(graph, takenEdge)];
+  if (road === from || !road.isOneWay || road.isRamp || haveSameName(from, road)) return false;
+  return listPreviousEdges(graph, takenEdge).some(
+    (other) =>
+      graph.edgeLink[other] !== graph.edgeLink[edge] &&
+      Math.abs(getTurnAngleDeg(getEndBearingDeg(graph, other), getStartBearingDeg(graph, takenEdge))) <=
+        STRAIGHT_MAX_ANGLE_DEG,
+  );
+}
+
+export function describeJunction(graph: RoadGraph, edge: number, takenEdge: number, index = 0, offsetM = 0): Junction {
+  const { edgeLink } = graph;
   const arrivalBearingDeg = getEndBearingDeg(graph, edge);
 
   function createBranch(next: number): Branch {
     const road = getEdgeRoad(graph, next);
-    const bearingDeg = getInwardBearingDeg(graph, edgeLink[next], edgeIsReversed[next] === 1);
     const isTurnLane =
       road.isOneWay &&
       graph.edgeLengthM[next] <= MAX_TURN_LANE_M &&
       Math.abs(getTurnAngleDeg(arrivalBearingDeg, getEndBearingDeg(graph, next))) >= TURN_LANE_MIN_ANGLE_DEG;
-    return { road, angleDeg: getTurnAngleDeg(arrivalBearingDeg, bearingDeg), isTurnLane };
+    return { road, angleDeg: getTurnAngleDeg(arrivalBearingDeg, getStartBearingDeg(graph, next)), isTurnLane };
   }
 
   const others: Branch[] = [];
@@ -99,6 +124,7 @@ function describeJunction(graph: RoadGraph, edge: number, takenEdge: number, ind
     arrivalBearingDeg,
     taken: createBranch(takenEdge),
     others,
+    joinsOtherRoad: joinsOtherRoad(graph, edge, takenEdge),
     exitNumber: graph.exitNumbers[junctionId] ?? null,
     roundaboutExitAnglesDeg: exitBearingsDeg.map((bearingDeg) => getTurnAngleDeg(arrivalBearingDeg, bearingDeg)),
   };

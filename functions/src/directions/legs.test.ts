@@ -4,7 +4,7 @@ import { buildInstructions } from './instructions';
 
 const { graph, points } = createAsciiMap('A---------B\n     R', { AB: { name: 'شارع العليا' } });
 const [EASTBOUND_EDGE, WESTBOUND_EDGE] = [0, 1];
-const SECOND_LEG = { index: 1, isLast: false, startOffsetM: 1000, previousEdge: EASTBOUND_EDGE };
+const SECOND_LEG = { index: 1, isLast: false, endsAtStop: true, startOffsetM: 1000, previousEdge: EASTBOUND_EDGE };
 
 function buildLeg(leg: typeof SECOND_LEG, startFraction = 0) {
   const path = { edges: [EASTBOUND_EDGE], startFraction, endFraction: 0.5 };
@@ -16,7 +16,10 @@ it('arrives at a stop by its number', () => {
 });
 
 it('arrives at the destination on the last leg', () => {
-  expect(buildLeg({ ...SECOND_LEG, isLast: true })[1]).toMatchObject({ type: 'arrive', text: 'تجد وجهتك على اليمين' });
+  expect(buildLeg({ ...SECOND_LEG, isLast: true, endsAtStop: false })[1]).toMatchObject({
+    type: 'arrive',
+    text: 'تجد وجهتك على اليمين',
+  });
 });
 
 it.each([

@@ -2,14 +2,16 @@ import { MAX_MEDIAN_CROSSING_M, MEDIAN_U_TURN_MIN_ANGLE_DEG } from '../dataset/m
 import { getRoadRank, isHighway, type Road } from '../dataset/road-graph';
 import { classifyAngle, classifyJunction, getSide, SLIGHT_MAX_ANGLE_DEG } from './classify-junction';
 import { getTotalAngleDeg, MAX_TURN_LANE_M, skipRoads, type Junction } from './junctions';
-import { hasServiceRoadName, haveSameName } from './road-names';
+import { getRoadName, hasServiceRoadName, haveSameName } from './road-names';
 import { isAtRoundabout, matchRoundabout } from './roundabouts';
 import { isBranch, type Step, type StepManeuver } from './step';
 
 /** A longer ramp is announced as a ramp, and a shorter one as the turn that it makes. */
 const MAX_SLIP_LANE_M = 150;
-/** After a shorter ramp, the merge needs no instruction of its own. */
-const MIN_MERGE_RAMP_M = 400;
+/** A merge that follows the previous step sooner needs no instruction of its own. */
+const MIN_MERGE_GAP_M = 400;
+/** A driver who entered a service road is still on it for this long, however its pieces are tagged. */
+const MIN_SERVICE_ROAD_M = 500;
 /** Opposite turns that are this close are one staggered crossing, which drivers see as straight on. */
 const MAX_STAGGER_M = 15;
 
@@ -82,17 +84,30 @@ function isStaggeredCrossing(first: Junction, second: Junction | undefined): boo
   );
 }
 
+/** True where a ramp or a lesser road leads onto a highway that the driver was not on before. */
+function isMerge(junctions: Junction[], { index, from, taken }: Junction): boolean {
+  if (!isHighway(taken.road) || isHighway(from) || !(from.isRamp || getRoadName(taken.road))) return false;
+  const rampEntry = junctions.findLast((earlier) => earlier.index <= index && !earlier.from.isRamp);
+  return !rampEntry || !haveSameName(rampEntry.from, taken.road);
+}
+
 /** Returns the step that begins at `first`, or null where the driver only follows the road. */
-function matchStep(junctions: Junction[], first: Junction, previousOffsetM: number): Step | null {
-  const { from, taken, offsetM, exitNumber } = first;
+function matchStep(junctions: Junction[], first: Junction, previous: Step | undefined): Step | null {
   if (isAtRoundabout(first)) return matchRoundabout(junctions, first);
+  const gapM = first.offsetM - (previous?.first.offsetM ?? 0);
   const maneuver = classifyJunction(first);
-  if (maneuver) {
-    const longerStep = matchUTurn(junctions, first, maneuver) ?? matchRamp(junctions, first, maneuver);
-    return longerStep ?? { ...maneuver, first, last: first, exitNumber, signedDestination: taken.road.destination };
+  if (!maneuver) {
+    const isAnnounced = gapM >= MIN_MERGE_GAP_M && isMerge(junctions, first);
+    return isAnnounced ? { type: 'merge', modifier: null, first, last: first } : null;
   }
-  const isMerge = from.isRamp && isHighway(taken.road) && offsetM - previousOffsetM >= MIN_MERGE_RAMP_M;
-  return isMerge ? { type: 'merge', modifier: null, first, last: first } : null;
+
+  const longerStep = matchUTurn(junctions, first, maneuver) ?? matchRamp(junctions, first, maneuver);
+  if (!longerStep) {
+    const { exitNumber, taken } = first;
+    return { ...maneuver, first, last: first, exitNumber, signedDestination: taken.road.destination };
+  }
+  const isOnServiceRoad = previous?.type === 'service-road' && gapM <= MIN_SERVICE_ROAD_M;
+  return isOnServiceRoad && longerStep.type === 'service-road' ? { ...longerStep, type: 'fork' } : longerStep;
 }
 
 /** Returns the steps between departure and arrival. */
@@ -103,7 +118,7 @@ export function listSteps(junctions: Junction[]): Step[] {
       index++;
       continue;
     }
-    const step = matchStep(junctions, junctions[index], steps.at(-1)?.first.offsetM ?? 0);
+    const step = matchStep(junctions, junctions[index], steps.at(-1));
     if (step) {
       steps.push(step);
       index = step.last.index;

@@ -74,8 +74,9 @@ export function phraseStep(step: Step, medium: Medium): string {
   if (type === 'merge') return `${action} ${label ?? UNNAMED_HIGHWAY}`;
   if (!label) return action;
   if (!target.isDirect || type === 'service-road') return `${action} باتجاه ${label}`;
-  const isNameAmbiguous = type === 'main-road' && haveSameName(step.first.from, target.road);
-  return joinWords(action, 'إلى', label, isNameAmbiguous ? 'الرئيسي' : null);
+  if (!haveSameName(step.first.from, target.road)) return `${action} إلى ${label}`;
+  if (type === 'fork') return `${action} للبقاء على ${label}`;
+  return joinWords(action, 'إلى', label, type === 'main-road' ? 'الرئيسي' : null);
 }
 
 export function phraseDeparture(road: Road, bearingDeg: number, medium: Medium): string {

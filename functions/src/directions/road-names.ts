@@ -9,10 +9,6 @@ interface RoadName {
   key: string;
 }
 
-/** As in «طريق 15 - طريق الملك خالد». */
-const ROUTE_NUMBER_PREFIX = /^(نفق )?طريق \d+ ?- ?(?=\S)/;
-/** A description that a mapper entered as a name. */
-const GENERIC_NAME = /^(exit|ramp|u.?turn|مخرج|دوران|يوتيرن)$/i;
 const SERVICE_ROAD_NAME = /الخدم[ةه]|الفرعي$|service r|branch r/i;
 const DIGITS = /^\d+$/;
 
@@ -22,7 +18,7 @@ export function getRouteNumberLabel({ ref }: Road): string | null {
 
 /** Returns null for a road with neither a name nor a route number. */
 export const getRoadName = memoize((road: Road): RoadName | null => {
-  const name = road.name?.replace(ROUTE_NUMBER_PREFIX, '').replace(GENERIC_NAME, '') || getRouteNumberLabel(road);
+  const name = road.name ?? getRouteNumberLabel(road);
   if (!name) return null;
   const roadWord = isHighway(road) || road.roadClass === 'primary' ? 'طريق' : 'شارع';
   return { label: addRoadWord(name, roadWord), key: listOwnWords(name).join('') || name };

@@ -89,3 +89,17 @@ it('says which carriageway is meant when the service road has the name of its ma
   );
   expect(listSteps(map, 'd', 'c')).toMatchObject([{ text: 'خذ اليسار إلى طريق الدمام الرئيسي' }]);
 });
+
+it('names the road that a service road leads to after a turn onto it', () => {
+  const map = createAsciiMap(
+    `
+      A-------------------------------------------------------------B---------C
+      D-----E---------------------------------------------F
+
+
+
+            G`,
+    { ABC: { ...ONE_WAY, name: 'طريق الأمير ماجد' }, DEFB: { ...ONE_WAY, highway: 'tertiary' }, GE: {} },
+  );
+  expect(listSteps(map, 'G', 'C')).toMatchObject([{ text: 'انعطف يمينًا باتجاه طريق الأمير ماجد' }]);
+});

@@ -14,7 +14,10 @@ function isRedundantName({ type, first }: Step, { road, isDirect }: Target): boo
   return leavesRoad && haveSameName(road, first.from);
 }
 
-/** A turn names only the road that it enters. A branch looks further ahead, as the sign above it does. */
+/**
+ * A turn names only the road that it enters, or that its service road leads to. A branch looks further ahead, as the
+ * sign above it does.
+ */
 function findTarget(step: Step, laterSteps: Step[], stretches: Stretch[]): Target | undefined {
   const stepEndM = step.last.offsetM;
   const nextTurn = laterSteps.find((later) => later.type !== 'merge' && !(isBranch(step) && isBranch(later)));
@@ -25,7 +28,8 @@ function findTarget(step: Step, laterSteps: Step[], stretches: Stretch[]): Targe
     const { road, startM, endM } = stretch;
     if (endM <= stepEndM || isConnector(road)) continue;
     const isDirect = passedM <= MAX_DIRECT_DISTANCE_M && startM < nextTurnM;
-    if (!isDirect && (!isBranch(step) || startM - stepEndM > MAX_LOOK_AHEAD_M)) break;
+    const looksAhead = isBranch(step) || (step.last.isToUnnamedServiceRoad && startM < nextTurnM);
+    if (!isDirect && (!looksAhead || startM - stepEndM > MAX_LOOK_AHEAD_M)) break;
 
     const lengthM = endM - Math.max(startM, stepEndM);
     const isDriven = lengthM >= MIN_STRETCH_LENGTH_M || endM >= (isDirect ? nextTurnM : routeEndM);

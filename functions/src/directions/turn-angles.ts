@@ -3,6 +3,7 @@ import { getPointAt, type Path } from '@darbak/core/path';
 import { maxBy } from 'es-toolkit';
 import { isHighway } from '../dataset/road-graph';
 import { classifyAngle, getSide } from './classify-junction';
+import type { Junction } from './junctions';
 import type { Step } from './step';
 
 /** The part of the route between the previous step and the next. */
@@ -20,6 +21,8 @@ const SLIP_LANE_TURN_LENGTHS_M = [...TURN_LENGTHS_M, 110, 140];
 const MIN_FULL_TURN_ANGLE_DEG = 60;
 /** A road bends towards the roundabout or the road that it joins within this distance. */
 const FLARE_LENGTH_M = 50;
+/** A curve that ends nearer than this to the previous step is part of that step. */
+const MIN_FORCED_TURN_GAP_M = 170;
 
 /** Returns the change of heading from `beforeM` ahead of the step to `afterM` beyond it. */
 function measureAngleDeg(step: Step, { line, startM, endM }: Surroundings, beforeM: number, afterM: number): number {
@@ -51,6 +54,30 @@ function getExitAngleDeg(step: Step, surroundings: Surroundings): number {
   // After most of a circle, the heading has turned left by over 180°, which would read as a right turn.
   const isMostOfCircle = step.last.offsetM - step.first.offsetM > 2 * getDistanceM(entry, exit);
   return isMostOfCircle && angleDeg > 90 ? -180 : Math.round(angleDeg);
+}
+
+/** Returns the turn that a road makes in a curve before `junction`, which starts in the middle of that curve. */
+function matchCurveBefore(junction: Junction, surroundings: Surroundings): Step | null {
+  const step: Step = { type: 'turn', modifier: null, first: junction, last: junction };
+  for (const lengthM of SLIP_LANE_TURN_LENGTHS_M) {
+    const angleDeg = measureAngleDeg(step, surroundings, lengthM + BEARING_BASELINE_M, BEARING_BASELINE_M);
+    if (Math.abs(angleDeg) < MIN_FULL_TURN_ANGLE_DEG) continue;
+    return { ...step, modifier: getSide(angleDeg), first: { ...junction, offsetM: junction.offsetM - lengthM } };
+  }
+  return null;
+}
+
+/** Adds a turn wherever the road ends in a curve onto a cross road. It offers no choice, but the driver sees a corner. */
+export function addForcedTurns(steps: Step[], junctions: Junction[], line: Path): Step[] {
+  const allSteps = [...steps];
+  for (const junction of junctions.filter(({ joinsOtherRoad }) => joinsOtherRoad)) {
+    const index = allSteps.findLastIndex(({ first }) => first.index <= junction.index) + 1;
+    const startM = allSteps[index - 1]?.last.offsetM ?? 0;
+    if (junction.offsetM - startM < MIN_FORCED_TURN_GAP_M) continue;
+    const turn = matchCurveBefore(junction, { line, startM, endM: allSteps[index]?.first.offsetM ?? line.lengthM });
+    if (turn) allSteps.splice(index, 0, turn);
+  }
+  return allSteps;
 }
 
 /** Corrects the steps by the shape of `line` around their junctions. */

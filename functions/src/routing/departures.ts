@@ -1,13 +1,14 @@
-import { getBearingDeg, getTurnAngleDeg } from '@darbak/core/geo';
 import { minBy } from 'es-toolkit';
 import {
-  getEdgePoints,
   getEdgeRoad,
   getTurnDurationS,
   isLocalStreet,
+  isReversal,
   listNextEdges,
   type RoadGraph,
 } from '../dataset/road-graph';
+import { classifyJunction } from '../directions/classify-junction';
+import { describeJunction } from '../directions/junctions';
 import type { Itinerary } from './itinerary';
 import { CLOSURE_PENALTY_S } from './path-search/edge-costs';
 import { toDeparture, type Arrival, type Departure, type Network } from './path-search/trip';
@@ -16,29 +17,21 @@ import { toDeparture, type Arrival, type Departure, type Network } from './path-
 const REACTION_S = 3;
 const DECELERATION_MPS2 = 3;
 const MAX_PLAUSIBLE_SPEED_MPS = 45;
-const STRAIGHT_MAX_ANGLE_DEG = 35;
 
 function getManeuverDistanceM(speedMps: number): number {
   return speedMps * REACTION_S + speedMps ** 2 / (2 * DECELERATION_MPS2);
 }
 
-/** Returns the edge that a driver who makes no maneuver takes after `edge`. */
-function findStraightEdge(graph: RoadGraph, edge: number): number | undefined {
-  const [beforeEnd, end] = getEdgePoints(graph, edge).slice(-2);
-  const getAngleDeg = (next: number): number =>
-    Math.abs(getTurnAngleDeg(getBearingDeg(beforeEnd, end), getBearingDeg(end, getEdgePoints(graph, next)[1])));
-  const { roadClass, isRamp } = getEdgeRoad(graph, edge);
-  const straightEdges = [...listNextEdges(graph, edge)].filter(
-    (next) => getAngleDeg(next) <= STRAIGHT_MAX_ANGLE_DEG && graph.edgeZone[next] === graph.edgeZone[edge],
-  );
-  const sameRoadEdges = straightEdges.filter((next) => {
-    const road = getEdgeRoad(graph, next);
-    return road.roadClass === roadClass && road.isRamp === isRamp;
-  });
-  return minBy(sameRoadEdges.length > 0 ? sameRoadEdges : straightEdges, getAngleDeg);
+/** Returns the edge that a driver takes after `edge` without an instruction. A fork has none. */
+function findOnwardEdge(graph: RoadGraph, edge: number): number | undefined {
+  const options = [...listNextEdges(graph, edge)]
+    .filter((next) => graph.edgeZone[next] === graph.edgeZone[edge])
+    .map((next) => ({ next, junction: describeJunction(graph, edge, next) }))
+    .filter(({ junction }) => classifyJunction(junction) === null);
+  return minBy(options, ({ junction }) => Math.abs(junction.taken.angleDeg))?.next;
 }
 
-/** Returns the origin's edge, and the edges straight on through each junction that is too near for a maneuver. */
+/** Returns the origin's edge, and the onward edges through each junction that is too near for a maneuver. */
 function listCommittedEdges({ graph, edgeCosts }: Network, origin: Arrival, itinerary: Itinerary): number[] {
   const arrivalEdges = itinerary.waypoints[0].arrivals.map((arrival) => arrival.edge);
   const maneuverDistanceM = getManeuverDistanceM(Math.min(itinerary.speedMps, MAX_PLAUSIBLE_SPEED_MPS));
@@ -47,7 +40,7 @@ function listCommittedEdges({ graph, edgeCosts }: Network, origin: Arrival, itin
   let edge = origin.edge;
   let distanceM = (1 - origin.fraction) * graph.edgeLengthM[edge];
   while (distanceM < maneuverDistanceM && !getEdgeRoad(graph, edge).isRoundabout) {
-    const next = findStraightEdge(graph, edge);
+    const next = findOnwardEdge(graph, edge);
     if (next === undefined || edges.includes(next)) break;
     if (arrivalEdges.includes(next) || edgeCosts.getCostS(next) >= CLOSURE_PENALTY_S) break;
     edges.push(next);
@@ -68,10 +61,7 @@ export function listOriginDepartures(network: Network, itinerary: Itinerary): De
 /** A car can turn around at a stop only on a two-way local street whose turns allow it. */
 export function findTurnaround(graph: RoadGraph, { edge, fraction }: Arrival): Departure | null {
   if (!isLocalStreet(getEdgeRoad(graph, edge))) return null;
-  const { edgeLink, edgeIsReversed } = graph;
-  const opposite = listNextEdges(graph, edge).find(
-    (next) => edgeLink[next] === edgeLink[edge] && edgeIsReversed[next] !== edgeIsReversed[edge],
-  );
+  const opposite = listNextEdges(graph, edge).find((next) => isReversal(graph, edge, next));
   if (opposite === undefined) return null;
   return { edges: [opposite], startFraction: 1 - fraction, turnDurationS: getTurnDurationS(graph, edge, opposite) };
 }

@@ -13,7 +13,7 @@ const FORECAST_OFFSETS_MS = [0, 30, 60, 90, 120, 150, 180].map((minutes) => minu
 
 export function describeRoute(
   { dataset, graph }: RegionState,
-  { waypoints }: Itinerary,
+  { waypoints, endsAtStop }: Itinerary,
   { legs, evaluator, speedModel }: TimedPath,
   via: string | null,
 ): Route {
@@ -35,6 +35,7 @@ export function describeRoute(
     buildInstructions(graph, leg, pointsByLeg[index], waypoints[index].point, {
       index,
       isLast: index === lastIndex,
+      endsAtStop: index < lastIndex || endsAtStop,
       startOffsetM: sumBy(legTotals.slice(0, index), ({ lengthM }) => lengthM),
       previousEdge: legs[index - 1]?.edges.at(-1),
     }),

@@ -1,6 +1,5 @@
 import type { RouteEvaluation } from '@darbak/core/api/route';
-import { CITIES, findCity, type RegionId } from '@darbak/core/cities';
-import type { LatLng } from '@darbak/core/geo';
+import { findRegion } from '@darbak/core/cities';
 import { decodePolyline } from '@darbak/core/polyline';
 import { decodeStays } from '@darbak/core/stays';
 import { sortBy } from 'es-toolkit';
@@ -10,13 +9,6 @@ import type { RegionStateReader } from './region-state';
 import { splitAtStays } from './split-at-stays';
 import { WorkBudget } from './work-budget';
 
-/** A line may start on a road just outside its city. */
-export function findLineRegion(points: LatLng[]): RegionId | null {
-  const coveredPoint = points.find((point) => findCity(point) !== null);
-  const city = coveredPoint && findCity(coveredPoint);
-  return city ? CITIES[city].region : null;
-}
-
 /** Evaluates a saved route on the roads that it follows today, which may come from a later dataset. */
 export async function evaluatePolyline(
   polyline: string,
@@ -25,7 +17,7 @@ export async function evaluatePolyline(
   encodedStays?: string,
 ): Promise<RouteEvaluation> {
   const points = decodePolyline(polyline);
-  const region = findLineRegion(points);
+  const region = findRegion(points[0]);
   if (!region) return { status: 'unknown' };
 
   const { graph, speedModel } = await getRegionState(region);

@@ -1,12 +1,12 @@
 import type { RouteRequest, Stop } from '@darbak/core/api/route';
-import { areConnected, CITIES, type RegionId } from '@darbak/core/cities';
+import { findRegion, type RegionId } from '@darbak/core/cities';
 import type { LatLng } from '@darbak/core/geo';
 import type { RoadGraph } from '../dataset/road-graph';
 import type { EdgePosition } from '../dataset/snapping';
 import { snapCarInTraffic, snapStationaryCar, snapToStoppingPlace } from '../dataset/snapping-rules';
-import { Refusal, requireCity } from '../refusal';
+import { Refusal } from '../refusal';
 
-type TripPoints = Pick<RouteRequest, 'origin' | 'stops'> & { destination?: LatLng };
+type TripPoints = Pick<RouteRequest, 'origin' | 'stops' | 'endsAtStop'> & { destination?: LatLng };
 type OriginFields = Pick<RouteRequest, 'origin' | 'headingDeg' | 'speedMps' | 'originRoad'>;
 
 /** The end of one leg: a stop or the destination. */
@@ -22,6 +22,7 @@ export interface Itinerary {
   /** 0 when the direction of travel is unknown. */
   speedMps: number;
   waypoints: Waypoint[];
+  endsAtStop: boolean;
 }
 
 const MAX_SNAP_DISTANCE_M = 8000;
@@ -42,17 +43,21 @@ function mapWaypoints<Result>(
   return destination ? [...results, mapPoint(destination, 'destination')] : results;
 }
 
+function requireRegion(point: LatLng, parameterName: string): RegionId {
+  const region = findRegion(point);
+  if (region === null) throw new Refusal('outside_cities', `Outside supported cities: ${parameterName}`);
+  return region;
+}
+
 export function getTripRegion(request: TripPoints): RegionId {
-  const originCity = requireCity(request.origin, 'origin');
+  const originRegion = requireRegion(request.origin, 'origin');
   mapWaypoints(request, (point, parameterName) => {
-    const city = requireCity(point, parameterName);
-    if (areConnected(request.origin, point)) return;
-    throw new Refusal(
-      'unconnected_cities',
-      `No roads lead from origin in ${originCity} to ${parameterName} in ${city}`,
-    );
+    const region = requireRegion(point, parameterName);
+    if (region === originRegion) return;
+    const message = `No roads lead from origin in ${originRegion} to ${parameterName} in ${region}`;
+    throw new Refusal('unconnected_cities', message);
   });
-  return CITIES[originCity].region;
+  return originRegion;
 }
 
 function requireRoad(positions: EdgePosition[], parameterName: string): EdgePosition[] {
@@ -82,5 +87,6 @@ export function createItinerary(graph: RoadGraph, request: TripPoints & OriginFi
       arrivals: requireRoad(snapWaypoint(graph, point), parameterName),
       stayS: point.stayS ?? 0,
     })),
+    endsAtStop: request.endsAtStop ?? false,
   };
 }

@@ -1,10 +1,12 @@
-import type { LevelSpan, RouteConditions, RouteLeg, RouteSpan } from '@darbak/core/api/route';
+import type { LevelSpan, RouteConditions, RouteIncident, RouteLeg, RouteSpan } from '@darbak/core/api/route';
 import { getStatedExtraMinutes } from '@darbak/core/conditions-text';
 import { SECOND_MS } from '@darbak/core/time';
 import { getRouteStatus, getTrafficLevel, type SpeedSource } from '@darbak/core/traffic-level';
 import { memoize, round, sum, sumBy } from 'es-toolkit';
 import type { EdgePath } from '../dataset/edge-path';
 import { getEdgeRoad, NO_SEGMENT, type RoadGraph } from '../dataset/road-graph';
+import { getRoadName } from '../directions/road-names';
+import type { Incident } from '../speed-model/observations';
 import { getRoadDelayS, getRoadDurationS, type RoadSpeed, type SpeedModel } from '../speed-model/speed-model';
 import { listStretches, type Stretch } from './stretches';
 
@@ -13,6 +15,7 @@ interface Traversal {
   stretch: Stretch;
   speed: RoadSpeed;
   durationS: number;
+  timeMs: number;
 }
 
 /** A path is labelled live when at least this share of its length has measured speeds, or when it has a measured jam. */
@@ -20,6 +23,12 @@ const MIN_LIVE_LENGTH_SHARE = 0.3;
 /** Speeds are read at the multiple of this interval after the departure that is nearest to the car's time. */
 const FORECAST_STEP_S = 120;
 const PARALLEL_ROADS = { main: 'service', service: 'main' } as const;
+const SEVERITIES = { jam: 0, accident: 2, closure: 4 };
+const NO_INCIDENTS: Incident[] = [];
+
+function getSeverity({ type, isConfirmed }: RouteIncident): number {
+  return SEVERITIES[type] + Number(isConfirmed);
+}
 
 function sumDurationsS(traversals: Traversal[]): number {
   return Math.round(traversals.reduce((totalS, { durationS }) => totalS + durationS, 0));
@@ -73,13 +82,15 @@ export class PathEvaluator {
     const lengthM = Math.round(exactLengthM);
     const delayS = Math.round(exactDelayS);
     const durationS = sumDurationsS(traversals);
-    const usualDurationS = this.isObserved(speedModel) ? this.getDurationS(speedModel.getTypicalModel()) : durationS;
+    const isObserved = this.isObserved(speedModel);
+    const usualDurationS = isObserved ? this.getDurationS(speedModel.getTypicalModel()) : durationS;
     const status = getRouteStatus({ hasClosure, lengthM, redLengthM, delayS, usualDurationS });
     const source = getSource(traversals, lengthM, getStatedExtraMinutes(durationS, usualDurationS) !== 0);
-    const conditions = { status, source, lengthM, durationS, delayS, usualDurationS };
-    return source === 'live' && !this.hasRecentMeasurement(speedModel)
-      ? { ...conditions, isForecast: true }
-      : conditions;
+    const conditions: RouteConditions = { status, source, lengthM, durationS, delayS, usualDurationS };
+    if (source === 'live' && !this.hasRecentMeasurement(speedModel)) conditions.isForecast = true;
+    const incident = isObserved && this.findWorstIncident(speedModel);
+    if (incident) conditions.incident = incident;
+    return conditions;
   }
 
   /** Counts the edges that have a closure report, confirmed or not. */
@@ -133,14 +144,31 @@ export class PathEvaluator {
     return spans;
   }
 
+  private listIncidents({ observations }: SpeedModel, edge: number): Incident[] {
+    const segmentId = this.graph.edgeSegment[edge];
+    const { incidentsByEdge, incidentsBySegment } = observations;
+    return (segmentId === NO_SEGMENT ? incidentsByEdge.get(edge) : incidentsBySegment.get(segmentId)) ?? NO_INCIDENTS;
+  }
+
   /** False when no report or measurement applies to the path, which therefore has typical speeds. */
-  private isObserved({ observations }: SpeedModel): boolean {
-    const { incidentsByEdge, incidentsBySegment, liveSpeedsBySegment } = observations;
-    return this.stretches.some(({ edge }) => {
-      const segmentId = this.graph.edgeSegment[edge];
-      if (segmentId === NO_SEGMENT) return incidentsByEdge.has(edge);
-      return liveSpeedsBySegment.has(segmentId) || incidentsBySegment.has(segmentId);
-    });
+  private isObserved(speedModel: SpeedModel): boolean {
+    const { liveSpeedsBySegment } = speedModel.observations;
+    return this.stretches.some(
+      ({ edge }) =>
+        liveSpeedsBySegment.has(this.graph.edgeSegment[edge]) || this.listIncidents(speedModel, edge).length > 0,
+    );
+  }
+
+  private findWorstIncident(speedModel: SpeedModel): RouteIncident | undefined {
+    let worst: RouteIncident | undefined;
+    for (const { stretch, timeMs } of this.listTraversals(speedModel)) {
+      for (const { type, isConfirmed, expiresAtMs } of this.listIncidents(speedModel, stretch.edge)) {
+        const roadName = getRoadName(getEdgeRoad(this.graph, stretch.edge))?.label ?? null;
+        const incident = { type, isConfirmed, roadName };
+        if (expiresAtMs > timeMs && (!worst || getSeverity(incident) > getSeverity(worst))) worst = incident;
+      }
+    }
+    return worst;
   }
 
   private hasRecentMeasurement(speedModel: SpeedModel): boolean {
@@ -164,7 +192,7 @@ export class PathEvaluator {
       const speed = speedModel.getEdgeSpeed(this.graph, stretch.edge);
       const durationS = getRoadDurationS(speed, stretch.lengthM, stretch.turnDurationS);
       elapsedS += durationS;
-      return { stretch, speed, durationS };
+      return { stretch, speed, durationS, timeMs: speedModel.timeMs };
     });
   }
 }

@@ -24,6 +24,12 @@ describe('from o to a stop at x and back', () => {
     expect(planReturn({}).route.legs).toMatchObject([{ lengthM: 100 }, { lengthM: 100 }]);
   });
 
+  it('calls the destination the second stop when endsAtStop is set', () => {
+    const { map } = planReturn({});
+    const { instructions } = map.planTrip('o', 'B', { stops: [map.points.x], endsAtStop: true });
+    expect(instructions.at(-1)).toMatchObject({ type: 'arrive', text: 'تصل إلى المحطة الثانية' });
+  });
+
   it('counts the turnaround in the second leg', () => {
     const [there, back] = planReturn({}).route.legs;
     expect(back.durationS - there.durationS).toBeCloseTo(60, -1);

@@ -8,11 +8,15 @@ import { Random } from '@dev/random';
 import { HOME, WORK } from '@dev/simulators/commute';
 import { createRandomTrips } from '@dev/simulators/random-trips';
 import { NIGHT_MS, RUSH_HOUR_MS } from '@dev/times';
+import { createAsciiMap } from '@test/support/ascii-map';
 import { createJam } from '@test/support/fixtures';
 import { createClosure, planSampleTrip, replanRoute } from '@test/support/routing';
 import { sampleDataset } from '@test/support/sample-dataset';
 import { NO_OBSERVATIONS } from '../speed-model/observations';
+import { getTripRegion } from './itinerary';
+import { matchPolyline } from './match-polyline';
 import { createRegionState } from './region-state';
+import { getViaNames } from './via-names';
 
 const COMMUTE = { origin: HOME, destination: WORK };
 const { graph, speedModel } = createRegionState(sampleDataset, 'riyadh', RUSH_HOUR_MS);
@@ -128,6 +132,35 @@ it('joins the preferred path from an origin elsewhere', () => {
 it('routes from Jeddah to Mecca', () => {
   const [route] = planSampleTrip({ origin: CITIES.jeddah.centre, destination: CITIES.mecca.centre }).routes;
   expect(route.lengthM).toBeGreaterThan(65_000);
+});
+
+it("routes from the outskirts, just beyond a city's bounds", () => {
+  const origin = { lat: 21.45, lng: CITIES.jeddah.bounds.west - 0.01 };
+  expect(getTripRegion({ origin, destination: CITIES.jeddah.centre })).toBe('jeddah-mecca');
+});
+
+it('recommends a much shorter route that takes the same whole minutes as the fastest', () => {
+  const street = { name: 'شارع التحلية' };
+  const map = createAsciiMap(
+    `
+              C-------------------------------------------------------------------------D${'\n'.repeat(10)}
+      o-------A------------------------E-----------------------F------------------------B-------d`,
+    { oAE: street, EF: street, FBd: street, ACDB: { highway: 'primary', maxspeed: '50', name: 'شارع العليا' } },
+  );
+  expect(map.planTrip('o', 'd').via).toBe('شارع التحلية');
+});
+
+it('gives an alternative the via name that it has as the only route, unless an earlier route has that name', () => {
+  for (const request of createRandomTrips(sampleDataset, 'riyadh', 20, new Random('via'))) {
+    const [first, second = first] = planSampleTrip(request).routes;
+    const [ownName] = getViaNames(graph, [matchPolyline(graph, decodePolyline(second.polyline))!]);
+    expect([first.via, second.via]).toContain(ownName);
+  }
+});
+
+it('names a route after an Arabic-named road in preference to a longer Latin-named one', () => {
+  const map = createAsciiMap('A-----B----------------C', { AB: { name: 'التحلية' }, BC: { name: 'Manakah Tunnel' } });
+  expect(map.planTrip('A', 'C').via).toBe('شارع التحلية');
 });
 
 it.each([

@@ -90,6 +90,24 @@ it.each([
   expect(map.planTrip('D', 'x').destinationGapM).toBe(expectedM);
 });
 
+it('ends on the near side of a motorway when the only street lies far beyond it', () => {
+  const map = createAsciiMap(
+    `
+      E-------------------------------------F
+
+
+
+
+
+
+      A-------------------------------------B
+
+                         x`,
+    { AB: MOTORWAY, AEFB: {} },
+  );
+  expect(map.planTrip('E', 'x').destinationGapM).toBe(40);
+});
+
 it("does not end at a tunnel's portal", () => {
   const map = createAsciiMap(
     `
@@ -124,6 +142,19 @@ describe('with a turn 20 m ahead', () => {
   it('still stops at a destination straight ahead', () => {
     expect(getLengthM('y', 22)).toBe(80);
   });
+});
+
+it('keeps a fast car on its road where a turn lane is the straighter branch', () => {
+  const map = createAsciiMap(
+    `
+                    E
+
+
+      A---x-B-------D
+                      C---------------------F`,
+    { ABCF: { highway: 'primary', ...ONE_WAY, name: 'طريق خريص' }, BDE: { highway: 'primary', ...ONE_WAY } },
+  );
+  expect(map.planTrip('x', 'F', { headingDeg: 90, speedMps: 22 }).instructions).toHaveLength(2);
 });
 
 describe('with a service road beside the main road', () => {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { getDistanceM, isInBounds, type Bounds, type LatLng } from './geo';
+import { expandBounds, getDistanceM, isInBounds, type Bounds, type LatLng } from './geo';
 
 export const CITY_IDS = ['riyadh', 'jeddah', 'dammam', 'mecca', 'medina'] as const;
 export const cityIdSchema = z.enum(CITY_IDS);
@@ -49,6 +49,9 @@ export const CITIES: Record<CityId, City> = {
   },
 };
 
+/** About 5 km. */
+const OUTSKIRTS_MARGIN_DEG = 0.05;
+
 export function findCity(point: LatLng): CityId | null {
   return CITY_IDS.find((city) => isInBounds(point, CITIES[city].bounds)) ?? null;
 }
@@ -65,8 +68,14 @@ export function findNearestCity(point: LatLng): CityId {
   );
 }
 
+/** Returns the region whose roads serve `point`, which may lie up to `OUTSKIRTS_MARGIN_DEG` outside its city. */
+export function findRegion(point: LatLng): RegionId | null {
+  const city = CITY_IDS.find((id) => isInBounds(point, expandBounds(CITIES[id].bounds, OUTSKIRTS_MARGIN_DEG)));
+  return city ? CITIES[city].region : null;
+}
+
 /** True when the dataset has roads between the two points. */
 export function areConnected(first: LatLng, second: LatLng): boolean {
-  const [firstCity, secondCity] = [findCity(first), findCity(second)];
-  return firstCity !== null && secondCity !== null && CITIES[firstCity].region === CITIES[secondCity].region;
+  const region = findRegion(first);
+  return region !== null && region === findRegion(second);
 }

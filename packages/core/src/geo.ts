@@ -96,6 +96,10 @@ export function getBoundsAround({ lat, lng }: LatLng, radiusM: number): Bounds {
   return { west: lng - lngRadius, south: lat - latRadius, east: lng + lngRadius, north: lat + latRadius };
 }
 
+export function expandBounds({ west, south, east, north }: Bounds, marginDeg: number): Bounds {
+  return { west: west - marginDeg, south: south - marginDeg, east: east + marginDeg, north: north + marginDeg };
+}
+
 /** Drops every field of `point` except its coordinates. */
 export function toLatLng({ lat, lng }: LatLng): LatLng {
   return { lat, lng };

@@ -1,5 +1,5 @@
 import { CITIES, REGION_IDS, type RegionId } from '@darbak/core/cities';
-import { isInBounds, type Bounds, type LatLng } from '@darbak/core/geo';
+import { expandBounds, isInBounds, type LatLng } from '@darbak/core/geo';
 import { findFloorIndex } from '@darbak/core/path';
 import { compact, zipObject } from 'es-toolkit';
 import { getPlaceKind } from '../places/place-tags';
@@ -11,11 +11,10 @@ import type { PbfElement } from './read-pbf';
 /** Roads are kept about 2 km beyond the bounds, so that interchanges on the boundary stay whole. */
 const MARGIN_DEG = 0.02;
 
-function addMargin({ west, south, east, north }: Bounds): Bounds {
-  return { west: west - MARGIN_DEG, south: south - MARGIN_DEG, east: east + MARGIN_DEG, north: north + MARGIN_DEG };
-}
-
-const CITY_AREAS = Object.values(CITIES).map(({ region, bounds }) => ({ region, bounds: addMargin(bounds) }));
+const CITY_AREAS = Object.values(CITIES).map(({ region, bounds }) => ({
+  region,
+  bounds: expandBounds(bounds, MARGIN_DEG),
+}));
 
 function isUsedByCompiler(tags: Tags): boolean {
   return (

@@ -1,9 +1,9 @@
 import type { RoadGraph } from '@functions/dataset/road-graph';
 import type { RegionElements, TaggedNode } from '../osm/elements';
 import { getDisplayName } from '../osm/names';
-import { markCarriageways } from '../routing/carriageways';
 import { applyAccessZones } from './access-zones';
 import { findAirsideWays } from './airside';
+import { markCarriageways } from './carriageways';
 import { createEdges } from './edges';
 import { buildLinks } from './links';
 import { parseNodeControls } from './node-controls';

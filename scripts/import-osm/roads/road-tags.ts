@@ -3,6 +3,7 @@ import type { Road, RoadClass } from '@functions/dataset/road-graph';
 import type { Tags } from '../osm/elements';
 import { getDisplayName } from '../osm/names';
 import { ACCESS, isRoundabout, parseWayAccess } from './access-tags';
+import { parseRoadName } from './road-name';
 
 interface HighwayProfile {
   roadClass: RoadClass;
@@ -84,7 +85,7 @@ export function parseRoad(tags: Tags): Road | null {
 
   const speedLimitKmh = parseSpeedLimitKmh(tags.maxspeed);
   return {
-    name: getDisplayName(tags),
+    name: parseRoadName(tags),
     ref: getDisplayName(tags, 'ref'),
     destination: getDisplayName(tags, 'destination') ?? getDisplayName(tags, 'destination:street'),
     roadClass: profile.roadClass,

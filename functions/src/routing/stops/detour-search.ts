@@ -1,6 +1,6 @@
 import { minBy, sumBy } from 'es-toolkit';
 import { getCoveredFraction, getPathEnd, type EdgePath } from '../../dataset/edge-path';
-import { getTurnDurationS } from '../../dataset/road-graph';
+import { getTurnDurationS, listOppositeEdges } from '../../dataset/road-graph';
 import { groupIntoMap } from '../../group-into-map';
 import { listStopDepartures } from '../departures';
 import { getBaseCosts } from '../path-search/base-costs';
@@ -40,12 +40,24 @@ function listRouteEdges({ graph, edgeCosts }: Network, paths: EdgePath[]): Route
   );
 }
 
+/** Returns the edges that reach the end of the route from the other direction of a two-way road. */
+function listOppositeEnds({ graph, edgeCosts }: Network, last: RouteEdge): RouteEdge[] {
+  const arrivalS = last.startS + last.endFraction * (last.endS - last.startS);
+  const endFraction = 1 - last.endFraction;
+  return listOppositeEdges(graph, last.edge).map((edge) => {
+    const startS = arrivalS - endFraction * edgeCosts.getDurationS(edge);
+    return { edge, startFraction: 0, endFraction, startS, endS: startS + edgeCosts.getDurationS(edge) };
+  });
+}
+
 /**
  * Finds the detours from one route to many places with two searches: one forwards from every edge of the route, and
  * one backwards. `buffers.unprunedFlags` is filled by `flagEdges` with the edges around the places.
  */
 export class DetourSearch {
   private readonly routeEdges: RouteEdge[];
+  /** The edges at which a detour may end: those of the route, then its end as reached from the opposite direction. */
+  private readonly entryEdges: RouteEdge[];
   private readonly routeEdgesByEdge: Map<number, RouteEdge[]>;
   private readonly isDirect: boolean;
 
@@ -57,6 +69,7 @@ export class DetourSearch {
     private readonly buffers: SearchBuffers,
   ) {
     this.routeEdges = listRouteEdges(network, paths);
+    this.entryEdges = [...this.routeEdges, ...listOppositeEnds(network, this.routeEdges[this.routeEdges.length - 1])];
     this.routeEdgesByEdge = groupIntoMap(this.routeEdges, ({ edge }) => edge);
 
     const departures = [toDeparture({ edge: paths[0].edges[0], fraction: paths[0].startFraction })];
@@ -101,11 +114,9 @@ export class DetourSearch {
       backwardTree.excludeEdge(edge);
     }
 
-    const lastS = routeEdges.reduce((maxS, { endS }) => Math.max(maxS, endS), 0);
-    routeEdges.forEach(({ edge, startS, endS }, index) => {
-      forward.addRoot(edge, index, routeWeight * endS);
-      backward.addRoot(edge, index, routeWeight * (lastS - startS));
-    });
+    const lastS = this.entryEdges.reduce((maxS, { endS }) => Math.max(maxS, endS), 0);
+    routeEdges.forEach(({ edge, endS }, index) => forward.addRoot(edge, index, routeWeight * endS));
+    this.entryEdges.forEach(({ edge, startS }, index) => backward.addRoot(edge, index, routeWeight * (lastS - startS)));
     for (const search of [forward, backward]) search.extendTree(routeWeight * lastS + MAX_DETOUR_COST_S);
   }
 
@@ -118,7 +129,7 @@ export class DetourSearch {
     const outbound = this.buffers.forwardTree.traceToRoot(arrival.edge);
     const inbound = this.buffers.backwardTree.traceToRoot(edges[0]);
     const exit = this.routeEdges[outbound.rootIndex];
-    const entry = this.routeEdges[inbound.rootIndex];
+    const entry = this.entryEdges[inbound.rootIndex];
     const legs = [
       { edges: [exit.edge, ...outbound.edges.reverse()], startFraction: 1, endFraction: arrival.fraction },
       { edges: [...inbound.edges, entry.edge], startFraction, endFraction: 0 },

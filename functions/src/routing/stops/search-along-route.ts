@@ -1,5 +1,6 @@
 import type { PlaceAlongRoute, SearchAlongRouteRequest } from '@darbak/core/api/route-stops';
 import { SEARCH_PAGE_SIZE, type Place } from '@darbak/core/api/search';
+import { findRegion } from '@darbak/core/cities';
 import { createPath, type PathProjection } from '@darbak/core/path';
 import { getRoutingPoint } from '@darbak/core/places';
 import { decodePolyline } from '@darbak/core/polyline';
@@ -8,7 +9,6 @@ import { snapToStoppingPlace } from '../../dataset/snapping-rules';
 import { Refusal } from '../../refusal';
 import { listPlacesInCorridor } from '../../search/corridor-search';
 import { getPlaceIndex, type PlaceIndex } from '../../search/place-index';
-import { findLineRegion } from '../evaluate-polyline';
 import { matchPolyline } from '../match-polyline';
 import { borrowSearchBuffers } from '../path-search/search-buffers';
 import type { RegionStateReader } from '../region-state';
@@ -42,7 +42,7 @@ export async function searchAlongRoute(
   getRegionState: RegionStateReader,
 ): Promise<{ results: PlaceAlongRoute[] }> {
   const points = decodePolyline(request.polyline);
-  const region = findLineRegion(points);
+  const region = findRegion(points[0]);
   if (!region) throw new Refusal('outside_cities', 'Outside supported cities: polyline');
   const { dataset, graph, timeMs, getNetwork } = await getRegionState(region);
   const paths = matchPolyline(graph, points);

@@ -5,6 +5,7 @@ import { encodedStaysSchema } from '../stays';
 import { speedSourceSchema, trafficLevelSchema } from '../traffic-level';
 import { headingSchema, isoTimeSchema, type Endpoint } from './endpoint';
 import { instructionSchema } from './instructions';
+import { REPORT_TYPES } from './reports';
 
 export const MAX_FAVOURITE_ROUTES = 20;
 /** Another route is offered in place of the driver's own only when it saves this much. */
@@ -48,6 +49,14 @@ const routeSpanSchema = levelSpanSchema.extend({
 });
 export type RouteSpan = z.infer<typeof routeSpanSchema>;
 
+const routeIncidentSchema = z.object({
+  type: z.enum(REPORT_TYPES),
+  /** True once an independent driver has reported or confirmed it too. */
+  isConfirmed: z.boolean(),
+  roadName: z.string().nullable(),
+});
+export type RouteIncident = z.infer<typeof routeIncidentSchema>;
+
 export const routeConditionsSchema = z.object({
   status: trafficLevelSchema,
   source: speedSourceSchema,
@@ -60,6 +69,8 @@ export const routeConditionsSchema = z.object({
   delayS: z.number(),
   /** The path's typical duration for the same day and time of departure. */
   usualDurationS: z.number(),
+  /** The most severe report that is still active when the car reaches it. */
+  incident: routeIncidentSchema.optional(),
 });
 export type RouteConditions = z.infer<typeof routeConditionsSchema>;
 
@@ -72,7 +83,7 @@ export const routeSchema = routeConditionsSchema.extend({
   /** One per stop, then one to the destination. They add up to `lengthM` and `durationS`. */
   legs: z.array(routeLegSchema).min(1),
   polyline: tripPolylineSchema,
-  /** The road that best tells this route from the others. */
+  /** The road that the route uses most, or another one when an earlier route of the response has that name. */
   via: z.string().nullable(),
   instructions: z.array(instructionSchema).min(2),
   spans: z.array(routeSpanSchema).min(1),
@@ -98,6 +109,8 @@ const routeRequestSchema = z
     origin: latLngSchema,
     destination: latLngSchema,
     stops: stopsSchema.optional(),
+    /** Makes the last instruction call `destination` the stop after `stops`, as in a round. */
+    endsAtStop: z.boolean().optional(),
     /** Marks the origin as a car in traffic, which keeps its own road and direction. */
     headingDeg: headingSchema.optional(),
     /** With `headingDeg`, keeps the first maneuver far enough ahead to be made. */

@@ -2,9 +2,16 @@ import type { RouteConditions } from '@darbak/core/api/route';
 import { placeSchema, type Place } from '@darbak/core/api/search';
 import { describeUsualDifference } from '@darbak/core/conditions-text';
 import { formatDuration, toWholeMinutes } from '@darbak/core/duration-text';
+import { applyAddress, createPinnedPlace, isPinnedPlace } from '@darbak/core/places';
 import { foldText, toPlainLine } from '@darbak/core/text';
 import { getLocalDay } from '@darbak/core/time';
-import { COMMUTE_ROLES, type CommutePlaces, type CommuteRole } from '@/lib/commute/commute-places';
+import {
+  COMMUTE_ROLES,
+  findCommuteRole,
+  findRoleAt,
+  type CommutePlaces,
+  type CommuteRole,
+} from '@/lib/commute/commute-places';
 import type { UpcomingDeparture } from '@/lib/smart-alerts/upcoming-departures';
 import { t } from '.';
 import { formatArrivalTime, formatClockTime, formatDay, joinFacts } from './format';
@@ -23,6 +30,22 @@ export function findNamedRole(text: string): CommuteRole | undefined {
 /** Returns `place` as the end of a trip, under the name of `role`. */
 export function nameByRole(place: Place, role: CommuteRole): Place {
   return { ...placeSchema.parse(place), name: t(`commute.${role}.name`) };
+}
+
+/** True for a pin that is named by its coordinates or its address, and not by the user. */
+function hasGeneratedName(place: Place): boolean {
+  const pin = createPinnedPlace(place);
+  const address = { street: place.street ?? null, district: place.district };
+  return isPinnedPlace(place) && [pin.name, applyAddress(pin, address).name].includes(place.name);
+}
+
+/**
+ * Renames `place` after Home or Work when it is that place, or a pin there that the user has not named. Any other
+ * place, such as the shop next door, is returned unchanged.
+ */
+export function applyRoleName<Target extends Place>(place: Target, places: CommutePlaces): Target {
+  const role = findCommuteRole(places, place) ?? (hasGeneratedName(place) ? findRoleAt(places, place) : undefined);
+  return role ? { ...place, name: t(`commute.${role}.name`) } : place;
 }
 
 /** Returns Home and Work once under each name by which Search finds them. */

@@ -1,12 +1,11 @@
 import type { RouteRequest, RouteResponse } from '@darbak/core/api/route';
-import { toWholeMinutes } from '@darbak/core/duration-text';
 import { getDistanceM } from '@darbak/core/geo';
 import { createPath } from '@darbak/core/path';
 import { decodePolyline } from '@darbak/core/polyline';
 import { getTravelTimeS } from '@darbak/core/speed';
 import { MINUTE_MS, SECOND_MS } from '@darbak/core/time';
-import { sortBy, sum, sumBy, uniq } from 'es-toolkit';
-import { getCoveredLengthsM, getOverlapFraction, type EdgePath } from '../dataset/edge-path';
+import { sortBy, sumBy } from 'es-toolkit';
+import { getOverlapFraction, type EdgePath } from '../dataset/edge-path';
 import type { RoadGraph } from '../dataset/road-graph';
 import { Refusal } from '../refusal';
 import { describeRoute } from './describe-route';
@@ -32,8 +31,6 @@ const MIN_TRIP_DISTANCE_M = 10;
 const MAX_TRIP_DISTANCE_M = 750_000;
 /** Ends that are farther apart than this, but nearest to one point of a road, have no road between them. */
 const SAME_PLACE_DISTANCE_M = 150;
-/** A route of this share of the fastest one's length is recommended when both take the same whole minutes. */
-const MUCH_SHORTER_FRACTION = 0.9;
 const SAME_PATH_FRACTION = 0.995;
 /** Gives a first guess of the departure for `arriveBy`. */
 const STRAIGHT_LINE_SPEED_KMH = 35;
@@ -61,20 +58,11 @@ function findRankedPaths({ state, itinerary, arriveByMs, buffers }: RouteQuery, 
   const candidates = findPaths(createFirstTrip(network, itinerary), buffers).map((leg) => {
     const path = createTimedPath(state, itinerary, [leg], arriveByMs);
     const penaltyS = getPathCostS(network, leg) - getPathDurationS(network, leg);
-    return { path, costS: path.durationS + penaltyS, lengthM: sum(getCoveredLengthsM(state.graph, leg)) };
+    return { path, costS: path.durationS + penaltyS };
   });
-  const ranked = sortBy(candidates, ['costS']);
-  const [fastest] = ranked;
-  const recommended =
-    ranked.find(
-      ({ costS, lengthM }) =>
-        toWholeMinutes(costS) === toWholeMinutes(fastest.costS) && lengthM <= fastest.lengthM * MUCH_SHORTER_FRACTION,
-    ) ?? fastest;
+  const paths = sortBy(candidates, ['costS']).map(({ path }) => path);
   // The search limits costs, which include penalties, so the limit on durations is checked here.
-  const maxDurationS = fastest.path.durationS * (1 + MAX_EXTRA_TIME_FRACTION);
-  return uniq([recommended, ...ranked])
-    .map(({ path }) => path)
-    .filter(({ durationS }) => durationS <= maxDurationS);
+  return paths.filter(({ durationS }) => durationS <= paths[0].durationS * (1 + MAX_EXTRA_TIME_FRACTION));
 }
 
 function guessDepartureMs(itinerary: Itinerary, arriveByMs: number): number {

@@ -4,6 +4,7 @@ import { formatDuration, toWholeMinutes } from '@darbak/core/duration-text';
 import { createPinnedPlace } from '@darbak/core/places';
 import { isolateBidi } from '@darbak/core/text';
 import { compact } from 'es-toolkit';
+import { isPersonal } from '@/lib/smart-alerts/correction';
 import type { Estimate } from '@/lib/smart-alerts/estimates';
 import type { SmartAlertTrip } from '@/lib/smart-alerts/patterns';
 import type { LearnedPlace, TripStop } from '@/lib/smart-alerts/smart-alert-types';
@@ -59,7 +60,7 @@ export function describeComparison({ durationS, comparison }: Estimate): string 
 
 /** Returns a range once the driver's own trips have been timed. Two numerals of minutes share their unit. */
 export function formatTripDuration({ duration, correction }: UpcomingDeparture): string {
-  if (!correction) return formatDuration(duration.expectedS);
+  if (!isPersonal(correction)) return formatDuration(duration.expectedS);
   const [minMinutes, maxMinutes] = [duration.minS, duration.maxS].map(toWholeMinutes);
   const min = minMinutes > 2 && maxMinutes < 60 ? minMinutes : formatDuration(duration.minS, 'genitive');
   return t('smartAlerts.durationRange', { min, max: formatDuration(duration.maxS, 'genitive') });

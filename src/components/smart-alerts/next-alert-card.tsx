@@ -13,6 +13,7 @@ import {
   getTripName,
 } from '@/i18n/smart-alert-text';
 import { formatSource } from '@/i18n/source-text';
+import { isPersonal } from '@/lib/smart-alerts/correction';
 import type { UpcomingDeparture } from '@/lib/smart-alerts/upcoming-departures';
 import { StatusBadge } from '../ui/badge';
 import { Card, Row } from '../ui/layout';
@@ -25,7 +26,7 @@ function DurationDetails({ departure, isOverdue }: { departure: UpcomingDepartur
   if (!estimate) return <Text color="$onBanner">{t('smartAlerts.estimatePending')}</Text>;
   const sources = joinFacts(
     estimate.source !== 'typical' && formatSource(estimate),
-    correction && t('smartAlerts.personalSource'),
+    isPersonal(correction) && t('smartAlerts.personalSource'),
   );
   return (
     <>

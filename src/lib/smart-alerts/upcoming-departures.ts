@@ -3,13 +3,7 @@ import { createPath } from '@darbak/core/path';
 import { getTravelTimeS } from '@darbak/core/speed';
 import { DAY_MS, floorToMinute, getLocalDay, HOUR_MS, MINUTE_MS, SECOND_MS } from '@darbak/core/time';
 import { orderBy, partition, range, sortBy, uniqWith } from 'es-toolkit';
-import {
-  fitCorrection,
-  listDurationRatios,
-  predictDuration,
-  type Correction,
-  type PredictedDuration,
-} from './correction';
+import { findCorrection, predictDuration, type Correction, type PredictedDuration } from './correction';
 import { findEstimate, getModelDurationS, type Estimate } from './estimates';
 import { hasSameItinerary, isReminder, isUserScheduled, listSmartAlertTrips, type SmartAlertTrip } from './patterns';
 import { getPauseReason } from './pauses';
@@ -106,19 +100,14 @@ function removeDuplicates(departures: UpcomingDeparture[]): UpcomingDeparture[] 
   return kept;
 }
 
-/** A trip without enough history of its own takes the correction of the driver's other trips. */
-function addCorrections(trips: SmartAlertTrip[], estimates: Estimate[]): CorrectedTrip[] {
-  const ratiosByTrip = trips.map((trip) => listDurationRatios(trip, estimates));
-  const overallCorrection = fitCorrection(ratiosByTrip.flat());
-  return trips.map((trip, index) => ({ ...trip, correction: fitCorrection(ratiosByTrip[index]) ?? overallCorrection }));
-}
-
 /** Returns the next `MAX_PENDING_ALERTS` departures that are due an alert, earliest first. */
 export function listUpcomingDepartures(state: SmartAlertState, nowMs: number): UpcomingDeparture[] {
   const { estimates, tracker } = state;
   const position = getKnownPosition(tracker, nowMs);
-  const trips = listSmartAlertTrips(state).filter((trip) => getPauseReason(trip, state, nowMs) === null);
-  const departures = addCorrections(trips, estimates)
+  const trips = listSmartAlertTrips(state);
+  const departures = trips
+    .filter((trip) => getPauseReason(trip, state, nowMs) === null)
+    .map((trip) => ({ ...trip, correction: findCorrection(trips, estimates, trip) }))
     .flatMap((trip) => listScheduledDays(trip.pattern, nowMs).map((day) => planDeparture(trip, day, estimates)))
     .filter((departure) => !hasLeft(departure, position, nowMs));
   return sortBy(removeDuplicates(departures), ['departAtMs']).slice(0, MAX_PENDING_ALERTS);

@@ -1,4 +1,4 @@
-import { describeConditions } from './conditions-text';
+import { describeConditions, type WordedConditions } from './conditions-text';
 
 it.each([
   [47, 47, 10, 'كالمعتاد في هذا الوقت، والزحمة تضيف 10 دقائق'],
@@ -10,4 +10,19 @@ it.each([
 ])('words %d minutes against a usual %d with a delay of %d', (minutes, usualMinutes, delayMinutes, expected) => {
   const durations = { durationS: minutes * 60, usualDurationS: usualMinutes * 60, delayS: delayMinutes * 60 };
   expect(describeConditions(durations)).toBe(expected);
+});
+
+describe('with an incident', () => {
+  const USUAL = { durationS: 2400, usualDurationS: 2400, delayS: 540 };
+  const ACCIDENT = { type: 'accident', isConfirmed: true, roadName: 'طريق العروبة' } as const;
+
+  it.each<[Partial<WordedConditions>, string]>([
+    [{ incident: ACCIDENT, durationS: 2880 }, 'حادث على طريق العروبة، أطول من المعتاد بـ8 دقائق'],
+    [{ incident: ACCIDENT }, 'حادث على طريق العروبة، والزحمة تضيف 9 دقائق'],
+    [{ incident: { ...ACCIDENT, isConfirmed: false, roadName: null }, delayS: 0 }, 'بلاغ عن حادث على المسار'],
+    [{ incident: { ...ACCIDENT, type: 'closure' }, status: 'grey' }, 'إغلاق على طريق العروبة'],
+    [{ status: 'grey' }, 'جزء من المسار مغلق'],
+  ])('words %j', (conditions, expected) => {
+    expect(describeConditions({ ...USUAL, ...conditions })).toBe(expected);
+  });
 });

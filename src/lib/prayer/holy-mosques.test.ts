@@ -68,6 +68,22 @@ describe('findCrowdWarning', () => {
   it('warns about a stop at the mosque', () => {
     expect(findFridayWarning('11:00', createPlaceAt(400), createPlaceAt(9000))?.legIndex).toBe(0);
   });
+
+  it('warns about a trip that starts at the mosque', () => {
+    const trip = createTimedTrip('2027-03-09 05:00', createPlaceAt(400), [
+      { place: createPlaceAt(9000), driveMinutes: 20 },
+    ]);
+    expect(findCrowdWarning(trip)).toEqual({ mosque: MECCA, period: 'eid' });
+  });
+
+  it.each([
+    ['Jamarat', '2027-05-15', { lat: 21.4215, lng: 39.8727 }, { mosque: null, period: 'hajj' }],
+    ['Arafat', '2027-05-15', { lat: 21.3548, lng: 39.9841 }, { mosque: null, period: 'hajj' }],
+    ['Arafat', '2027-04-15', { lat: 21.3548, lng: 39.9841 }, null],
+  ])('for a trip to %s on %s returns the warning of that day', (_, day, point, expected) => {
+    const legs = [{ place: createPinnedPlace(point), driveMinutes: 20 }];
+    expect(findCrowdWarning(createTimedTrip(`${day} 09:00`, createPlaceAt(5000), legs))).toEqual(expected);
+  });
 });
 
 describe('selectCarParks', () => {

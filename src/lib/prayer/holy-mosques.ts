@@ -3,9 +3,11 @@ import type { Place, SearchResult } from '@darbak/core/api/search';
 import { isHajjDay, isMeccaPermitDay, isRamadan } from '@darbak/core/calendar';
 import { getDistanceM, type LatLng } from '@darbak/core/geo';
 import { PLACE_KINDS } from '@darbak/core/place-kinds';
-import { getLocalDay, HOUR_MS, MINUTE_MS, SECOND_MS } from '@darbak/core/time';
+import { decodePolyline } from '@darbak/core/polyline';
+import { getLocalDay, HOUR_MS, SECOND_MS } from '@darbak/core/time';
 import { sortBy, sumBy } from 'es-toolkit';
 import type { FavouriteRoute } from '../favourites/favourite-types';
+import type { PlannedStop } from '../route/planned-stop';
 import type { PreviewedTrip } from '../route/previewed-trip';
 import { getPrayerTimesMs, isFriday } from './prayer-times';
 import { listVisits } from './trip-visits';
@@ -18,10 +20,24 @@ export interface HolyMosque {
 type CrowdPeriod = 'hajj' | 'eid' | 'ramadan' | 'friday';
 
 export interface CrowdWarning {
-  mosque: HolyMosque;
+  /** Null for Mina, Muzdalifah and Arafat. */
+  mosque: HolyMosque | null;
   period: CrowdPeriod;
-  /** The leg that ends at the mosque. */
-  legIndex: number;
+  /** The leg that ends at `mosque`. Absent when the trip only starts there. */
+  legIndex?: number;
+}
+
+/** A trip of which only the total driving time is known, such as a favourite or a regular trip. */
+export interface EstimatedTrip {
+  origin: Place | LatLng;
+  stops?: (PlannedStop | (LatLng & { stayS?: number }))[];
+  destination: Place | LatLng;
+  polyline?: string | null;
+}
+
+interface Visit {
+  place: Place | LatLng;
+  arriveAtMs: number;
 }
 
 export const HOLY_MOSQUES: HolyMosque[] = [
@@ -32,6 +48,11 @@ export const CAR_PARK_RADIUS_M = 3000;
 
 /** Includes the gates and the hotels around the courtyards. */
 const MOSQUE_RADIUS_M = 1000;
+const HAJJ_SITES = [
+  { name: 'Mina', centre: { lat: 21.4133, lng: 39.8933 }, radiusM: 2600 },
+  { name: 'Muzdalifah', centre: { lat: 21.388, lng: 39.92 }, radiusM: 2500 },
+  { name: 'Arafat', centre: { lat: 21.355, lng: 39.984 }, radiusM: 3000 },
+];
 const MAX_CAR_PARK_COUNT = 6;
 /** The map has one entry for each section of a large car park. */
 const MIN_CAR_PARK_SPACING_M = 400;
@@ -52,38 +73,50 @@ export function findCrowdPeriod({ city }: HolyMosque, timeMs: number): CrowdPeri
   return isFriday(localDay) && timeMs >= dhuhr - 3 * HOUR_MS && timeMs <= dhuhr + 2 * HOUR_MS ? 'friday' : null;
 }
 
-function findHolyMosque(place: Place): HolyMosque | undefined {
-  const radiusM = place.kind === 'parking' ? CAR_PARK_RADIUS_M : MOSQUE_RADIUS_M;
-  return HOLY_MOSQUES.find(({ centre }) => getDistanceM(centre, place) <= radiusM);
+function findMosqueWarning(place: Place | LatLng, timeMs: number): CrowdWarning | null {
+  const radiusM = 'kind' in place && place.kind === 'parking' ? CAR_PARK_RADIUS_M : MOSQUE_RADIUS_M;
+  const mosque = HOLY_MOSQUES.find(({ centre }) => getDistanceM(centre, place) <= radiusM);
+  const period = mosque && findCrowdPeriod(mosque, timeMs);
+  return period ? { mosque, period } : null;
 }
 
-function findVisitWarning(visits: { place: Place; arriveAtMs: number }[]): CrowdWarning | null {
-  for (const [legIndex, { place, arriveAtMs }] of visits.entries()) {
-    const mosque = findHolyMosque(place);
-    const period = mosque && findCrowdPeriod(mosque, arriveAtMs);
-    if (period) return { mosque, period, legIndex };
+function isInHajjSite(point: LatLng): boolean {
+  return HAJJ_SITES.some(({ centre, radiusM }) => getDistanceM(centre, point) <= radiusM);
+}
+
+/** An arrival at a mosque takes precedence, because only that warning can offer car parks. */
+function findVisitWarning(start: Visit, arrivals: Visit[], polyline?: string | null): CrowdWarning | null {
+  for (const [legIndex, { place, arriveAtMs }] of arrivals.entries()) {
+    const warning = findMosqueWarning(place, arriveAtMs);
+    if (warning) return { ...warning, legIndex };
   }
-  return null;
+  const visits = [start, ...arrivals];
+  const crossesHajjSite =
+    visits.some(({ arriveAtMs }) => isHajjDay(getLocalDay(arriveAtMs))) &&
+    [...visits.map(({ place }) => place), ...decodePolyline(polyline ?? '')].some(isInHajjSite);
+  return crossesHajjSite ? { mosque: null, period: 'hajj' } : findMosqueWarning(start.place, start.arriveAtMs);
 }
 
-/** Returns a warning for the first place that `trip` reaches at a holy mosque during a crowd period. */
+/** Returns a warning when `trip` starts, stops or ends at a holy mosque in a crowd period, or crosses a Hajj site. */
 export function findCrowdWarning(trip: PreviewedTrip): CrowdWarning | null {
-  return findVisitWarning(listVisits(trip));
+  const start = { place: trip.origin.place, arriveAtMs: trip.departAtMs };
+  return findVisitWarning(start, listVisits(trip), trip.route.polyline);
 }
 
-/** Like `findCrowdWarning`, for a departure at `nowMs`. A favourite has no leg durations, so its legs count as equal. */
-export function findFavouriteCrowdWarning(
-  { stops, destination, conditions }: FavouriteRoute,
-  nowMs: number,
-): CrowdWarning | null {
-  if (!conditions) return null;
-  const places = [...stops.map(({ place }) => place), destination];
-  const visits = places.map((place, index) => {
-    const drivingMs = (conditions.durationS * SECOND_MS * (index + 1)) / places.length;
-    const stayMs = sumBy(stops.slice(0, index), ({ stayMinutes }) => stayMinutes * MINUTE_MS);
-    return { place, arriveAtMs: nowMs + drivingMs + stayMs };
+/** Like `findCrowdWarning`, with `drivingS` divided equally among the legs. */
+export function estimateCrowdWarning(trip: EstimatedTrip, departAtMs: number, drivingS: number): CrowdWarning | null {
+  const stops = (trip.stops ?? []).map((stop) =>
+    'place' in stop ? { place: stop.place, stayS: stop.stayMinutes * 60 } : { place: stop, stayS: stop.stayS ?? 0 },
+  );
+  const arrivals = [...stops, { place: trip.destination }].map(({ place }, index, legs) => {
+    const elapsedS = (drivingS * (index + 1)) / legs.length + sumBy(stops.slice(0, index), ({ stayS }) => stayS);
+    return { place, arriveAtMs: departAtMs + elapsedS * SECOND_MS };
   });
-  return findVisitWarning(visits);
+  return findVisitWarning({ place: trip.origin, arriveAtMs: departAtMs }, arrivals, trip.polyline);
+}
+
+export function findFavouriteCrowdWarning(route: FavouriteRoute, nowMs: number): CrowdWarning | null {
+  return route.conditions && estimateCrowdWarning(route, nowMs, route.conditions.durationS);
 }
 
 /** The traffic model has no figures for the crowds, so a route with a `warning` is never shown as clear. */

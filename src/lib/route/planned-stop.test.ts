@@ -1,4 +1,4 @@
-import { parseStayMinutes } from './planned-stop';
+import { formatNote, parseStayMinutes } from './planned-stop';
 
 it.each([
   ['15', 15],
@@ -12,4 +12,13 @@ it.each([
   ['ربع ساعة', null],
 ])('reads the stay %j as %j', (text, expected) => {
   expect(parseStayMinutes(text)).toBe(expected);
+});
+
+it.each([
+  ['خالد +966 54 111 2233', 'خالد \u2066+966 54 111 2233\u2069'],
+  ['نورة ٠٥٠ ٩٨٧ ٦٥٤٣', 'نورة \u2066050 987 6543\u2069'],
+  ['Villa 055-123-4567', '\u2068Villa \u2066055-123-4567\u2069\u2069'],
+  ['بوابة 2 - سارة', 'بوابة 2 - سارة'],
+])('displays the note %j as %j', (note, expected) => {
+  expect(formatNote(note)).toBe(expected);
 });

@@ -5,6 +5,8 @@ import { isolateBidi, toPlainLine, toWesternDigits } from '@darbak/core/text';
 import { z } from 'zod';
 
 export const MAX_STAY_MINUTES = MAX_STAY_S / 60;
+/** Seven or more digits, in groups that a space or a hyphen separates. */
+const PHONE_NUMBER = /\+?\d(?:[ -]?\d){6,}/g;
 
 export const stopDetailsSchema = z.object({
   /** The user's own text, or ''. */
@@ -31,9 +33,29 @@ export function parseStayMinutes(text: string): number | null {
   return /^\d*$/.test(digits) && Number(digits) <= MAX_STAY_MINUTES ? Number(digits) : null;
 }
 
+/** Without a left-to-right isolate, Arabic text reverses the groups of a phone number. `toPlainLine` removes it. */
+export function isolatePhoneNumbers(text: string): string {
+  return text.replace(PHONE_NUMBER, '\u2066$&\u2069');
+}
+
+/** Returns `note` for display. The result must not go through `isolateBidi` again, which removes its isolates. */
+export function formatNote(note: string): string {
+  return isolatePhoneNumbers(isolateBidi(toWesternDigits(note)));
+}
+
 /** A pasted location is known by its note, such as a customer's name, better than by its address. */
-export function getStopName({ place, note }: PlannedStop): string {
-  return isolateBidi(isPinnedPlace(place) && note ? note : place.name);
+function isNamedByNote({ place, note }: PlannedStop): boolean {
+  return isPinnedPlace(place) && note !== '';
+}
+
+/** Returns the title of `stop` on every screen. */
+export function getStopName(stop: PlannedStop): string {
+  return isNamedByNote(stop) ? formatNote(stop.note) : isolateBidi(stop.place.name);
+}
+
+/** Returns whichever of the note and the place's name `getStopName` leaves out, or ''. */
+export function getStopSubtitle(stop: PlannedStop): string {
+  return isNamedByNote(stop) ? isolateBidi(stop.place.name) : formatNote(stop.note);
 }
 
 export function joinStopNames(stops: PlannedStop[]): string {

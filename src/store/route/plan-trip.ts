@@ -47,6 +47,7 @@ async function planReachableStops(
   const request: RouteRequest = {
     ...fields,
     ...getTimeFields(timing),
+    endsAtStop: endsAtStop || undefined,
     stops: stopIndexes.length > 0 ? stopIndexes.map((index) => waypoints[index]) : undefined,
     destination: toLatLng(waypoints[lastIndex]),
   };

@@ -33,6 +33,7 @@ interface PendingInstruction extends Maneuver {
   startM: number;
   endM: number;
   exitAngleDeg?: number;
+  lengthM?: number;
   getText(medium: Medium): string;
 }
 
@@ -47,9 +48,11 @@ function createDeparture(line: Path, road: Road, leg: Leg, isTurningBack: boolea
 }
 
 function describeStep(step: Step): PendingInstruction {
-  const { type, modifier, first, last, exitAngleDeg } = step;
+  const { type, modifier, first, last, exitAngleDeg, laterSides = [] } = step;
+  const hasLaterChoice = type === 'roundabout' || type === 'u-turn' || laterSides.length > 0;
+  const lengthM = hasLaterChoice ? Math.round(last.offsetM - first.offsetM) : undefined;
   const getText = (medium: Medium): string => phraseStep(step, medium);
-  return { type, modifier, startM: first.offsetM, endM: last.offsetM, exitAngleDeg, getText };
+  return { type, modifier, startM: first.offsetM, endM: last.offsetM, exitAngleDeg, lengthM, getText };
 }
 
 function createArrival(line: Path, destination: LatLng, leg: Leg): PendingInstruction {
@@ -87,7 +90,7 @@ export function buildInstructions(
     ...steps.map(describeStep),
     createArrival(line, destination, leg),
   ];
-  return instructions.map(({ type, modifier, startM, endM, exitAngleDeg = null, getText }, index) => {
+  return instructions.map(({ type, modifier, startM, endM, exitAngleDeg = null, lengthM, getText }, index) => {
     const nextStartM = instructions[index + 1]?.startM ?? startM;
     const offsetM = Math.round(leg.startOffsetM + startM);
     return {
@@ -95,6 +98,7 @@ export function buildInstructions(
       modifier,
       maneuver: encodeManeuver({ type, modifier }),
       exitAngleDeg,
+      lengthM,
       text: getText('screen'),
       spokenText: spellDigits(removeBidiControls(getText('speech'))),
       offsetM,

@@ -20,6 +20,8 @@ export const instructionSchema = instructionV1Schema.extend({
   ...maneuverSchema.shape,
   /** At a roundabout, the change of heading from the entry road to the exit road. A right turn is positive. */
   exitAngleDeg: z.number().nullable(),
+  /** On a roundabout, a U-turn or joined forks, the distance from `offsetM` to the driver's last choice. */
+  lengthM: z.number().optional(),
   /** The road just after the maneuver, or null when it has no name. */
   roadName: roadNameSchema,
   /** Where that name changes before the next maneuver, as distances from the start of the route. */

@@ -1,5 +1,4 @@
 import { toPosition, type LatLng } from '@darbak/core/geo';
-import type { Path } from '@darbak/core/path';
 import { decodePolyline } from '@darbak/core/polyline';
 import type { LineLayerStyle } from '@rnmapbox/maps';
 import type { FeatureCollection } from 'geojson';
@@ -7,13 +6,14 @@ import { memo, type ReactNode } from 'react';
 import { useColors } from '@/hooks/ui/use-colors';
 import { useServices } from '@/hooks/use-services';
 import { getMetresPerPoint } from '@/lib/navigation/camera';
+import type { Guidance } from '@/lib/navigation/guidance';
 import type { RemainingStop } from '@/lib/navigation/trip-stops';
 import { createTurnArrow } from '@/lib/navigation/turn-arrow';
 
 interface TurnArrowProps {
-  path: Path;
+  guidance: Guidance;
   /** Null hides the arrow. The layers stay mounted, so that they keep their order. */
-  offsetM: number | null;
+  instructionIndex: number | null;
   zoomLevel: number;
 }
 
@@ -33,10 +33,18 @@ function toLineFeatures(lines: LatLng[][]): FeatureCollection {
 }
 
 /** Memoized so that a location update does not pass the geometry to the map again. */
-export const TurnArrow = memo(function TurnArrow({ path, offsetM, zoomLevel }: TurnArrowProps): ReactNode {
+export const TurnArrow = memo(function TurnArrow({
+  guidance,
+  instructionIndex: index,
+  zoomLevel,
+}: TurnArrowProps): ReactNode {
   const { LineLayer, ShapeSource } = useServices().map;
   const colors = useColors();
-  const lines = offsetM === null ? [] : createTurnArrow(path, offsetM, getMetresPerPoint(zoomLevel));
+  const { path, instructionOffsetsM, instructionEndsM } = guidance;
+  const lines =
+    index === null
+      ? []
+      : createTurnArrow(path, instructionOffsetsM[index], instructionEndsM[index], getMetresPerPoint(zoomLevel));
   return (
     <>
       <ShapeSource id="turn-arrow" shape={toLineFeatures(lines)} />

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { formatDistance } from '@/i18n/format';
+import { getManeuverDistanceM } from '@/lib/navigation/guidance';
 import type { ActiveTrip } from '@/store/navigation/use-navigation';
 import { getApproachText } from '@/store/navigation/voice';
 import { ManeuverIcon } from '../route/maneuver-icon';
@@ -50,7 +51,7 @@ export function ManeuverBanner({ trip, hasNotice }: { trip: ActiveTrip; hasNotic
         <ManeuverIcon maneuver={instruction} color="onBanner" size={isCompact ? 48 : 64} />
         <View flex={1}>
           <Text variant={isCompact ? 'heading' : 'display'} color="$onBanner">
-            {formatDistance(Math.max(0, guidance.instructionOffsetsM[index] - state.offsetM))}
+            {formatDistance(getManeuverDistanceM(guidance, index, state.offsetM))}
           </Text>
           <Text variant={isCompact ? 'subtitle' : 'title'} color="$onBanner" numberOfLines={3}>
             {instruction.text}

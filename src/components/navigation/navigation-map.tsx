@@ -62,7 +62,7 @@ function CurrentLegLine({ trip: { route, guidance, state } }: { trip: ActiveTrip
 
 export function NavigationMap({ trip, viewport, cameraMode, onUserMove }: NavigationMapProps): ReactNode {
   const { guidance, destination, finalStop } = trip;
-  const { path, instructions, instructionOffsetsM } = guidance;
+  const { path, instructions } = guidance;
   const { status, instructionIndex, position, headingDeg, speedMps, offsetM, stops, pastStops } = trip.state;
   const cameraRef = useRef<CameraHandle>(null);
   const { height, topInset, bottomInset } = viewport;
@@ -127,8 +127,8 @@ export function NavigationMap({ trip, viewport, cameraMode, onUserMove }: Naviga
         <CurrentLegLine trip={trip} />
         {status === 'approaching' && <ApproachLine points={[path.points[0], position]} />}
         <TurnArrow
-          path={path}
-          offsetM={hasTurnArrow ? instructionOffsetsM[instructionIndex] : null}
+          guidance={guidance}
+          instructionIndex={hasTurnArrow ? instructionIndex : null}
           zoomLevel={Math.round(2 * zoomLevel) / 2}
         />
         <ReportPins />

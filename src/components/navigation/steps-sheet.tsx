@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getManeuverDistanceM } from '@/lib/navigation/guidance';
 import type { ActiveTrip } from '@/store/navigation/use-navigation';
 import { InstructionRows } from '../route/instruction-list';
 import { Sheet, type SheetControl } from '../ui/sheet';
@@ -8,7 +9,7 @@ import { Sheet, type SheetControl } from '../ui/sheet';
 export function StepsSheet({ trip: { guidance, state }, ...control }: SheetControl & { trip: ActiveTrip }): ReactNode {
   const { t } = useTranslation();
   const instructions = guidance.instructions
-    .map((instruction, index) => ({ ...instruction, distanceM: guidance.instructionOffsetsM[index] - state.offsetM }))
+    .map((instruction, index) => ({ ...instruction, distanceM: getManeuverDistanceM(guidance, index, state.offsetM) }))
     .slice(state.instructionIndex);
   return (
     <Sheet title={t('navigation.remainingSteps')} {...control}>

@@ -2,6 +2,7 @@ import type { Route, RouteSpan } from '@darbak/core/api/route';
 import type { LatLng } from '@darbak/core/geo';
 import { createPath, findFloorIndex, type Path } from '@darbak/core/path';
 import { decodePolyline } from '@darbak/core/polyline';
+import { listTunnels, mentionTunnel, type Tunnel } from './tunnels';
 
 export type GuidedRoute = Pick<Route, 'polyline' | 'lengthM' | 'instructions' | 'spans'>;
 
@@ -10,6 +11,9 @@ export interface Guidance extends Pick<Route, 'instructions' | 'spans'> {
   path: Path;
   destination: LatLng;
   instructionOffsetsM: number[];
+  /** Where each maneuver is complete, such as a roundabout's exit. */
+  instructionEndsM: number[];
+  tunnels: Tunnel[];
   spanStartsM: number[];
   /** The duration of everything after each span. */
   laterDurationsS: number[];
@@ -38,12 +42,19 @@ export function createGuidance(route: GuidedRoute, destination?: LatLng): Guidan
   const path = createPath(distinctPoints.length > 1 ? distinctPoints : [points[0], points[0]]);
   // The polyline is rounded, so its length differs a little from the route's.
   const scale = path.lengthM / Math.max(1, route.lengthM);
+  const instructionOffsetsM = route.instructions.map(({ offsetM }) => offsetM * scale);
+  const spans = fitSpans(route.spans, 0, path.lengthM);
+  const tunnels = listTunnels(spans);
   return {
     path,
     destination: destination ?? points[points.length - 1],
-    instructions: route.instructions,
-    instructionOffsetsM: route.instructions.map(({ offsetM }) => offsetM * scale),
-    ...indexSpans(fitSpans(route.spans, 0, path.lengthM)),
+    instructions: route.instructions.map((instruction, index) =>
+      mentionTunnel(instruction, instructionOffsetsM[index], tunnels),
+    ),
+    instructionOffsetsM,
+    instructionEndsM: route.instructions.map(({ offsetM, lengthM = 0 }) => (offsetM + lengthM) * scale),
+    tunnels,
+    ...indexSpans(spans),
   };
 }
 
@@ -61,10 +72,8 @@ export function getSpanAt(guidance: Guidance, offsetM: number): RouteSpan {
   return guidance.spans[findFloorIndex(guidance.spanStartsM, offsetM)];
 }
 
-export function hasTunnelBetween({ spans, spanStartsM }: Guidance, startM: number, endM: number): boolean {
-  return spans
-    .slice(findFloorIndex(spanStartsM, startM), findFloorIndex(spanStartsM, endM) + 1)
-    .some(({ isTunnel }) => isTunnel);
+export function hasTunnelBetween({ tunnels }: Guidance, startM: number, endM: number): boolean {
+  return tunnels.some((tunnel) => tunnel.startM <= endM && tunnel.endM >= startM);
 }
 
 export function getRemainingDurationS({ spans, spanStartsM, laterDurationsS }: Guidance, offsetM: number): number {
@@ -73,6 +82,13 @@ export function getRemainingDurationS({ spans, spanStartsM, laterDurationsS }: G
   return (durationS * Math.max(0, endM - offsetM)) / Math.max(1, endM - spanStartsM[index]) + laterDurationsS[index];
 }
 
-export function getNextInstructionIndex({ instructionOffsetsM }: Guidance, offsetM: number): number {
-  return Math.min(findFloorIndex(instructionOffsetsM, offsetM) + 1, instructionOffsetsM.length - 1);
+/** Returns the index of the first maneuver that is not complete at `offsetM`. */
+export function getNextInstructionIndex({ instructionEndsM }: Guidance, offsetM: number): number {
+  return Math.min(findFloorIndex(instructionEndsM, offsetM) + 1, instructionEndsM.length - 1);
+}
+
+/** Returns the distance to the start of the maneuver at `index`, or to its end once it has begun. */
+export function getManeuverDistanceM(guidance: Guidance, index: number, offsetM: number): number {
+  const distanceM = guidance.instructionOffsetsM[index] - offsetM;
+  return distanceM >= 0 ? distanceM : Math.max(0, guidance.instructionEndsM[index] - offsetM);
 }

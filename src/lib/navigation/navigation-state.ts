@@ -58,7 +58,7 @@ export interface NavigationUpdate {
 }
 
 /** As `announced`, it makes the next location announce the next maneuver without the departure. */
-export const DEPARTURE_ANNOUNCED = { instructionIndex: 0, stage: 0, isEstimated: false };
+export const DEPARTURE_ANNOUNCED = { instructionIndex: 0, stage: 0, distanceM: 0, isEstimated: false };
 
 export function isGuiding({ status }: NavigationState): boolean {
   return status !== 'atStop' && status !== 'arrived';

@@ -1,4 +1,3 @@
-import type { RouteSpan } from '@darbak/core/api/route';
 import { movePoint, type LatLng } from '@darbak/core/geo';
 import { createPath, getPointAt } from '@darbak/core/path';
 import { range } from 'es-toolkit';
@@ -6,42 +5,9 @@ import { Random } from '@dev/random';
 import { HOME } from '@dev/simulators/commute';
 import { simulateDrive } from '@dev/simulators/drive';
 import { simulateDriveWithWait } from '@dev/simulators/drive-with-wait';
-import { createPlainRoute } from '@scripts/replay/replay-drive';
-import type { LocationFix } from '../location-fix';
-import { createGuidance, getRemainingDurationS, type Guidance } from './guidance';
-import type { NavigationEvent } from './navigation-state';
-import { applyLocation, applyTick, createNavigationState } from './state-machine';
+import { createRoute, runMachine, TURN } from '@test/support/guidance-machine';
+import { getRemainingDurationS, type Guidance } from './guidance';
 import type { RemainingStop } from './trip-stops';
-
-const TURN = 'انعطف';
-
-/** Each leg is a bearing and a length in metres, and begins with a maneuver. */
-function createRoute(legs: [number, number][], span: Partial<RouteSpan> = {}, destination?: LatLng) {
-  const points = legs.reduce((line, leg) => [...line, movePoint(line.at(-1)!, ...leg)], [HOME]);
-  const route = createPlainRoute(points);
-  const instructions = createPath(points).offsetsM.map((offsetM, index) => ({
-    ...route.instructions[0],
-    offsetM,
-    spokenText: index > 0 && index < legs.length ? TURN : '',
-  }));
-  return createGuidance({ ...route, instructions, spans: [{ ...route.spans[0], ...span }] }, destination);
-}
-
-/** A number in `inputs` is a clock tick at that time. */
-function runMachine(guidance: Guidance, inputs: (LocationFix | number)[], stops?: RemainingStop[]) {
-  let state = createNavigationState(guidance, 0, stops);
-  const events: (NavigationEvent & { offsetM: number; index: number })[] = [];
-  const offsetsM = inputs.map((input, index) => {
-    const update =
-      typeof input === 'number' ? applyTick(guidance, state, input) : applyLocation(guidance, state, input);
-    state = update.state;
-    events.push(...update.events.map((event) => ({ ...event, offsetM: state.offsetM, index })));
-    return state.offsetM;
-  });
-  const turnAnnouncements = events.filter((event) => event.type === 'announcement' && event.text.includes(TURN));
-  const statusEvents = events.filter(({ type }) => type !== 'announcement' && type !== 'maneuverPassed');
-  return { state, offsetsM, turnAnnouncements, statusEvents };
-}
 
 const ROUTE = createRoute([[0, 3000], [90, 1000]]); // prettier-ignore
 
@@ -168,75 +134,6 @@ describe('a wait 15 m before a left turn', () => {
   });
 });
 
-describe('announcements', () => {
-  const driveAt = (speedMps: number, guidance = ROUTE) =>
-    runMachine(guidance, simulateDrive(guidance.path, { getSpeedMps: () => speedMps })).turnAnnouncements;
-
-  it('come once per stage', () => {
-    expect(driveAt(10).slice(1)).toMatchObject([
-      { text: `بعد ثمانمئة متر، ${TURN}` },
-      { text: `بعد مئتي متر، ${TURN}` },
-      { text: TURN },
-    ]);
-  });
-
-  it('come earlier at a higher speed', () => {
-    expect(driveAt(30).at(-1)!.offsetM).toBeLessThan(driveAt(10).at(-1)!.offsetM - 100);
-  });
-
-  it('chain a turn that follows at once', () => {
-    const guidance = createRoute([[0, 1000], [90, 40], [0, 1000]]); // prettier-ignore
-    expect(driveAt(10, guidance)).toContainEqual(expect.objectContaining({ text: `${TURN}، ثم ${TURN}` }));
-  });
-});
-
-describe('without locations', () => {
-  const INPUTS = [...simulateDrive(ROUTE.path, { endM: 300 }), ...range(21_000, 200_000, 1000)];
-
-  it('still announces the turn at the end of a tunnel', () => {
-    const tunnel = createRoute([[0, 3000], [90, 1000]], { isTunnel: true }); // prettier-ignore
-    expect(runMachine(tunnel, INPUTS).turnAnnouncements.at(-1)).toMatchObject({ text: TURN });
-  });
-
-  it('reports the loss while the car is stopped', () => {
-    const fixes = simulateDrive(ROUTE.path, { endM: 0, getSpeedMps: () => 0 });
-    expect(runMachine(ROUTE, [...fixes, 5000]).state).toMatchObject({ isEstimated: true, offsetM: 0 });
-  });
-
-  it('estimates progress after one stray location', () => {
-    const fixes = simulateDrive(ROUTE.path, { endM: 300 });
-    Object.assign(fixes[20], movePoint(fixes[20], 90, 80));
-    expect(runMachine(ROUTE, [...fixes, 25_000]).state).toMatchObject({
-      isEstimated: true,
-      offsetM: expect.closeTo(375, 0),
-    });
-  });
-
-  it('reports the loss without moving a car that was leaving the route', () => {
-    const fixes = simulateDrive(ROUTE.path, { endM: 300 });
-    for (const fix of fixes.slice(15)) Object.assign(fix, movePoint(fix, 90, 80));
-    expect(runMachine(ROUTE, [...fixes, 25_000]).state).toMatchObject({
-      isEstimated: true,
-      position: { lng: fixes[20].lng },
-    });
-  });
-
-  it.each([8, 14])('repeats a turn that was spoken from an estimate, when GPS returns before it after %i s', (gapS) => {
-    const fixes = simulateDrive(ROUTE.path, { endM: 2850 });
-    const { timeMs } = fixes.at(-1)!;
-    const ticks = range(1, gapS).map((second) => timeMs + second * 1000);
-    const [laterFix] = simulateDrive(ROUTE.path, { startM: 2960, startMs: timeMs + gapS * 1000, getSpeedMps: () => 4 });
-    expect(runMachine(ROUTE, [...fixes, ...ticks, laterFix]).turnAnnouncements.slice(-2)).toMatchObject([
-      { text: TURN },
-      { text: TURN, index: fixes.length + ticks.length },
-    ]);
-  });
-
-  it('stops estimating after 12 s outside a tunnel', () => {
-    expect(runMachine(ROUTE, INPUTS).state).toMatchObject({ isEstimated: true, offsetM: expect.closeTo(480, 0) });
-  });
-});
-
 describe('an unknown speed', () => {
   const fixes = simulateDrive(ROUTE.path, { endM: 150 }).map((fix) => ({ ...fix, speedMps: null }));
 
@@ -258,7 +155,7 @@ describe('arrival', () => {
   });
 
   it("happens at the route's end when the destination is off the road", () => {
-    expect(getStatus(createRoute([[0, 500]], {}, movePoint(HOME, 0, 2000)))).toBe('arrived');
+    expect(getStatus(createRoute([[0, 500]], { destination: movePoint(HOME, 0, 2000) }))).toBe('arrived');
   });
 
   it('happens at once on a route of no length', () => {

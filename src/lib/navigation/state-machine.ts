@@ -4,7 +4,7 @@ import { HOUR_MS, SECOND_MS } from '@darbak/core/time';
 import { range } from 'es-toolkit';
 import { getTravelHeadingDeg, type LocationFix } from '../location-fix';
 import { getAnnouncement } from './announcements';
-import { estimateOffsetM } from './dead-reckoning';
+import { estimateOffsetM, findUnconfirmedIndex } from './dead-reckoning';
 import { getEndPoint, getNextInstructionIndex, getSpanAt, type Guidance } from './guidance';
 import { updateInstructionIndex } from './maneuver-progress';
 import { getMotion, isDriving, MOTION_FIX_COUNT } from './motion';
@@ -223,10 +223,11 @@ export function applyTick(guidance: Guidance, previous: NavigationState, nowMs: 
   if (!wasOnRoute || !match.isMoving) return { state, events: [] };
 
   const offsetM = estimateOffsetM(guidance, match, nowMs);
+  const estimatedIndex = Math.min(getNextInstructionIndex(guidance, offsetM), findUnconfirmedIndex(guidance, match));
   return addGuidanceEvents(guidance, state, {
     ...state,
     ...getRoutePose(guidance, offsetM),
-    instructionIndex: Math.max(state.instructionIndex, getNextInstructionIndex(guidance, offsetM)),
+    instructionIndex: Math.max(state.instructionIndex, estimatedIndex),
     // An outlier at each end of a tunnel must not add up to one long deviation.
     deviatedAtMs: getSpanAt(guidance, offsetM).isTunnel ? null : deviatedAtMs,
   });

@@ -7,14 +7,14 @@ const LEAD_LENGTH = 44;
 const HEAD_LENGTH = 19;
 const HEAD_ANGLE_DEG = 135;
 
-/** Returns the shaft and the head of an arrow that follows `path` through the maneuver at `offsetM`. */
-export function createTurnArrow(path: Path, offsetM: number, metresPerPoint: number): LatLng[][] {
-  const endM = Math.min(path.lengthM, offsetM + LEAD_LENGTH * metresPerPoint);
-  const tip = getPointAt(path, endM);
+/** Returns the shaft and the head of an arrow that follows `path` through the maneuver from `startM` to `endM`. */
+export function createTurnArrow(path: Path, startM: number, endM: number, metresPerPoint: number): LatLng[][] {
+  const tipM = Math.min(path.lengthM, endM + LEAD_LENGTH * metresPerPoint);
+  const tip = getPointAt(path, tipM);
   const getHeadPoint = (angleDeg: number): LatLng =>
-    movePoint(tip, getBearingAt(path, endM) + angleDeg, HEAD_LENGTH * metresPerPoint);
+    movePoint(tip, getBearingAt(path, tipM) + angleDeg, HEAD_LENGTH * metresPerPoint);
   return [
-    slicePath(path, Math.max(0, offsetM - TAIL_LENGTH * metresPerPoint), endM),
+    slicePath(path, Math.max(0, startM - TAIL_LENGTH * metresPerPoint), tipM),
     [getHeadPoint(-HEAD_ANGLE_DEG), tip, getHeadPoint(HEAD_ANGLE_DEG)],
   ];
 }

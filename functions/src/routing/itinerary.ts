@@ -1,6 +1,7 @@
 import type { RouteRequest, Stop } from '@darbak/core/api/route';
 import { findRegion, type RegionId } from '@darbak/core/cities';
 import type { LatLng } from '@darbak/core/geo';
+import { createPath } from '@darbak/core/path';
 import type { RoadGraph } from '../dataset/road-graph';
 import type { EdgePosition } from '../dataset/snapping';
 import { snapCarInTraffic, snapStationaryCar, snapToStoppingPlace } from '../dataset/snapping-rules';
@@ -22,6 +23,7 @@ export interface Itinerary {
   /** 0 when the direction of travel is unknown. */
   speedMps: number;
   waypoints: Waypoint[];
+  /** False when the last waypoint is a destination. */
   endsAtStop: boolean;
 }
 
@@ -87,6 +89,11 @@ export function createItinerary(graph: RoadGraph, request: TripPoints & OriginFi
       arrivals: requireRoad(snapWaypoint(graph, point), parameterName),
       stayS: point.stayS ?? 0,
     })),
-    endsAtStop: request.endsAtStop ?? false,
+    endsAtStop: request.endsAtStop ?? request.destination === undefined,
   };
+}
+
+/** Returns the sum of the straight lines between the trip's points. */
+export function getStraightDistanceM({ origins, waypoints }: Itinerary): number {
+  return createPath([origins[0].point, ...waypoints.map(({ arrivals }) => arrivals[0].point)]).lengthM;
 }

@@ -141,3 +141,11 @@ it('refuses ten return trips between Jeddah and Mecca as too long', () => {
     expect.objectContaining({ code: 'trip_too_long' }),
   );
 });
+
+it('returns no preferred route for a trip of over 150 km that its preferredPolyline does not fit', () => {
+  const [{ polyline }] = planSampleTrip({ origin: HOME, destination: WORK }).routes;
+  const stops = range(20).map((index) => (index % 2 === 0 ? WORK : HOME));
+  expect(
+    planSampleTrip({ origin: HOME, stops, destination: WORK, preferredPolyline: polyline }).preferredIndex,
+  ).toBeNull();
+});

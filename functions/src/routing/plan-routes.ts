@@ -1,6 +1,5 @@
 import type { RouteRequest, RouteResponse } from '@darbak/core/api/route';
 import { getDistanceM } from '@darbak/core/geo';
-import { createPath } from '@darbak/core/path';
 import { decodePolyline } from '@darbak/core/polyline';
 import { getTravelTimeS } from '@darbak/core/speed';
 import { MINUTE_MS, SECOND_MS } from '@darbak/core/time';
@@ -9,7 +8,7 @@ import { getOverlapFraction, type EdgePath } from '../dataset/edge-path';
 import type { RoadGraph } from '../dataset/road-graph';
 import { Refusal } from '../refusal';
 import { describeRoute } from './describe-route';
-import { createItinerary, type Itinerary } from './itinerary';
+import { createItinerary, getStraightDistanceM, type Itinerary } from './itinerary';
 import { findPaths, MAX_ALTERNATIVE_COUNT, MAX_EXTRA_TIME_FRACTION } from './path-search/alternatives';
 import { getPathCostS, getPathDurationS } from './path-search/path-costs';
 import { borrowSearchBuffers, type SearchBuffers } from './path-search/search-buffers';
@@ -35,10 +34,6 @@ const SAME_PATH_FRACTION = 0.995;
 /** Gives a first guess of the departure for `arriveBy`. */
 const STRAIGHT_LINE_SPEED_KMH = 35;
 const MAX_GUESS_ERROR_MS = 5 * MINUTE_MS;
-
-function getStraightDistanceM({ origins, waypoints }: Itinerary): number {
-  return createPath([origins[0].point, ...waypoints.map(({ arrivals }) => arrivals[0].point)]).lengthM;
-}
 
 function requireTripDistance(itinerary: Itinerary, { origin, destination }: RouteRequest): void {
   const distanceM = Math.round(getStraightDistanceM(itinerary));

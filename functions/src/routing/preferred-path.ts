@@ -2,7 +2,7 @@ import { getDistanceM, type LatLng } from '@darbak/core/geo';
 import { clamp } from 'es-toolkit';
 import type { EdgePath } from '../dataset/edge-path';
 import { listEquivalentEdges, UNLIMITED_REACH_S, type RoadGraph } from '../dataset/road-graph';
-import type { Itinerary, Waypoint } from './itinerary';
+import { getStraightDistanceM, type Itinerary, type Waypoint } from './itinerary';
 import { matchPolyline } from './match-polyline';
 import { PreferredEdgeCosts } from './path-search/edge-costs';
 import type { SearchBuffers } from './path-search/search-buffers';
@@ -13,6 +13,8 @@ import type { RegionState } from './region-state';
 const SAME_END_DISTANCE_M = 30;
 /** Covers the rounding of the polyline at a stop. */
 const SAME_STOP_DISTANCE_M = 3;
+/** Bounds the search that joins and leaves the line, whose costs make the landmark bounds weak. */
+const MAX_JOINING_TRIP_DISTANCE_M = 150_000;
 
 /** Cuts `path` where it first passes `stop`. `isAtEnd` is true when that is where the path ends. */
 function cutAtStop(
@@ -78,6 +80,7 @@ export function findPreferredLegs(
     getDistanceM(points[points.length - 1], waypoints[waypoints.length - 1].arrivals[0].point) <= SAME_END_DISTANCE_M;
   const legs = hasSameEnds && splitIntoLegs(state.graph, paths, waypoints.slice(0, -1));
   if (legs) return legs;
+  if (getStraightDistanceM(itinerary) > MAX_JOINING_TRIP_DISTANCE_M) return null;
 
   const network = createPreferredNetwork(state, paths);
   return planLegs(itinerary, state.timeMs, () => network, buffers);

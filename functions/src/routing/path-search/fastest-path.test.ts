@@ -8,10 +8,11 @@ import { RUSH_HOUR_MS } from '@dev/times';
 import { getDijkstraCostS } from '@test/support/dijkstra';
 import { createClosure } from '@test/support/routing';
 import { sampleDataset } from '@test/support/sample-dataset';
-import { uniq } from 'es-toolkit';
+import { partition, range, uniq } from 'es-toolkit';
 import { getPathEnd, getOverlapFraction } from '../../dataset/edge-path';
 import { UNLIMITED_REACH_S } from '../../dataset/road-graph';
 import { findEdgePositions } from '../../dataset/snapping';
+import { NO_OBSERVATIONS } from '../../speed-model/observations';
 import { createItinerary } from '../itinerary';
 import { createFirstTrip } from '../plan-legs';
 import { createRegionState } from '../region-state';
@@ -63,6 +64,28 @@ it('searches every street within 500 m of a closure', () => {
   ).getNetwork(RUSH_HOUR_MS);
   const nearbyReachS = findEdgePositions(graph, HOME, 500).map(({ edge }) => edgeReachS[edge]);
   expect(uniq(nearbyReachS)).toEqual([UNLIMITED_REACH_S]);
+});
+
+describe('within 500 m of a measured jam', () => {
+  const { lat, lng, firstSegmentId } = rushHour.speedModel.segments;
+  const jam = { speedKmh: 5, corroboratedAtMs: RUSH_HOUR_MS };
+  const segmentIds = range(firstSegmentId, firstSegmentId + lat.length, 50);
+  const observations = { ...NO_OBSERVATIONS, liveSpeedsBySegment: new Map(segmentIds.map((id) => [id, jam])) };
+  const { edgeReachS } = createRegionState(sampleDataset, 'riyadh', RUSH_HOUR_MS, observations).getNetwork(
+    RUSH_HOUR_MS,
+  );
+  const nearbyEdges = segmentIds
+    .flatMap((id) => findEdgePositions(graph, { lat: lat[id - firstSegmentId], lng: lng[id - firstSegmentId] }, 500))
+    .map(({ edge }) => edge);
+  const [throughEdges, blockEdges] = partition(nearbyEdges, (edge) => graph.edgeReachS[edge] >= 120);
+
+  it('searches every through street', () => {
+    expect(uniq(throughEdges.map((edge) => edgeReachS[edge]))).toEqual([UNLIMITED_REACH_S]);
+  });
+
+  it('still skips the streets that serve only their own block', () => {
+    expect(blockEdges.map((edge) => edgeReachS[edge])).not.toContain(UNLIMITED_REACH_S);
+  });
 });
 
 describe('alternatives', () => {

@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { listOriginDepartures } from '../departures';
 import type { Itinerary } from '../itinerary';
 import { flagApproachEdges, startApproachSearch } from '../path-search/approach';
@@ -8,7 +9,10 @@ import type { SearchBuffers } from '../path-search/search-buffers';
 import { UNPRUNED_EDGE_COUNT } from '../path-search/tree-search';
 import { toDeparture, type Network } from '../path-search/trip';
 
-/** Returns the driving times from the origin and from each waypoint (rows) to each waypoint, by one search a row. */
+/**
+ * Returns the driving times between the origin, the stops and the end, in that order, by one search a row. When the trip
+ * ends at any stop, reaching the end takes 0 s. The first column and the last row are unused.
+ */
 export function buildDurationMatrix(
   network: Network,
   itinerary: Itinerary,
@@ -16,7 +20,8 @@ export function buildDurationMatrix(
   unprunedEdgeCount = UNPRUNED_EDGE_COUNT,
 ): number[][] {
   const columns = itinerary.waypoints.map(({ arrivals }) => arrivals);
-  const rows = [listOriginDepartures(network, itinerary), ...columns.map((arrivals) => arrivals.map(toDeparture))];
+  const stops = itinerary.endsAtStop ? columns : columns.slice(0, -1);
+  const rows = [listOriginDepartures(network, itinerary), ...stops.map((arrivals) => arrivals.map(toDeparture))];
   const openZones = getOpenZones(network, rows[0], columns.flat());
 
   const { approachTree, unprunedFlags } = buffers;
@@ -31,10 +36,12 @@ export function buildDurationMatrix(
   });
 
   // A pair that pruning has disconnected gets its own search, once the rows no longer need the buffers.
-  return pathRows.map((paths, row) =>
+  const durationsS = pathRows.map((paths, row) =>
     paths.map((path, column) => {
       const trip = { network, departures: rows[row], arrivals: columns[column] };
       return getPathDurationS(network, path ?? searchFastestPath(trip, buffers).fastest);
     }),
   );
+  const nodes = range(rows.length + 1);
+  return nodes.map((from) => nodes.map((to) => durationsS[from]?.[to - 1] ?? 0));
 }

@@ -12,7 +12,7 @@ import { createSearchBuffers } from '../path-search/search-buffers';
 import { createRegionState } from '../region-state';
 import { buildDurationMatrix } from './duration-matrix';
 import { findShortTour, getTourDurationS } from './order-solver';
-import { getStopOrder, toTourMatrix } from './stop-order';
+import { getStopOrder } from './stop-order';
 
 const state = createRegionState(sampleDataset, 'riyadh', RUSH_HOUR_MS);
 const getCommutePoint = (fraction: number) => interpolatePoint(HOME, WORK, fraction);
@@ -61,7 +61,6 @@ describe('a round trip with 20 stops', () => {
 it.each([undefined, WORK])('orders 12 stops within 1% of the optimum with the destination %j', (destination) => {
   const stops = createRandomPoints(sampleDataset, 'riyadh', 12, new Random('optimum'));
   const itinerary = createItinerary(state.graph, { origin: HOME, stops, destination });
-  const durationsS = buildDurationMatrix(state.getNetwork(state.timeMs), itinerary, createSearchBuffers(state.graph));
-  const matrix = toTourMatrix(durationsS, destination !== undefined);
+  const matrix = buildDurationMatrix(state.getNetwork(state.timeMs), itinerary, createSearchBuffers(state.graph));
   expect(getTourDurationS(matrix, findShortTour(matrix)) / getOptimalTourDurationS(matrix)).toBeCloseTo(1, 2);
 });

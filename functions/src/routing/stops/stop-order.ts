@@ -1,5 +1,5 @@
 import type { StopOrderRequest, StopOrderResponse } from '@darbak/core/api/route-stops';
-import { range } from 'es-toolkit';
+import { isEqual, range } from 'es-toolkit';
 import { createItinerary } from '../itinerary';
 import { borrowSearchBuffers } from '../path-search/search-buffers';
 import { planLegs } from '../plan-legs';
@@ -7,12 +7,6 @@ import type { RegionState } from '../region-state';
 import { createTimedPath } from '../timed-path';
 import { buildDurationMatrix } from './duration-matrix';
 import { findShortTour } from './order-solver';
-
-/** Returns a square matrix of the origin, the stops and the end. Without a destination, reaching the end takes 0 s. */
-export function toTourMatrix(durationsS: number[][], hasDestination: boolean): number[][] {
-  const rows = durationsS.map((row) => (hasDestination ? [0, ...row] : [0, ...row, 0]));
-  return hasDestination ? rows : [...rows, rows[0].map(() => 0)];
-}
 
 export function getStopOrder(state: RegionState, request: StopOrderRequest): StopOrderResponse {
   const { graph, timeMs, getNetwork } = state;
@@ -27,10 +21,10 @@ export function getStopOrder(state: RegionState, request: StopOrderRequest): Sto
       return createTimedPath(state, ordered, planLegs(ordered, timeMs, getNetwork, buffers)).durationS;
     }
 
-    const durationsS = buildDurationMatrix(getNetwork(timeMs), itinerary, buffers);
-    const tour = findShortTour(toTourMatrix(durationsS, request.destination !== undefined));
+    const tour = findShortTour(buildDurationMatrix(getNetwork(timeMs), itinerary, buffers));
     const order = tour.slice(1, -1).map((node) => node - 1);
-    const [durationS, givenOrderDurationS] = [order, givenOrder].map(getRouteDurationS);
+    const givenOrderDurationS = getRouteDurationS(givenOrder);
+    const durationS = isEqual(order, givenOrder) ? givenOrderDurationS : getRouteDurationS(order);
     return durationS < givenOrderDurationS
       ? { order, durationS, givenOrderDurationS }
       : { order: givenOrder, durationS: givenOrderDurationS, givenOrderDurationS };

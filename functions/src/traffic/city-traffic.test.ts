@@ -1,4 +1,5 @@
 import { gzipSync } from 'node:zlib';
+import { encodePolyline } from '@darbak/core/polyline';
 import { MINUTE_MS } from '@darbak/core/time';
 import { getTrafficLevel } from '@darbak/core/traffic-level';
 import { Random } from '@dev/random';
@@ -6,6 +7,7 @@ import { NIGHT_MS } from '@dev/times';
 import { createUniformSegments } from '@scripts/replay/speeds-server';
 import { sampleDataset } from '@test/support/sample-dataset';
 import { range, toMerged } from 'es-toolkit';
+import { getEdgePoints, NO_SEGMENT } from '../dataset/road-graph';
 import { NO_OBSERVATIONS } from '../speed-model/observations';
 import { getCityTraffic } from './city-traffic';
 
@@ -27,6 +29,23 @@ it('sends exact speeds when they fit', () => {
 
 it('gives a forecast its own source code', () => {
   expect(getMeasuredTraffic([13, 100], NIGHT_MS + 20 * MINUTE_MS).sources).toBe('ft');
+});
+
+describe('a closure on a street without a segment', () => {
+  const graph = sampleDataset.getGraph('riyadh');
+  const edge = graph.edgeSegment.indexOf(NO_SEGMENT);
+
+  function getClosedStreets(isConfirmed: boolean) {
+    const closure = { type: 'closure', createdAtMs: NIGHT_MS, expiresAtMs: Infinity, isConfirmed } as const;
+    const incidentsByEdge = new Map([[edge, [closure]]]);
+    return getCityTraffic(sampleDataset, 'riyadh', NIGHT_MS, { ...NO_OBSERVATIONS, incidentsByEdge }).closedStreets;
+  }
+
+  it('is sent as a polyline once it is confirmed', () => {
+    expect(getClosedStreets(true)).toEqual([encodePolyline(getEdgePoints(graph, edge))]);
+  });
+
+  it('is omitted until then', () => expect(getClosedStreets(false)).toBeUndefined());
 });
 
 describe('20,000 measured segments', () => {

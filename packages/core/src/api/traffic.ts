@@ -22,6 +22,8 @@ export const trafficSchema = z.object({
   /** Whole km/h. A closed segment has `CLOSED_SPEED`. */
   speeds: numberArraySchema,
   sources: z.string(),
+  /** One polyline for each closed direction of a street that has no segment. Absent when there is none. */
+  closedStreets: z.array(z.string()).optional(),
 });
 export type Traffic = z.infer<typeof trafficSchema>;
 

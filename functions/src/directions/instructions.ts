@@ -12,7 +12,7 @@ import { joinCloseSteps } from './join-steps';
 import { listJunctions } from './junctions';
 import { listSteps } from './list-steps';
 import { phraseDeparture, phraseStep, phraseStopDeparture, type Medium } from './phrases';
-import { getRoadNames, listStretches } from './road-stretches';
+import { getRoadNames, listNamedStretches } from './road-stretches';
 import type { Step } from './step';
 import { addTargets } from './step-targets';
 import { addForcedTurns, applyTurnAngles } from './turn-angles';
@@ -80,7 +80,7 @@ export function buildInstructions(
   const line = createPath(points);
   const junctions = listJunctions(graph, path);
   const firstRoad = junctions[0]?.from ?? getEdgeRoad(graph, path.edges[Math.floor(path.edges.length / 2)]);
-  const stretches = listStretches(firstRoad, junctions, line.lengthM);
+  const stretches = listNamedStretches(firstRoad, junctions, line.lengthM);
   const junctionSteps = addForcedTurns(applyTurnAngles(listSteps(junctions), line), junctions, line);
   const steps = addTargets(joinCloseSteps(junctionSteps), junctions, stretches);
   const isTurningBack = leg.previousEdge !== undefined && isReversal(graph, leg.previousEdge, path.edges[0]);

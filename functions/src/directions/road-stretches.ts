@@ -4,7 +4,7 @@ import type { Junction } from './junctions';
 import { getRoadName } from './road-names';
 
 /** A part of a route that has one name, or none. */
-export interface Stretch {
+export interface NamedStretch {
   road: Road;
   startM: number;
   endM: number;
@@ -18,7 +18,7 @@ export function isConnector(road: Road): boolean {
   return road.isRamp || road.isRoundabout;
 }
 
-export function listStretches(firstRoad: Road, junctions: Junction[], lengthM: number): Stretch[] {
+export function listNamedStretches(firstRoad: Road, junctions: Junction[], lengthM: number): NamedStretch[] {
   const stretches = [{ road: firstRoad, startM: 0, endM: lengthM }];
   for (const { offsetM, taken } of junctions) {
     const current = stretches[stretches.length - 1];
@@ -32,7 +32,7 @@ export function listStretches(firstRoad: Road, junctions: Junction[], lengthM: n
 
 /** Returns the names that the driver is shown from `startM` to `endM`, with offsets increased by `routeOffsetM`. */
 export function getRoadNames(
-  stretches: Stretch[],
+  stretches: NamedStretch[],
   startM: number,
   endM: number,
   routeOffsetM: number,

@@ -1,6 +1,6 @@
 import { skipRoads, type Junction } from './junctions';
 import { getRoadName, hasServiceRoadName, haveSameName, nameServiceRoad } from './road-names';
-import { isConnector, MIN_STRETCH_LENGTH_M, type Stretch } from './road-stretches';
+import { isConnector, MIN_STRETCH_LENGTH_M, type NamedStretch } from './road-stretches';
 import { isBranch, type Step, type Target } from './step';
 
 /** A step still leads directly to a road that begins after this length of other roads, besides any ramps. */
@@ -18,7 +18,7 @@ function isRedundantName({ type, first }: Step, { road, isDirect }: Target): boo
  * A turn names only the road that it enters, or that its service road leads to. A branch looks further ahead, as the
  * sign above it does.
  */
-function findTarget(step: Step, laterSteps: Step[], stretches: Stretch[]): Target | undefined {
+function findTarget(step: Step, laterSteps: Step[], stretches: NamedStretch[]): Target | undefined {
   const stepEndM = step.last.offsetM;
   const nextTurn = laterSteps.find((later) => later.type !== 'merge' && !(isBranch(step) && isBranch(later)));
   const routeEndM = stretches[stretches.length - 1].endM;
@@ -48,7 +48,7 @@ function findServiceRoadTarget(step: Step, nextStepM: number, junctions: Junctio
   return { road: nameServiceRoad(taken.road), isDirect: true };
 }
 
-export function addTargets(steps: Step[], junctions: Junction[], stretches: Stretch[]): Step[] {
+export function addTargets(steps: Step[], junctions: Junction[], stretches: NamedStretch[]): Step[] {
   return steps.map((step, index) => {
     const laterSteps = steps.slice(index + 1);
     const target =

@@ -56,7 +56,7 @@ function getExitAngleDeg(step: Step, surroundings: Surroundings): number {
   return isMostOfCircle && angleDeg > 90 ? -180 : Math.round(angleDeg);
 }
 
-/** Returns the turn that a road makes in a curve before `junction`, which starts in the middle of that curve. */
+/** Returns the turn that the road makes just before `junction`. The step starts with the curve. */
 function matchCurveBefore(junction: Junction, surroundings: Surroundings): Step | null {
   const step: Step = { type: 'turn', modifier: null, first: junction, last: junction };
   for (const lengthM of SLIP_LANE_TURN_LENGTHS_M) {

@@ -12,7 +12,7 @@ import type { RegionState } from './region-state';
 
 const SAME_END_DISTANCE_M = 30;
 /** Covers the rounding of the polyline at a stop. */
-const SAME_STOP_DISTANCE_M = 3;
+const STOP_ROUNDING_M = 3;
 /** Bounds the search that joins and leaves the line, whose costs make the landmark bounds weak. */
 const MAX_JOINING_TRIP_DISTANCE_M = 150_000;
 
@@ -27,7 +27,7 @@ function cutAtStop(
     if (!arrival) continue;
     const isLastEdge = index === edges.length - 1;
     const isAtStop = (fraction: number): boolean =>
-      Math.abs(fraction - arrival.fraction) * graph.edgeLengthM[edge] <= SAME_STOP_DISTANCE_M;
+      Math.abs(fraction - arrival.fraction) * graph.edgeLengthM[edge] <= STOP_ROUNDING_M;
     const fraction = clamp(arrival.fraction, index === 0 ? startFraction : 0, isLastEdge ? endFraction : 1);
     if (!isAtStop(fraction)) continue;
     return {

@@ -73,3 +73,8 @@ div:has(> [role='switch']:checked) > :nth-child(2) {
 [data-vaul-auto-size-wrapper] {
   padding-bottom: env(safe-area-inset-bottom);
 }
+
+/* With `hidden`, scrolling a control into view during the sheet's animation shifts the whole sheet up the window. */
+[data-vaul-detached-wrapper] {
+  overflow: clip !important;
+}

@@ -140,8 +140,8 @@ describe('where a road ends in a curve onto a one-way cross road', () => {
     expect(listStepsOnto(ONE_WAY, ONE_WAY)[0].offsetM).toBeLessThan(240);
   });
 
-  it('announces no turn from a ramp onto a motorway', () => {
-    expect(listStepsOnto(RAMP, MOTORWAY)).toEqual([]);
+  it('announces no turn at the end of a ramp', () => {
+    expect(listStepsOnto(RAMP, ONE_WAY)).toEqual([]);
   });
 });
 

@@ -32,7 +32,7 @@ export interface Junction {
   taken: Branch;
   /** The other legal ways on, except turning back. */
   others: Branch[];
-  /** True where the path joins the through traffic of another one-way road, except by a ramp onto a highway. */
+  /** True where the path joins the through traffic of another one-way road, without a ramp. */
   joinsOtherRoad: boolean;
   exitNumber: string | null;
   /** The angle of every road that leaves a roundabout here, whether or not a car may use it. */
@@ -87,8 +87,7 @@ function getStartBearingDeg(graph: RoadGraph, edge: number): number {
 
 function joinsOtherRoad(graph: RoadGraph, edge: number, takenEdge: number): boolean {
   const [from, road] = [getEdgeRoad(graph, edge), getEdgeRoad(graph, takenEdge)];
-  const isOtherRoad = road !== from && road.isOneWay && !road.isRamp && !haveSameName(from, road);
-  if (!isOtherRoad || (from.isRamp && isHighway(road))) return false;
+  if (road === from || !road.isOneWay || road.isRamp || from.isRamp || haveSameName(from, road)) return false;
   return listPreviousEdges(graph, takenEdge).some(
     (other) =>
       graph.edgeLink[other] !== graph.edgeLink[edge] &&

@@ -59,12 +59,14 @@ function getExitAngleDeg(step: Step, surroundings: Surroundings): number {
 /** Returns the turn that the road makes just before `junction`. The step starts with the curve. */
 function matchCurveBefore(junction: Junction, surroundings: Surroundings): Step | null {
   const step: Step = { type: 'turn', modifier: null, first: junction, last: junction };
-  for (const lengthM of SLIP_LANE_TURN_LENGTHS_M) {
-    const angleDeg = measureAngleDeg(step, surroundings, lengthM + BEARING_BASELINE_M, BEARING_BASELINE_M);
-    if (Math.abs(angleDeg) < MIN_FULL_TURN_ANGLE_DEG) continue;
-    return { ...step, modifier: getSide(angleDeg), first: { ...junction, offsetM: junction.offsetM - lengthM } };
-  }
-  return null;
+  const curves = SLIP_LANE_TURN_LENGTHS_M.map((lengthM) => ({
+    lengthM,
+    angleDeg: measureAngleDeg(step, surroundings, lengthM + BEARING_BASELINE_M, BEARING_BASELINE_M),
+  })).filter(({ angleDeg }) => Math.abs(angleDeg) >= MIN_FULL_TURN_ANGLE_DEG);
+  const widest = maxBy(curves, ({ angleDeg }) => Math.abs(angleDeg));
+  if (!widest) return null;
+  const first = { ...junction, offsetM: junction.offsetM - curves[0].lengthM };
+  return { ...classifyAngle(Math.sign(curves[0].angleDeg) * Math.abs(widest.angleDeg)), first, last: junction };
 }
 
 /** Adds a turn wherever the road ends in a curve onto a cross road. It offers no choice, but the driver sees a corner. */

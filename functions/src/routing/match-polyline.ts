@@ -29,6 +29,8 @@ export const MAX_MATCH_UNIT_COUNT = 200_000;
 const SPATIAL_QUERY_UNIT_COUNT = 200;
 /** How far a redrawn road may lie from the saved line and still be the same road. */
 const TOLERANCE_M = 25;
+/** At a corner, a parallel road is longer or shorter by up to twice its distance from the line. */
+const ALONG_TOLERANCE_M = 2 * TOLERANCE_M;
 /** Polyline rounding moves a point by less than this. */
 const POINT_ROUNDING_M = 0.8;
 /** The mismatch, across and along the line, that rounding can cause. */
@@ -145,7 +147,7 @@ class LineMatcher {
     for (let index = 1; index < edgePoints.length; index++) {
       const expectedOffsetM = endOffsetM + getDistanceM(edgePoints[index - 1], edgePoints[index]);
       const { offsetM, mismatchM } = this.locateOnLine(edgePoints[index], expectedOffsetM);
-      if (mismatchM > TOLERANCE_M) return;
+      if (mismatchM > ALONG_TOLERANCE_M) return;
       endOffsetM = offsetM;
       errorM += Math.max(0, mismatchM - ROUNDING_ERROR_M);
     }
@@ -156,13 +158,13 @@ class LineMatcher {
   private locateOnLine(point: LatLng, expectedOffsetM: number): { offsetM: number; mismatchM: number } {
     const { points, offsetsM } = this.line;
     const best = { offsetM: expectedOffsetM, mismatchM: Infinity };
-    let index = findFloorIndex(offsetsM, expectedOffsetM - TOLERANCE_M);
-    for (; index < points.length - 1 && offsetsM[index] <= expectedOffsetM + TOLERANCE_M; index++) {
+    let index = findFloorIndex(offsetsM, expectedOffsetM - ALONG_TOLERANCE_M);
+    for (; index < points.length - 1 && offsetsM[index] <= expectedOffsetM + ALONG_TOLERANCE_M; index++) {
       this.budget.spendUnits(1);
       const { fraction, distanceM } = projectOntoSegment(point, points[index], points[index + 1]);
       const offsetM = offsetsM[index] + (offsetsM[index + 1] - offsetsM[index]) * fraction;
       const mismatchM = distanceM + Math.abs(offsetM - expectedOffsetM);
-      if (mismatchM >= best.mismatchM) continue;
+      if (distanceM > TOLERANCE_M || mismatchM >= best.mismatchM) continue;
       best.offsetM = offsetM;
       best.mismatchM = mismatchM;
     }

@@ -1,10 +1,20 @@
+import { encodePolyline } from '@darbak/core/polyline';
 import { MINUTE_MS } from '@darbak/core/time';
 import { TRAFFIC_LEVELS } from '@darbak/core/traffic-level';
 import { act } from 'expo-router/testing-library';
 import { NativeModules } from 'react-native';
 import { updatePreferences } from '@/store/settings/use-preferences';
+import { THEMES } from '@/tamagui.config';
+import { HOME, WORK } from '@dev/simulators/commute';
 import { listDrawnLevels, serveDividedRoad } from '@test/support/mapbox/traffic';
-import { advanceTime, getLayerProps, installAsGuest, pressControl, renderApp } from '@test/support/render-app';
+import {
+  advanceTime,
+  getLayerProps,
+  getTopMap,
+  installAsGuest,
+  pressControl,
+  renderApp,
+} from '@test/support/render-app';
 
 const setFeatureState = jest.spyOn(NativeModules.RNMBXMapViewModule, 'setFeatureState');
 let road: ReturnType<typeof serveDividedRoad>;
@@ -54,6 +64,25 @@ describe('a refresh', () => {
     await refreshTo(Array(1000).fill('red'));
     expect(listDrawnLevels()).toEqual(road.levels);
     expect(setFeatureState).not.toHaveBeenCalled();
+  });
+
+  it('corrects a feature state and keeps the styles when it resends the filters', async () => {
+    road.datasetVersion = 'a thousand segments';
+    await refreshTo(Array(1000).fill('green'));
+    await refreshTo(['orange', ...Array(999).fill('green')]);
+    const { style } = getLayerProps('traffic-red');
+    await refreshTo(Array(1000).fill('red'));
+    expect(listDrawnLevels()).toEqual(road.levels);
+    expect(getLayerProps('traffic-red').style).toEqual(style);
+  });
+
+  it('draws a closed side street grey', async () => {
+    road.closedStreets = [encodePolyline([HOME, WORK])];
+    await advanceTime(MINUTE_MS);
+    const street = getTopMap()
+      .listDrawnFeatures()
+      .find(({ layerId }) => layerId === 'closed-streets-grey');
+    expect(street?.getStyleValue('lineColor')).toBe(THEMES.light.grey);
   });
 
   it('draws a change whose native call fails', async () => {

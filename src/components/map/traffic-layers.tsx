@@ -1,4 +1,3 @@
-import type { TrafficLevel } from '@darbak/core/traffic-level';
 import type { LineLayerStyle } from '@rnmapbox/maps';
 import { isEqual } from 'es-toolkit';
 import type { Feature, FeatureCollection } from 'geojson';
@@ -9,6 +8,7 @@ import { getLevelStateKey, useTrafficPaint } from '@/hooks/map/use-traffic-paint
 import { useColors } from '@/hooks/ui/use-colors';
 import { useServices } from '@/hooks/use-services';
 import { findNearestSegment } from '@/lib/map/nearest-line';
+import { createTrafficFeatures } from '@/lib/map/traffic-features';
 import { listLevelIndexes } from '@/lib/map/traffic-paint';
 import type { MapExpression } from '@/services/map';
 import type { CityTraffic } from '@/store/map/traffic-query';
@@ -30,6 +30,7 @@ interface TrafficLayerProps {
 }
 
 const SOURCE_ID = 'traffic';
+const SIDE_STREET_RANK = 2;
 const NO_FEATURES: FeatureCollection = { type: 'FeatureCollection', features: [] };
 /** A closed road is drawn at every zoom, also where its rank has no casing. */
 const TAPPABLE_LAYER_IDS = ['traffic-casing', 'traffic-grey'];
@@ -49,18 +50,33 @@ const TrafficLayer = memo(function TrafficLayer({ name, filter, line, color }: T
   );
 }, isEqual);
 
+/** Side streets have no traffic line, so a closed one has a source of its own. */
+const ClosedStreets = memo(function ClosedStreets({ polylines }: { polylines: string[] }): ReactNode {
+  const { ShapeSource, LineLayer, labelLayerId } = useServices().map;
+  const colors = useColors();
+  const layer = { sourceID: 'closed-streets', belowLayerID: labelLayerId };
+  return (
+    <>
+      <ShapeSource
+        id={layer.sourceID}
+        shape={createTrafficFeatures({ polylines, ranks: polylines.map(() => SIDE_STREET_RANK) })}
+      />
+      <LineLayer {...layer} id="closed-streets-grey" style={{ ...LINE_STYLES.casing, lineColor: colors.grey }} />
+      <LineLayer {...layer} id="closed-streets-dashes" style={{ ...LINE_STYLES.dashes, lineColor: colors.surface }} />
+    </>
+  );
+}, isEqual);
+
 /**
  * Every road is drawn green first, and the snapshot's orange and red cover it. A feature state recolours its segment in
- * all three layers, so an ordinary refresh changes no layer.
+ * all three layers, so an ordinary refresh changes no layer. Unknown traffic is covered and not recoloured, because two
+ * short filters are cheaper to send than four styles.
  */
 export function TrafficLayers({ data, isUnknown, selectedIndex, onSegmentPress }: TrafficLayersProps): ReactNode {
   const colors = useColors();
   const { snapshot, levels } = useTrafficPaint(SOURCE_ID, data);
+  const stateKey = getLevelStateKey(snapshot);
   const isClosed = createIndexFilter(isUnknown ? [] : listLevelIndexes(levels, 'grey'));
-
-  function getColor(level: TrafficLevel): LineLayerStyle['lineColor'] {
-    return isUnknown ? colors.surface : createLevelColor(getLevelStateKey(snapshot), level, colors);
-  }
 
   async function pressNearestSegment(features: Feature[], { map, point }: MapTap): Promise<void> {
     const indexes = features.map(({ properties }) => properties?.index);
@@ -79,19 +95,26 @@ export function TrafficLayers({ data, isUnknown, selectedIndex, onSegmentPress }
         line="selection"
         color={colors.accent}
       />
-      <TrafficLayer name="casing" filter={IS_VISIBLE} line="casing" color={isUnknown ? colors.grey : colors.surface} />
-      <TrafficLayer name="green" filter={IS_VISIBLE} line="base" color={getColor('green')} />
+      <TrafficLayer name="casing" filter={IS_VISIBLE} line="casing" color={colors.surface} />
+      <TrafficLayer name="green" filter={IS_VISIBLE} line="base" color={createLevelColor(stateKey, 'green', colors)} />
       {(['orange', 'red'] as const).map((level) => (
         <TrafficLayer
           key={level}
           name={level}
           filter={['all', IS_VISIBLE, createIndexFilter(snapshot[level])]}
           line="cover"
-          color={getColor(level)}
+          color={createLevelColor(stateKey, level, colors)}
         />
       ))}
-      <TrafficLayer name="grey" filter={isClosed} line="casing" color={colors.grey} />
+      <TrafficLayer name="grey" filter={isUnknown ? IS_VISIBLE : isClosed} line="casing" color={colors.grey} />
       <TrafficLayer name="dashes" filter={isClosed} line="dashes" color={colors.surface} />
+      <TrafficLayer
+        name="unknown"
+        filter={isUnknown ? IS_VISIBLE : createIndexFilter([])}
+        line="base"
+        color={colors.surface}
+      />
+      <ClosedStreets polylines={(!isUnknown && data?.traffic.closedStreets) || []} />
     </>
   );
 }

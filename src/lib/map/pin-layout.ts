@@ -1,4 +1,4 @@
-import { getDistanceM, type LatLng } from '@darbak/core/geo';
+import { getDistanceM, getMetresPerLngDegree, type LatLng } from '@darbak/core/geo';
 import { chunk, range } from 'es-toolkit';
 import { getMetresPerPoint } from './map-scale';
 
@@ -19,9 +19,18 @@ const MIN_GROUPING_ZOOM = 11;
 /** Returns the indexes of `points` in groups, each ordered from west to east so that its pins move away from each other. */
 function groupOverlappingPins(points: LatLng[], zoom: number): number[][] {
   const groups: number[][] = [];
+  // The groups before this index lie too far west for every remaining point.
+  let firstCandidateIndex = 0;
   for (const index of range(points.length).sort((first, second) => points[first].lng - points[second].lng)) {
-    const radiusM = MIN_PIN_DISTANCE * getMetresPerPoint(Math.max(zoom, MIN_GROUPING_ZOOM), points[index].lat);
-    const group = groups.find(([firstIndex]) => getDistanceM(points[firstIndex], points[index]) <= radiusM);
+    const point = points[index];
+    const radiusM = MIN_PIN_DISTANCE * getMetresPerPoint(Math.max(zoom, MIN_GROUPING_ZOOM), point.lat);
+    const minLng = point.lng - radiusM / getMetresPerLngDegree(point.lat);
+    while (firstCandidateIndex < groups.length && points[groups[firstCandidateIndex][0]].lng < minLng) {
+      firstCandidateIndex++;
+    }
+    const group = groups
+      .slice(firstCandidateIndex)
+      .find(([firstIndex]) => getDistanceM(points[firstIndex], point) <= radiusM);
     if (group) group.push(index);
     else groups.push([index]);
   }

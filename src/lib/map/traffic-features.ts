@@ -24,7 +24,10 @@ export interface SegmentDetails extends SegmentSpeed {
   source: TrafficSource;
 }
 
-export function createTrafficFeatures({ polylines, ranks }: TrafficGeometry): FeatureCollection {
+export function createTrafficFeatures({
+  polylines,
+  ranks,
+}: Pick<TrafficGeometry, 'polylines' | 'ranks'>): FeatureCollection {
   return {
     type: 'FeatureCollection',
     features: polylines.map((polyline, index) => ({

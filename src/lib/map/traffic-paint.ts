@@ -1,9 +1,9 @@
 import type { TrafficLevel } from '@darbak/core/traffic-level';
-import { range } from 'es-toolkit';
+import { clamp, intersection, range, union } from 'es-toolkit';
 
 /** The levels at one moment, as the indexes that the layers' filters hold. Every other segment is green. */
 export interface LevelSnapshot {
-  /** Feature states belong to one snapshot, so a new `id` discards them all without a native call. */
+  /** Names the key of the feature states, so a new `id` discards them all without a native call. */
   id: number;
   orange: number[];
   red: number[];
@@ -15,24 +15,48 @@ export interface TrafficPaint {
   levels: TrafficLevel[];
   /** The segments whose feature state the latest step has to set. */
   changedIndexes: number[];
+  /** The segments that have a feature state under `snapshot.id`. */
+  overriddenIndexes: number[];
 }
 
-/** Each update is one call on the main thread. This many take about as many bytes as a snapshot of Riyadh. */
-const MAX_FEATURE_UPDATES = 500;
+/** A feature state is one call on the main thread, with as many bytes as this many indexes in a filter. */
+const INDEXES_PER_UPDATE = 10;
+/** Up to `min` updates are cheaper than setting a layer's props again, and over `max` are too many for one frame. */
+const UPDATE_COUNT_LIMITS = { min: 100, max: 500 };
+/** A new state key resends the styles of three layers, which take as many bytes as this many updates. */
+const MAX_CORRECTION_COUNT = 200;
 
 export function listLevelIndexes(levels: TrafficLevel[], level: TrafficLevel): number[] {
   return range(levels.length).filter((index) => levels[index] === level);
 }
 
-export function createPaint(levels: TrafficLevel[], previous?: TrafficPaint): TrafficPaint {
-  const id = previous ? previous.snapshot.id + 1 : 0;
-  const snapshot = { id, orange: listLevelIndexes(levels, 'orange'), red: listLevelIndexes(levels, 'red') };
-  return { snapshot, levels, changedIndexes: [] };
+function createSnapshot(id: number, levels: TrafficLevel[]): LevelSnapshot {
+  return { id, orange: listLevelIndexes(levels, 'orange'), red: listLevelIndexes(levels, 'red') };
 }
 
-/** Returns the cheaper way from `previous` to `levels`: feature states on the same snapshot, or a new snapshot. */
+/** Returns a paint that ignores every feature state of `previous`. */
+export function createPaint(levels: TrafficLevel[], previous?: TrafficPaint): TrafficPaint {
+  const snapshot = createSnapshot(previous ? previous.snapshot.id + 1 : 0, levels);
+  return { snapshot, levels, changedIndexes: [], overriddenIndexes: [] };
+}
+
+/**
+ * Returns the cheapest way from `previous` to `levels`: feature states alone, new filters with the outdated feature
+ * states corrected, or new filters with a new state key.
+ */
 export function updatePaint(levels: TrafficLevel[], previous: TrafficPaint): TrafficPaint {
   const changedIndexes = range(levels.length).filter((index) => levels[index] !== previous.levels[index]);
-  if (changedIndexes.length > MAX_FEATURE_UPDATES) return createPaint(levels, previous);
-  return { snapshot: previous.snapshot, levels, changedIndexes };
+  const snapshot = createSnapshot(previous.snapshot.id, levels);
+  const filterCost = (snapshot.orange.length + snapshot.red.length) / INDEXES_PER_UPDATE;
+  if (changedIndexes.length <= clamp(filterCost, UPDATE_COUNT_LIMITS.min, UPDATE_COUNT_LIMITS.max)) {
+    return {
+      ...previous,
+      levels,
+      changedIndexes,
+      overriddenIndexes: union(previous.overriddenIndexes, changedIndexes),
+    };
+  }
+  const outdatedIndexes = intersection(changedIndexes, previous.overriddenIndexes);
+  if (outdatedIndexes.length > MAX_CORRECTION_COUNT) return createPaint(levels, previous);
+  return { ...previous, snapshot, levels, changedIndexes: outdatedIndexes };
 }

@@ -22,11 +22,12 @@ function createSegmentPolyline(index: number) {
 
 /** Replaces the server's roads with one divided road. A change to the returned object applies from the next request. */
 export function serveDividedRoad({ api }: TestServices, levels: (keyof typeof SPEEDS_KMH)[]) {
-  const road = { levels, datasetVersion: 'first' };
+  const road = { levels, datasetVersion: 'first', closedStreets: [] as string[] };
   const { traffic } = api.handlers;
   api.handlers.traffic = (request) => ({
     ...(traffic(request) as object),
     datasetVersion: road.datasetVersion,
+    closedStreets: road.closedStreets,
     speeds: road.levels.map((level) => SPEEDS_KMH[level]),
     sources: 't'.repeat(road.levels.length),
   });
@@ -45,7 +46,7 @@ export function listDrawnLevels() {
   const map = getTopMap();
   const theme = THEMES[map.view.props.styleURL.includes('dark') ? 'dark' : 'light'];
   const levels: string[] = map.listSourceFeatures('traffic').map(() => 'unknown');
-  const layerIds = TRAFFIC_LEVELS.map((level) => `traffic-${level}`);
+  const layerIds = [...TRAFFIC_LEVELS, 'unknown'].map((level) => `traffic-${level}`);
   for (const { layerId, feature, getStyleValue } of map.listDrawnFeatures()) {
     if (!layerIds.includes(layerId)) continue;
     const color = getStyleValue('lineColor');

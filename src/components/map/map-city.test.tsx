@@ -94,6 +94,13 @@ describe('inside a city', () => {
   });
 });
 
+it('stays in the last city when location is turned off', async () => {
+  await launchAt(getPointIn('medina'));
+  services.location.access.areServicesEnabled = false;
+  await advanceTime(11_000);
+  expectCity('medina');
+});
+
 describe('outside the five cities', () => {
   beforeEach(() => launchAt(TAIF));
 
@@ -137,10 +144,17 @@ describe('with location off', () => {
     expect(usePreferences.getState().defaultCity).toBe('riyadh');
   });
 
-  it('opens on the default city after another was picked', async () => {
+  it('opens on the city that answered the banner', async () => {
+    await pickCity('medina');
+    await relaunchApp(services);
+    expectCity('medina');
+  });
+
+  it('does not open on a city that was picked after that', async () => {
+    await pickCity('medina');
     await pickCity('jeddah');
     await relaunchApp(services);
-    expectCity('riyadh');
+    expectCity('medina');
   });
 
   it("leaves a picked city for the position's when location is turned on", async () => {

@@ -60,6 +60,24 @@ describe('while the server is down', () => {
   });
 });
 
+describe('while the first traffic request fails', () => {
+  beforeEach(async () => {
+    services.api.isServerUp = false;
+    await renderApp(services);
+  });
+
+  it('draws the traffic within 5 s of a recovery', async () => {
+    services.api.isServerUp = true;
+    await advanceTime(5000);
+    expect(listDrawnLevels()).toEqual(COLOURED);
+  });
+
+  it('returns to one request a minute after two retries', async () => {
+    await advanceTime(1.5 * MINUTE_MS);
+    expect(services.api.listRequests('traffic')).toHaveLength(4);
+  });
+});
+
 describe('after the first weather request fails', () => {
   it('shows the weather after Retry', async () => {
     services.api.isServerUp = false;

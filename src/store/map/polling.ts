@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@darbak/core/time';
+import { MINUTE_MS, SECOND_MS } from '@darbak/core/time';
 import type { UseQueryOptions } from '@tanstack/react-query';
 import type { Clock } from '@/services/clock';
 import { queryClient } from '../query-client';
@@ -9,6 +9,9 @@ export interface Polled {
 }
 
 const RETRY_INTERVAL_MS = MINUTE_MS;
+/** A first request can time out on a server instance that is still starting. */
+const EARLY_RETRY_INTERVAL_MS = 4 * SECOND_MS;
+const EARLY_RETRY_COUNT = 2;
 
 /** Returns the options of a query that refreshes at launch and every `intervalMs`, whatever the phone's date. */
 export function getPollingOptions<Data extends Polled>(
@@ -21,7 +24,12 @@ export function getPollingOptions<Data extends Polled>(
       const isCurrent = data && dataUpdateCount > 0 && getUptimeMs(clock) - data.receivedAtUptimeMs < intervalMs;
       return isCurrent ? Infinity : -Infinity;
     },
-    refetchInterval: ({ state }) => (state.status === 'success' ? intervalMs : RETRY_INTERVAL_MS),
+    refetchInterval: ({ state: { status, dataUpdateCount, errorUpdateCount } }) => {
+      if (status === 'success') return intervalMs;
+      return dataUpdateCount === 0 && errorUpdateCount <= EARLY_RETRY_COUNT
+        ? EARLY_RETRY_INTERVAL_MS
+        : RETRY_INTERVAL_MS;
+    },
   };
 }
 

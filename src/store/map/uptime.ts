@@ -16,6 +16,12 @@ export function getUptimeMs(clock: Clock): number {
   return sleepMs + backgroundedAt.monotonicMs + getElapsedMs(clock, backgroundedAt);
 }
 
+/** Returns the time since the app entered the background, or 0 in the foreground. */
+export function getBackgroundMs(clock: Clock): number {
+  const { backgroundedAt } = useSleep.getState();
+  return backgroundedAt ? getElapsedMs(clock, backgroundedAt) : 0;
+}
+
 export function trackSleep(clock: Clock, isForeground: boolean): void {
   useSleep.setState({
     sleepMs: getUptimeMs(clock) - clock.getMonotonicMs(),

@@ -4,22 +4,36 @@ import { create } from 'zustand';
 import { t } from '@/i18n';
 import type { Services } from '@/services/services';
 import { canLocate, requestLocation, useDevice } from '../device/use-device';
-import { updatePreferences, usePreferences } from '../settings/use-preferences';
+import { updatePreferences } from '../settings/use-preferences';
 import { showToast } from '../ui/use-toast';
 import { dismissLocationProblem, getLocationProblem, getPositionCity, type DeviceState } from './location-problem';
 import { useMapPreferences } from './use-map-preferences';
-import { requestViewport, ZOOMS } from './use-map-viewport';
+import { requestViewport, useMapViewport, ZOOMS } from './use-map-viewport';
 
 /** `pickedCity` is null while the app follows the user's position. */
 export const useCity = create<{ pickedCity: CityId | null }>(() => ({ pickedCity: null }));
 
 function showCityCentre(city: CityId): void {
-  requestViewport({ centre: CITIES[city].centre, zoom: ZOOMS.city });
+  requestViewport({ centre: CITIES[city].centre, zoom: ZOOMS.city }, false);
 }
 
 function showPosition(position: LatLng, zoom: number): void {
   if (findCity(position)) useCity.setState({ pickedCity: null });
-  requestViewport({ centre: toLatLng(position), zoom });
+  requestViewport({ centre: toLatLng(position), zoom }, true);
+}
+
+/** Undoes a pan and a pick, unless the user is in none of the cities. */
+export function returnToPosition(): void {
+  const { position } = useDevice.getState();
+  if (position && findCity(position)) showPosition(position, ZOOMS.neighbourhood);
+}
+
+/** Centres the camera on the latest position and keeps its zoom. */
+export function followPosition(): void {
+  const { position } = useDevice.getState();
+  const { requestedViewport, isFollowing } = useMapViewport.getState();
+  if (!isFollowing || !position || !requestedViewport) return;
+  requestViewport({ centre: toLatLng(position), zoom: requestedViewport.zoom }, true);
 }
 
 /** Makes `city` the active one and leaves the camera alone. */
@@ -30,11 +44,16 @@ export function activateCity(city: CityId): void {
   if (canLocate(device) && !positionCity) useMapPreferences.setState({ recentCity: city });
 }
 
+/** A pick that answers the location banner closes it, and is where the next launch opens. */
 export function pickCity(city: CityId): void {
   activateCity(city);
   showCityCentre(city);
   const problem = getLocationProblem(useDevice.getState());
-  if (problem && problem !== 'approximateLocation') dismissLocationProblem(problem);
+  if (!problem || problem === 'approximateLocation' || problem === useMapPreferences.getState().dismissedProblem) {
+    return;
+  }
+  dismissLocationProblem(problem);
+  useMapPreferences.setState({ recentCity: city });
 }
 
 /** The default replaces every earlier pick. A position in a city still comes first. */
@@ -63,15 +82,10 @@ export function trackPositionCity(device: DeviceState, previous: DeviceState): v
   if (previous.position || !pickedCity || pickedCity === city) showPosition(device.position, ZOOMS.neighbourhood);
 }
 
-/** Turning location on lets the position replace a pick. Turning it off returns to the default city. */
+/** Turning location on lets the position replace a pick. */
 export function trackLocationAccess(device: DeviceState, previous: DeviceState): void {
-  if (!device.locationAccess) return;
   const { pickedCity } = useCity.getState();
-  if (canLocate(device) && previous.locationAccess && !canLocate(previous) && pickedCity) {
-    useMapPreferences.setState({ recentCity: pickedCity });
-    useCity.setState({ pickedCity: null });
-  } else if (!canLocate(device) && useMapPreferences.getState().recentCity) {
-    useMapPreferences.setState({ recentCity: null });
-    if (!pickedCity) showCityCentre(usePreferences.getState().defaultCity);
-  }
+  if (!pickedCity || !canLocate(device) || !previous.locationAccess || canLocate(previous)) return;
+  useMapPreferences.setState({ recentCity: pickedCity });
+  useCity.setState({ pickedCity: null });
 }

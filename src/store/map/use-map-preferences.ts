@@ -7,7 +7,7 @@ export type LocationProblem = z.infer<typeof locationProblemSchema>;
 
 export const useMapPreferences = createPersistedStore('map', {
   schemas: {
-    /** The last city that the user was in, or picked with no position in any city. Null while location is off. */
+    /** The last city that the user was in, picked outside all cities, or picked in answer to the location banner. */
     recentCity: cityIdSchema.nullable(),
     /** The problem whose banner stays closed until location works again. */
     dismissedProblem: locationProblemSchema.nullable(),

@@ -15,7 +15,7 @@ test.beforeEach(async ({ page, phone }) => {
     .click();
   await expect(phone.getButton(/^العمل،/)).toBeVisible();
   await page.goto('/');
-  await expect(page.getByTestId('trip-card')).toContainText('تصل');
+  await expect(page.getByTestId('trip-card')).toContainText('الوصول');
 });
 
 test('a commuter starts the trip to Work in one tap after launch', async ({ page, phone }) => {

@@ -46,7 +46,7 @@ test('Home and Work', async ({ page, phone, captureScreen }) => {
   await captureScreen('commute-card-failed');
   await page.unrouteAll();
   await phone.tapButton('إعادة المحاولة');
-  await expect(card).toContainText('تصل');
+  await expect(card).toContainText('الوصول');
   await captureScreen('commute-card');
   await phone.setOnline(false);
   await captureScreen('commute-card-offline');

@@ -1,10 +1,12 @@
-import type { RouteConditions } from '@darbak/core/api/route';
 import { placeSchema, type Place } from '@darbak/core/api/search';
-import { describeUsualDifference } from '@darbak/core/conditions-text';
+import { isRamadan } from '@darbak/core/calendar';
+import { findNearestCity } from '@darbak/core/cities';
 import { formatDuration, toWholeMinutes } from '@darbak/core/duration-text';
+import type { LatLng } from '@darbak/core/geo';
 import { applyAddress, createPinnedPlace, isPinnedPlace } from '@darbak/core/places';
 import { foldText, toPlainLine } from '@darbak/core/text';
-import { getLocalDay } from '@darbak/core/time';
+import { floorToMinute, getLocalDay, HOUR_MS, MINUTE_MS, SECOND_MS } from '@darbak/core/time';
+import { inRange } from 'es-toolkit';
 import {
   COMMUTE_ROLES,
   findCommuteRole,
@@ -12,10 +14,12 @@ import {
   type CommutePlaces,
   type CommuteRole,
 } from '@/lib/commute/commute-places';
+import { getPrayerTimesMs } from '@/lib/prayer/prayer-times';
 import type { UpcomingDeparture } from '@/lib/smart-alerts/upcoming-departures';
 import { t } from '.';
 import { formatArrivalTime, formatClockTime, formatDay, joinFacts } from './format';
-import { formatSource } from './source-text';
+
+const IFTAR_LEAD_MS = 2 * HOUR_MS;
 
 /** The role's own name comes first. */
 function listRoleNames(role: CommuteRole): string[] {
@@ -56,19 +60,8 @@ export function listAliasedPlaces(places: CommutePlaces): Place[] {
   });
 }
 
-/** Has the minutes of `formatTripDuration`, whose words would take three of the card's lines from an hour up. */
-export function formatShortDuration({ duration, correction }: UpcomingDeparture): string {
-  if (!correction) return formatDuration(duration.expectedS);
-  return t('commute.card.range', { min: toWholeMinutes(duration.minS), count: toWholeMinutes(duration.maxS) });
-}
-
-/** Omits the source `typical`, which the Map's traffic status names just above the card. */
-export function describeTraffic(conditions: Omit<RouteConditions, 'lengthM'>): string {
-  return joinFacts(describeUsualDifference(conditions), conditions.source !== 'typical' && formatSource(conditions));
-}
-
 export function formatArrival(nowMs: number, durationS: number): string {
-  return t('commute.card.arrival', { time: formatArrivalTime(nowMs, durationS) });
+  return t('route.arrivalAt', { time: formatArrivalTime(nowMs, durationS) });
 }
 
 export function describeDepartureTime(departure: UpcomingDeparture, nowMs: number): string {
@@ -80,4 +73,25 @@ export function describeDepartureTime(departure: UpcomingDeparture, nowMs: numbe
     getLocalDay(departAtMs) !== getLocalDay(nowMs) && formatDay(departAtMs, nowMs),
     t(`commute.card.${arriveByMs === null ? 'leaveAt' : 'leaveBy'}`, { time: formatClockTime(departAtMs) }),
   );
+}
+
+/** Agrees with `formatArrivalTime`. */
+function getArrivalMinuteMs(departAtMs: number, durationS: number): number {
+  return floorToMinute(departAtMs) + toWholeMinutes(durationS) * MINUTE_MS;
+}
+
+/** Returns null for a trip that arrives by `arriveByMs`. */
+export function describeLateness(departAtMs: number, durationS: number, arriveByMs: number | null): string | null {
+  const delayMs = getArrivalMinuteMs(departAtMs, durationS) - (arriveByMs ?? Infinity);
+  return delayMs > 0 ? t('route.timing.late', { delay: formatDuration(delayMs / SECOND_MS, 'genitive') }) : null;
+}
+
+/** Returns null unless the trip leaves within `IFTAR_LEAD_MS` before iftar at `destination`. */
+export function describeIftar(departAtMs: number, durationS: number, destination: LatLng): string | null {
+  const localDay = getLocalDay(departAtMs);
+  if (!isRamadan(localDay)) return null;
+  const { maghrib } = getPrayerTimesMs(findNearestCity(destination), localDay);
+  if (!inRange(departAtMs, maghrib - IFTAR_LEAD_MS, maghrib)) return null;
+  const isLate = getArrivalMinuteMs(departAtMs, durationS) > maghrib;
+  return t(`commute.card.${isLate ? 'afterIftar' : 'iftar'}`, { time: formatClockTime(maghrib) });
 }

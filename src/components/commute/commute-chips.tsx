@@ -16,7 +16,7 @@ export function CommuteChips(): ReactNode {
   const position = useSettledPosition();
   const { centre } = CITIES[useActiveCity()];
   const trip = useLikelyTrip();
-  const tripEnd = trip?.type === 'regular' ? trip.departure.to : trip?.place;
+  const tripEnd = trip?.type === 'commute' ? trip.place : trip?.departure.to;
 
   return COMMUTE_ROLES.map((role) => {
     const place = places[role];

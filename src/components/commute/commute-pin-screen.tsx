@@ -1,5 +1,6 @@
 import { toLatLng } from '@darbak/core/geo';
 import { createPinnedPlace } from '@darbak/core/places';
+import { View } from '@tamagui/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,15 +29,14 @@ export function CommutePinScreen(): ReactNode {
 
   return (
     <Screen isFullBleed>
-      <PinPicker
-        initialCentre={initialCentre}
-        hint={t('commute.dragHint')}
-        onMove={(centre) => (pinPosition.current = centre)}
-      />
+      <PinPicker initialCentre={initialCentre} onMove={(centre) => (pinPosition.current = centre)} />
       <BottomPanel paddingTop={20} paddingHorizontal={20} gap={12}>
-        <Text role="heading" variant="title">
-          {t(`commute.${role}.question`)}
-        </Text>
+        <View>
+          <Text role="heading" variant="title">
+            {t(`commute.${role}.question`)}
+          </Text>
+          <Text variant="muted">{t('commute.dragHint')}</Text>
+        </View>
         <Button icon={ROLE_ICONS[role]} label={t(`commute.${role}.assign`)} onPress={savePin} />
       </BottomPanel>
     </Screen>

@@ -1,45 +1,65 @@
+import type { Place } from '@darbak/core/api/search';
 import { formatDuration } from '@darbak/core/duration-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLikelyTrip } from '@/hooks/commute/use-likely-trip';
 import { useNowMs } from '@/hooks/device/use-now';
+import { useSettledPosition } from '@/hooks/device/use-settled-position';
 import { usePolledQuery } from '@/hooks/map/use-polled-query';
 import { createRegularTripDraft, openDeparture, openRoutePreview } from '@/hooks/route/trip-links';
 import { useServices } from '@/hooks/use-services';
-import {
-  describeDepartureTime,
-  describeTraffic,
-  formatArrival,
-  formatShortDuration,
-  nameByRole,
-} from '@/i18n/commute-text';
+import { describeDepartureTime, describeIftar, describeLateness, formatArrival, nameByRole } from '@/i18n/commute-text';
+import { summarizeRouteConditions } from '@/i18n/crowd-text';
 import { joinFacts } from '@/i18n/format';
 import { describeAlternative, describeStops } from '@/i18n/smart-alert-text';
 import { formatSource } from '@/i18n/source-text';
-import type { CommuteTrip, RegularTrip } from '@/lib/commute/likely-trip';
+import type { CommuteTrip, RegularTrip, ReminderTrip } from '@/lib/commute/likely-trip';
 import { getFreshness } from '@/lib/map/freshness';
-import { getCommuteQuery, getEstimateQuery } from '@/store/commute/trip-queries';
+import { estimateCrowdWarning } from '@/lib/prayer/holy-mosques';
+import { adjustConditions } from '@/lib/smart-alerts/correction';
+import { getEstimateQuery, getFastestRouteQuery } from '@/store/commute/trip-queries';
 import { useCommute } from '@/store/commute/use-commute';
+import { usePreferences } from '@/store/settings/use-preferences';
+import { useCorrection } from '@/store/smart-alerts/corrections';
 import { TripCard } from './trip-card';
+
+interface ImmediateTripCardProps {
+  trip: CommuteTrip | ReminderTrip;
+  /** Null for the user's position. */
+  origin: Place | null;
+  destination: Place;
+  arriveByMs: number | null;
+}
 
 function RegularTripCard({ trip }: { trip: RegularTrip }): ReactNode {
   const nowMs = useNowMs();
+  const showsPrayerTimes = usePreferences((state) => state.showsPrayerTimes);
   const { isFailing } = usePolledQuery(getEstimateQuery(useServices(), trip));
   const { departure } = trip;
-  const { estimate, stops } = departure;
-  const alternative = estimate?.alternative;
+  const { estimate, from, to, stops, duration, correction, arriveByMs, pattern } = departure;
+  const departAtMs = Math.max(departure.departAtMs, nowMs);
+  const route = { origin: from, stops, destination: to, polyline: pattern.usualPolyline };
+  const warning = estimate ? estimateCrowdWarning(route, departAtMs, estimate.durationS) : null;
+  const conditions = estimate?.comparison && adjustConditions({ ...estimate, ...estimate.comparison }, correction);
   const figures = estimate && {
-    duration: formatShortDuration(departure),
+    duration: formatDuration(duration.expectedS),
     status: estimate.status,
-    comparison: estimate.comparison ? describeTraffic({ ...estimate, ...estimate.comparison }) : formatSource(estimate),
+    warning,
+    summary: conditions ? summarizeRouteConditions(conditions, warning) : formatSource(estimate),
   };
+  const notes = [
+    estimate && describeLateness(departAtMs, duration.expectedS, arriveByMs),
+    estimate?.alternative && describeAlternative(estimate.alternative),
+    estimate && showsPrayerTimes ? describeIftar(departAtMs, duration.expectedS, to) : null,
+    stops.length > 0 ? describeStops(stops) : null,
+  ];
   return (
     <TripCard
       tripId={trip.id}
       target={createRegularTripDraft(departure)}
       figures={figures}
       timing={describeDepartureTime(departure, nowMs)}
-      note={joinFacts(alternative && describeAlternative(alternative), stops.length > 0 && describeStops(stops))}
+      note={notes.find(Boolean)}
       isFailing={isFailing}
       canStart={trip.isDue}
       onOpen={() => openDeparture(departure, nowMs)}
@@ -47,23 +67,33 @@ function RegularTripCard({ trip }: { trip: RegularTrip }): ReactNode {
   );
 }
 
-function CommuteTripCard({ trip }: { trip: CommuteTrip }): ReactNode {
+/** Shows the fastest route for a departure now. */
+function ImmediateTripCard({ trip, origin, destination, arriveByMs }: ImmediateTripCardProps): ReactNode {
   const { t } = useTranslation();
   const nowMs = useNowMs();
-  const { data, ageMs, isFailing } = usePolledQuery(getCommuteQuery(useServices(), trip));
-  const conditions = getFreshness(ageMs, isFailing) === 'unknown' ? undefined : data;
-  const originRole = trip.assumedOriginRole;
-  const originPlace = useCommute((places) => originRole && places[originRole]);
-  const origin = originRole && originPlace && nameByRole(originPlace, originRole);
-  const destination = nameByRole(trip.place, trip.role);
+  const showsPrayerTimes = usePreferences((state) => state.showsPrayerTimes);
+  const position = useSettledPosition();
+  const start = origin ?? position ?? trip.origin.point;
+  const correction = useCorrection({ from: start, to: destination });
+  const { data, ageMs, isFailing } = usePolledQuery(getFastestRouteQuery(useServices(), trip));
+  const conditions =
+    data && getFreshness(ageMs, isFailing) !== 'unknown' ? adjustConditions(data, correction) : undefined;
+  const warning = conditions ? estimateCrowdWarning({ origin: start, destination }, nowMs, conditions.durationS) : null;
   const isApproximate = trip.origin.isRounded || trip.destination.isRounded;
   const figures = conditions && {
     duration: isApproximate
       ? t('commute.card.about', { duration: formatDuration(conditions.durationS, 'genitive') })
       : formatDuration(conditions.durationS),
     status: conditions.status,
-    comparison: describeTraffic(conditions),
+    warning,
+    summary: summarizeRouteConditions(conditions, warning),
   };
+  const notes = conditions && [
+    describeLateness(nowMs, conditions.durationS, arriveByMs),
+    showsPrayerTimes ? describeIftar(nowMs, conditions.durationS, destination) : null,
+  ];
+  const timing =
+    arriveByMs !== null && arriveByMs > nowMs ? { timeKind: 'arrive' as const, timeMs: arriveByMs } : undefined;
   return (
     <TripCard
       tripId={trip.id}
@@ -73,17 +103,37 @@ function CommuteTripCard({ trip }: { trip: CommuteTrip }): ReactNode {
         origin && t('commute.card.fromPlace', { name: origin.name }),
         conditions && formatArrival(nowMs, conditions.durationS),
       )}
+      note={notes?.find(Boolean)}
       isFailing={isFailing}
       canStart
-      onOpen={() => openRoutePreview({ origin, destination })}
+      onOpen={() => openRoutePreview({ origin, destination, timing })}
     />
   );
 }
 
-/** The Map's card. Its key prevents one trip's duration from showing while another's loads. */
+/** Each `key` prevents one trip's duration from showing while another's loads. */
 export function LikelyTripCard(): ReactNode {
   const trip = useLikelyTrip();
+  const places = useCommute();
   if (!trip) return null;
   if (trip.type === 'regular') return <RegularTripCard key={trip.id} trip={trip} />;
-  return <CommuteTripCard key={trip.place.providerId} trip={trip} />;
+  if (trip.type === 'reminder') {
+    const { destination } = createRegularTripDraft(trip.departure);
+    const { arriveByMs } = trip.departure;
+    return (
+      <ImmediateTripCard key={trip.id} trip={trip} origin={null} destination={destination} arriveByMs={arriveByMs} />
+    );
+  }
+  const { place, role, assumedOriginRole } = trip;
+  const originPlace = assumedOriginRole && places[assumedOriginRole];
+  const origin = assumedOriginRole && originPlace && nameByRole(originPlace, assumedOriginRole);
+  return (
+    <ImmediateTripCard
+      key={place.providerId}
+      trip={trip}
+      origin={origin}
+      destination={nameByRole(place, role)}
+      arriveByMs={null}
+    />
+  );
 }

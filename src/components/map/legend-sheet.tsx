@@ -2,9 +2,12 @@ import { TRAFFIC_LEVELS } from '@darbak/core/traffic-level';
 import { View } from '@tamagui/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCityCrowdWarning } from '@/hooks/map/use-city-crowd-warning';
 import type { TrafficView } from '@/hooks/map/use-traffic';
+import { formatOmittedCrowd } from '@/i18n/source-text';
 import { listTrafficSources } from '@/lib/map/traffic-features';
 import { StatusBadge } from '../ui/badge';
+import { Banner } from '../ui/banner';
 import { Divider, Row } from '../ui/layout';
 import { Sheet, type SheetControl } from '../ui/sheet';
 import { Text } from '../ui/text';
@@ -15,9 +18,11 @@ const STATUSES = [...TRAFFIC_LEVELS, 'unknown'] as const;
 export function LegendSheet({ traffic, ...sheet }: SheetControl & { traffic: TrafficView }): ReactNode {
   const { t } = useTranslation();
   const { data, ageMs, isFailing } = traffic;
+  const warning = useCityCrowdWarning();
   return (
     <Sheet title={t('map.legend.title')} {...sheet}>
       {data && isFailing && <OutdatedBanner updatedAt={data.traffic.updatedAt} ageMs={ageMs} />}
+      {warning && <Banner message={formatOmittedCrowd(warning)} />}
       {STATUSES.map((status) => (
         <Row key={status}>
           <Row minWidth={122}>

@@ -5,84 +5,90 @@ import { useTranslation } from 'react-i18next';
 import type { TrafficView } from '@/hooks/map/use-traffic';
 import { useServices } from '@/hooks/use-services';
 import { locateUser } from '@/store/map/use-city';
+import { TOUCH_TARGET_SIZE } from '@/tamagui.config';
+import { LikelyTripCard } from '../commute/likely-trip-card';
 import { ReportButton } from '../reports/report-button';
-import { Badge } from '../ui/badge';
 import { IconButton } from '../ui/button';
 import { LocateFixed } from '../ui/icons';
-import { Row } from '../ui/layout';
+import { Card, Row } from '../ui/layout';
 import { useTabBarLayout } from '../ui/tab-bar-layout';
 import { Text } from '../ui/text';
 import { ORNAMENT_AREA } from './ornament-layout';
 import { TrafficStatus } from './traffic-status';
 
-/** Distances from the bottom of the screen. */
 interface FooterLayout {
+  /** From the bottom of the screen. */
   cardBottom: number;
-  /** Also where Mapbox's ornaments go. */
+  /** From the bottom of the screen to the controls and Mapbox's ornaments. */
   controlsBottom: number;
   setCardHeight: (height: number) => void;
 }
 
-interface MapFooterProps {
-  traffic: TrafficView;
-  layout: FooterLayout;
-  /** A full-width card above the tab bar. The controls and ornaments move up by its height. */
-  children?: ReactNode;
-}
-
 const MARGIN = 12;
 const GAP = 8;
-const OVERLAY_PROPS = { position: 'absolute', left: MARGIN, right: MARGIN, pointerEvents: 'box-none' } as const;
+const OVERLAY_PROPS = { position: 'absolute', left: MARGIN, right: MARGIN } as const;
 
 export function useFooterLayout(): FooterLayout {
-  const [cardHeight, setCardHeight] = useState(0);
+  const [cardHeight, setCardHeight] = useState(TOUCH_TARGET_SIZE);
   const cardBottom = useTabBarLayout().clearance + GAP;
-  return { cardBottom, controlsBottom: cardHeight > 0 ? cardBottom + cardHeight + GAP : cardBottom, setCardHeight };
+  return { cardBottom, controlsBottom: cardBottom + cardHeight + GAP, setCardHeight };
 }
 
 /** Continues the line of Mapbox's ornaments, at a fixed size like them. */
-function DataCredit(): ReactNode {
+function DataCredit({ isSample }: { isSample: boolean }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Row
-      height={ORNAMENT_AREA.height}
+    <View
+      backgroundColor={isSample ? '$accentSoft' : '$surfaceTranslucent'}
+      borderRadius="$pill"
       marginInlineStart={ORNAMENT_AREA.width - MARGIN}
-      alignItems="flex-end"
+      paddingHorizontal={6}
       pointerEvents="none"
     >
-      <View backgroundColor="$surfaceTranslucent" borderRadius="$pill" paddingHorizontal={5}>
+      {isSample ? (
+        <Text variant="badge" color="$accent" allowFontScaling={false}>
+          {t('map.sampleMap')}
+        </Text>
+      ) : (
         <Text fontSize={10} lineHeight={18} color="$textMuted" allowFontScaling={false}>
           {isolateBidi(t('map.attribution'))}
         </Text>
-      </View>
-    </Row>
+      )}
+    </View>
   );
 }
 
-export function MapFooter({ traffic, layout, children }: MapFooterProps): ReactNode {
+/** One card above the tab bar holds the likely trip and the traffic's status, and the controls stand on it. */
+export function MapFooter({ traffic, layout }: { traffic: TrafficView; layout: FooterLayout }): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
   return (
     <>
-      <Row {...OVERLAY_PROPS} bottom={layout.controlsBottom} alignItems="flex-end">
-        <View flex={1} alignItems="flex-start" gap={4} pointerEvents="box-none">
-          {traffic.data?.traffic.isSample && <Badge label={t('map.sampleMap')} />}
-          <TrafficStatus traffic={traffic} />
-          <DataCredit />
-        </View>
-        <View alignItems="flex-end" gap={10} pointerEvents="box-none">
+      <Row
+        {...OVERLAY_PROPS}
+        bottom={layout.controlsBottom}
+        alignItems="flex-end"
+        justifyContent="space-between"
+        pointerEvents="box-none"
+      >
+        <DataCredit isSample={traffic.data?.traffic.isSample ?? false} />
+        <View gap={GAP} pointerEvents="box-none">
           <IconButton icon={LocateFixed} label={t('map.locate')} isFloating onPress={() => locateUser(services)} />
           <ReportButton />
         </View>
       </Row>
-      <View
+      <Card
         {...OVERLAY_PROPS}
         bottom={layout.cardBottom}
-        testID="map-card-slot"
+        isFloating
+        testID="map-card"
+        padding={0}
+        gap={0}
         onLayout={({ nativeEvent }) => layout.setCardHeight(nativeEvent.layout.height)}
       >
-        {children}
-      </View>
+        <LikelyTripCard />
+        <TrafficStatus traffic={traffic} />
+      </Card>
     </>
   );
 }

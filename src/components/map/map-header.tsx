@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openDestination } from '@/hooks/route/trip-links';
 import { useFavourites } from '@/store/favourites/use-favourites';
-import { FLOATING_SHADOW } from '@/tamagui.config';
+import { FLOATING_SHADOW, TOUCH_TARGET_SIZE } from '@/tamagui.config';
 import { CommuteChips } from '../commute/commute-chips';
 import { Chip, ChipRow } from '../ui/chip';
 import { Icon } from '../ui/icon';
@@ -15,6 +15,10 @@ import { Touchable } from '../ui/touchable';
 import { CityChip } from './city-chip';
 import { MapBanners } from './map-banners';
 
+const SEARCH_BAR_HEIGHT = 54;
+/** From the status bar to the end of the chips. */
+export const HEADER_HEIGHT = 8 + SEARCH_BAR_HEIGHT + 8 + TOUCH_TARGET_SIZE;
+
 export function MapHeader(): ReactNode {
   const { t } = useTranslation();
   const places = useFavourites((state) => state.places);
@@ -25,7 +29,7 @@ export function MapHeader(): ReactNode {
         backgroundColor="$surface"
         borderRadius="$pill"
         boxShadow={FLOATING_SHADOW}
-        minHeight={54}
+        minHeight={SEARCH_BAR_HEIGHT}
         paddingHorizontal={18}
         gap={12}
         onPress={() => router.push('/search')}

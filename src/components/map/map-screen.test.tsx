@@ -142,12 +142,19 @@ describe('the layout', () => {
     expect(screen.getByText('زحمة متوسطة')).toBeOnTheScreen();
   });
 
-  it("moves Mapbox's logo above a card", () => {
+  it("moves Mapbox's logo up when the card grows", () => {
     const getLogoBottom = () => getTopMap().view.props.logoPosition.bottom;
     const previousBottom = getLogoBottom();
-    fireEvent(screen.getByTestId('map-card-slot'), 'layout', { nativeEvent: { layout: { height: 72 } } });
-    expect(getLogoBottom()).toBeGreaterThan(previousBottom + 72);
+    fireEvent(screen.getByTestId('map-card'), 'layout', { nativeEvent: { layout: { height: 116 } } });
+    expect(getLogoBottom()).toBe(previousBottom + 72);
   });
+});
+
+it('warns of the crowds that the colours omit in Mecca before the Friday prayer', async () => {
+  services = installAsGuest(Date.parse('2027-01-15T11:30+03:00'));
+  services.location.setPosition(CITIES.mecca.centre);
+  await renderApp(services);
+  expect(screen.getByText('زحام متوقع حول المسجد الحرام')).toBeOnTheScreen();
 });
 
 it.each([

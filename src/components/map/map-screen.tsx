@@ -1,25 +1,26 @@
 import { createPinnedPlace } from '@darbak/core/places';
 import { View } from '@tamagui/core';
 import { useState, type ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useActiveCity } from '@/hooks/map/use-active-city';
 import { useMapCamera } from '@/hooks/map/use-map-camera';
 import { useTraffic } from '@/hooks/map/use-traffic';
 import { openDestination } from '@/hooks/route/trip-links';
 import { getSegmentDetails } from '@/lib/map/traffic-features';
-import { LikelyTripCard } from '../commute/likely-trip-card';
 import { ReportDetailsSheet } from '../reports/report-details-sheet';
 import { ReportPins } from '../reports/report-pins';
 import { BaseMap } from './base-map';
 import { MapFooter, useFooterLayout } from './map-footer';
-import { MapHeader } from './map-header';
+import { HEADER_HEIGHT, MapHeader } from './map-header';
 import { PositionMarker } from './position-marker';
 import { SegmentSheet } from './segment-sheet';
 import { TrafficLayers } from './traffic-layers';
 
 export function MapScreen(): ReactNode {
   const traffic = useTraffic(useActiveCity());
-  const camera = useMapCamera();
   const footerLayout = useFooterLayout();
+  const paddingTop = useSafeAreaInsets().top + HEADER_HEIGHT;
+  const camera = useMapCamera({ paddingTop, paddingBottom: footerLayout.controlsBottom });
   const [segmentIndex, setSegmentIndex] = useState<number | null>(null);
   const [reportId, setReportId] = useState<string | null>(null);
 
@@ -49,9 +50,7 @@ export function MapScreen(): ReactNode {
         <ReportPins onPress={setReportId} />
       </BaseMap>
       <MapHeader />
-      <MapFooter traffic={traffic} layout={footerLayout}>
-        <LikelyTripCard />
-      </MapFooter>
+      <MapFooter traffic={traffic} layout={footerLayout} />
 
       <SegmentSheet segment={segment} isUnknown={freshness === 'unknown'} onClose={() => setSegmentIndex(null)} />
       <ReportDetailsSheet reportId={reportId} onClose={() => setReportId(null)} />

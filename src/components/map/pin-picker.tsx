@@ -2,8 +2,6 @@ import { toPosition, type LatLng } from '@darbak/core/geo';
 import { View } from '@tamagui/core';
 import type { ReactNode } from 'react';
 import { Image } from 'react-native';
-import { Banner } from '../ui/banner';
-import { Move } from '../ui/icons';
 import { TopOverlay } from '../ui/layout';
 import { BackButton } from '../ui/page';
 import { BaseMap } from './base-map';
@@ -13,7 +11,6 @@ import { PositionMarker } from './position-marker';
 interface PinPickerProps {
   initialCentre: LatLng;
   initialZoom?: number;
-  hint: string;
   onMove: (centre: LatLng) => void;
   /** Further map layers. */
   children?: ReactNode;
@@ -23,7 +20,7 @@ const PIN_SIZE = { width: 50, height: 60 };
 const MIN_INITIAL_ZOOM = 15.5;
 
 /** The pin stays at the centre, and the user drags the map beneath it. */
-export function PinPicker({ initialCentre, initialZoom = 0, hint, onMove, children }: PinPickerProps): ReactNode {
+export function PinPicker({ initialCentre, initialZoom = 0, onMove, children }: PinPickerProps): ReactNode {
   const zoomLevel = Math.max(initialZoom, MIN_INITIAL_ZOOM);
   return (
     <>
@@ -36,11 +33,8 @@ export function PinPicker({ initialCentre, initialZoom = 0, hint, onMove, childr
           <Image source={MAP_IMAGES.destination} style={PIN_SIZE} />
         </View>
       </View>
-      <TopOverlay flexDirection="row" alignItems="center">
+      <TopOverlay alignItems="flex-start">
         <BackButton isFloating />
-        <View flex={1}>
-          <Banner tone="surface" icon={Move} message={hint} />
-        </View>
       </TopOverlay>
     </>
   );

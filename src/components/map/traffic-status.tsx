@@ -1,78 +1,65 @@
 import { View } from '@tamagui/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCityCrowdWarning } from '@/hooks/map/use-city-crowd-warning';
 import type { TrafficView } from '@/hooks/map/use-traffic';
+import { formatCrowdSite } from '@/i18n/crowd-text';
+import { joinFacts } from '@/i18n/format';
 import { listTrafficSources } from '@/lib/map/traffic-features';
 import { retryFailedQueries } from '@/store/map/polling';
-import { FLOATING_SHADOW } from '@/tamagui.config';
-import { Text } from '../ui/text';
+import { Row } from '../ui/layout';
 import { Touchable } from '../ui/touchable';
+import { CardText } from './card-text';
 import { formatUpdateTime } from './format-update-time';
 import { LegendSheet } from './legend-sheet';
 
 function LegendIcon(): ReactNode {
   return (
-    <View gap={3} aria-hidden>
+    <View gap={2} aria-hidden>
       {(['green', 'orange', 'red'] as const).map((level) => (
-        <View key={level} width={14} height={4} borderRadius="$pill" backgroundColor={`$${level}`} />
+        <View key={level} width={14} height={3} borderRadius="$pill" backgroundColor={`$${level}`} />
       ))}
     </View>
   );
 }
 
-function StatusLines({ data, ageMs, freshness, isFailing }: TrafficView): ReactNode {
+function useSummary({ data, freshness, isFailing }: TrafficView): string {
   const { t } = useTranslation();
-  if (!data) {
-    return (
-      <>
-        <Text variant="caption">{t(isFailing ? 'map.trafficUnavailable' : 'map.loadingTraffic')}</Text>
-        {isFailing && (
-          <Text variant="badge" color="$accent">
-            {t('common.retry')}
-          </Text>
-        )}
-      </>
-    );
-  }
-
-  const [source] = listTrafficSources(data.traffic.sources);
-  let description: string = t(freshness === 'unknown' ? 'map.trafficUnknown' : `map.sourceSummaries.${source}`);
-  if (freshness !== 'fresh' && !isFailing) description = t('map.refreshing');
-  return (
-    <>
-      {isFailing && (
-        <Text variant="badge" color="$danger">
-          {t('common.outdated')}
-        </Text>
-      )}
-      <Text variant="badge">{description}</Text>
-      <Text variant="caption">{formatUpdateTime(data.traffic.updatedAt, ageMs)}</Text>
-    </>
-  );
+  const warning = useCityCrowdWarning();
+  if (!data) return t(isFailing ? 'map.trafficUnavailable' : 'map.loadingTraffic');
+  if (isFailing) return joinFacts(t('common.outdated'), freshness === 'unknown' && t('map.trafficUnknown'));
+  if (freshness !== 'fresh') return t('map.refreshing');
+  if (warning) return t('prayer.crowdSummary', { site: formatCrowdSite(warning) });
+  return t(`map.sourceSummaries.${listTrafficSources(data.traffic.sources)[0]}`);
 }
 
 /** Names the traffic's source and age. A tap opens the legend, or repeats the request when there is nothing to explain. */
 export function TrafficStatus({ traffic }: { traffic: TrafficView }): ReactNode {
   const { t } = useTranslation();
   const [isLegendOpen, setIsLegendOpen] = useState(false);
-  const isRetryButton = !traffic.data && traffic.isFailing;
+  const summary = useSummary(traffic);
+  const { data, ageMs, isFailing } = traffic;
+  const isRetryButton = !data && isFailing;
   return (
     <>
       <Touchable
         accessibilityHint={isRetryButton ? undefined : t('map.legend.title')}
-        backgroundColor="$surface"
-        borderRadius="$control"
-        boxShadow={FLOATING_SHADOW}
-        maxWidth="100%"
-        paddingHorizontal={12}
+        paddingHorizontal={14}
         paddingVertical={4}
-        gap={10}
         onPress={() => (isRetryButton ? retryFailedQueries() : setIsLegendOpen(true))}
       >
         <LegendIcon />
-        <View flexShrink={1}>
-          <StatusLines {...traffic} />
-        </View>
+        <Row flex={1} flexWrap="wrap" justifyContent="space-between" rowGap={0}>
+          <CardText variant={isFailing ? 'badge' : 'caption'} color={isFailing ? '$danger' : '$textMuted'}>
+            {summary}
+          </CardText>
+          {data && <CardText variant="caption">{formatUpdateTime(data.traffic.updatedAt, ageMs)}</CardText>}
+          {isRetryButton && (
+            <CardText variant="badge" color="$accent">
+              {t('common.retry')}
+            </CardText>
+          )}
+        </Row>
       </Touchable>
       <LegendSheet traffic={traffic} isOpen={isLegendOpen} onClose={() => setIsLegendOpen(false)} />
     </>

@@ -8,7 +8,7 @@ import { useCity } from '@/store/map/use-city';
 import { getActiveTrip } from '@/store/navigation/use-navigation';
 import { FLOATING_SHADOW } from '@/tamagui.config';
 import { Banner } from '../ui/banner';
-import { Button } from '../ui/button';
+import { Button, IconButton } from '../ui/button';
 import { LocateFixed, Megaphone } from '../ui/icons';
 import { Sheet } from '../ui/sheet';
 import { ReportForm } from './report-form';
@@ -51,13 +51,17 @@ export function ReportButton({ isDriving = false }: { isDriving?: boolean }): Re
 
   return (
     <>
-      <Button
-        label={t('reports.short')}
-        aria-label={t('reports.add')}
-        icon={Megaphone}
-        boxShadow={FLOATING_SHADOW}
-        onPress={startReport}
-      />
+      {isDriving ? (
+        <Button
+          label={t('reports.short')}
+          aria-label={t('reports.add')}
+          icon={Megaphone}
+          boxShadow={FLOATING_SHADOW}
+          onPress={startReport}
+        />
+      ) : (
+        <IconButton icon={Megaphone} color="accent" label={t('reports.add')} isFloating onPress={startReport} />
+      )}
       <Sheet isOpen={opening !== null} isModal={!isDriving} title={t('reports.title')} onClose={closeSheet}>
         {!isDriving && (
           <Banner

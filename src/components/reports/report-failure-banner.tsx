@@ -5,9 +5,11 @@ import { dismissFailure, useReportQueue, type ReportFailure } from '@/store/repo
 import { Banner } from '../ui/banner';
 import { TriangleAlert } from '../ui/icons';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export function formatReportFailure({ reason, report }: ReportFailure): string {
   const name = report
-    ? t(`reports.names.${report.type}`, { time: formatClockTime(report.observedAtMs) })
+    ? t(`reports.names.${report.type}`, { time: formatClockTime(report.observedAtMs).replace(' ', NO_BREAK_SPACE) })
     : t('reports.yours');
   const key = reason === 'not_author' ? 'reports.withdrawalFailure' : 'reports.sendFailure';
   return t(key, { name, reason: t(`reports.failures.${reason}`) });

@@ -23,14 +23,13 @@ export function ReportScreen(): ReactNode {
       <PinPicker
         initialCentre={initialCentre}
         initialZoom={viewport?.zoom}
-        hint={t('reports.dragHint')}
         onMove={(centre) => (pinPosition.current = centre)}
       >
         <ReportPins />
       </PinPicker>
-      <BottomPanel paddingTop={20} paddingHorizontal={20} gap={10}>
-        <Text role="heading" variant="title">
-          {t('reports.title')}
+      <BottomPanel paddingTop={16} paddingHorizontal={20} gap={10}>
+        <Text role="heading" variant="subtitle">
+          {t('reports.dragHint')}
         </Text>
         <ReportForm
           getLocation={() => pinPosition.current}

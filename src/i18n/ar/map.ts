@@ -72,6 +72,7 @@ export const map = {
     forecast: 'تقدير من سرعات قيست قبل أكثر من 15 دقيقة.',
     live: 'من سرعات سائقين مرّوا بالطريق خلال الدقائق الماضية.',
   },
+  omittedCrowd: 'يُتوقع زحام وإغلاقات حول {{site}} {{period}}، والتقدير المعتاد لا يشملها.',
   resumeTrip: 'لم تكتمل رحلتك إلى {{name}}',
   resume: 'متابعة',
   weather: {
@@ -81,7 +82,8 @@ export const map = {
     degrees: '{{value}}°',
     day: 'مشمس',
     night: 'سماء صافية',
-    range: 'العظمى {{max}}° · الصغرى {{min}}°',
+    // A left-to-right isolate keeps each degree sign to the right of its number.
+    range: 'العظمى\u00a0\u2066{{max}}°\u2069 الصغرى\u00a0\u2066{{min}}°\u2069',
     source: 'متوقع لهذا التاريخ وهذه الساعة من المعدلات المناخية للأعوام من 1991 إلى 2020، وليس رصدًا مباشرًا.',
   },
 } as const;

@@ -7,7 +7,7 @@ export const reports = {
   tapToSend: 'اضغط النوع ليُرسَل البلاغ',
   atCurrentLocation: 'في موقعك الحالي',
   pickOnMap: 'تحديد على الخريطة',
-  dragHint: 'حرّك الخريطة حتى يقف الدبوس على المكان',
+  dragHint: 'حرّك الخريطة إلى مكان البلاغ',
   note: 'ملاحظة (اختيارية)',
   notePlaceholder: 'مثال: المسار الأيمن مغلق',
   noteCounter: '{{length}} من {{max}}',

@@ -18,7 +18,8 @@ const createPlace = (point: LatLng, isLearned = false) => ({ ...createPinnedPlac
 const PLACES = { home: createPlace(HOME), work: createPlace(WORK) };
 
 function createDeparture(id: string, departAtMs: number, fields: object = {}) {
-  return { id, departAtMs, from: HOME, to: MIDPOINT, pattern: { lastTripAtMs: null }, ...fields } as UpcomingDeparture;
+  const pattern = { lastTripAtMs: null, reminderDay: null };
+  return { id, departAtMs, from: HOME, to: MIDPOINT, pattern, ...fields } as UpcomingDeparture;
 }
 
 /** By default, the user is at Home on Sunday at 7:05. */
@@ -37,7 +38,7 @@ describe('Home or Work', () => {
   it.each([
     ['at Home on a workday morning', 'work', HOME, parseTime('07:05')],
     ['on the road on a workday morning', 'work', MIDPOINT, parseTime('07:30')],
-    ['at Work in the morning', 'home', WORK, parseTime('07:05')],
+    ['at Work in the morning', null, WORK, parseTime('07:05')],
     ['at Work in the afternoon', 'home', WORK, parseTime('16:00')],
     ['on the road in the afternoon', 'home', MIDPOINT, parseTime('16:20')],
     ['out after midnight', 'home', MIDPOINT, parseTime('01:30')],
@@ -59,7 +60,7 @@ describe('Home or Work', () => {
 
   it('counts a car park 900 m from a search result as that place', () => {
     const places = { ...PLACES, work: { ...PLACES.work, providerId: 'way/1' } };
-    expect(selectTripName({ places, position: createPosition(movePoint(WORK, 0, 900)) })).toBe('home');
+    expect(selectTripName({ places, position: createPosition(movePoint(WORK, 0, 900)) })).toBeNull();
   });
 
   it('excludes a place within accuracyM of an approximate position', () => {
@@ -67,9 +68,9 @@ describe('Home or Work', () => {
     expect(selectTrip({ position, nowMs: parseTime('18:00') })).toBeNull();
   });
 
-  it('has another id in the afternoon than in the morning', () => {
-    const getId = (time: string) => selectTrip({ position: createPosition(WORK), nowMs: parseTime(time) })?.id;
-    expect(getId('16:00')).not.toBe(getId('09:00'));
+  it('has another id in the evening than in the afternoon', () => {
+    const getId = (time: string) => selectTrip({ position: createPosition(MIDPOINT), nowMs: parseTime(time) })?.id;
+    expect(getId('21:00')).not.toBe(getId('16:00'));
   });
 });
 
@@ -86,9 +87,42 @@ describe('another city', () => {
     expect(selectTrip({ departures, ...context })).toBeNull();
   });
 
-  it('is never the destination', () => {
-    const [home, work] = [createPlace(CITIES.jeddah.centre), createPlace(CITIES.mecca.centre)];
-    expect(selectTrip({ city: 'jeddah', position: createPosition(home), places: { home, work } })).toBeNull();
+  it('is not the destination without a road to it', () => {
+    expect(selectTrip({ places: { ...PLACES, work: createPlace(CITIES.dammam.centre) } })).toBeNull();
+  });
+});
+
+describe('between Jeddah and Mecca', () => {
+  const [home, work] = [createPlace(CITIES.jeddah.centre), createPlace(CITIES.mecca.centre)];
+  const context = { city: 'jeddah', position: createPosition(home), places: { home, work } } as const;
+
+  it('offers Work', () => expect(selectTripName(context)).toBe('work'));
+
+  it('offers Work without location', () => expect(selectTripName({ ...context, position: null })).toBe('work'));
+
+  it('offers a regular trip', () => {
+    const departures = [createDeparture('regular', parseTime('07:30'), { from: home, to: work })];
+    expect(selectTripName({ ...context, departures })).toBe('regular');
+  });
+});
+
+describe('a reminder to arrive by 16:30, away from its origin', () => {
+  const pattern = { lastTripAtMs: null, reminderDay: 1 };
+  const reminder = createDeparture('reminder', parseTime('16:05'), {
+    pattern,
+    stops: [],
+    arriveByMs: parseTime('16:30'),
+  });
+
+  it.each([
+    ['at Work two hours before', 'home', WORK, '14:05'],
+    ['at Work when it is due', 'reminder', WORK, '15:52'],
+    ['at Work after its departure time', 'reminder', WORK, '16:20'],
+    ['at its destination', 'home', MIDPOINT, '16:20'],
+    ['at Work after its arrival time', 'home', WORK, '16:40'],
+  ])('%s gives %s', (_, expected, point, time) => {
+    const context = { position: createPosition(point), nowMs: parseTime(time), departures: [reminder] };
+    expect(selectTripName(context)).toBe(expected);
   });
 });
 

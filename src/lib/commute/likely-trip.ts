@@ -1,8 +1,10 @@
 import { getPublicHoliday } from '@darbak/core/calendar';
-import { findCity, type CityId } from '@darbak/core/cities';
-import { getDistanceM } from '@darbak/core/geo';
+import { CITIES, findRegion, type CityId } from '@darbak/core/cities';
+import { getDistanceM, type LatLng } from '@darbak/core/geo';
 import { getLocalDay, getMinuteOfDay, getWeekday, HOUR_MS, MINUTE_MS, WORKDAYS } from '@darbak/core/time';
 import { inRange, minBy } from 'es-toolkit';
+import { roundToGrid } from '../smart-alerts/estimates';
+import { isReminder } from '../smart-alerts/patterns';
 import { isNearPlace } from '../smart-alerts/places';
 import type { UpcomingDeparture } from '../smart-alerts/upcoming-departures';
 import {
@@ -47,13 +49,24 @@ export interface CommuteTrip {
   assumedOriginRole: CommuteRole | null;
 }
 
+/** A trip that leaves now for the destination of a reminder, which was set for another origin. */
+export interface ReminderTrip {
+  type: 'reminder';
+  id: string;
+  departure: UpcomingDeparture;
+  origin: RequestEnd;
+  destination: RequestEnd;
+}
+
 /** A dismissal lasts for as long as `id` stays the same. */
-export type LikelyTrip = RegularTrip | CommuteTrip;
+export type LikelyTrip = RegularTrip | CommuteTrip | ReminderTrip;
 
 type DayPeriod = 'workdayMorning' | 'workdayAfternoon' | 'timeOff';
 
 export const MAX_LATENESS_MS = 45 * MINUTE_MS;
 const DUE_LEAD_MS = 3 * HOUR_MS;
+/** The drive from elsewhere can be longer than the one that the reminder planned. */
+const REMINDER_LEAD_MS = HOUR_MS;
 /** Reaches from the end of one workday to the next morning's departure. */
 const MAX_LEAD_MS = 16 * HOUR_MS;
 const MORNING_START_HOUR = 4;
@@ -90,10 +103,15 @@ export function selectNextDeparture(context: DepartureContext): UpcomingDepartur
   return minBy(candidates, ({ departAtMs }) => Math.abs(departAtMs - nowMs));
 }
 
+/** Jeddah and Mecca are one region, so a trip can run between them. */
+function isInRegion({ city }: TripContext, ...points: LatLng[]): boolean {
+  return points.every((point) => findRegion(point) === CITIES[city].region);
+}
+
 function findRegularTrip(context: TripContext): RegularTrip | null {
-  const { city, nowMs } = context;
+  const { nowMs } = context;
   const departures = context.departures
-    .filter(({ from, to }) => findCity(from) === city && findCity(to) === city)
+    .filter(({ from, to }) => isInRegion(context, from, to))
     .filter((departure) => departure.departAtMs - nowMs <= MAX_LEAD_MS && canDepart(departure, context));
   const departure = selectNextDeparture({ ...context, departures });
   if (!departure) return null;
@@ -101,32 +119,52 @@ function findRegularTrip(context: TripContext): RegularTrip | null {
   return { type: 'regular', id: `${departure.id}/${isDue ? 'due' : 'later'}`, departure, isDue };
 }
 
-function selectRole({ position, places }: TripContext, period: DayPeriod): CommuteRole {
-  const isAtWork = position !== null && places.work !== null && isAtPlace(position, places.work);
-  return period === 'workdayMorning' && places.work !== null && !isAtWork ? 'work' : 'home';
+function isDueReminder({ pattern, departAtMs, arriveByMs }: UpcomingDeparture, nowMs: number): boolean {
+  const endMs = arriveByMs ?? departAtMs + MAX_LATENESS_MS;
+  return isReminder(pattern) && nowMs >= departAtMs - REMINDER_LEAD_MS && nowMs <= endMs;
+}
+
+/** Omits a reminder with stops, because the user may have made some of them. */
+function findReminderTrip(context: TripContext): ReminderTrip | null {
+  const { nowMs, position, places, departures } = context;
+  if (!position) return null;
+  const departure = departures
+    .filter((candidate) => isDueReminder(candidate, nowMs) && !isCompleted(candidate, nowMs))
+    .filter(({ to, stops }) => stops.length === 0 && isInRegion(context, to) && !isNearPlace(to, position))
+    .find((candidate) => !isAtOrigin(position, candidate));
+  if (!departure) return null;
+  const destination = { point: roundToGrid(departure.to), isRounded: true };
+  return {
+    type: 'reminder',
+    id: `${departure.id}/due`,
+    departure,
+    origin: getPositionEnd(position, places),
+    destination,
+  };
 }
 
 function findCommuteTrip(context: TripContext): CommuteTrip | null {
-  const { nowMs, city, position, places } = context;
+  const { nowMs, position, places } = context;
   const period = getDayPeriod(nowMs);
-  const role = selectRole(context, period);
-  const otherRole = role === 'home' ? 'work' : 'home';
-  const [place, otherPlace] = [places[role], places[otherRole]];
-  if (!place || findCity(place) !== city) return null;
+  const role = period === 'workdayMorning' && places.work ? 'work' : 'home';
+  const place = places[role];
+  if (!place || !isInRegion(context, place)) return null;
 
   const id = `${role}/${getLocalDay(nowMs)}/${period}`;
   const trip = { type: 'commute', id, role, place, destination: getPlaceEnd(place) } as const;
   if (position) {
     if (isAtPlace(position, place)) return null;
-    return { ...trip, origin: getPositionEnd(position, otherPlace), assumedOriginRole: null };
+    return { ...trip, origin: getPositionEnd(position, places), assumedOriginRole: null };
   }
-  if (period === 'timeOff' || !otherPlace || findCity(otherPlace) !== city) return null;
-  return { ...trip, origin: getPlaceEnd(otherPlace), assumedOriginRole: otherRole };
+  const originRole = role === 'home' ? 'work' : 'home';
+  const originPlace = places[originRole];
+  if (period === 'timeOff' || !originPlace || !isInRegion(context, originPlace)) return null;
+  return { ...trip, origin: getPlaceEnd(originPlace), assumedOriginRole: originRole };
 }
 
-/** Returns a regular trip that is due, or else Home or Work, or else a later regular trip, or else null. */
+/** Returns a due reminder or regular trip, or else Home or Work, or else a later regular trip, or else null. */
 export function selectLikelyTrip(context: TripContext): LikelyTrip | null {
-  if (context.position && findCity(context.position) !== context.city) return null;
+  if (context.position && !isInRegion(context, context.position)) return null;
   const regularTrip = findRegularTrip(context);
-  return regularTrip?.isDue ? regularTrip : (findCommuteTrip(context) ?? regularTrip);
+  return findReminderTrip(context) ?? (regularTrip?.isDue ? regularTrip : (findCommuteTrip(context) ?? regularTrip));
 }

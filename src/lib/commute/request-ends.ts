@@ -1,7 +1,7 @@
 import { getDistanceM, type LatLng } from '@darbak/core/geo';
 import { getRoutingPoint } from '@darbak/core/places';
 import { roundToGrid } from '../smart-alerts/estimates';
-import type { CommutePlace, UserPosition } from './commute-places';
+import type { CommutePlace, CommutePlaces, UserPosition } from './commute-places';
 
 /** One end of the route request that the Map's card sends without a tap. */
 export interface RequestEnd {
@@ -16,9 +16,9 @@ export function getPlaceEnd(place: CommutePlace): RequestEnd {
   return { point: place.isLearned ? roundToGrid(place) : getRoutingPoint(place), isRounded: place.isLearned };
 }
 
-/** The user may be at a learned place, so `position` itself is never sent: `nearbyPlace` or a grid point replaces it. */
-export function getPositionEnd(position: UserPosition, nearbyPlace: CommutePlace | null): RequestEnd {
+/** The user may be at a learned place, so `position` itself is never sent: Home, Work or a grid point replaces it. */
+export function getPositionEnd(position: UserPosition, { home, work }: CommutePlaces): RequestEnd {
   const maxDistanceM = Math.max(MAX_SUBSTITUTE_DISTANCE_M, position.accuracyM);
-  if (nearbyPlace && getDistanceM(position, nearbyPlace) <= maxDistanceM) return getPlaceEnd(nearbyPlace);
-  return { point: roundToGrid(position), isRounded: true };
+  const nearbyPlace = [home, work].find((place) => place && getDistanceM(position, place) <= maxDistanceM);
+  return nearbyPlace ? getPlaceEnd(nearbyPlace) : { point: roundToGrid(position), isRounded: true };
 }

@@ -1,7 +1,7 @@
 import { routeConditionsSchema, routeEndpoint, type RouteConditions } from '@darbak/core/api/route';
 import { MINUTE_MS } from '@darbak/core/time';
 import { keepPreviousData, type UseQueryOptions } from '@tanstack/react-query';
-import type { CommuteTrip, RegularTrip } from '@/lib/commute/likely-trip';
+import type { CommuteTrip, RegularTrip, ReminderTrip } from '@/lib/commute/likely-trip';
 import { TRAFFIC_REFRESH_INTERVAL_MS } from '@/lib/map/freshness';
 import type { Services } from '@/services/services';
 import { getPollingOptions, type Polled } from '../map/polling';
@@ -14,11 +14,15 @@ type PolledConditions = RouteConditions & Polled;
 /** Current traffic says little about a departure that is hours away. */
 const LATER_TRIP_REFRESH_INTERVAL_MS = 30 * MINUTE_MS;
 
-export function getCommuteQuery({ api, clock }: Services, trip: CommuteTrip): UseQueryOptions<PolledConditions> {
+/** Polls the fastest route for a departure now. */
+export function getFastestRouteQuery(
+  { api, clock }: Services,
+  trip: CommuteTrip | ReminderTrip,
+): UseQueryOptions<PolledConditions> {
   const request = { origin: trip.origin.point, destination: trip.destination.point };
   return {
     ...getPollingOptions<PolledConditions>(clock, TRAFFIC_REFRESH_INTERVAL_MS),
-    queryKey: ['commute', request],
+    queryKey: ['fastest-route', request],
     queryFn: async () => {
       const { routes } = await api.call(routeEndpoint, request);
       return { ...routeConditionsSchema.parse(routes[0]), receivedAtUptimeMs: getUptimeMs(clock) };

@@ -58,6 +58,8 @@ export class PreviewCar {
       if (isAtStop && pausedS <= STOP_PAUSE_S) return this.sendPosition(getEndPoint(trip.guidance));
 
       const leg = getDrivenLeg(trip);
+      // The last stop of a round has no onward leg.
+      if (isAtStop && leg.lengthM === 0) return this.stopDriving();
       if (leg !== drivenLeg) offsetM = isAtStop ? 0 : trip.state.offsetM;
       offsetM += DRIVING_SPEED_MPS;
       drivenLeg = leg;

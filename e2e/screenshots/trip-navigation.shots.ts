@@ -4,6 +4,13 @@ import { editResponses } from '../support/fixtures';
 import { test } from './fixtures';
 
 const MALL_CAR_PARK = { lat: 24.756767, lng: 46.629872 };
+const LATER_STOP = { lat: 24.716, lng: 46.668 };
+const LONG_INSTRUCTION = 'خذ المخرج على اليمين باتجاه طريق أم المؤمنين عائشة';
+const ROUND_MESSAGE = [
+  'عبدالله 055 333 4444 https://maps.google.com/?q=24.7300,46.6650',
+  'مكتب النور https://maps.google.com/?q=24.7225,46.6720',
+  `سعد +966 54 111 2233 https://maps.google.com/?q=${LATER_STOP.lat},${LATER_STOP.lng}`,
+].join('\n');
 
 async function skipToOffset(page: Page, offsetM: number) {
   await page.evaluate(() => window.preview!.car.setSignal(false));
@@ -68,4 +75,42 @@ test('navigation from a car park', async ({ phone, captureScreen }) => {
   await phone.previewRouteTo('جامعة الملك سعود');
   await phone.tapButton('ابدأ');
   await captureScreen('navigation-car-park');
+});
+
+test('navigation with a long instruction, in a round', async ({ page, phone, captureScreen }) => {
+  test.slow();
+  await editResponses(page, 'route', (body) => {
+    const [{ instructions, legs, spans }] = body.routes;
+    Object.assign(instructions[1], { text: LONG_INSTRUCTION, distanceM: 100 });
+    legs[0].stopGapM &&= 310;
+    for (const span of spans) span.parallelRoad = 'main';
+  });
+  await phone.startAsGuest();
+  await phone.searchFor(ROUND_MESSAGE);
+  await phone.tapButton('اجعلها محطات في جولة');
+  await phone.tapButton('ابدأ');
+  await phone.moveAlongRoute(10);
+  await captureScreen('navigation-long-instruction');
+  await phone.tapButton('إضافة بلاغ');
+  await phone.tapButton('إرسال بلاغ: حادث');
+  await page.evaluate(() => window.preview!.car.setSignal(false));
+  await page.clock.fastForward(3500);
+  await captureScreen('navigation-weak-signal');
+
+  await page.evaluate(() => window.preview!.car.setSignal(true));
+  await phone.setOnline(false);
+  await phone.moveAlongRoute(20, 300);
+  await page.clock.fastForward(11_000);
+  await phone.moveAlongRoute(30, 300);
+  await captureScreen('navigation-off-route');
+  await phone.setPosition(LATER_STOP);
+  await page.clock.fastForward(MINUTE_MS);
+  await phone.setPosition(LATER_STOP);
+  await captureScreen('navigation-later-stop');
+  await phone.tapButton('ليس الآن');
+  await page.getByTestId('next-stop').click();
+  await captureScreen('navigation-stop-actions');
+  await phone.tapButton('إغلاق');
+  await phone.driveLeg();
+  await captureScreen('navigation-far-stop');
 });

@@ -1,74 +1,112 @@
 import { formatDuration } from '@darbak/core/duration-text';
+import { isolateBidi } from '@darbak/core/text';
 import { View } from '@tamagui/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openNewRound } from '@/hooks/route/trip-links';
 import { useServices } from '@/hooks/use-services';
 import { formatDistance } from '@/i18n/format';
+import { findCommuteRole } from '@/lib/commute/commute-places';
 import { listSkippedStops, type NumberedStop } from '@/lib/navigation/trip-stops';
-import { plannedStopSchema } from '@/lib/route/planned-stop';
+import { joinStopNames, plannedStopSchema } from '@/lib/route/planned-stop';
+import { useCommute } from '@/store/commute/use-commute';
+import type { ActiveTrip } from '@/store/navigation/use-navigation';
+import { updatePreferences, usePreferences } from '@/store/settings/use-preferences';
+import { TOUCH_TARGET_SIZE } from '@/tamagui.config';
 import { StarButton } from '../favourites/star-button';
-import { Banner } from '../ui/banner';
-import { Button } from '../ui/button';
+import { Button, TextButton } from '../ui/button';
 import { Figure } from '../ui/figure';
-import { IconBadge } from '../ui/icon';
-import { Flag, MapPinOff, Share2 } from '../ui/icons';
-import { Row } from '../ui/layout';
+import { Share2 } from '../ui/icons';
+import { Card, Row } from '../ui/layout';
 import { Text } from '../ui/text';
 import { shareArrival } from './share-arrival';
-import { StopNote } from './stop-details';
-import { TallPanel, type TripPanelProps } from './trip-panels';
-import { SpeedSharingQuestion } from './trip-questions';
+import { GapNotice, TallPanel } from './trip-panels';
 
-function SkippedStopsBanner({ stops }: { stops: NumberedStop[] }): ReactNode {
+function SkippedStops({ stops }: { stops: NumberedStop[] }): ReactNode {
   const { t } = useTranslation();
-  if (stops.length === 0) return null;
   const plannedStops = stops.map((stop) => plannedStopSchema.parse(stop));
   return (
-    <Banner
-      icon={MapPinOff}
-      message={t('navigation.stops.skippedCount', { count: stops.length })}
-      action={{ label: t('navigation.stops.return'), onPress: () => openNewRound(plannedStops) }}
-    />
+    <Card backgroundColor="$accentSoft" flexDirection="row" alignItems="center" paddingVertical={8}>
+      <View flex={1} alignItems="flex-start">
+        <Text variant="label">{t('navigation.stops.skippedCount', { count: stops.length })}</Text>
+        <Text variant="caption" numberOfLines={2} maxWidth="100%">
+          {joinStopNames(plannedStops)}
+        </Text>
+      </View>
+      <TextButton label={t('navigation.stops.return')} onPress={() => openNewRound(plannedStops)} />
+    </Card>
   );
 }
 
-export function ArrivalPanel({ trip: { destination, finalStop, state, summary }, onEnd }: TripPanelProps): ReactNode {
+/** Asked on arrival, when the driver has time to read it. */
+function SpeedSharingQuestion(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Card backgroundColor="$page" padding={10} gap={4}>
+      <Text variant="label">{t('navigation.shareSpeedsTitle')}</Text>
+      <Text variant="caption">{t('navigation.shareSpeedsBody')}</Text>
+      <Row>
+        {[true, false].map((sharesSpeeds) => (
+          <Button
+            key={String(sharesSpeeds)}
+            flex={1}
+            minHeight={TOUCH_TARGET_SIZE}
+            tone={sharesSpeeds ? 'accent' : 'surface'}
+            label={t(sharesSpeeds ? 'navigation.shareSpeedsAccept' : 'navigation.shareSpeedsDecline')}
+            onPress={() => updatePreferences({ sharesSpeeds })}
+          />
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
+/** It shows one of the skipped stops and the question, which together would not fit a small screen. */
+export function ArrivalPanel({ trip, onEnd }: { trip: ActiveTrip; onEnd: () => void }): ReactNode {
+  const { destination, isRound, route, state, summary } = trip;
   const { t } = useTranslation();
   const services = useServices();
+  const isHomeOrWork = useCommute((places) => Boolean(findCommuteRole(places, destination)));
+  const skippedStops = listSkippedStops(state.pastStops);
+  const hasQuestion = usePreferences(({ sharesSpeeds }) => sharesSpeeds === null) && skippedStops.length === 0;
   const buttons = (
     <Row>
       <Button flex={1} label={t('common.done')} onPress={onEnd} />
-      <Button
-        tone="accent"
-        icon={Share2}
-        label={t('navigation.shareArrived')}
-        aria-label={t('navigation.shareArrivedLabel')}
-        onPress={() => shareArrival(services, { destination })}
-      />
+      {!isRound && (
+        <Button
+          tone="accent"
+          icon={Share2}
+          label={t('navigation.shareArrived')}
+          aria-label={t('navigation.shareArrivedLabel')}
+          onPress={() => shareArrival(services, { destination })}
+        />
+      )}
     </Row>
   );
   return (
     <TallPanel footer={buttons}>
-      <Row gap={12}>
-        <IconBadge icon={Flag} tone="primary" size={52} />
+      <Row gap={0}>
         <View flex={1} alignItems="flex-start">
           <Text role="heading" variant="subtitle">
-            {t('navigation.arrived')}
+            {t(isRound ? 'navigation.roundEnded' : 'navigation.arrived')}
           </Text>
-          <Text variant="muted">{destination.name}</Text>
+          {!isRound && (
+            <Text variant="muted" numberOfLines={1} maxWidth="100%">
+              {isolateBidi(destination.name)}
+            </Text>
+          )}
         </View>
-        <StarButton place={destination} />
+        {!isRound && !isHomeOrWork && <StarButton place={destination} />}
       </Row>
-      {finalStop && <StopNote note={finalStop.note} />}
-      <SkippedStopsBanner stops={listSkippedStops(state.pastStops)} />
-      {summary && (
+      {!isRound && <GapNotice leg={route} />}
+      {skippedStops.length > 0 && <SkippedStops stops={skippedStops} />}
+      {hasQuestion && <SpeedSharingQuestion />}
+      {summary && !hasQuestion && (
         <Row>
           <Figure label={t('navigation.tripDuration')} value={formatDuration(summary.durationS)} />
           <Figure label={t('navigation.tripDistance')} value={formatDistance(summary.distanceM)} />
         </Row>
       )}
-      <SpeedSharingQuestion />
     </TallPanel>
   );
 }

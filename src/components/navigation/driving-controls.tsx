@@ -76,12 +76,10 @@ export function DrivingControls({ trip, isMinimal, ...cameraControl }: DrivingCo
   return (
     <View position="absolute" left={12} right={12} bottom={CONTROLS_BOTTOM} gap={8} pointerEvents="box-none">
       <Row alignItems="flex-end" pointerEvents="box-none">
-        {isGuiding(trip.state) && <Speedometer speedMps={isEstimated ? null : speedMps} limitKmh={limitKmh} />}
+        {isGuiding(trip.state) && <Speedometer speedMps={speedMps} hasSignal={!isEstimated} limitKmh={limitKmh} />}
         <View flex={1} alignItems="flex-end" gap={8} pointerEvents="box-none">
-          <Row pointerEvents="box-none">
-            {(!isMinimal || cameraControl.cameraMode !== 'follow') && <CameraButton {...cameraControl} />}
-            {!isMinimal && <VoiceButton />}
-          </Row>
+          {(!isMinimal || cameraControl.cameraMode !== 'follow') && <CameraButton {...cameraControl} />}
+          {!isMinimal && <VoiceButton />}
           <ReportButton isDriving />
         </View>
       </Row>

@@ -77,14 +77,14 @@ export const OnwardLines = memo(function OnwardLines({ stops }: { stops: Remaini
   );
 });
 
-/** A dotted straight line from the car to the road. */
-export function ApproachLine({ points }: { points: LatLng[] }): ReactNode {
+/** A dotted straight line from the car to a point that no route leads to. */
+export function OffRoadLine({ points }: { points: LatLng[] }): ReactNode {
   const { LineLayer, ShapeSource, labelLayerId } = useServices().map;
   const style = { ...ROUND_LINE, lineColor: useColors().accent, lineWidth: 6, lineDasharray: [0, 2] };
   return (
     <>
-      <ShapeSource id="approach" shape={toLineFeatures([points])} />
-      <LineLayer id="approach-line" sourceID="approach" belowLayerID={labelLayerId} style={style} />
+      <ShapeSource id="off-road" shape={toLineFeatures([points])} />
+      <LineLayer id="off-road-line" sourceID="off-road" belowLayerID={labelLayerId} style={style} />
     </>
   );
 }

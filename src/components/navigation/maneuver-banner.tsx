@@ -1,74 +1,118 @@
+import type { Instruction } from '@darbak/core/api/instructions';
+import { getDistanceM } from '@darbak/core/geo';
 import { View } from '@tamagui/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { useIsCompactLayout } from '@/hooks/navigation/use-compact-layout';
 import { formatDistance } from '@/i18n/format';
+import { isFollowedInTunnel } from '@/lib/navigation/announcements';
 import { getManeuverDistanceM } from '@/lib/navigation/guidance';
+import { findOffRoadTarget } from '@/lib/navigation/off-road-target';
+import { useDevice } from '@/store/device/use-device';
 import type { ActiveTrip } from '@/store/navigation/use-navigation';
-import { getApproachText } from '@/store/navigation/voice';
+import { getApproachText, getRerouteFailureText } from '@/store/navigation/voice';
 import { ManeuverIcon } from '../route/maneuver-icon';
 import { Icon } from '../ui/icon';
 import { Navigation, RouteOff } from '../ui/icons';
 import { Card, Row } from '../ui/layout';
-import { Text } from '../ui/text';
+import { OverlayText } from './overlay-text';
+
+interface BannerCardProps {
+  renderIcon: (size: number) => ReactNode;
+  distanceM: number | null;
+  text: string;
+  followUp?: Instruction;
+}
 
 const MAX_FOLLOW_UP_DISTANCE_M = 250;
-/** Below this window height, divided by the font scale, the full banner would cover the road ahead. */
-const MIN_FULL_SIZE_HEIGHT = 700;
+/** An estimate waits at its maneuver, so a shorter estimated distance says nothing. */
+const MIN_ESTIMATED_DISTANCE_M = 20;
 
-export function ManeuverBanner({ trip, hasNotice }: { trip: ActiveTrip; hasNotice: boolean }): ReactNode {
+function FollowUpRow({ instruction }: { instruction: Instruction }): ReactNode {
   const { t } = useTranslation();
-  const { guidance, state } = trip;
-  const { height, fontScale } = useWindowDimensions();
-  const isCompact = height / fontScale < MIN_FULL_SIZE_HEIGHT;
-  if (state.status !== 'onRoute') {
-    const isApproaching = state.status === 'approaching';
-    return (
-      <Card isFloating backgroundColor="$banner" flexDirection="row" alignItems="center" padding={20} gap={16}>
-        <Icon icon={isApproaching ? Navigation : RouteOff} color="onBanner" size={36} />
-        <Text variant="subtitle" color="$onBanner" flex={1}>
-          {isApproaching
-            ? getApproachText(trip.route)
-            : t(trip.hasRerouteFailed ? 'navigation.rerouteFailed' : 'navigation.rerouting')}
-        </Text>
-      </Card>
-    );
-  }
+  return (
+    <Row paddingHorizontal={14} paddingVertical={4}>
+      <OverlayText variant="badge" color="$onBanner" flexShrink={0}>
+        {t('navigation.then')}
+      </OverlayText>
+      <ManeuverIcon maneuver={instruction} color="onBanner" size={22} />
+      {/* `spokenText` has no Latin name, whose start a right-to-left line would truncate. */}
+      <OverlayText variant="badge" color="$onBanner">
+        {/[a-z]/i.test(instruction.text) ? instruction.spokenText : instruction.text}
+      </OverlayText>
+    </Row>
+  );
+}
 
-  const index = state.instructionIndex;
-  const instruction = guidance.instructions[index];
-  const followUp = instruction.distanceM <= MAX_FOLLOW_UP_DISTANCE_M ? guidance.instructions[index + 1] : undefined;
+/** In the compact layout, the distance is under the icon and takes no line of its own. */
+function BannerCard({ renderIcon, distanceM, text, followUp }: BannerCardProps): ReactNode {
+  const isCompact = useIsCompactLayout();
+  const distance = distanceM !== null && (
+    <OverlayText variant={isCompact ? 'title' : 'display'} color="$onBanner">
+      {formatDistance(distanceM)}
+    </OverlayText>
+  );
   return (
     <Card isFloating backgroundColor="$bannerMuted" padding={0} gap={0}>
       <Row
         backgroundColor="$banner"
         borderRadius="$card"
-        paddingHorizontal={16}
+        paddingHorizontal={isCompact ? 10 : 16}
         paddingTop={8}
-        paddingBottom={14}
-        gap={16}
+        paddingBottom={isCompact ? 6 : 14}
+        gap={isCompact ? 8 : 16}
       >
-        <ManeuverIcon maneuver={instruction} color="onBanner" size={isCompact ? 48 : 64} />
+        <View alignItems="center" minWidth={64}>
+          {renderIcon(isCompact ? 40 : 64)}
+          {isCompact && distance}
+        </View>
         <View flex={1}>
-          <Text variant={isCompact ? 'heading' : 'display'} color="$onBanner">
-            {formatDistance(getManeuverDistanceM(guidance, index, state.offsetM))}
-          </Text>
-          <Text variant={isCompact ? 'subtitle' : 'title'} color="$onBanner" numberOfLines={3}>
-            {instruction.text}
-          </Text>
+          {!isCompact && distance}
+          <OverlayText
+            variant={isCompact ? 'subtitle' : 'title'}
+            color="$onBanner"
+            numberOfLines={isCompact && followUp ? 2 : 3}
+          >
+            {text}
+          </OverlayText>
         </View>
       </Row>
-      {followUp && !(isCompact && hasNotice) && (
-        <Row paddingHorizontal={16} paddingVertical={8}>
-          <Text variant="label" color="$onBanner" flexShrink={0}>
-            {t('navigation.then')}
-          </Text>
-          <ManeuverIcon maneuver={followUp} color="onBanner" size={24} />
-          <Text color="$onBanner" numberOfLines={1}>
-            {followUp.text}
-          </Text>
-        </Row>
-      )}
+      {followUp && <FollowUpRow instruction={followUp} />}
     </Card>
+  );
+}
+
+function OffRouteCard({ trip }: { trip: ActiveTrip }): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useDevice((device) => device.isOnline);
+  const target = findOffRoadTarget(trip, trip.hasRerouteFailed);
+  const isApproaching = trip.state.status === 'approaching';
+  const offRouteText = trip.hasRerouteFailed ? getRerouteFailureText(isOnline) : t('navigation.rerouting');
+  return (
+    <BannerCard
+      renderIcon={(size) => <Icon icon={isApproaching ? Navigation : RouteOff} color="onBanner" size={0.75 * size} />}
+      distanceM={target && getDistanceM(trip.state.position, target)}
+      text={isApproaching ? getApproachText(trip.route) : offRouteText}
+      followUp={isApproaching ? trip.guidance.instructions[0] : undefined}
+    />
+  );
+}
+
+export function ManeuverBanner({ trip }: { trip: ActiveTrip }): ReactNode {
+  const { guidance } = trip;
+  const { status, instructionIndex: index, offsetM, isEstimated } = trip.state;
+  if (status !== 'onRoute') return <OffRouteCard trip={trip} />;
+
+  const instruction = guidance.instructions[index];
+  const distanceM = getManeuverDistanceM(guidance, index, offsetM);
+  const hasFollowUp =
+    instruction.distanceM <= MAX_FOLLOW_UP_DISTANCE_M || (isEstimated && isFollowedInTunnel(guidance, index));
+  return (
+    <BannerCard
+      renderIcon={(size) => <ManeuverIcon maneuver={instruction} color="onBanner" size={size} />}
+      distanceM={isEstimated && distanceM < MIN_ESTIMATED_DISTANCE_M ? null : distanceM}
+      text={instruction.text}
+      followUp={hasFollowUp ? guidance.instructions.at(index + 1) : undefined}
+    />
   );
 }

@@ -1,10 +1,12 @@
-import { getBounds, toPosition } from '@darbak/core/geo';
+import { getBearingDeg, getBounds, getDistanceM, toPosition } from '@darbak/core/geo';
 import { slicePath } from '@darbak/core/path';
 import { decodePolyline } from '@darbak/core/polyline';
 import { View } from '@tamagui/core';
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { Image } from 'react-native';
 import { FOLLOW_PITCH_DEG, getFollowCamera, type MapViewport } from '@/lib/navigation/camera';
+import { isGuiding } from '@/lib/navigation/navigation-state';
+import { findOffRoadTarget } from '@/lib/navigation/off-road-target';
 import { getDepartureLeg } from '@/lib/navigation/trip-stops';
 import type { CameraHandle } from '@/services/map';
 import type { ActiveTrip } from '@/store/navigation/use-navigation';
@@ -13,7 +15,7 @@ import { MAP_IMAGES } from '../map/map-images';
 import { MarkerLayer } from '../map/marker-layer';
 import { ReportPins } from '../reports/report-pins';
 import { RouteLine } from '../route/route-line';
-import { ApproachLine, OnwardLines, TurnArrow } from './guidance-layers';
+import { OffRoadLine, OnwardLines, TurnArrow } from './guidance-layers';
 import { TripPins } from './trip-pins';
 
 /** `free`: the driver has moved the map. */
@@ -61,13 +63,16 @@ function CurrentLegLine({ trip: { route, guidance, state } }: { trip: ActiveTrip
 }
 
 export function NavigationMap({ trip, viewport, cameraMode, onUserMove }: NavigationMapProps): ReactNode {
-  const { guidance, destination, finalStop } = trip;
+  const { guidance, destination, isRound } = trip;
   const { path, instructions } = guidance;
-  const { status, instructionIndex, position, headingDeg, speedMps, offsetM, stops, pastStops } = trip.state;
+  const { status, instructionIndex, position, speedMps, offsetM, stops } = trip.state;
   const cameraRef = useRef<CameraHandle>(null);
   const { height, topInset, bottomInset } = viewport;
   const { lat, lng } = position;
-  const { carY, zoomLevel } = getFollowCamera(viewport, speedMps ?? 0);
+  const target = findOffRoadTarget(trip, trip.hasRerouteFailed);
+  // After arriving, the driver continues towards the pin.
+  const headingDeg = target && !isGuiding(trip.state) ? getBearingDeg(position, target) : trip.state.headingDeg;
+  const { carY, zoomLevel } = getFollowCamera(viewport, speedMps ?? 0, target ? getDistanceM(position, target) : 0);
   const isFollowing = cameraMode === 'follow';
   const hasTurnArrow = isFollowing && status === 'onRoute' && instructions[instructionIndex].type !== 'arrive';
 
@@ -125,14 +130,14 @@ export function NavigationMap({ trip, viewport, cameraMode, onUserMove }: Naviga
       >
         <OnwardLines stops={stops} />
         <CurrentLegLine trip={trip} />
-        {status === 'approaching' && <ApproachLine points={[path.points[0], position]} />}
+        {target && <OffRoadLine points={[target, position]} />}
         <TurnArrow
           guidance={guidance}
           instructionIndex={hasTurnArrow ? instructionIndex : null}
           zoomLevel={Math.round(2 * zoomLevel) / 2}
         />
         <ReportPins />
-        <TripPins destination={destination} finalStop={finalStop} stops={stops} pastStops={pastStops} />
+        <TripPins destination={destination} isRound={isRound} stops={stops} />
         <MarkerLayer
           id="car"
           shape="disc"

@@ -1,12 +1,13 @@
-import { fromPosition } from '@darbak/core/geo';
+import { formatDuration, toWholeMinutes } from '@darbak/core/duration-text';
+import { fromPosition, movePoint } from '@darbak/core/geo';
 import { createPath, getPointAt, projectOntoPath } from '@darbak/core/path';
 import { createPinnedPlace } from '@darbak/core/places';
-import { MINUTE_MS } from '@darbak/core/time';
+import { floorToMinute, MINUTE_MS } from '@darbak/core/time';
 import { ShapeSource } from '@rnmapbox/maps';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { startNavigation } from '@/store/navigation/navigation-session';
-import { getActiveTrip } from '@/store/navigation/use-navigation';
-import { usePreferences } from '@/store/settings/use-preferences';
+import { getActiveTrip, updateTrip } from '@/store/navigation/use-navigation';
+import { updatePreferences, usePreferences } from '@/store/settings/use-preferences';
 import { WORK } from '@dev/simulators/commute';
 import { planCommute } from '@test/support/fixtures';
 import { advanceTime, getSourceProps, installAsGuest, pressControl, renderApp } from '@test/support/render-app';
@@ -34,8 +35,31 @@ it('does not pass the route geometry to the map again on a location', async () =
 });
 
 it("shows the trip's duration on the Arrived card", async () => {
+  act(() => updatePreferences({ sharesSpeeds: false }));
   await driveTo(ROUTE.lengthM, 20 * MINUTE_MS);
   expect(screen.getByText('20 دقيقة')).toBeOnTheScreen();
+});
+
+it('says how late the arrival is for a trip with a deadline', async () => {
+  const arriveByMs = floorToMinute(Date.now()) + (toWholeMinutes(ROUTE.durationS) - 11) * MINUTE_MS;
+  act(() => startNavigation(services, ROUTE, createPinnedPlace(WORK), { outlook: { arriveByMs } }));
+  expect(screen.getByText('تتأخر نحو 11 دقيقة')).toBeOnTheScreen();
+});
+
+it("multiplies the remaining time by the trip's durationRatio", () => {
+  act(() => updateTrip({ durationRatio: 1.5 }));
+  expect(screen.getByText(formatDuration(1.5 * ROUTE.durationS))).toBeOnTheScreen();
+});
+
+it('gives the distance to the route when no new one can be fetched offline', async () => {
+  await driveTo(900);
+  act(() => services.device.setOnline(false));
+  const { position, headingDeg } = getActiveTrip()!.state;
+  for (const distanceM of [119, 120]) {
+    act(() => services.location.setPosition(movePoint(position, headingDeg + 90, distanceM)));
+    await advanceTime(10_000);
+  }
+  expect(screen.getByTestId('maneuver-banner')).toHaveTextContent(/120 م.*ولا يوجد اتصال/);
 });
 
 it('keeps guiding through a report', async () => {

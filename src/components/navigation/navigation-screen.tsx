@@ -3,6 +3,8 @@ import { router, useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View as NativeView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStopCompletion } from '@/hooks/navigation/use-stop-completion';
 import { useServices } from '@/hooks/use-services';
 import type { AlongRouteKind } from '@/lib/along-route/search-requests';
 import { isGuiding } from '@/lib/navigation/navigation-state';
@@ -10,9 +12,8 @@ import { endNavigation } from '@/store/navigation/navigation-session';
 import { hasStops, useNavigation, type ActiveTrip } from '@/store/navigation/use-navigation';
 import { AlongRoutePanel } from '../along-route/along-route-panel';
 import { KindBar } from '../along-route/kind-bar';
-import { Banner } from '../ui/banner';
 import { ConfirmSheet } from '../ui/confirm-sheet';
-import { TopOverlay } from '../ui/layout';
+import { PANEL_OVERLAP, TopOverlay } from '../ui/layout';
 import { SheetTopContext } from '../ui/sheet';
 import { InlineToast } from '../ui/toast-host';
 import { Touchable } from '../ui/touchable';
@@ -21,27 +22,24 @@ import { DrivingControls, getControlsInset } from './driving-controls';
 import { ManeuverBanner } from './maneuver-banner';
 import { NavigationMap, type CameraMode } from './navigation-map';
 import { ProgressPanel } from './progress-panel';
-import { ShareSheet } from './share-sheet';
 import { StepsSheet } from './steps-sheet';
 import { StopPanel } from './stop-panel';
 import { StopsSheet } from './stops-sheet';
 import { QuestionPanel, findTripQuestion } from './trip-questions';
-import { useStopCompletion } from './use-stop-completion';
-import { useTripNotice } from './use-trip-notice';
 
 function TripView({ trip }: { trip: ActiveTrip }): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
   const isFocused = useIsFocused();
-  const notice = useTripNotice(trip);
-  const { finishStop, isInputLocked } = useStopCompletion();
+  const insets = useSafeAreaInsets();
+  const { finishStopOnce, isInputLocked } = useStopCompletion();
   const hasGuidance = isGuiding(trip.state);
   const question = hasGuidance ? findTripQuestion(trip) : null;
   const [cameraMode, setCameraMode] = useState<CameraMode>('follow');
   const [mapHeight, setMapHeight] = useState(0);
   const [reportSheetTop, setReportSheetTop] = useState(Infinity);
   const [bannerBottom, setBannerBottom] = useState(0);
-  const [openSheet, setOpenSheet] = useState<'steps' | 'stops' | 'share' | 'end' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'steps' | 'stops' | 'end' | null>(null);
   const [searchedKind, setSearchedKind] = useState<AlongRouteKind | null>(null);
   const [hadGuidance, setHadGuidance] = useState(hasGuidance);
   const hasArrived = trip.state.status === 'arrived';
@@ -70,7 +68,7 @@ function TripView({ trip }: { trip: ActiveTrip }): ReactNode {
           cameraMode={cameraMode}
           viewport={{
             height: mapHeight,
-            topInset: hasGuidance ? bannerBottom : 0,
+            topInset: hasGuidance ? bannerBottom : insets.top,
             bottomInset: Math.max(getControlsInset(hasTallPanel), mapHeight - reportSheetTop),
           }}
           onUserMove={() => setCameraMode('free')}
@@ -83,7 +81,7 @@ function TripView({ trip }: { trip: ActiveTrip }): ReactNode {
             onCameraModeChange={setCameraMode}
           />
         </SheetTopContext>
-        {hasGuidance ? (
+        {hasGuidance && (
           <TopOverlay onLayout={({ nativeEvent: { layout } }) => setBannerBottom(layout.y + layout.height)}>
             <Touchable
               testID="maneuver-banner"
@@ -92,38 +90,36 @@ function TripView({ trip }: { trip: ActiveTrip }): ReactNode {
               alignItems="stretch"
               onPress={() => setOpenSheet('steps')}
             >
-              <ManeuverBanner trip={trip} hasNotice={notice !== null} />
+              <ManeuverBanner trip={trip} />
             </Touchable>
-            {notice && <Banner tone="surface" {...notice} />}
-            <InlineToast />
-          </TopOverlay>
-        ) : (
-          <TopOverlay>
-            <InlineToast />
           </TopOverlay>
         )}
       </NativeView>
       {hasArrived && <ArrivalPanel trip={trip} onEnd={endTrip} />}
-      {trip.state.status === 'atStop' && <StopPanel trip={trip} onFinishStop={finishStop} onEnd={requestEnd} />}
-      {question && <QuestionPanel trip={trip} question={question} />}
+      {trip.state.status === 'atStop' && (
+        <StopPanel trip={trip} onFinishStop={finishStopOnce} onStopsPress={() => setOpenSheet('stops')} />
+      )}
+      {question && <QuestionPanel trip={trip} question={question} onFinishStop={finishStopOnce} />}
       {searchedKind && !question && (
         <AlongRoutePanel trip={trip} selectedKind={searchedKind} onSelectKind={setSearchedKind} />
       )}
       {!hasTallPanel && (
-        <ProgressPanel
-          trip={trip}
-          onEnd={requestEnd}
-          onStopsPress={() => setOpenSheet('stops')}
-          onChooseArrival={() => setOpenSheet('share')}
-        >
-          <View marginTop={8}>
-            <KindBar selectedKind={null} onSelectKind={setSearchedKind} />
-          </View>
+        <ProgressPanel trip={trip} onEnd={requestEnd} onStopsPress={() => setOpenSheet('stops')}>
+          <KindBar selectedKind={null} onSelectKind={setSearchedKind} />
         </ProgressPanel>
       )}
+      {/* Over the panel, a toast covers none of the map. */}
+      <View position="absolute" top={mapHeight - PANEL_OVERLAP + 8} left={12} right={12} pointerEvents="box-none">
+        <InlineToast />
+      </View>
       <StepsSheet trip={trip} isOpen={openSheet === 'steps'} onClose={closeSheet} />
-      <StopsSheet trip={trip} onFinishStop={finishStop} isOpen={openSheet === 'stops'} onClose={closeSheet} />
-      <ShareSheet trip={trip} isOpen={openSheet === 'share'} onClose={closeSheet} />
+      <StopsSheet
+        trip={trip}
+        onFinishStop={finishStopOnce}
+        onEnd={requestEnd}
+        isOpen={openSheet === 'stops'}
+        onClose={closeSheet}
+      />
       <ConfirmSheet
         isOpen={openSheet === 'end'}
         title={t('navigation.endTitle')}

@@ -5,32 +5,23 @@ import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { useNamedStops } from '@/hooks/route/use-named-stops';
 import { t } from '@/i18n';
-import { getStopName, type PlannedStop } from '@/lib/route/planned-stop';
-import { ApiError } from '@/services/api-client';
-import { insertNextStops } from '@/store/navigation/navigation-session';
-import { STOP_PROBLEMS } from '@/store/route/plan-trip';
+import type { PlannedStop } from '@/lib/route/planned-stop';
+import { addStops } from '@/store/navigation/navigation-session';
+import { describeStopFailure } from '@/store/navigation/trip-text';
 import { NoticeLine } from '../route/notice-line';
 import { Button } from '../ui/button';
 import { Plus } from '../ui/icons';
-
-function describeFailure(error: Error, stops: PlannedStop[]): string {
-  const message = t('alongRoute.addFailed');
-  if (!(error instanceof ApiError) || error.stopIndex === undefined) return message;
-  const problem = STOP_PROBLEMS.find((code) => code === error.code);
-  const stop = stops.at(error.stopIndex);
-  return problem && stop ? `${message}. ${getStopName(stop)}: ${t(`route.stops.problems.${problem}`)}.` : message;
-}
 
 function returnToTrip(): void {
   Keyboard.dismiss();
   router.dismissTo('/navigation');
 }
 
-/** Offers `stops` as the next stops of the running trip, which has room for `freeCount` more. */
+/** Offers `stops` as further stops of the running trip, which has room for `freeCount` more. */
 export function NextStopsOffer({ stops, freeCount }: { stops: PlannedStop[]; freeCount: number }): ReactNode {
   const isOverLimit = stops.length > freeCount;
-  const addedStops = useNamedStops(isOverLimit ? [] : stops).map((stop) => ({ ...stop, number: null }));
-  const { mutate, isPending, error } = useMutation({ mutationFn: insertNextStops });
+  const addedStops = useNamedStops(isOverLimit ? [] : stops);
+  const { mutate, isPending, error } = useMutation({ mutationFn: addStops });
   if (isOverLimit) return <NoticeLine isWarning message={t('navigation.stops.overLimit', { max: MAX_STOP_COUNT })} />;
   return (
     <>
@@ -40,7 +31,7 @@ export function NextStopsOffer({ stops, freeCount }: { stops: PlannedStop[]; fre
         isBusy={isPending}
         onPress={() => mutate(addedStops, { onSuccess: returnToTrip })}
       />
-      {error && <NoticeLine isWarning message={describeFailure(error, addedStops)} />}
+      {error && <NoticeLine isWarning message={describeStopFailure(error)} />}
     </>
   );
 }

@@ -3,7 +3,15 @@ import { styled, View } from '@tamagui/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FLOATING_SHADOW } from '@/tamagui.config';
-import { Text } from '../ui/text';
+import { Icon } from '../ui/icon';
+import { SatelliteDish } from '../ui/icons';
+import { OverlayText } from './overlay-text';
+
+interface SpeedometerProps {
+  speedMps: number | null;
+  hasSignal: boolean;
+  limitKmh: number | null;
+}
 
 const Dial = styled(View, {
   role: 'img',
@@ -15,9 +23,9 @@ const Dial = styled(View, {
   boxShadow: FLOATING_SHADOW,
 });
 
-export function Speedometer({ speedMps, limitKmh }: { speedMps: number | null; limitKmh: number | null }): ReactNode {
+export function Speedometer({ speedMps, hasSignal, limitKmh }: SpeedometerProps): ReactNode {
   const { t } = useTranslation();
-  const speedKmh = speedMps === null ? null : Math.round(speedMps * KMH_PER_MPS);
+  const speedKmh = speedMps === null || !hasSignal ? null : Math.round(speedMps * KMH_PER_MPS);
   return (
     <View flexDirection="column-reverse" alignItems="center" gap={6}>
       <Dial
@@ -25,10 +33,16 @@ export function Speedometer({ speedMps, limitKmh }: { speedMps: number | null; l
         minHeight={72}
         aria-label={speedKmh === null ? t('navigation.unknownSpeed') : t('navigation.speed', { value: speedKmh })}
       >
-        <Text variant="heading" marginTop={-4} marginBottom={-10}>
-          {speedKmh ?? '–'}
-        </Text>
-        <Text variant="caption">{t('common.speedUnit')}</Text>
+        {hasSignal ? (
+          <>
+            <OverlayText variant="heading" marginTop={-4} marginBottom={-10}>
+              {speedKmh ?? '–'}
+            </OverlayText>
+            <OverlayText variant="caption">{t('common.speedUnit')}</OverlayText>
+          </>
+        ) : (
+          <Icon icon={SatelliteDish} color="textMuted" size={28} />
+        )}
       </Dial>
       {limitKmh !== null && (
         <Dial
@@ -38,7 +52,7 @@ export function Speedometer({ speedMps, limitKmh }: { speedMps: number | null; l
           borderColor="$red"
           aria-label={t('navigation.speedLimit', { value: limitKmh })}
         >
-          <Text variant="subtitle">{limitKmh}</Text>
+          <OverlayText variant="subtitle">{limitKmh}</OverlayText>
         </Dial>
       )}
     </View>

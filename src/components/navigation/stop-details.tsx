@@ -1,40 +1,41 @@
-import { isolateBidi } from '@darbak/core/text';
 import { View } from '@tamagui/core';
+import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
-import { getFinalStopNumber } from '@/lib/navigation/trip-stops';
-import type { ActiveTrip } from '@/store/navigation/use-navigation';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '@/hooks/use-services';
+import { findPhoneNumber } from '@/lib/navigation/phone-number';
+import { getStopName, getStopSubtitle, type PlannedStop } from '@/lib/route/planned-stop';
+import { showToast } from '@/store/ui/use-toast';
+import { IconButton } from '../ui/button';
 import { Icon, IconBadge } from '../ui/icon';
-import { Flag, MessageSquareText, Plus } from '../ui/icons';
+import { Flag, Plus } from '../ui/icons';
 import { Card } from '../ui/layout';
 import { Text } from '../ui/text';
 import { TONES, type Tone } from '../ui/tones';
 
 interface StopNumberProps {
-  /** Null for a stop that was added during the trip. */
+  /** Null for a place from "On the way". */
   number: number | null;
   tone?: Tone;
-  isLarge?: boolean;
 }
 
 const BADGE_SIZE = 30;
-const LARGE_BADGE_SIZE = 48;
 
-export function StopNumber({ number, tone = 'primary', isLarge = false }: StopNumberProps): ReactNode {
+export function StopNumber({ number, tone = 'primary' }: StopNumberProps): ReactNode {
   const { background, foreground } = TONES[tone];
-  const size = isLarge ? LARGE_BADGE_SIZE : BADGE_SIZE;
   return (
     <View
-      minWidth={size}
-      minHeight={size}
+      minWidth={BADGE_SIZE}
+      minHeight={BADGE_SIZE}
       borderRadius="$pill"
       backgroundColor={`$${background}`}
       alignItems="center"
       justifyContent="center"
     >
       {number === null ? (
-        <Icon icon={Plus} color={foreground} size={0.6 * size} />
+        <Icon icon={Plus} color={foreground} size={18} />
       ) : (
-        <Text variant={isLarge ? 'title' : 'badge'} color={`$${foreground}`}>
+        <Text variant="badge" color={`$${foreground}`}>
           {number}
         </Text>
       )}
@@ -42,29 +43,46 @@ export function StopNumber({ number, tone = 'primary', isLarge = false }: StopNu
   );
 }
 
-export function DestinationBadge({ trip: { finalStop, state } }: { trip: ActiveTrip }): ReactNode {
-  if (!finalStop) return <IconBadge icon={Flag} size={BADGE_SIZE} />;
-  return <StopNumber number={getFinalStopNumber(state)} tone={state.stops.length === 0 ? 'primary' : 'accent'} />;
+export function DestinationBadge(): ReactNode {
+  return <IconBadge icon={Flag} size={BADGE_SIZE} />;
 }
 
-/** The text is selectable, so that a phone number in it can be copied. */
-export function StopNote({ note, title }: { note: string; title?: string }): ReactNode {
-  if (note === '' && title === undefined) return null;
+/** Opens the dialler with the phone number in `note`. Without one, it renders nothing. */
+export function CallButton({ note }: { note: string }): ReactNode {
+  const { t } = useTranslation();
+  const { sharing } = useServices();
+  const phoneNumber = findPhoneNumber(note);
+  if (phoneNumber === null) return null;
   return (
-    <Card testID="stop-note" backgroundColor="$accentSoft" flexDirection="row" alignItems="center" paddingVertical={10}>
-      <Icon icon={MessageSquareText} color="accent" />
-      <View flex={1}>
-        {title !== undefined && (
+    <IconButton
+      icon={Phone}
+      color="accent"
+      label={t('navigation.stops.call')}
+      onPress={() => sharing.openLink(`tel:${phoneNumber}`).catch(() => showToast(t('navigation.stops.callFailed')))}
+    />
+  );
+}
+
+export function StopCard({ stop, caption }: { stop: PlannedStop; caption?: string }): ReactNode {
+  const subtitle = getStopSubtitle(stop);
+  return (
+    <Card testID="stop-note" backgroundColor="$accentSoft" flexDirection="row" alignItems="center" padding={10} gap={0}>
+      <View flex={1} alignItems="flex-start">
+        {caption !== undefined && (
           <Text variant="badge" color="$accent">
-            {title}
+            {caption}
           </Text>
         )}
-        {note !== '' && (
-          <Text variant="subtitle" userSelect="text">
-            {isolateBidi(note)}
+        <Text variant="subtitle" userSelect="text" maxWidth="100%">
+          {getStopName(stop)}
+        </Text>
+        {subtitle !== '' && (
+          <Text userSelect="text" maxWidth="100%">
+            {subtitle}
           </Text>
         )}
       </View>
+      <CallButton note={stop.note} />
     </Card>
   );
 }

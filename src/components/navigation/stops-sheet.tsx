@@ -1,120 +1,141 @@
 import { isolateBidi } from '@darbak/core/text';
 import { View } from '@tamagui/core';
-import { useMutation } from '@tanstack/react-query';
-import { Fragment, type ReactNode } from 'react';
+import { partition } from 'es-toolkit';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServerNowMs } from '@/hooks/device/use-now';
-import { formatArrivalTime } from '@/i18n/format';
-import { listArrivalDelaysS, listSkippedStops, type NumberedStop } from '@/lib/navigation/trip-stops';
-import { insertNextStops } from '@/store/navigation/navigation-session';
+import { useArrivalTimes } from '@/hooks/navigation/use-arrival-times';
+import type { FinishStop } from '@/hooks/navigation/use-stop-completion';
+import { useServices } from '@/hooks/use-services';
+import { formatClockTime, joinFacts } from '@/i18n/format';
+import { countReachedStops } from '@/lib/navigation/guided-trip';
+import { getStopKey, type NumberedStop, type PastStop } from '@/lib/navigation/trip-stops';
+import { getStopName, getStopSubtitle } from '@/lib/route/planned-stop';
 import type { ActiveTrip } from '@/store/navigation/use-navigation';
-import { TOUCH_TARGET_SIZE } from '@/tamagui.config';
-import { Banner } from '../ui/banner';
-import { Button } from '../ui/button';
-import { Check } from '../ui/icons';
+import { Button, IconButton } from '../ui/button';
+import { Icon } from '../ui/icon';
+import { ChevronDown, Share2 } from '../ui/icons';
 import { Divider, Row } from '../ui/layout';
 import { SectionTitle } from '../ui/list';
 import { Sheet, type SheetControl } from '../ui/sheet';
 import { Text } from '../ui/text';
-import { DestinationBadge, StopNumber } from './stop-details';
-import type { FinishStop } from './use-stop-completion';
+import type { Tone } from '../ui/tones';
+import { Touchable } from '../ui/touchable';
+import { shareArrival } from './share-arrival';
+import { PastStopActions, RemainingStopActions } from './stop-actions';
+import { CallButton, DestinationBadge, StopNumber } from './stop-details';
 
-interface StopsSheetProps extends SheetControl {
+interface StopListProps extends Pick<SheetControl, 'onClose'> {
   trip: ActiveTrip;
   onFinishStop: FinishStop;
+  onEnd: () => void;
 }
 
-interface StopRowProps extends Pick<NumberedStop, 'place' | 'note'> {
-  badge: ReactNode;
+interface StopRowProps {
+  stop: NumberedStop;
+  tone: Tone;
+  status: string;
+  expandedKey: string | null;
+  onExpand: (key: string | null) => void;
+  /** The actions, which show while the row is expanded. */
   children: ReactNode;
 }
 
-function StopRow({ place, note, badge, children }: StopRowProps): ReactNode {
+function StopRow({ stop, tone, status, expandedKey, onExpand, children }: StopRowProps): ReactNode {
+  const key = getStopKey(stop);
+  const isExpanded = key === expandedKey;
   return (
-    <Row role="listitem" gap={12}>
-      {badge}
-      <View flex={1} alignItems="flex-start">
-        <Text variant="label" numberOfLines={2}>
-          {place.name}
-        </Text>
-        {note !== '' && (
-          <Text variant="muted" userSelect="text" maxWidth="100%">
-            {isolateBidi(note)}
-          </Text>
-        )}
-      </View>
-      {children}
-    </Row>
+    <View gap={6}>
+      <Row gap={0}>
+        <Touchable flex={1} gap={10} aria-expanded={isExpanded} onPress={() => onExpand(isExpanded ? null : key)}>
+          <StopNumber number={stop.number} tone={tone} />
+          <View flex={1} alignItems="flex-start">
+            <Text variant="label" maxWidth="100%">
+              {getStopName(stop)}
+            </Text>
+            <Text variant="caption" maxWidth="100%">
+              {joinFacts(status, getStopSubtitle(stop))}
+            </Text>
+          </View>
+          {!isExpanded && <Icon icon={ChevronDown} color="textMuted" size={18} />}
+        </Touchable>
+        {isExpanded && <CallButton note={stop.note} />}
+      </Row>
+      {isExpanded && children}
+      <Divider marginTop={6} />
+    </View>
   );
 }
 
-function NextStopButtons({ onClose, onFinishStop }: Pick<StopsSheetProps, 'onClose' | 'onFinishStop'>): ReactNode {
+function DestinationRow({ trip: { destination }, arriveAtMs }: { trip: ActiveTrip; arriveAtMs: number }): ReactNode {
   const { t } = useTranslation();
-
-  function finishStop(outcome: 'done' | 'skipped'): void {
-    onClose();
-    onFinishStop(outcome);
-  }
-
+  const services = useServices();
   return (
-    <Row>
-      <Button flex={1} tone="accent" label={t('navigation.stops.skip')} onPress={() => finishStop('skipped')} />
-      <Button
-        flex={1}
-        tone="neutral"
-        icon={Check}
-        label={t('navigation.stops.markDone')}
-        onPress={() => finishStop('done')}
+    <Row gap={10}>
+      <DestinationBadge />
+      <View flex={1} alignItems="flex-start">
+        <Text variant="label" maxWidth="100%">
+          {isolateBidi(destination.name)}
+        </Text>
+        <Text variant="caption">{formatClockTime(arriveAtMs)}</Text>
+      </View>
+      <IconButton
+        icon={Share2}
+        label={t('navigation.stops.shareEnd')}
+        onPress={() => shareArrival(services, { destination, arriveAtMs })}
       />
     </Row>
   );
 }
 
-function SkippedStops({ stops, onClose }: Pick<SheetControl, 'onClose'> & { stops: NumberedStop[] }): ReactNode {
+function StopList({ trip, onFinishStop, onEnd, onClose }: StopListProps): ReactNode {
   const { t } = useTranslation();
-  const { mutate, variables, isPending, isError } = useMutation({ mutationFn: insertNextStops, onSuccess: onClose });
-  if (stops.length === 0) return null;
+  const { stops, pastStops, visit } = trip.state;
+  const [expandedKey, setExpandedKey] = useState(stops.length > 0 && !visit ? getStopKey(stops[0]) : null);
+  const expansion = { expandedKey, onExpand: setExpandedKey };
+  const arrivals = useArrivalTimes(trip);
+  const [skippedStops, finishedStops] = partition(pastStops, ({ outcome }) => outcome === 'skipped');
+
+  function renderPastStop({ stop, outcome }: PastStop): ReactNode {
+    const status = t(`navigation.stops.outcomes.${outcome}`);
+    return (
+      <StopRow key={getStopKey(stop)} stop={stop} tone="neutral" status={status} {...expansion}>
+        <PastStopActions stop={stop} onDone={onClose} />
+      </StopRow>
+    );
+  }
+
   return (
     <>
-      <SectionTitle title={t('navigation.stops.skipped')} />
       {stops.map((stop, index) => (
-        <StopRow key={index} {...stop} badge={<StopNumber number={stop.number} tone="neutral" />}>
-          <Button
-            tone="accent"
-            minHeight={TOUCH_TARGET_SIZE}
-            label={t('navigation.stops.return')}
-            aria-label={t('navigation.stops.returnTo', { name: stop.place.name })}
-            disabled={isPending}
-            isBusy={isPending && variables.includes(stop)}
-            onPress={() => mutate([stop])}
+        <StopRow
+          key={getStopKey(stop)}
+          stop={stop}
+          tone={index === 0 ? 'primary' : 'accent'}
+          status={formatClockTime(arrivals[index].timeMs)}
+          {...expansion}
+        >
+          <RemainingStopActions
+            stop={stop}
+            isLater={index > countReachedStops(trip.state)}
+            arriveAtMs={arrivals[index].timeMs}
+            onFinishStop={onFinishStop}
+            onDone={onClose}
           />
         </StopRow>
       ))}
-      {isError && <Banner tone="danger" message={t('navigation.switchFailed')} />}
+      {!trip.isRound && <DestinationRow trip={trip} arriveAtMs={arrivals[stops.length].timeMs} />}
+      {pastStops.length > 0 && <SectionTitle title={t('navigation.stops.past')} />}
+      {[...skippedStops, ...finishedStops].map(renderPastStop)}
+      {visit && <Button tone="danger" label={t('navigation.stops.endTrip')} onPress={onEnd} />}
     </>
   );
 }
 
-export function StopsSheet({ trip, onFinishStop, ...control }: StopsSheetProps): ReactNode {
+export function StopsSheet({ isOpen, ...list }: StopListProps & SheetControl): ReactNode {
   const { t } = useTranslation();
-  const { guidance, state, destination, finalStop } = trip;
-  const nowMs = useServerNowMs();
-  const times = listArrivalDelaysS(guidance, state).map((delayS) => formatArrivalTime(nowMs, delayS));
   return (
-    <Sheet title={t('navigation.stops.title')} {...control}>
-      {state.stops.map((stop, index) => (
-        <Fragment key={index}>
-          <StopRow {...stop} badge={<StopNumber number={stop.number} tone={index === 0 ? 'primary' : 'accent'} />}>
-            <Text>{times[index]}</Text>
-          </StopRow>
-          {index === 0 && <NextStopButtons onClose={control.onClose} onFinishStop={onFinishStop} />}
-          <Divider />
-        </Fragment>
-      ))}
-      <StopRow place={destination} note={finalStop?.note ?? ''} badge={<DestinationBadge trip={trip} />}>
-        <Text>{times.at(-1)}</Text>
-      </StopRow>
-      <SkippedStops stops={listSkippedStops(state.pastStops)} onClose={control.onClose} />
+    <Sheet title={t('navigation.stops.title')} isOpen={isOpen} onClose={list.onClose}>
+      <StopList {...list} />
     </Sheet>
   );
 }

@@ -78,30 +78,60 @@ it('says that the route still passes a skipped stop after a lost reply', async (
   expect(screen.getByText(/بالمحطة السابقة/)).toBeOnTheScreen();
 });
 
-it('names the next stop in the offer to resume', async () => {
+it('names the destination in the offer to resume', async () => {
   screen.unmount();
   await renderApp(restartApp(services));
-  expect(screen.getByText('لم تكتمل رحلتك إلى عميل 1')).toBeOnTheScreen();
+  expect(screen.getByText('لم تكتمل رحلتك إلى المستودع · المتبقي محطتان')).toBeOnTheScreen();
 });
 
-it('reports that returning to a skipped stop failed', async () => {
+it('says that returning to a skipped stop needs a connection', async () => {
   await finishLeg();
   await pressControl('تخطّي');
   await advanceTime(1000);
   act(() => services.device.setOnline(false));
   await openStopsSheet();
-  await pressControl('العودة إلى عميل 1');
-  expect(screen.getByText(/تعذّر إيجاد المسار/)).toBeOnTheScreen();
+  await pressControl(/طرد 1/);
+  await pressControl('اذهب إليها الآن');
+  expect(screen.getByText(/لا يوجد اتصال، ومسارك لم يتغير/)).toBeOnTheScreen();
 });
 
-it.each([
-  ['the next stop', /^المحطة التالية/, 'عميل 1', ROUND.route.legs[0].durationS],
-  ['the destination', /^نهاية الرحلة/, 'المستودع', ROUND.route.durationS + 600],
-])('shares the arrival at %s when it is chosen', async (_, label, name, delayS) => {
-  await pressControl('مشاركة وقت الوصول');
-  await pressControl(label);
-  const expectedText = `إلى ${name}، ووصولي المتوقع ${formatArrivalTime(Date.now(), delayS)}`;
-  expect(services.device.sharedTexts).toEqual([expect.stringContaining(expectedText)]);
+describe('a later stop in the list', () => {
+  beforeEach(async () => {
+    await openStopsSheet();
+    await pressControl(/طرد 2/);
+  });
+
+  it.each([
+    ['اذهب إليها الآن', [2, 1]],
+    ['إلغاؤها', [1]],
+    ['أنجزتها', [1]],
+  ])('on «%s» leaves the stops %j', async (label, expectedNumbers) => {
+    await pressControl(label);
+    expect(getActiveTrip()!.state.stops.map(({ number }) => number)).toEqual(expectedNumbers);
+  });
+
+  it('shares its own arrival', async () => {
+    await pressControl('مشاركة وقت الوصول');
+    const time = formatArrivalTime(Date.now(), ROUND.route.legs[0].durationS + 300 + ROUND.route.legs[1].durationS);
+    expect(services.device.sharedTexts).toEqual([expect.stringContaining(`إلى عميل 2، ووصولي المتوقع ${time}`)]);
+  });
+});
+
+it('marks a later stop done where the car has parked', async () => {
+  await advanceTime(5 * MINUTE_MS);
+  act(() => services.location.setPosition(ROUND.stops[1].place));
+  await advanceTime(1000);
+  act(() => services.location.setPosition(ROUND.stops[1].place));
+  await pressControl('أنجزتها');
+  expect(getActiveTrip()!.state.pastStops).toMatchObject([{ stop: { number: 2 }, outcome: 'done' }]);
+});
+
+it("dials the phone number in a stop's note", async () => {
+  const stops = ROUND.stops.map((stop) => ({ ...stop, note: 'سعد 054 111 2233' }));
+  act(() => startNavigation(services, ROUND.route, ROUND.destination, { stops }));
+  await finishLeg();
+  await pressControl('اتصال');
+  expect(services.sharing.openedLinks).toEqual(['tel:+966541112233']);
 });
 
 describe('locations that are shared during the trip', () => {
@@ -112,15 +142,19 @@ describe('locations that are shared during the trip', () => {
     await advanceTime(500);
   }
 
-  it('become the next stops with their notes', async () => {
+  it('become stops with their notes', async () => {
     await shareMessage(toMessage(createDeliveries(2)));
     await pressControl(ADD_BUTTON);
-    expect(getActiveTrip()!.state.stops.map(({ note }) => note)).toEqual(['طلب 1', 'طلب 2', 'طرد 1', 'طرد 2']);
+    expect(
+      getActiveTrip()!
+        .state.stops.map(({ note }) => note)
+        .sort(),
+    ).toEqual(['طرد 1', 'طرد 2', 'طلب 1', 'طلب 2']);
   });
 
   it('show beside the name of the next stop', async () => {
     await shareMessage(toMessage(createDeliveries(1)));
-    expect(screen.getByText('الملاحة مستمرة إلى عميل 1')).toBeOnTheScreen();
+    expect(screen.getByText('الملاحة مستمرة إلى طرد 1')).toBeOnTheScreen();
   });
 
   it('lead back to Navigation once added', async () => {
@@ -151,7 +185,7 @@ describe('on arrival', () => {
   });
 
   it('opens the skipped stop in Route Preview', async () => {
-    await pressControl('العودة');
+    await pressControl('عُد إليها');
     expect(screen).toHavePathname('/route');
   });
 

@@ -1,85 +1,131 @@
 import type { Report } from '@darbak/core/api/reports';
+import { formatStopTitle } from '@darbak/core/arrival-text';
 import { formatDuration } from '@darbak/core/duration-text';
 import { View } from '@tamagui/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { FinishStop } from '@/hooks/navigation/use-stop-completion';
 import { formatVia } from '@/i18n/format';
-import { adoptRoute } from '@/store/navigation/route-updater';
-import { declineDetour, dismissReportQuestion, type ActiveTrip } from '@/store/navigation/use-navigation';
-import { updatePreferences, usePreferences } from '@/store/settings/use-preferences';
+import { findParkedLaterStop } from '@/lib/navigation/stop-visit';
+import { getStopKey, type NumberedStop } from '@/lib/navigation/trip-stops';
+import { getStopName } from '@/lib/route/planned-stop';
+import { adoptRoute } from '@/store/navigation/route-adoption';
+import { declineDetour, dismissQuestion, type ActiveTrip } from '@/store/navigation/use-navigation';
 import { ReportVoteQuestion } from '../reports/report-vote';
 import { Button, IconButton } from '../ui/button';
-import { X } from '../ui/icons';
-import { BottomPanel, Card, Row } from '../ui/layout';
-import { Text } from '../ui/text';
+import { Check, X } from '../ui/icons';
+import { BottomPanel, Row } from '../ui/layout';
+import { OverlayText } from './overlay-text';
+import { CallButton } from './stop-details';
 
-type TripQuestion = { detour: NonNullable<ActiveTrip['detour']> } | { report: Report };
+type Detour = NonNullable<ActiveTrip['detour']>;
+type TripQuestion = { stop: NumberedStop } | { detour: Detour } | { report: Report };
+
+interface QuestionPanelProps {
+  trip: ActiveTrip;
+  question: TripQuestion;
+  onFinishStop: FinishStop;
+}
 
 /** Returns the one question that the driver is asked now. */
-export function findTripQuestion({ detour, reportNotice, dismissedReportIds }: ActiveTrip): TripQuestion | null {
+export function findTripQuestion({
+  state,
+  detour,
+  reportNotice,
+  dismissedQuestionIds,
+}: ActiveTrip): TripQuestion | null {
+  const stop = findParkedLaterStop(state);
+  if (stop && !dismissedQuestionIds.includes(getStopKey(stop))) return { stop };
   if (detour && !detour.isDeclined) return { detour };
   if (!reportNotice?.isPassed) return null;
   const { report } = reportNotice;
-  return dismissedReportIds.includes(report.id) ? null : { report };
+  return dismissedQuestionIds.includes(report.id) ? null : { report };
 }
 
-/** Takes the place of the progress panel, so that it covers none of the map. */
-export function QuestionPanel({ trip, question }: { trip: ActiveTrip; question: TripQuestion }): ReactNode {
+function LaterStopQuestion({
+  trip,
+  stop,
+  onFinishStop,
+}: Omit<QuestionPanelProps, 'question'> & { stop: NumberedStop }): ReactNode {
   const { t } = useTranslation();
-  if ('report' in question) {
-    return (
-      <BottomPanel paddingTop={14} paddingHorizontal={16} gap={10}>
-        <ReportVoteQuestion key={question.report.id} report={question.report} />
-        <View position="absolute" top={6} left={6} right={6} alignItems="flex-end" pointerEvents="box-none">
-          <IconButton
-            icon={X}
-            color="textMuted"
-            label={t('common.close')}
-            onPress={() => dismissReportQuestion(trip, question.report.id)}
-          />
+  return (
+    <>
+      <Row gap={0}>
+        <View flex={1} alignItems="flex-start">
+          <OverlayText variant="subtitle">
+            {t('navigation.stops.parkedAt', { title: formatStopTitle(stop.number) })}
+          </OverlayText>
+          <OverlayText numberOfLines={2} maxWidth="100%">
+            {getStopName(stop)}
+          </OverlayText>
         </View>
-      </BottomPanel>
-    );
-  }
-
-  const { route, savingS, plannedAtMs } = question.detour;
-  return (
-    <BottomPanel paddingTop={14} paddingHorizontal={16}>
-      <Text variant="subtitle">{t('route.fasterAvailable', { duration: formatDuration(savingS, 'genitive') })}</Text>
-      <Text variant="muted" numberOfLines={1}>
-        {formatVia(route.via)}
-      </Text>
-      <Row marginTop={8}>
-        <Button flex={1} label={t('navigation.takeDetour')} onPress={() => adoptRoute(trip, route, plannedAtMs)} />
-        <Button tone="neutral" label={t('navigation.keepRoute')} onPress={() => declineDetour(trip)} />
+        <CallButton note={stop.note} />
       </Row>
-    </BottomPanel>
-  );
-}
-
-/** Shown on arrival, when the driver has time to read it. */
-export function SpeedSharingQuestion(): ReactNode {
-  const { t } = useTranslation();
-  const hasAnswered = usePreferences((state) => state.sharesSpeeds !== null);
-  if (hasAnswered) return null;
-  return (
-    <Card backgroundColor="$page" gap={6}>
-      <Text variant="label">{t('navigation.shareSpeedsTitle')}</Text>
-      <Text variant="muted">{t('navigation.shareSpeedsBody')}</Text>
       <Row>
         <Button
           flex={1}
-          tone="accent"
-          label={t('navigation.shareSpeedsAccept')}
-          onPress={() => updatePreferences({ sharesSpeeds: true })}
+          icon={Check}
+          label={t('navigation.stops.finish.done')}
+          onPress={() => onFinishStop('done', stop)}
         />
         <Button
           flex={1}
-          tone="surface"
-          label={t('navigation.shareSpeedsDecline')}
-          onPress={() => updatePreferences({ sharesSpeeds: false })}
+          tone="neutral"
+          label={t('navigation.stops.notNow')}
+          onPress={() => dismissQuestion(trip, getStopKey(stop))}
         />
       </Row>
-    </Card>
+    </>
+  );
+}
+
+function DetourQuestion({
+  trip,
+  detour: { route, savingS, plannedAtMs },
+}: {
+  trip: ActiveTrip;
+  detour: Detour;
+}): ReactNode {
+  const { t } = useTranslation();
+  const duration = formatDuration(savingS * trip.durationRatio, 'genitive');
+  return (
+    <>
+      <View>
+        <OverlayText variant="subtitle">{t('route.fasterAvailable', { duration })}</OverlayText>
+        <OverlayText variant="muted">{formatVia(route.via)}</OverlayText>
+      </View>
+      <Row>
+        <Button flex={1} label={t('navigation.takeDetour')} onPress={() => adoptRoute(trip, route, plannedAtMs)} />
+        <Button tone="neutral" label={t('navigation.keepRoute')} onPress={() => declineDetour(trip)} />
+      </Row>
+    </>
+  );
+}
+
+function ReportQuestion({ trip, report }: { trip: ActiveTrip; report: Report }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <ReportVoteQuestion key={report.id} report={report} />
+      <View position="absolute" top={6} left={6} right={6} alignItems="flex-end" pointerEvents="box-none">
+        <IconButton
+          icon={X}
+          color="textMuted"
+          label={t('common.close')}
+          onPress={() => dismissQuestion(trip, report.id)}
+        />
+      </View>
+    </>
+  );
+}
+
+/** Takes the place of the progress panel, so that it covers none of the map. */
+export function QuestionPanel({ trip, question, onFinishStop }: QuestionPanelProps): ReactNode {
+  return (
+    <BottomPanel paddingTop={14} paddingHorizontal={16} gap={10}>
+      {'stop' in question && <LaterStopQuestion trip={trip} stop={question.stop} onFinishStop={onFinishStop} />}
+      {'detour' in question && <DetourQuestion trip={trip} detour={question.detour} />}
+      {'report' in question && <ReportQuestion trip={trip} report={question.report} />}
+    </BottomPanel>
   );
 }

@@ -1,22 +1,27 @@
 import type { Instruction } from '@darbak/core/api/instructions';
 import { routeSchema, type Route, type RouteLeg, type RouteSpan } from '@darbak/core/api/route';
 import { spellDigits } from '@darbak/core/arabic-numbers';
-import { formatStopTitle, phraseArrival } from '@darbak/core/arrival-text';
+import { phraseArrival } from '@darbak/core/arrival-text';
 import { getDistanceM, type LatLng } from '@darbak/core/geo';
 import { createPath, findFloorIndex, type Path } from '@darbak/core/path';
 import { decodePolyline, encodePolyline } from '@darbak/core/polyline';
 import { minBy, range, sumBy } from 'es-toolkit';
-import type { z } from 'zod';
+import { z } from 'zod';
 
-export const legSchema = routeSchema.pick({
-  polyline: true,
-  lengthM: true,
-  durationS: true,
-  instructions: true,
-  spans: true,
-  destinationGapM: true,
-  datasetVersion: true,
-});
+export const legSchema = routeSchema
+  .pick({
+    polyline: true,
+    lengthM: true,
+    durationS: true,
+    instructions: true,
+    spans: true,
+    destinationGapM: true,
+    datasetVersion: true,
+  })
+  .extend({
+    /** True when it leads through a stop that has been removed. */
+    isIndirect: z.boolean().optional(),
+  });
 /** The route to one stop or to the destination. Its offsets are from its own start. */
 export type Leg = z.infer<typeof legSchema>;
 
@@ -80,6 +85,7 @@ export function splitIntoLegs(route: Route, stopPoints: LatLng[]): Leg[] {
 export function joinLegs(first: Leg, second: Leg): Leg {
   return {
     ...second,
+    isIndirect: true,
     polyline: encodePolyline([first, second].flatMap(({ polyline }) => decodePolyline(polyline))),
     lengthM: first.lengthM + second.lengthM,
     durationS: first.durationS + second.durationS,
@@ -89,10 +95,25 @@ export function joinLegs(first: Leg, second: Leg): Leg {
   };
 }
 
-/** The server numbers the stops of each request from 1, so the last instruction is rewritten for `stopNumber`. */
-export function setStopInstruction(leg: Leg, stopNumber: number | null): Leg {
+/** Returns a leg without length at the end of `leg`. */
+export function createEmptyLeg({ polyline, instructions, spans, destinationGapM, datasetVersion }: Leg): Leg {
+  const end = decodePolyline(polyline).at(-1)!;
+  const arrival = { ...instructions[instructions.length - 1], offsetM: 0, roadNameChanges: [] };
+  return {
+    polyline: encodePolyline([end, end]),
+    lengthM: 0,
+    durationS: 0,
+    instructions: [{ ...arrival, type: 'depart' }, arrival],
+    spans: [{ ...spans[0], endM: 0, durationS: 0, segmentId: null }],
+    destinationGapM,
+    datasetVersion,
+  };
+}
+
+/** The server numbers the stops of each request from 1, so the last instruction is rewritten for `stopName`. */
+export function setStopInstruction(leg: Leg, stopName: string): Leg {
   const arrival = leg.instructions[leg.instructions.length - 1];
-  const text = phraseArrival(formatStopTitle(stopNumber), arrival.modifier, leg.destinationGapM);
+  const text = phraseArrival(stopName, arrival.modifier, leg.destinationGapM);
   const instruction: Instruction = { ...arrival, type: 'stop', text, spokenText: spellDigits(text) };
   return { ...leg, instructions: [...leg.instructions.slice(0, -1), instruction] };
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { LocationFix } from '../location-fix';
 import type { AnnouncedStage, Announcement } from './announcements';
 import type { RouteMatch } from './route-matching';
-import type { PastStop, RemainingStop } from './trip-stops';
+import type { PastStop, RemainingStop, StopOutcome } from './trip-stops';
 
 export const stopVisitSchema = z.object({
   /** False for a car that parked short of the stop and may still drive up to it. */
@@ -49,7 +49,7 @@ export interface NavigationState {
 export type NavigationEvent =
   | ({ type: 'announcement' } & Announcement)
   | { type: 'maneuverPassed'; instructionIndex: number }
-  | { type: 'stopLeft'; isSkipped: boolean }
+  | { type: 'stopLeft'; outcome: StopOutcome }
   | { type: 'approaching' | 'offRoute' | 'rejoined' | 'stopReached' | 'arrived' };
 
 export interface NavigationUpdate {

@@ -1,14 +1,17 @@
 import { getDistanceM, toLatLng, type LatLng } from '@darbak/core/geo';
+import { getRoutingPoint } from '@darbak/core/places';
 import { SECOND_MS } from '@darbak/core/time';
 import { getTravelHeadingDeg, type LocationFix } from '../location-fix';
 import { createGuidance, getEndPoint, type Guidance } from './guidance';
-import { DRIVING_FIX_COUNT, isDriving } from './motion';
+import { DRIVING_FIX_COUNT, getMotion, isDriving } from './motion';
 import type { NavigationState, NavigationUpdate, StopVisit } from './navigation-state';
-import { getStopDistanceM } from './trip-stops';
+import { getPastStopDistanceM, getStopDistanceM, type RemainingStop } from './trip-stops';
 
 /** A car that has not been driven for `PARKING_DELAY_MS` within this distance of its stop has parked for it. */
 const PARKING_RADIUS_M = 150;
 const PARKING_DELAY_MS = 30 * SECOND_MS;
+/** Smaller, because a car that waits near a later stop is more often in a queue. */
+const LATER_STOP_RADIUS_M = 100;
 const REACHED_RADIUS_M = 30;
 /** Driving farther than these from a stop ends the visit: after a halt there, before any, and after parking short. */
 const DEPARTURE_RADIUS_M = 50;
@@ -37,11 +40,21 @@ export function hasParkedNearStop(
 
 /** True from the arrival at a stop until the car is driven again, when the phone may be carried on foot. */
 export function isParked({ visit, drivenAtMs, pastStops, position }: NavigationState): boolean {
-  if (visit) return true;
-  const lastStop = pastStops.at(-1);
-  return (
-    drivenAtMs === null && lastStop !== undefined && getStopDistanceM(lastStop, position) <= MAX_WALKING_DISTANCE_M
-  );
+  return visit !== null || (drivenAtMs === null && getPastStopDistanceM(pastStops, position) <= MAX_WALKING_DISTANCE_M);
+}
+
+/** Returns a stop after the next one that the car has parked at. The driver decides whether that was a visit. */
+export function findParkedLaterStop(state: NavigationState): RemainingStop | undefined {
+  const { stops, position, drivenAtMs, locatedAtMs, recentFixes } = state;
+  const hasHalted = recentFixes.length > 0 && !getMotion(recentFixes).isMoving;
+  const isStanding = drivenAtMs === null ? hasHalted : locatedAtMs - drivenAtMs >= PARKING_DELAY_MS;
+  if (!isStanding) return undefined;
+  // `stops[index]` precedes each of them, so its onward leg has the gap between that stop and the road.
+  return stops.slice(1).find(({ place }, index) => {
+    const radiusM = LATER_STOP_RADIUS_M + stops[index].onwardLeg.destinationGapM;
+    const distanceM = getDistanceM(position, getRoutingPoint(place));
+    return distanceM <= radiusM && distanceM < getDistanceM(position, getRoutingPoint(stops[0].place));
+  });
 }
 
 function getDepartureRadiusM({ hasReached, hasHalted }: StopVisit): number {
@@ -64,7 +77,7 @@ export function followVisit(
 ): NavigationUpdate {
   const { stops, recentFixes } = state;
   const getVisitDistanceM = (position: LatLng): number =>
-    getStopDistanceM({ stop: stops[0], roadPoint: getEndPoint(guidance) }, position);
+    getStopDistanceM(stops[0].place, getEndPoint(guidance), position);
   const isInCar = isDriving(recentFixes);
   const visit = {
     hasReached: previous.hasReached || (getVisitDistanceM(fix) <= REACHED_RADIUS_M && !hasTurnAhead(guidance, state)),
@@ -80,6 +93,6 @@ export function followVisit(
   const headingDeg = (isInCar ? getTravelHeadingDeg(fix) : undefined) ?? state.headingDeg;
   return {
     state: { ...state, visit, position: toLatLng(fix), headingDeg },
-    events: hasLeft ? [{ type: 'stopLeft', isSkipped: !visit.hasHalted }] : [],
+    events: hasLeft ? [{ type: 'stopLeft', outcome: visit.hasHalted ? 'done' : 'skipped' }] : [],
   };
 }

@@ -1,15 +1,19 @@
 import type { Route } from '@darbak/core/api/route';
+import type { Place } from '@darbak/core/api/search';
+import { formatStopTitle } from '@darbak/core/arrival-text';
 import { getDistanceM, latLngSchema, type LatLng } from '@darbak/core/geo';
-import { getRoutingPoint } from '@darbak/core/places';
+import { getRoutingPoint, isPinnedPlace } from '@darbak/core/places';
+import { hasArabicLetter } from '@darbak/core/text';
 import { takeWhile } from 'es-toolkit';
 import { z } from 'zod';
 import { plannedStopSchema } from '../route/planned-stop';
-import { getRemainingDurationS, type Guidance } from './guidance';
-import { legSchema, setStopInstruction, splitIntoLegs, type Leg } from './legs';
+import { createEmptyLeg, legSchema, setStopInstruction, splitIntoLegs, type Leg } from './legs';
 
-const numberedStopSchema = plannedStopSchema.extend({
-  /** The number that Route Preview gave it, which never changes. Null for a stop that was added during the trip. */
+export const numberedStopSchema = plannedStopSchema.extend({
+  /** It never changes. Null for a place from "On the way", which is of use only on this route. */
   number: z.int().nullable(),
+  /** True for a stop that Route Preview did not have. */
+  isAdded: z.boolean().optional(),
 });
 export type NumberedStop = z.infer<typeof numberedStopSchema>;
 
@@ -20,20 +24,53 @@ export const pastStopSchema = z.object({
   stop: numberedStopSchema,
   /** The end of the leg that led to it. */
   roadPoint: latLngSchema,
-  isSkipped: z.boolean(),
+  /** A `skipped` stop is still to be visited, and a `cancelled` one is not. */
+  outcome: z.enum(['done', 'skipped', 'cancelled']),
 });
 export type PastStop = z.infer<typeof pastStopSchema>;
+export type StopOutcome = PastStop['outcome'];
+
+export interface AssignedLegs {
+  firstLeg: Leg;
+  stops: RemainingStop[];
+}
 
 /** A drive of this length cannot be told from a walk. */
 const MAX_SAME_ADDRESS_LEG_M = 60;
 
-/** Returns the first leg of `route`, and those of `stops` that it has an onward leg for. It may end at one of them. */
-export function assignLegs(route: Route, stops: NumberedStop[]): { firstLeg: Leg; stops: RemainingStop[] } {
+export function getStopKey({ number, place }: NumberedStop): string {
+  return `${number}/${place.providerId}`;
+}
+
+/** Returns what guidance calls `stop`. An Arabic voice cannot read a Latin name, and a note is not spoken. */
+export function getGuidanceName({ number, place }: NumberedStop): string {
+  const hasOwnName = number === null || !isPinnedPlace(place);
+  return hasOwnName && hasArabicLetter(place.name) ? place.name : formatStopTitle(number);
+}
+
+function listLegs(route: Route, stops: NumberedStop[]): Leg[] {
   const stopPoints = stops.map(({ place }) => getRoutingPoint(place));
-  const [firstLeg, ...onwardLegs] = splitIntoLegs(route, stopPoints).map((leg, index) =>
-    index < stops.length ? setStopInstruction(leg, stops[index].number) : leg,
+  return splitIntoLegs(route, stopPoints).map((leg, index) =>
+    index < stops.length ? setStopInstruction(leg, getGuidanceName(stops[index])) : leg,
   );
-  return { firstLeg, stops: onwardLegs.map((onwardLeg, index) => ({ ...stops[index], onwardLeg })) };
+}
+
+/** `route` leads through all of `stops`. When it ends at the last, that stop gets an empty onward leg. */
+export function assignLegs(route: Route, stops: NumberedStop[]): AssignedLegs {
+  const legs = listLegs(route, stops);
+  return {
+    firstLeg: legs[0],
+    stops: stops.map((stop, index) => ({ ...stop, onwardLeg: legs.at(index + 1) ?? createEmptyLeg(legs[index]) })),
+  };
+}
+
+/** `route` may end at any of `stops`. That stop and the later ones keep their onward legs. */
+export function updateLegs(route: Route, stops: RemainingStop[]): AssignedLegs {
+  const legs = listLegs(route, stops);
+  return {
+    firstLeg: legs[0],
+    stops: stops.map((stop, index) => ({ ...stop, onwardLeg: legs.at(index + 1) ?? stop.onwardLeg })),
+  };
 }
 
 /** True when the stop or destination after `stop` is reached without moving the car. */
@@ -51,29 +88,17 @@ export function getDepartureLeg(stops: RemainingStop[]): Leg {
   return stops[listSameAddressStops(stops).length].onwardLeg;
 }
 
-/** Returns 0 between `roadPoint` and the stop's place, and never more than the distance to either. */
-export function getStopDistanceM({ stop, roadPoint }: Omit<PastStop, 'isSkipped'>, position: LatLng): number {
-  const detourM = getDistanceM(roadPoint, position) + getDistanceM(position, stop.place);
-  return (detourM - getDistanceM(roadPoint, stop.place)) / 2;
+/** Returns 0 between `roadPoint` and `place`, and never more than the distance to either. */
+export function getStopDistanceM(place: Place, roadPoint: LatLng, position: LatLng): number {
+  const detourM = getDistanceM(roadPoint, position) + getDistanceM(position, place);
+  return (detourM - getDistanceM(roadPoint, place)) / 2;
 }
 
-/** Returns the time until each of `stops`, then until the destination, with the stays before each. */
-export function listArrivalDelaysS(
-  guidance: Guidance,
-  { stops, offsetM }: { stops: RemainingStop[]; offsetM: number },
-): number[] {
-  const delaysS = [getRemainingDurationS(guidance, offsetM)];
-  for (const [index, { stayMinutes, onwardLeg }] of stops.entries()) {
-    delaysS.push(delaysS[index] + stayMinutes * 60 + onwardLeg.durationS);
-  }
-  return delaysS;
+/** Returns `Infinity` without `pastStops`. */
+export function getPastStopDistanceM(pastStops: PastStop[], position: LatLng): number {
+  return Math.min(...pastStops.map(({ stop, roadPoint }) => getStopDistanceM(stop.place, roadPoint, position)));
 }
 
 export function listSkippedStops(pastStops: PastStop[]): NumberedStop[] {
-  return pastStops.filter(({ isSkipped }) => isSkipped).map(({ stop }) => stop);
-}
-
-/** Returns the number of a destination that is itself a stop. */
-export function getFinalStopNumber({ stops, pastStops }: { stops: NumberedStop[]; pastStops: PastStop[] }): number {
-  return [...stops, ...pastStops.map(({ stop }) => stop)].filter(({ number }) => number !== null).length + 1;
+  return pastStops.filter(({ outcome }) => outcome === 'skipped').map(({ stop }) => stop);
 }

@@ -1,27 +1,25 @@
-import { createPinnedPlace } from '@darbak/core/places';
 import { HOUR_MS } from '@darbak/core/time';
 import { range } from 'es-toolkit';
-import { listArrivalDelaysS, listSkippedStops } from '@/lib/navigation/trip-stops';
+import { listArrivalDelaysS, needsDirectRoute } from '@/lib/navigation/guided-trip';
 import { WORK } from '@dev/simulators/commute';
 import { createJam } from '@test/support/fixtures';
 import { getKerbPoint, planRound } from '@test/support/round';
 import { restartApp } from '@test/support/test-services';
 import { TripDriver } from '@test/support/trip-driver';
 import { updatePreferences } from '../settings/use-preferences';
-import { addNextStop, finishNextStop, insertNextStops, resumeNavigation } from './navigation-session';
-import { adoptRoute } from './route-updater';
+import { finishStop, goToStop, resumeNavigation, type TripStops } from './navigation-session';
+import { adoptRoute } from './route-adoption';
 import { canResumeTrip, getActiveTrip, useSavedTrip } from './use-navigation';
 
 const POINTS = [2000, 4500, 6000, 7500, 9000].map(getKerbPoint);
 const ROUND = planRound(POINTS);
-const STATION = createPinnedPlace(getKerbPoint(1500), 'محطة');
 let driver: TripDriver;
 
 const getState = () => getActiveTrip()!.state;
 const listStopNumbers = () => getState().stops.map(({ number }) => number);
-const getTripDelayS = () => listArrivalDelaysS(getActiveTrip()!.guidance, getState()).at(-1)!;
+const getTripDelayS = () => listArrivalDelaysS(getActiveTrip()!, 1).at(-1)!;
 
-async function startRound({ route, ...places } = ROUND) {
+async function startRound({ route, ...places }: typeof ROUND & TripStops = ROUND) {
   driver = new TripDriver(route, places);
   await driver.startTrip();
 }
@@ -65,19 +63,19 @@ describe('skipping a stop before reaching it', () => {
   beforeEach(() => driver.driveRoute(0, 600));
 
   it('requests a route without it', () => {
-    finishNextStop('skipped');
+    finishStop('skipped');
     expect(driver.listRerouteRequests()).toMatchObject([{ stops: POINTS.slice(1) }]);
   });
 
   it("keeps the next stop's number in the new route", async () => {
-    finishNextStop('skipped');
+    finishStop('skipped');
     await jest.advanceTimersByTimeAsync(0);
     expect(getActiveTrip()!.route.instructions.at(-1)!.text).toContain('المحطة الثانية');
   });
 
   it('can be undone', async () => {
-    finishNextStop('skipped');
-    await insertNextStops(listSkippedStops(getState().pastStops));
+    finishStop('skipped');
+    await goToStop(getState().pastStops[0].stop);
     expect([listStopNumbers(), getState().pastStops]).toEqual([[1, 2, 3, 4, 5], []]);
   });
 
@@ -85,7 +83,7 @@ describe('skipping a stop before reaching it', () => {
     beforeEach(() => {
       driver.services.device.setOnline(false);
       driver.services.speech.spokenTexts.length = 0;
-      finishNextStop('skipped');
+      finishStop('skipped');
     });
 
     it('guides along the loaded route to the stop after it', async () => {
@@ -102,64 +100,67 @@ describe('skipping a stop before reaching it', () => {
       await driver.driveRoute(615, 900);
       driver.services.device.setOnline(true);
       await driver.driveRoute(915, 1200);
-      expect(getActiveTrip()!.needsDirectRoute).toBe(false);
+      expect(needsDirectRoute(getActiveTrip()!)).toBe(false);
     });
   });
 });
 
-describe('addNextStop', () => {
-  beforeEach(() => driver.driveRoute(0, 600));
+describe('cancelling a later stop', () => {
+  const cancelThirdStop = () => finishStop('cancelled', getState().stops[2]);
 
-  it('keeps the numbers of the planned stops', async () => {
-    await addNextStop(STATION);
-    expect(listStopNumbers()).toEqual([null, 1, 2, 3, 4, 5]);
+  it('requests a route without it', () => {
+    cancelThirdStop();
+    expect(driver.listRerouteRequests()).toMatchObject([{ stops: POINTS.toSpliced(2, 1) }]);
   });
 
-  it('guides to the added stop', async () => {
-    await addNextStop(STATION);
-    await driver.driveLeg();
-    expect(driver.services.speech.spokenTexts.at(-1)).toBe('وصلت إلى المحطة الإضافية');
-  });
-
-  it('leaves the trip unchanged when it rejects offline', async () => {
-    const trip = getActiveTrip();
+  it('guides past it while offline', async () => {
     driver.services.device.setOnline(false);
-    await expect(addNextStop(STATION)).rejects.toThrow();
-    expect(getActiveTrip()).toBe(trip);
+    cancelThirdStop();
+    await driver.driveRoute(0);
+    expect(getState().pastStops.map(({ stop }) => stop.number)).toEqual([3, 1, 2, 4, 5]);
   });
 
-  it('resolves both calls of a double tap with one added stop', async () => {
-    await Promise.all([addNextStop(STATION), addNextStop(STATION)]);
-    expect(listStopNumbers()).toEqual([null, 1, 2, 3, 4, 5]);
+  it('gets a direct route while the car stands at a stop', async () => {
+    await driver.driveLeg();
+    cancelThirdStop();
+    await jest.advanceTimersByTimeAsync(0);
+    expect([getState().status, needsDirectRoute(getActiveTrip()!)]).toEqual(['atStop', false]);
   });
 
-  it('rejects when a stop is skipped before the reply', async () => {
-    const request = addNextStop(STATION);
-    finishNextStop('skipped');
-    await expect(request).rejects.toThrow('The leg ended');
+  it('is not undone by the reply to an earlier request', async () => {
+    finishStop('skipped');
+    cancelThirdStop();
+    await jest.advanceTimersByTimeAsync(0);
+    expect(listStopNumbers()).toEqual([2, 3, 5]);
   });
 });
 
-describe('addNextStop at a stop', () => {
-  beforeEach(async () => {
-    await driver.driveLeg();
-    await driver.waitInPlace(5);
-    await addNextStop(createPinnedPlace(getKerbPoint(3500)));
+describe('a round that ends at its third stop', () => {
+  beforeEach(() =>
+    startRound({ ...planRound(POINTS.slice(0, 2), POINTS[2]), finalStop: { note: 'طرد 3', stayMinutes: 5 } }),
+  );
+
+  it('requests no leg after that stop', () => {
+    finishStop('skipped');
+    expect(driver.listRerouteRequests()).toMatchObject([{ stops: [POINTS[1]], destination: POINTS[2] }]);
   });
 
-  it('inserts after that stop', () => {
-    expect([getState().status, listStopNumbers()]).toEqual(['atStop', [1, null, 2, 3, 4, 5]]);
+  it('can skip that stop on reaching it', async () => {
+    await driver.driveRoute(0);
+    finishStop('skipped');
+    expect([getState().status, getState().pastStops.at(-1)?.outcome]).toEqual(['arrived', 'skipped']);
   });
 
-  it('guides to the added stop after Next', async () => {
-    finishNextStop('done');
-    await driver.driveLeg();
-    expect(driver.services.speech.spokenTexts.at(-1)).toBe('وصلت إلى المحطة الإضافية');
+  it('ends at its second stop once the third is cancelled', async () => {
+    finishStop('cancelled', getState().stops[2]);
+    await driver.driveRoute(0, 4500);
+    finishStop('done');
+    expect(getState().status).toBe('arrived');
   });
 
-  it('saves the added stop within a second', async () => {
-    await driver.waitInPlace(1);
-    expect(useSavedTrip.getState().savedTrip!.stops).toHaveLength(6);
+  it('ends at its second stop once the third is moved first', async () => {
+    await goToStop(getState().stops[2]);
+    expect([listStopNumbers(), getActiveTrip()!.destination.name]).toEqual([[3, 1, 2], 'عميل 2']);
   });
 });
 
@@ -183,7 +184,7 @@ describe('after a kill', () => {
 
   it('does not repeat a stop that was just finished', async () => {
     await driver.driveLeg();
-    finishNextStop('done');
+    finishStop('done');
     await resumeAfter(0);
     expect(listStopNumbers()).toEqual([2, 3, 4, 5]);
   });
@@ -225,7 +226,7 @@ describe('speed sharing', () => {
     await driver.driveRoute(0, stopM - 300);
     await driver.waitInPlace(70);
     await driver.driveRoute(stopM - 300, stopM);
-    finishNextStop('done');
+    finishStop('done');
     await driver.waitInPlace(300);
     await driver.driveRoute(stopM, stopM + 2000);
     const samples = driver.services.api.listRequests('submitSpeedSamples').flatMap((request) => request.samples);

@@ -83,7 +83,7 @@ describe('from a car park 120 m from the road', () => {
   });
 
   it('says once to head to the road', () => {
-    expect(services.speech.spokenTexts).toEqual([expect.stringMatching(/^توجّه إلى /)]);
+    expect(services.speech.spokenTexts).toEqual([expect.stringMatching(/^توجّه إلى .*، على بُعد مئة متر$/)]);
   });
 
   it('speaks the departure on reaching the road', async () => {

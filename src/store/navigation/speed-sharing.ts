@@ -2,7 +2,7 @@ import { submitSpeedSamplesEndpoint } from '@darbak/core/api/traffic';
 import { noop } from 'es-toolkit';
 import { SpeedSampler } from '@/lib/navigation/speed-sampler';
 import { isParked } from '@/lib/navigation/stop-visit';
-import { getStopDistanceM } from '@/lib/navigation/trip-stops';
+import { getPastStopDistanceM } from '@/lib/navigation/trip-stops';
 import type { Services } from '@/services/services';
 import { callWithIdentity } from '../account/credentials';
 import { usePreferences } from '../settings/use-preferences';
@@ -32,8 +32,8 @@ export class SpeedSharing {
     const { sampler } = this.sampling;
     const nowMs = this.services.clock.getMonotonicMs();
     // The sampler hides the start and the end of what it is given. Each leg has its own end, and each stop is a start.
-    const stopDistancesM = state.pastStops.map((pastStop) => getStopDistanceM(pastStop, state.position));
-    sampler.recordProgress(guidance, { ...state, travelledM: Math.min(state.travelledM, ...stopDistancesM) });
+    const stopDistanceM = getPastStopDistanceM(state.pastStops, state.position);
+    sampler.recordProgress(guidance, { ...state, travelledM: Math.min(state.travelledM, stopDistanceM) });
     const samples = sampler.takeBatch(nowMs, this.services.api.getServerNowMs() - nowMs);
     if (samples.length === 0) return;
     // A batch that fails is dropped, because it would be too old to matter by the time it got through.

@@ -1,10 +1,11 @@
 import { movePoint, type LatLng } from '@darbak/core/geo';
 import { getPointAt } from '@darbak/core/path';
 import { createGuidance } from '@/lib/navigation/guidance';
+import { findParkedLaterStop } from '@/lib/navigation/stop-visit';
 import { HOME } from '@dev/simulators/commute';
 import { getKerbPoint, planRound } from '@test/support/round';
 import { TripDriver } from '@test/support/trip-driver';
-import { finishNextStop } from './navigation-session';
+import { finishStop } from './navigation-session';
 import { getActiveTrip } from './use-navigation';
 
 const [FIRST, SECOND] = [2000, 4500].map(getKerbPoint);
@@ -38,7 +39,7 @@ describe('at a stop', () => {
   });
 
   it('guides to the next stop after Next', async () => {
-    finishNextStop('done');
+    finishStop('done');
     await driver.driveLeg();
     expect(getProgress()).toEqual(['atStop', 2]);
   });
@@ -48,7 +49,7 @@ describe('at a stop', () => {
     expect(getState()).toMatchObject({
       status: 'onRoute',
       offsetM: expect.closeTo(120, -1),
-      pastStops: [{ isSkipped: false }],
+      pastStops: [{ outcome: 'done' }],
     });
   });
 
@@ -75,7 +76,7 @@ describe('at a stop', () => {
   });
 
   it('requests no route while the driver walks on after Next', async () => {
-    finishNextStop('done');
+    finishStop('done');
     await driver.walkTo(movePoint(FIRST, 45, 250));
     expect(driver.services.api.listRequests('route')).toEqual([]);
   });
@@ -109,7 +110,7 @@ it('records a stop that the car passes without slowing as skipped', async () => 
   await startRound([FIRST, SECOND]);
   await driver.driveLeg();
   await driveOn(120);
-  expect(getState().pastStops).toMatchObject([{ isSkipped: true }]);
+  expect(getState().pastStops).toMatchObject([{ outcome: 'skipped' }]);
 });
 
 it('stays at a stop when the car parks 75 m beyond it', async () => {
@@ -125,14 +126,39 @@ it('records a stop as done when the car parked without a signal', async () => {
   await driver.driveLeg();
   await jest.advanceTimersByTimeAsync(120_000);
   await driveOn(120);
-  expect(getState().pastStops).toMatchObject([{ isSkipped: false }]);
+  expect(getState().pastStops).toMatchObject([{ outcome: 'done' }]);
 });
 
-it('does not arrive at a later stop that the route passes first', async () => {
-  await startRound([SECOND, FIRST]);
-  await driver.driveLeg(getActiveTrip()!.route.lengthM - 2000);
-  await driver.waitAt(FIRST, 60);
-  expect(getProgress()).toEqual(['onRoute', 1]);
+describe('at a later stop that the route passes first', () => {
+  beforeEach(async () => {
+    await startRound([SECOND, FIRST]);
+    await driver.driveLeg(getActiveTrip()!.route.lengthM - 2000);
+  });
+
+  it('does not arrive', async () => {
+    await driver.waitAt(FIRST, 60);
+    expect(getProgress()).toEqual(['onRoute', 1]);
+  });
+
+  it.each([
+    [20, undefined],
+    [31, 2],
+  ])('after a wait of %i s, finds that the car has parked at stop %s', async (durationS, expectedNumber) => {
+    await driver.waitAt(FIRST, durationS);
+    expect(findParkedLaterStop(getState())?.number).toBe(expectedNumber);
+  });
+});
+
+it('speaks the distance to a stop that is far from the road', async () => {
+  const { route, ...places } = planRound([FIRST]);
+  const farPlace = { ...places.stops[0].place, ...movePoint(FIRST, 45, 300) };
+  driver = new TripDriver(
+    { ...route, legs: [{ ...route.legs[0], stopGapM: 300 }, route.legs[1]] },
+    { ...places, stops: [{ ...places.stops[0], place: farPlace }] },
+  );
+  await driver.startTrip();
+  await driver.driveLeg();
+  expect(driver.services.speech.spokenTexts.at(-1)).toContain('على بُعد ثلاثمئة متر من الطريق');
 });
 
 describe('a round that repeats a street on its way back to its start', () => {
@@ -167,19 +193,19 @@ describe('two stops in one building', () => {
   });
 
   it('follow each other without a location', () => {
-    finishNextStop('done');
+    finishStop('done');
     expect(getProgress()).toEqual(['atStop', 2]);
   });
 
   it('are both done when the car drives on', async () => {
     await driveOn(150);
-    expect(getState().pastStops).toMatchObject([{ isSkipped: false }, { isSkipped: false }]);
+    expect(getState().pastStops).toMatchObject([{ outcome: 'done' }, { outcome: 'done' }]);
   });
 });
 
 it('ends the trip on Next when the destination is in the building of the last stop', async () => {
   await startRound([FIRST], FIRST);
   await driver.driveLeg();
-  finishNextStop('done');
+  finishStop('done');
   expect(getState().status).toBe('arrived');
 });

@@ -1,5 +1,6 @@
 import { MINUTE_MS, SECOND_MS } from '@darbak/core/time';
 import { isEqual, pick } from 'es-toolkit';
+import { getStopKey } from '@/lib/navigation/trip-stops';
 import type { Services } from '@/services/services';
 import { useSavedTrip, type ActiveTrip, type SavedTrip } from './use-navigation';
 
@@ -33,7 +34,7 @@ export class TripRecorder {
     const { savedTrip } = useSavedTrip.getState();
     const hasChanged =
       savedTrip?.route !== trip.route ||
-      savedTrip.stops.length !== trip.state.stops.length ||
+      !isEqual(savedTrip.stops.map(getStopKey), trip.state.stops.map(getStopKey)) ||
       !isEqual(savedTrip.visit, trip.state.visit);
     if (hasChanged || this.services.clock.getMonotonicMs() - this.savedAtMs >= SAVE_INTERVAL_MS) this.saveTrip(trip);
   }
@@ -45,7 +46,7 @@ export class TripRecorder {
     const startedAtMs = durationMs === null ? null : savedAtMs - durationMs;
     useSavedTrip.setState({
       savedTrip: {
-        ...pick(trip, ['destination', 'finalStop', 'route', 'needsDirectRoute']),
+        ...pick(trip, ['destination', 'isRound', 'durationRatio', 'arriveByMs', 'route']),
         ...pick(trip.state, ['travelledM', 'stops', 'pastStops', 'visit']),
         offsetM: trip.state.match.offsetM,
         startedAtMs,

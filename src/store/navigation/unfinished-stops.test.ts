@@ -1,4 +1,5 @@
 import { createPinnedPlace } from '@darbak/core/places';
+import { createStop } from '@/lib/route/planned-stop';
 import { listWaypoints } from '@/lib/route/waypoints';
 import { WORK } from '@dev/simulators/commute';
 import { planCommute } from '@test/support/fixtures';
@@ -7,7 +8,14 @@ import { restartApp } from '@test/support/test-services';
 import { TripDriver } from '@test/support/trip-driver';
 import { useSavedRounds } from '../route/use-saved-rounds';
 import { useToast } from '../ui/use-toast';
-import { addNextStop, endNavigation, finishNextStop, resumeNavigation, startNavigation } from './navigation-session';
+import {
+  addNextStop,
+  addStops,
+  endNavigation,
+  finishStop,
+  resumeNavigation,
+  startNavigation,
+} from './navigation-session';
 import { useSavedTrip } from './use-navigation';
 
 const ROUND = planRound([1000, 2000, 4500].map(getKerbPoint), getKerbPoint(6000));
@@ -27,7 +35,7 @@ async function startRound(finalStop?: { note: string; stayMinutes: number }) {
 async function visitStops(...outcomes: ('done' | 'skipped')[]) {
   for (const outcome of outcomes) {
     await driver.driveLeg();
-    finishNextStop(outcome);
+    finishStop(outcome);
   }
 }
 
@@ -96,6 +104,20 @@ it('saves the note of a final stop', async () => {
   await visitStops('done');
   endNavigation(driver.services);
   expect(listSavedRounds()).toEqual([['طرد 2', 'طرد 3', 'طرد 4']]);
+});
+
+it('saves a stop that was added before any was done', async () => {
+  await startRound();
+  await addStops([createStop(createPinnedPlace(getKerbPoint(3000)), { note: 'بدر' })]);
+  endNavigation(driver.services);
+  expect(listSavedRounds()).toEqual([['طرد 1', 'طرد 2', 'بدر', 'طرد 3', 'المستودع']]);
+});
+
+it('omits a cancelled stop', async () => {
+  await startRound();
+  finishStop('cancelled');
+  endNavigation(driver.services);
+  expect(listSavedRounds()).toEqual([['طرد 2', 'طرد 3', 'المستودع']]);
 });
 
 it.each([

@@ -1,18 +1,15 @@
-import { isPinnedPlace } from '@darbak/core/places';
-import { isEqual, sortBy } from 'es-toolkit';
+import { isEqual } from 'es-toolkit';
 import { t } from '@/i18n';
 import { listSkippedStops, type NumberedStop } from '@/lib/navigation/trip-stops';
-import { plannedStopSchema, type PlannedStop } from '@/lib/route/planned-stop';
+import { plannedStopSchema } from '@/lib/route/planned-stop';
 import { listWaypoints, toWaypoint, toWaypointFields, type Waypoint } from '@/lib/route/waypoints';
 import { createRoundId, saveRound, useSavedRounds } from '../route/use-saved-rounds';
 import { showToast } from '../ui/use-toast';
 import type { SavedTrip } from './use-navigation';
 
-/** Omits each place that was added from "On the way", because it is of use only on that route. */
-function listRequiredStops(stops: NumberedStop[]): PlannedStop[] {
-  return stops
-    .filter(({ number, place }) => number !== null || isPinnedPlace(place))
-    .map((stop) => plannedStopSchema.parse(stop));
+/** Omits each place from "On the way". */
+function listRequiredWaypoints(stops: NumberedStop[]): Waypoint[] {
+  return stops.filter(({ number }) => number !== null).map((stop) => toWaypoint(plannedStopSchema.parse(stop)));
 }
 
 function saveWaypoints(waypoints: Waypoint[]): void {
@@ -20,23 +17,18 @@ function saveWaypoints(waypoints: Waypoint[]): void {
   saveRound({ origin: null, ...toWaypointFields(waypoints), roundId: equalRound?.roundId ?? createRoundId() });
 }
 
-function listSkippedWaypoints(pastStops: SavedTrip['pastStops']): Waypoint[] {
-  return listRequiredStops(listSkippedStops(pastStops)).map(toWaypoint);
-}
-
 /** Saves the skipped stops of a trip that has arrived as a round. */
 export function saveSkippedStops(pastStops: SavedTrip['pastStops']): void {
-  const waypoints = listSkippedWaypoints(pastStops);
+  const waypoints = listRequiredWaypoints(listSkippedStops(pastStops));
   if (waypoints.length > 0) saveWaypoints(waypoints);
 }
 
-/** Saves the remaining and skipped stops as a round. With no stop done, they equal the plan that `trip` started from. */
-export function saveUnfinishedStops(trip: SavedTrip): void {
-  const waypoints = [
-    ...listWaypoints({ ...trip, stops: listRequiredStops(trip.stops) }),
-    ...listSkippedWaypoints(trip.pastStops),
-  ];
-  if (trip.pastStops.every(({ isSkipped }) => isSkipped) || !waypoints.some(({ isStop }) => isStop)) return;
-  saveWaypoints(sortBy(waypoints, [({ isStop }) => !isStop]));
+/** Saves the remaining and skipped stops as a round, unless they are still those that Route Preview had. */
+export function saveUnfinishedStops({ stops, pastStops, destination, isRound }: SavedTrip): void {
+  const unfinishedStops = [...stops, ...listSkippedStops(pastStops)];
+  const hasFinishedStop = pastStops.some(({ stop, outcome }) => outcome !== 'skipped' && stop.number !== null);
+  const waypoints = listRequiredWaypoints(unfinishedStops);
+  if (waypoints.length === 0 || !(hasFinishedStop || unfinishedStops.some(({ isAdded }) => isAdded))) return;
+  saveWaypoints(isRound ? waypoints : [...waypoints, ...listWaypoints({ destination })]);
   showToast(t('navigation.stops.unfinishedSaved'));
 }

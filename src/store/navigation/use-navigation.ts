@@ -1,34 +1,29 @@
 import { instructionV1Schema, migrateInstructionV1 } from '@darbak/core/api/instructions';
 import type { Report } from '@darbak/core/api/reports';
 import { routeSchema, upgradeRouteV1, type Route } from '@darbak/core/api/route';
-import { placeSchema, type Place } from '@darbak/core/api/search';
+import { placeSchema } from '@darbak/core/api/search';
 import { HOUR_MS } from '@darbak/core/time';
 import { z } from 'zod';
 import { create } from 'zustand';
-import { hasTunnelBetween, type Guidance } from '@/lib/navigation/guidance';
-import { legSchema, type Leg } from '@/lib/navigation/legs';
+import { hasTunnelBetween } from '@/lib/navigation/guidance';
+import type { GuidedTrip } from '@/lib/navigation/guided-trip';
+import { legSchema } from '@/lib/navigation/legs';
 import { stopVisitSchema, type NavigationState } from '@/lib/navigation/navigation-state';
 import { pastStopSchema, remainingStopSchema } from '@/lib/navigation/trip-stops';
-import { stopDetailsSchema, type StopDetails } from '@/lib/route/planned-stop';
 import { createPersistedStore } from '../storage/persistence';
 
-export interface ActiveTrip {
-  destination: Place;
-  /** Present when `destination` is itself the last stop of a round. */
-  finalStop?: StopDetails;
-  /** The leg being driven. Each later leg is in `state.stops`. */
-  route: Leg;
-  guidance: Guidance;
-  state: NavigationState;
-  /** True while `route` still leads through a stop that was removed before it was reached. */
-  needsDirectRoute: boolean;
+export interface ActiveTrip extends GuidedTrip {
+  /** The factor by which this driver's own times differ from the driving times of a route. */
+  durationRatio: number;
+  /** The server time by which the driver planned to arrive. */
+  arriveByMs: number | null;
   /** True while the driver is off the route and no new one could be fetched. */
   hasRerouteFailed: boolean;
   /** `plannedAtMs` is on the monotonic clock. */
   detour: { route: Route; savingS: number; plannedAtMs: number; isDeclined: boolean } | null;
   reportNotice: { report: Report; offsetM: number; isPassed: boolean } | null;
-  /** The reports whose "Still there?" the driver has closed. */
-  dismissedReportIds: string[];
+  /** The report ids and stop keys whose question the driver has closed. */
+  dismissedQuestionIds: string[];
   /** Set on arrival, unless the app missed too much of the trip to measure it. */
   summary: { durationS: number; distanceM: number } | null;
 }
@@ -47,13 +42,14 @@ export const useSavedTrip = createPersistedStore('saved-trip', {
     savedTrip: z
       .object({
         destination: placeSchema,
-        finalStop: stopDetailsSchema.optional(),
+        isRound: z.boolean().default(false),
+        durationRatio: z.number().default(1),
+        arriveByMs: z.number().nullable().default(null),
         // A trip without stops keeps its whole route, as version 1 did.
         route: legSchema.loose(),
         stops: z.array(remainingStopSchema).default([]),
         pastStops: z.array(pastStopSchema).default([]),
         visit: stopVisitSchema.nullable().default(null),
-        needsDirectRoute: z.boolean().default(false),
         /** `savedAtMs` minus the trip's duration so far, or null when that is unknown. */
         startedAtMs: z.number().nullable(),
         offsetM: z.number(),
@@ -99,6 +95,6 @@ export function declineDetour({ detour }: ActiveTrip): void {
   updateTrip({ detour: detour && { ...detour, isDeclined: true } });
 }
 
-export function dismissReportQuestion({ dismissedReportIds }: ActiveTrip, reportId: string): void {
-  updateTrip({ dismissedReportIds: [...dismissedReportIds, reportId] });
+export function dismissQuestion({ dismissedQuestionIds }: ActiveTrip, id: string): void {
+  updateTrip({ dismissedQuestionIds: [...dismissedQuestionIds, id] });
 }

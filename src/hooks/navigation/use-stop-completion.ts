@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
-import { finishNextStop } from '@/store/navigation/navigation-session';
+import { finishStop } from '@/store/navigation/navigation-session';
 
-export type FinishStop = typeof finishNextStop;
+export type FinishStop = typeof finishStop;
 
 const DOUBLE_TAP_WINDOW_MS = 600;
 
 /** Finishing a stop puts other controls under the finger, so `isInputLocked` is true for `DOUBLE_TAP_WINDOW_MS`. */
-export function useStopCompletion(): { finishStop: FinishStop; isInputLocked: boolean } {
+export function useStopCompletion(): { finishStopOnce: FinishStop; isInputLocked: boolean } {
   const [isInputLocked, setIsInputLocked] = useState(false);
 
   useEffect(() => {
@@ -15,12 +15,12 @@ export function useStopCompletion(): { finishStop: FinishStop; isInputLocked: bo
     return () => clearTimeout(timer);
   }, [isInputLocked]);
 
-  const finishStop: FinishStop = (outcome) => {
+  const finishStopOnce: FinishStop = (outcome, stop) => {
     // A closing sheet is outside the screen's view, and still receives taps.
     if (isInputLocked) return;
     setIsInputLocked(true);
-    finishNextStop(outcome);
+    finishStop(outcome, stop);
   };
 
-  return { finishStop, isInputLocked };
+  return { finishStopOnce, isInputLocked };
 }

@@ -28,7 +28,8 @@ export class FakeSharing implements SharingService {
 
   /** Android matches a URL's scheme case-sensitively, and no app handles a URL without one. */
   async openLink(url: string): Promise<void> {
-    if (!this.hasBrowser || !/^https?:\/\/\S+$/.test(url)) throw new Error(`No app can open the URL "${url}"`);
+    const hasHandler = /^tel:\+\d+$/.test(url) || (this.hasBrowser && /^https?:\/\/\S+$/.test(url));
+    if (!hasHandler) throw new Error(`No app can open the URL "${url}"`);
     this.openedLinks.push(url);
   }
 

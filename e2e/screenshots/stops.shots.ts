@@ -40,5 +40,6 @@ test('a round', async ({ page, phone, captureScreen }) => {
   await phone.driveLeg();
   await phone.tapButton('التالي');
   await phone.driveLeg();
+  await phone.tapButton('التالي');
   await captureScreen('stops-arrival');
 });

@@ -1,4 +1,3 @@
-import { isolateBidi } from '@darbak/core/text';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { requestLocation, useDevice } from '@/store/device/use-device';
 import { dismissLocationProblem, getLocationProblem } from '@/store/map/location-problem';
 import { useMapPreferences } from '@/store/map/use-map-preferences';
 import { resumeNavigation, endNavigation } from '@/store/navigation/navigation-session';
+import { describeUnfinishedTrip } from '@/store/navigation/trip-text';
 import type { SavedTrip } from '@/store/navigation/use-navigation';
 import { SessionNoticeBanner } from '../account/session-notice-banner';
 import { ReportFailureBanner } from '../reports/report-failure-banner';
@@ -50,7 +50,7 @@ function ResumeTripBanner(): ReactNode {
     <Banner
       tone="surface"
       icon={Navigation}
-      message={t('map.resumeTrip', { name: isolateBidi((savedTrip.stops.at(0)?.place ?? savedTrip.destination).name) })}
+      message={describeUnfinishedTrip(savedTrip)}
       action={{ label: t('map.resume'), onPress: () => resumeTrip(savedTrip) }}
       onDismiss={() => endNavigation(services)}
     />

@@ -89,8 +89,8 @@ describe.each([0, 2])('a round with an unreachable stop at index %d', (index) =>
   it('starts with the other stops', async () => {
     await pressControl('ابدأ');
     expect(useNavigation.getState().trip).toMatchObject({
-      state: { stops: [{ note: 'طلب 1' }] },
-      finalStop: { note: 'طلب 2' },
+      state: { stops: [{ note: 'طلب 1' }, { note: 'طلب 2' }] },
+      isRound: true,
     });
   });
 });

@@ -1,7 +1,7 @@
-import { isolateBidi } from '@darbak/core/text';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getNextTargetName } from '@/store/navigation/trip-text';
 import { useNavigation } from '@/store/navigation/use-navigation';
 import { Banner } from '../ui/banner';
 import { Navigation } from '../ui/icons';
@@ -10,14 +10,14 @@ import { Navigation } from '../ui/icons';
 export function TripBanner({ isFloating }: { isFloating: boolean }): ReactNode {
   const { t } = useTranslation();
   const name = useNavigation(({ trip }) =>
-    trip?.state.status === 'arrived' ? undefined : (trip?.state.stops.at(0)?.place ?? trip?.destination)?.name,
+    trip && trip.state.status !== 'arrived' ? getNextTargetName(trip) : undefined,
   );
   if (name === undefined) return null;
   return (
     <Banner
       icon={Navigation}
       tone={isFloating ? 'surface' : 'accent'}
-      message={t('search.tripContinues', { name: isolateBidi(name) })}
+      message={t('search.tripContinues', { name })}
       action={{ label: t('search.returnToTrip'), onPress: () => router.dismissTo('/navigation') }}
     />
   );

@@ -73,7 +73,6 @@ export const map = {
     live: 'من سرعات سائقين مرّوا بالطريق خلال الدقائق الماضية.',
   },
   omittedCrowd: 'يُتوقع زحام وإغلاقات حول {{site}} {{period}}، والتقدير المعتاد لا يشملها.',
-  resumeTrip: 'لم تكتمل رحلتك إلى {{name}}',
   resume: 'متابعة',
   weather: {
     outdated: 'غير محدّث',

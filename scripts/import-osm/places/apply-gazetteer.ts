@@ -72,7 +72,11 @@ export function applyGazetteer(
     const duplicates = found.filter(
       (other) => other !== best && other.kind !== 'terminal' && getDistanceM(best, other) <= maxDistanceM,
     );
-    result.duplicates.push(...duplicates);
+    // The map often has a railway station's building, stop and platforms under different names.
+    const stationParts = places.filter(
+      (other) => kind === 'train' && other.kind === kind && other !== best && getDistanceM(best, other) <= maxDistanceM,
+    );
+    result.duplicates.push(...duplicates, ...stationParts);
     const entrance = gazetteer.entrances?.[allNames[0]];
     if (entrance) best.accessPoint = findAccessPoint(graph, { ...parsePoint(entrance), kind, sizeM: 0 });
     Object.assign(best, {
@@ -108,8 +112,9 @@ export function applyGazetteer(
   }
 
   const mainRoads = uniq([...roads, ...places.filter(({ kind, isProminent }) => kind === 'street' && isProminent)]);
+  // Only the display name counts, because one road's nickname can be another's name.
   const findRoads = (name: string): PlaceRecord[] =>
-    mainRoads.filter(({ names }) => names.map(getAddressKey).includes(getAddressKey(name)));
+    mainRoads.filter(({ names }) => getAddressKey(names[0]) === getAddressKey(name));
   for (const [highway, crossRoads] of Object.entries(gazetteer.exits ?? {})) {
     for (const [exitNumber, crossRoad] of Object.entries(crossRoads)) {
       const point = findCrossing(findRoads(highway), findRoads(crossRoad));

@@ -1,6 +1,9 @@
 import { getDistanceM } from '@darbak/core/geo';
+import { PROMINENCE } from '@functions/dataset/place-files';
 import { createAsciiMap } from '@test/support/ascii-map';
+import { createPlace } from '@test/support/search-index';
 import type { Tags } from '../osm/elements';
+import { linkAirports } from './airports';
 import { buildPlaces } from './build-places';
 
 function buildMap(nodes: Record<string, Tags>) {
@@ -79,6 +82,17 @@ describe('airports', () => {
     expect(getDistanceM(places.find(({ kind }) => kind === 'airport')!.accessPoint!, points.o)).toBeLessThan(1);
   });
 
+  it('offers a special terminal that the gazetteer lists, and still routes to the ordinary one', () => {
+    const airport = createPlace('مطار الملك عبدالعزيز', 'airport', [0, 0], PROMINENCE.landmark);
+    const ordinary = { ...createPlace('صالة 1', 'terminal'), accessPoint: { lat: 24.7, lng: 46.7 } };
+    const special = { ...createPlace('صالة الحجاج', 'terminal', [0, 1], PROMINENCE.wellKnown), radiusM: 900 };
+    linkAirports([airport, ordinary, special]);
+    expect(airport).toMatchObject({
+      terminalIds: [ordinary.providerId, special.providerId],
+      accessPoint: ordinary.accessPoint,
+    });
+  });
+
   it('ends at the kerb of a terminal, not on a nearer service road', () => {
     const { elements, graph, points } = createAsciiMap(
       `
@@ -115,4 +129,35 @@ it('puts the access point of a large place on a street, not on the nearer highwa
 it('leaves a disconnected fragment out of the graph that access points lie on', () => {
   const { graph, points } = buildMap({});
   expect([...graph.pointLat]).not.toContain(points.E.lat);
+});
+
+it('lists the parts of a well-known railway station as one place', () => {
+  const { places } = buildMap({
+    x: { train: 'yes', name: 'محطة قطار الشمال بالرياض' },
+    y: { train: 'yes', name: 'Platform 1' },
+  });
+  expect(places).toMatchObject([{ names: expect.not.arrayContaining(['Platform 1']) }]);
+});
+
+it('finds an exit by the name of its road, not by a nickname of another road', () => {
+  const { elements, graph, points } = createAsciiMap(
+    `
+      C---A
+      |   |
+      D---x--------------E
+      |   |              |
+      |   |              |
+      |   |              |
+      |   |              |
+      F---y--------------G`,
+    {
+      Axy: { highway: 'primary', name: 'الطريق الدائري الشرقي' },
+      DxE: { highway: 'primary', name: 'طريق مكة المكرمة' },
+      FyG: { highway: 'primary', name: 'طريق خريص' },
+      ACDF: {},
+      EG: {},
+    },
+  );
+  const [exit] = buildPlaces('riyadh', elements, graph).places.filter(({ kind }) => kind === 'exit');
+  expect(getDistanceM(exit, points.y)).toBeLessThan(getDistanceM(exit, points.x));
 });

@@ -1,5 +1,5 @@
 import { getDistanceM, type LatLng } from '@darbak/core/geo';
-import { chunk, minBy } from 'es-toolkit';
+import { chunk, minBy, sumBy } from 'es-toolkit';
 import { PROMINENCE, type PlaceRecord } from '@functions/dataset/place-files';
 import { createPointIndex } from '@functions/dataset/place-point-index';
 import type { TaggedNode } from '../osm/elements';
@@ -7,6 +7,8 @@ import { createPlaceRecord } from './place-record';
 
 /** At a large interchange, a road's name can end this far short of the highway. */
 const MAX_CROSSING_GAP_M = 500;
+/** The spacing of a street's points. */
+const GAP_TOLERANCE_M = 80;
 /** The ramps of one interchange lie within this distance of each other. */
 const MAX_INTERCHANGE_SIZE_M = 2000;
 
@@ -28,7 +30,7 @@ export function createExit(
   });
 }
 
-/** Returns the point of `highways` that is nearest to `crossRoads`. */
+/** Returns the point of `highways` in the middle of their interchange with `crossRoads`, whose ramps share the names. */
 export function findCrossing(highways: PlaceRecord[], crossRoads: PlaceRecord[]): LatLng | undefined {
   const listPoints = (roads: PlaceRecord[]): LatLng[] =>
     roads.flatMap(({ streetCoordinates }) => chunk(streetCoordinates, 2).map(([lat, lng]) => ({ lat, lng })));
@@ -36,7 +38,9 @@ export function findCrossing(highways: PlaceRecord[], crossRoads: PlaceRecord[])
   const approaches = listPoints(highways).flatMap((point) =>
     findNearby(point, MAX_CROSSING_GAP_M).map((other) => ({ point, gapM: getDistanceM(point, other) })),
   );
-  return minBy(approaches, ({ gapM }) => gapM)?.point;
+  const minGapM = Math.min(...approaches.map(({ gapM }) => gapM));
+  const points = approaches.filter(({ gapM }) => gapM <= minGapM + GAP_TOLERANCE_M).map(({ point }) => point);
+  return minBy(points, (point) => sumBy(points, (other) => getDistanceM(point, other)));
 }
 
 /** Returns `knownExits` and the numbered exits of the map, one for each interchange. */

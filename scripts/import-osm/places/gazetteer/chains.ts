@@ -47,6 +47,11 @@ export const CHAINS: Partial<Record<PlaceKind, string[]>> = {
     'إيكيا, IKEA', 'ساكو, SACO', 'سنتربوينت, سنتر بوينت, Centrepoint, Centerpoint, Centre Point, Center Point',
     'اس تي سي, الاتصالات السعودية, STC', 'موبايلي, Mobily', 'زين, Zain', 'هوم سنتر, Home Centre',
   ],
+  hotel: [
+    'هيلتون, Hilton', 'ماريوت, Marriott', 'شيراتون, شراتون, Sheraton', 'موفنبيك, موفمبيك, Movenpick', 'نوفوتيل, Novotel',
+    'هوليداي إن, هوليدي إن, Holiday Inn', 'إنتركونتيننتال, انتركونتننتال, InterContinental', 'راديسون, Radisson',
+    'كراون بلازا, Crowne Plaza', 'لو ميريديان, ميريديان, مريديان, Le Meridien', 'رمادا, Ramada', 'إيبيس, Ibis',
+  ],
   post: ['سمسا, SMSA', 'أرامكس, Aramex', 'البريد السعودي, سبل, Saudi Post, SPL', 'دي اتش ال, DHL'],
   gym: ['وقت اللياقة, فتنس تايم, Fitness Time', 'بودي ماسترز, Body Masters'],
 };

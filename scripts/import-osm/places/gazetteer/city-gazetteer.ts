@@ -19,7 +19,7 @@ export interface CityGazetteer {
   districts: Names[];
   /** By display name, the "lat lng" to drive to where the road nearest to a place is not its entrance. */
   entrances?: Record<string, string>;
-  /** Numbered exits by the highway that they leave, each with the road that crosses it there. */
+  /** Numbered exits by the highway that they leave, each with the map's name of the road that crosses it there. */
   exits?: Record<string, Record<number, string>>;
   /** The districts that share the first four digits of a postcode. */
   postcodes?: Record<number, string>;

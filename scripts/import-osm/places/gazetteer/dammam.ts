@@ -13,7 +13,7 @@ export const DAMMAM: CityGazetteer = {
     ['train', 'محطة قطار الدمام | سكة الحديد, محطة سار, Dammam Railway Station'],
   ],
   places: [
-    ['university', 'جامعة الإمام عبدالرحمن بن فيصل - الحرم الشرقي | جامعة الإمام عبدالرحمن بن فيصل, جامعة الدمام, جامعة الإمام, IAU'],
+    ['university', 'جامعة الإمام عبدالرحمن بن فيصل - الحرم الشرقي | جامعة الإمام عبدالرحمن بن فيصل, الجامعة, جامعة الدمام, جامعة الإمام, IAU'],
     ['university', 'جامعة الأمير محمد بن فهد | PMU'],
     ['university', 'كليات الأصالة'],
     ['hospital', 'مجمع الدمام الطبي | مستشفى الدمام المركزي, المستشفى المركزي, البرج الطبي'],
@@ -40,9 +40,7 @@ export const DAMMAM: CityGazetteer = {
     ['museum', 'معرض أرامكو, Saudi Aramco Exhibit | معرض الطاقة'],
     ['attraction', 'بئر الدمام رقم 7 | بئر الخير'],
     ['attraction', 'قلعة تاروت | قصر تاروت, Tarout Castle'],
-    ['park', 'جزيرة المرجان, حديقة جزيرة المرجان, Marjan Island'],
     ['park', 'منتزه الملك فهد, حديقة الملك فهد | King Fahd Park'],
-    ['beach', 'شاطئ نصف القمر, Half Moon Beach, Half Moon Bay | الهاف مون, هافمون'],
     ['themePark', 'مدينة الكوبرا الترفيهية | الكوبرا'],
     ['stadium', 'استاد الأمير محمد بن فهد | ملعب الدمام'],
     ['stadium', 'مدينة الأمير سعود بن جلوي الرياضية | ملعب الراكة'],
@@ -50,7 +48,7 @@ export const DAMMAM: CityGazetteer = {
     ['sport', 'الصالة الخضراء بالدمام | الصالة الخضراء'],
   ],
   roads: [
-    'جسر الملك فهد | جسر البحرين, الجسر, البحرين, King Fahd Causeway, Bahrain Causeway',
+    'جسر الملك فهد | جسر البحرين, جسر الملك فهد البحرين, الجسر, البحرين, King Fahd Causeway, Bahrain Causeway',
     'طريق الملك فهد | King Fahd Road',
     'طريق الأمير محمد بن فهد | الشارع الأول, First Street',
     'طريق الظهران الجبيل السريع | طريق الجبيل, Jubail Highway',

@@ -1,6 +1,7 @@
 import type { Place } from '@darbak/core/api/search';
 import type { LatLng } from '@darbak/core/geo';
 import { findRefusedLine, parseMessage } from '@darbak/core/locations/message';
+import { getSearchText } from '@darbak/core/locations/message-text';
 import type { LocationProblem } from '@darbak/core/locations/reading';
 import { applyAddress, createPinnedPlace } from '@darbak/core/places';
 import { toWesternDigits } from '@darbak/core/text';
@@ -38,6 +39,10 @@ const TOKEN_LIMITS = [
   { name: 'runs of percent escapes', pattern: /(?:%\w\w)+/g, maxCount: 150 },
 ];
 
+function mayHaveLocation(query: string): boolean {
+  return LOCATION_CHARACTER.test(toWesternDigits(query));
+}
+
 function requireBoundedWork(query: string): void {
   for (const { name, pattern, maxCount } of TOKEN_LIMITS) {
     if ((query.match(pattern)?.length ?? 0) > maxCount) {
@@ -48,9 +53,8 @@ function requireBoundedWork(query: string): void {
 
 /** Returns every location in `query`, or none for ordinary text. Throws a `Refusal` for a location that cannot be read. */
 export function findPastedPlaces(dataset: Dataset, query: string, origin: LatLng): PastedPlace[] {
-  const text = toWesternDigits(query);
-  if (!LOCATION_CHARACTER.test(text)) return [];
-  requireBoundedWork(text);
+  if (!mayHaveLocation(query)) return [];
+  requireBoundedWork(toWesternDigits(query));
 
   const message = parseMessage(query, origin);
   const refusedLine = findRefusedLine(message);
@@ -59,4 +63,9 @@ export function findPastedPlaces(dataset: Dataset, query: string, origin: LatLng
     ...applyAddress(createPinnedPlace(point), getAddress(dataset, point)),
     isApproximate: caveat !== undefined,
   }));
+}
+
+/** Returns the text to search for in a `query` that has no location. */
+export function getTextQuery(query: string): string {
+  return mayHaveLocation(query) ? getSearchText(query) : query;
 }

@@ -14,3 +14,8 @@ it.each([
 ])('sets isApproximate of %s to %s', (query, isApproximate) => {
   expect(searchFromRiyadh(query)).toMatchObject({ isApproximate });
 });
+
+it('searches the address beside a shortened link', () => {
+  const { bestMatch, results } = searchFromRiyadh('طريق العروبة، الرياض https://maps.app.goo.gl/x7');
+  expect((bestMatch ?? results[0]).name).toBe('طريق العروبة');
+});

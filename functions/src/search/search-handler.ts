@@ -7,7 +7,7 @@ import {
 import type { LatLng } from '@darbak/core/geo';
 import { sortBy } from 'es-toolkit';
 import type { Dataset } from '../dataset/dataset';
-import { findPastedPlaces, type PastedPlace } from '../locations/pasted-location';
+import { findPastedPlaces, getTextQuery, type PastedPlace } from '../locations/pasted-location';
 import { Refusal } from '../refusal';
 import { getPlaceIndex } from './place-index';
 import { addDistance, searchPlaces } from './search-places';
@@ -30,15 +30,16 @@ function describePastedPlaces(places: PastedPlace[], origin: LatLng): SearchResp
 
 export function createSearchHandler(dataset: Dataset): (request: SearchRequest) => SearchResponse {
   return (request) => {
-    const { query = '' } = request;
-    const pastedPlaces = findPastedPlaces(dataset, query, request);
+    if (request.query === undefined) return searchPlaces(getPlaceIndex(dataset, request), request);
+    const pastedPlaces = findPastedPlaces(dataset, request.query, request);
     if (pastedPlaces.length > 0) return describePastedPlaces(pastedPlaces, request);
+    const query = getTextQuery(request.query);
     if (query.length > MAX_TEXT_QUERY_LENGTH) {
       throw new Refusal(
         'invalid_request',
         `query: text without a location exceeds ${MAX_TEXT_QUERY_LENGTH} characters`,
       );
     }
-    return searchPlaces(getPlaceIndex(dataset, request), request);
+    return searchPlaces(getPlaceIndex(dataset, request), { ...request, query });
   };
 }

@@ -27,8 +27,8 @@ export interface Span {
 export type Finding = Reading & Span;
 
 const SYMBOL_VARIANTS: [RegExp, string][] = [
-  [/٫/g, '.'],
-  [/[،，]/g, ','],
+  [/[٫．]/g, '.'],
+  [/[،，٬]/g, ','],
   [/؛/g, ';'],
   [/[º˚]/g, '°'],
   [/[′’‘´]/g, "'"],

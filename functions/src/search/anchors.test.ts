@@ -55,6 +55,16 @@ describe('addresses', () => {
     });
   });
 
+  it('stays in the district when the chain that the address mentions is elsewhere on the street', () => {
+    const places = [...PLACES.slice(0, 6), createPlace('صيدلية النهدي', 'pharmacy', [0.05, 4.5])];
+    expect(findFirstRow(places, 'حي السلامة شارع قريش جنب النهدي')).toMatchObject({ kind: 'street', distanceM: 8000 });
+  });
+
+  it('gives the branch that an address mentions when it is there', () => {
+    const places = [...PLACES, createPlace('صيدلية النهدي', 'pharmacy', [0.05, 7.5])];
+    expect(findFirstRow(places, 'حي السلامة شارع قريش جنب النهدي').distanceM).toBeCloseTo(7500, -1);
+  });
+
   it('keeps a year that is part of a name', () => {
     expect(runSearch(PLACES, { query: 'EXPO 2030' })).toMatchObject({
       results: [{ name: 'EXPO 2030' }],
@@ -134,6 +144,14 @@ describe('junctions', () => {
     const namesakes = range(30).map((index) => createStreet('شارع أبي بكر', [20 + index, 0], [20 + index, 1]));
     const road = { ...createStreet('طريق أبي بكر', [-1, 5], [1, 5]), prominence: PROMINENCE.wellKnown };
     expect(findFirstRow([...PLACES, ...namesakes, road], 'قريش مع ابو بكر').subkind).toBe('junction');
+  });
+
+  it('reads the name of a city after «طريق» as part of the road', () => {
+    const places = [...PLACES, { ...createStreet('طريق المطار', [-1, 5], [1, 5]), names: ['طريق المطار', 'طريق جدة'] }];
+    expect(runSearch(places, { query: 'شارع قريش مع طريق جده' })).toMatchObject({
+      results: [{ subkind: 'junction' }],
+      suggestedCity: null,
+    });
   });
 
   it('marks the answer as approximate when the roads do not cross', () => {

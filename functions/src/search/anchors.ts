@@ -6,6 +6,7 @@ import { FULL_COVERAGE, type Match } from './match-phrases';
 import { isAddressKind } from './name-words';
 import { getWeight, type ParsedQuery, type WordMask } from './parse-query';
 import { getKind, type PlaceIndex } from './place-index';
+import { isChainHint } from './subjects';
 
 /** Something that the query may name in order to say where. A `place` is an exit or a landmark. */
 export interface Anchor {
@@ -47,7 +48,7 @@ function getAnchorScore({ score, coreCoverage, prominence }: Match): number {
 
 function canBeAnchor(index: PlaceIndex, query: ParsedQuery, match: Match): boolean {
   const { placeId, phrase, mask, coreCoverage, kindFit, prominence } = match;
-  if (coreCoverage < MIN_CORE_COVERAGE || mask === query.mask) return false;
+  if (coreCoverage < MIN_CORE_COVERAGE || mask === query.mask || isChainHint(query, match)) return false;
   if (query.towns.some((town) => town.mask === mask)) return false;
   const isFirstPhrase = phrase === query.phrases[0];
   // In «مطعم العليا» the head describes what is sought. In «حي العليا» it describes the anchor.

@@ -37,6 +37,13 @@ it.each([
   ['وش اقرب محطه على طريقي', 'محطة الهدى'],
   ['سيارتي خربانه', 'ورشة الإتقان'],
   ['الكفر مبنشر', 'بنشر السرعة'],
+  ['كفري نايم', 'بنشر السرعة'],
+  ['ابي اعبي هوا للكفرات', 'بنشر السرعة'],
+  ['ابغى مكان اغير فيه زيت السياره', 'ورشة الإتقان'],
+  ['بطارية الموتر فاضيه', 'ورشة الإتقان'],
+  ['السلام عليكم يا اخوي وين اقرب محطه', 'محطة الهدى'],
+  ['بداية طريق المطار', 'طريق المطار'],
+  ['طريق المطار باتجاه الشمال', 'طريق المطار'],
   ['where can i park', 'مواقف البلدية'],
   ['ابي اروح البحر', 'الكورنيش'],
   ['الطريق الى المطار', 'المطار'],
@@ -63,6 +70,7 @@ describe('a location that contains a kind word', () => {
     ['ستاربكس المطار', 25],
     ['ستاربكس الكورنيش', 12],
     ['parking granada mall', 9],
+    ['granada mall parking', 9],
   ])('"%s" gives the place that is %d km away', (query, expectedKm) => {
     const { kind, distanceM } = findFirstRow(places, query);
     expect([kind, Math.round(distanceM / 1000)]).toEqual([expect.stringMatching(/cafe|parking/), expectedKm]);
@@ -126,4 +134,77 @@ it.each([
   ['ههههههه', 'Sunglass Hut'],
 ])('does not correct "%s" to %s', (query, name) => {
   expect(findNames([createPlace(name, 'market')], query)).toEqual([]);
+});
+
+it('lists restaurants, as approximate, for a dish that no name has', () => {
+  expect(runSearch(PLACES, { query: 'كبسة' })).toMatchObject({
+    results: [{ name: 'مطعم النخبة' }],
+    isApproximate: true,
+  });
+});
+
+it('finds a well-known place whose name is a small part of the query', () => {
+  const places = [
+    createPlace('جامعة الملك عبدالعزيز', 'university', [9, 0], PROMINENCE.landmark),
+    createPlace('كلية الطب', 'university', [8.8, 0]),
+  ];
+  expect(findFirstRow(places, 'جامعة الملك عبدالعزيز كورسات الصيف المسائية').name).toBe('جامعة الملك عبدالعزيز');
+});
+
+it.each([
+  ['برج المجدول', 'شارع البرج'],
+  ['دوار الطيارة', 'ميدان الهندسة'],
+  ['مخرج 30', 'شارع الثلاثين'],
+  ['الحره الشرقيه', 'شارع الشرق'],
+])('does not answer "%s" with %s', (query, name) => {
+  expect(findNames([createStreet(name, [0, 0], [0, 1])], query)).toEqual([]);
+});
+
+it('lists the sought kind nearby, not an ordinary namesake beyond the radius', () => {
+  const places = [createPlace('ملعب للأطفال', 'park', [70, 0]), createPlace('الروابي', 'park')];
+  expect(findFirstRow(places, 'حديقه للاطفال').name).toBe('الروابي');
+});
+
+it('finds an ordinary place beyond the radius by its whole name', () => {
+  expect(findFirstRow([createPlace('فندق أنجم', 'hotel', [70, 0])], 'فندق انجم').name).toBe('فندق أنجم');
+});
+
+it('prefers a landmark beyond the radius to a nearby district that only sounds like it', () => {
+  const places = [createPlace('Kaaba', 'mosque', [70, 0], PROMINENCE.landmark), createDistrict('قباء', [5, 0])];
+  expect(findFirstRow(places, 'kaaba').name).toBe('Kaaba');
+});
+
+it('does not read «برج» as a side street when a location follows it', () => {
+  const places = [createDistrict('العليا', [0, 2]), createStreet('البرج', [0, 2], [0, 3])];
+  expect(findNames(places, 'برج العليا')).toEqual(['العليا']);
+});
+
+it('finds a well-known place by its name and a gate number', () => {
+  const places = [
+    createPlace('جامعة الإمام', 'university', [9, 0], PROMINENCE.wellKnown),
+    createPlace('Gate 3', 'location', [1, 0]),
+  ];
+  expect(findFirstRow(places, 'جامعة الامام بوابه ٣').name).toBe('جامعة الإمام');
+});
+
+it.each([
+  ['الجامعه', 'جامعة طيبة'],
+  ['جامعة', 'كلية الغد'],
+])('starts the rows of "%s" with %s', (query, name) => {
+  const university = createPlace('جامعة طيبة', 'university', [9, 0], PROMINENCE.wellKnown);
+  const places = [{ ...university, names: ['جامعة طيبة', 'الجامعة'] }, createPlace('كلية الغد', 'university')];
+  expect(findFirstRow(places, query).name).toBe(name);
+});
+
+it('lists the street that is the best match of a need', () => {
+  const places = [createDistrict('الناصرية', [0, 2]), createStreet('المرور', [0, 2], [0, 3])];
+  expect(findNames(places, 'مرور الناصريه')).toEqual(['المرور']);
+});
+
+it('lists the sought kind, as approximate, when only another kind has the description', () => {
+  const places = [createPlace('مستشفى الأطفال', 'hospital', [20, 0]), createPlace('مستوصف النور', 'clinic')];
+  expect(runSearch(places, { query: 'عيادة أطفال' })).toMatchObject({
+    results: [{ name: 'مستوصف النور' }],
+    isApproximate: true,
+  });
 });

@@ -4,13 +4,15 @@ import type { LatLng } from '@darbak/core/geo';
 import { PLACE_KINDS, type PlaceCategory, type PlaceKind } from '@darbak/core/place-kinds';
 import { orderBy } from 'es-toolkit';
 import { PROMINENCE } from '../dataset/place-files';
+import { convertKeyboardLayout } from './keyboard-layout';
 import { FULL_COVERAGE, isExactMatch, matchPhrases } from './match-phrases';
-import { KIND_IDS, type KindFilter } from './name-words';
+import { isDescription, KIND_IDS, type KindFilter } from './name-words';
 import { getSoughtKinds, parseQuery, type ParsedQuery } from './parse-query';
 import { getKind, listPlacesOfKinds, type LocatedPlace, type PlaceIndex } from './place-index';
 import { rankCandidates } from './rank-candidates';
 import { selectAnswer } from './select-answer';
 import { findSuggestedCity } from './suggested-city';
+import { FOOD_STEMS } from './vocabulary/synonyms';
 
 export interface FoundPlaces {
   /** In no order, and at any distance. */
@@ -21,6 +23,9 @@ export interface FoundPlaces {
 }
 
 const NO_PLACES: FoundPlaces = { places: [], namedPlace: null, isApproximate: false, suggestedCity: null };
+
+/** A city has one place that these kinds mean, also without the article: «مطار», "corniche". */
+const UNIQUE_KINDS: PlaceKind[] = ['airport', 'beach'];
 
 /** The hospital chip is for emergencies, so it leaves out the clinics of its category. Streets have no chip. */
 function listChipKinds(category: PlaceCategory): PlaceKind[] {
@@ -39,6 +44,7 @@ function listLandmarks({ table, locations }: PlaceIndex, origin: LatLng): Locate
 /** A kind phrase can also be the whole name of a prominent place: «المطار», «الكورنيش», or the district «الشاطئ». */
 function findKindNamesake(index: PlaceIndex, query: ParsedQuery, origin: LatLng): LocatedPlace | null {
   const hasArticle = query.words[0].word !== query.words[0].stem;
+  if (!hasArticle && !query.phrases[0].head?.kinds.some((kind) => UNIQUE_KINDS.includes(kind))) return null;
   const minProminence = hasArticle ? PROMINENCE.district : PROMINENCE.wellKnown;
   const namesakes = matchPhrases(index, query, origin, false)
     .filter(
@@ -66,6 +72,12 @@ function findByKind(
   return { ...NO_PLACES, places: roads };
 }
 
+/** Returns the kinds that still give an approximate answer when no name matches. */
+function listFallbackKinds(query: ParsedQuery): PlaceKind[] {
+  const kinds = getSoughtKinds(query);
+  return kinds.length === 0 && query.words.some(({ stem }) => FOOD_STEMS.has(stem)) ? ['restaurant'] : kinds;
+}
+
 function findByText(index: PlaceIndex, request: SearchRequest, text: string, radiusM: number): FoundPlaces {
   const { category } = request;
   const query = parseQuery(index.table, text);
@@ -82,9 +94,10 @@ function findByText(index: PlaceIndex, request: SearchRequest, text: string, rad
     rankCandidates(index, query, { origin: request, radiusM, isIncluded: isInCategory }),
   );
   const suggestedCity = findSuggestedCity(index, query, answer, request);
-  if (!answer) {
-    // With an unknown name, the kind alone still gives an approximate answer.
-    const places = listPlacesOfKinds(index, suggestedCity ? [] : getSoughtKinds(query)).filter(({ placeId }) =>
+  // «عيادة أطفال» asks for a clinic, although only a hospital has the second word in its name.
+  const isOtherKind = isDescription(query.words) && answer !== null && answer.mostRelevant.match.subject.kindFit < 1;
+  if (!answer || (isOtherKind && getSoughtKinds(query).length > 0)) {
+    const places = listPlacesOfKinds(index, suggestedCity ? [] : listFallbackKinds(query)).filter(({ placeId }) =>
       isInCategory(placeId),
     );
     return { ...NO_PLACES, places, isApproximate: places.length > 0, suggestedCity };
@@ -101,7 +114,12 @@ function findByText(index: PlaceIndex, request: SearchRequest, text: string, rad
 /** Decides which places answer `request`. */
 export function findPlaces(index: PlaceIndex, request: SearchRequest, radiusM: number): FoundPlaces {
   const { query, category } = request;
-  if (query !== undefined) return findByText(index, request, query, radiusM);
-  const places = category ? listPlacesOfKinds(index, listChipKinds(category)) : listLandmarks(index, request);
-  return { ...NO_PLACES, places };
+  if (query === undefined) {
+    const places = category ? listPlacesOfKinds(index, listChipKinds(category)) : listLandmarks(index, request);
+    return { ...NO_PLACES, places };
+  }
+  const found = findByText(index, request, query, radiusM);
+  const isExact = !found.isApproximate && (found.places.length > 0 || found.suggestedCity !== null);
+  const converted = isExact ? null : convertKeyboardLayout(index.table, query);
+  return converted === null ? found : { ...findByText(index, request, converted, radiusM), isApproximate: true };
 }

@@ -1,8 +1,14 @@
 import { PLACE_KINDS, type PlaceKind } from '@darbak/core/place-kinds';
 import { hasArabicLetter } from '@darbak/core/text';
-import { getNameKey, joinStems, type Token } from './normalize';
+import { getNameKey, isNumber, joinStems, type Token } from './normalize';
 import { KIND_PHRASES } from './vocabulary/kind-phrases';
-import { COMMON_NAME_STEMS, PATRONYMIC_STEMS, STOP_STEMS, WEAK_STEMS } from './vocabulary/word-classes';
+import {
+  COMMON_NAME_STEMS,
+  DESCRIPTIVE_STEMS,
+  PATRONYMIC_STEMS,
+  STOP_STEMS,
+  WEAK_STEMS,
+} from './vocabulary/word-classes';
 
 /** The kinds of place that a phrase such as «محطة بنزين» stands for. */
 export interface KindFilter {
@@ -33,6 +39,7 @@ const HEAD_WEIGHT = 0.4;
 export const WEAK_WEIGHT = 0.3;
 const PATRONYMIC_WEIGHT = 0.5;
 const COMMON_NAME_FACTOR = 0.7;
+const GATE_STEMS = ['بوابه', 'باب', 'مدخل', 'gate'];
 const LANDMARK_KINDS: PlaceKind[] = ['airport', 'beach', 'university', 'hospital', 'mosque', 'mall', 'park'];
 
 const FILTERS_BY_KEY = new Map(
@@ -92,10 +99,15 @@ export function splitBeforeLandmark(tokens: Token[]): Token[][] {
   return isSoughtKind && first.end < head.start ? splitAt(first.end) : [tokens];
 }
 
+/** Every campus and mall has a «بوابة 3», so those words distinguish little. */
+function isGateNumber(tokens: Token[], index: number): boolean {
+  return index < tokens.length && GATE_STEMS.includes(tokens[index - 1]?.stem) && isNumber(tokens[index]);
+}
+
 function getWordWeight(tokens: Token[], index: number, nameStart: number): number {
   const { stem } = tokens[index];
-  if (WEAK_STEMS.has(stem)) return WEAK_WEIGHT;
-  if (PATRONYMIC_STEMS.has(stem)) return WEAK_WEIGHT;
+  if (WEAK_STEMS.has(stem) || PATRONYMIC_STEMS.has(stem)) return WEAK_WEIGHT;
+  if (isGateNumber(tokens, index) || isGateNumber(tokens, index + 1)) return WEAK_WEIGHT;
   const isPatronymic = index > nameStart + 1 && PATRONYMIC_STEMS.has(tokens[index - 1].stem);
   return (isPatronymic ? PATRONYMIC_WEIGHT : 1) * (COMMON_NAME_STEMS.has(stem) ? COMMON_NAME_FACTOR : 1);
 }
@@ -118,6 +130,11 @@ export function parseName(tokens: Token[]): ParsedName {
     ({ word }, index) => !STOP_STEMS.has(word) || (index === nameStart && PATRONYMIC_STEMS.has(word)),
   );
   return { words: contentWords.length > 0 ? contentWords : words, head: head?.filter ?? null };
+}
+
+/** True when `words` describe a place without naming one, as «البرج الشرقي» and «حديقة أطفال» do. */
+export function isDescription(words: Word[]): boolean {
+  return words.every(({ stem, isHead, weight }) => isHead || weight <= WEAK_WEIGHT || DESCRIPTIVE_STEMS.has(stem));
 }
 
 /** True for the kinds that say where something is. */

@@ -66,7 +66,9 @@ export function getPostcodeTerm(postcode: string): string {
 }
 
 /** A town's name counts at the end of a phrase («فندق الخبر») or at its start ("Jeddah hotels"). */
-function findTownWords({ words }: Phrase): QueryWord[] {
+function findTownWords({ words, head }: Phrase): QueryWord[] {
+  // «طريق جدة» is a road that leads to that city.
+  if (head?.kinds[0] === 'street' && words.length === 2) return [];
   // «مدينة» and the «المدينة» of «المدينة الصناعية» are only the word for a city.
   const leadingWords = words[0].stem === 'مدينه' ? [] : words.slice(0, 1);
   const spans = [words.slice(-2), words.slice(-1), leadingWords];

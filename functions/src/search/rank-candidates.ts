@@ -4,7 +4,7 @@ import { listAnchors } from './anchors';
 import { AnchorApplier, type AnchoredMatch } from './apply-anchors';
 import { listKindMatches } from './kind-matches';
 import { FULL_COVERAGE, isExactMatch, matchPhrases, type Match } from './match-phrases';
-import { WEAK_WEIGHT } from './name-words';
+import { isDescription, WEAK_WEIGHT } from './name-words';
 import { getWeight, type ParsedQuery } from './parse-query';
 import { getKind, type LocatedPlace, type PlaceIndex } from './place-index';
 import { listSubjects } from './subjects';
@@ -20,7 +20,7 @@ export interface SearchScope {
 export interface Candidate extends LocatedPlace {
   match: AnchoredMatch;
   distanceM: number;
-  /** 1 for a place that accounts for as much of the query as any other, plus the bonuses and penalties below. */
+  /** The match's score as a fraction of the best score, plus the bonuses and penalties below. */
   relevance: number;
 }
 
@@ -34,6 +34,7 @@ const PROMINENCE_BONUS = 0.25;
 /** Streets are named after people and places, so a street is the least likely meaning of a bare name. */
 const STREET_PENALTY = 0.06;
 const BEYOND_RADIUS_PENALTY = 0.2;
+const LANDMARK_BEYOND_RADIUS_PENALTY = 0.1;
 /** A longer query is not searched a second time, which bounds its cost. */
 const MAX_RELAXED_WORD_COUNT = 4;
 
@@ -50,11 +51,24 @@ function isPlausible(query: ParsedQuery, { subject, mask, looseMask }: AnchoredM
   if (subject.mask === subject.phrase.headMask) return mask !== subject.mask;
   const { words, mask: phraseMask, headMask } = subject.phrase;
   if ((mask & phraseMask) === phraseMask) return true;
+  const matchedWords = words.filter((word) => word.mask & mask);
+  const isWellKnownName = subject.prominence >= PROMINENCE.wellKnown && subject.coverage >= FULL_COVERAGE && !looseMask;
+  // «جامعة الإمام» is a name, but «الميقات» alone is not the one in «ميقات الجحفة».
+  if (isDescription(matchedWords)) return isWellKnownName && matchedWords.length > 1;
+  if (isWellKnownName) return true;
   return (
     (isExactMatch(subject) || subject.prominence >= PROMINENCE.notable) &&
     getWeight(words, mask & ~looseMask & ~headMask) > WEAK_WEIGHT &&
     getWeight(words, mask) >= MIN_PHRASE_SHARE * getWeight(words, phraseMask)
   );
+}
+
+/** A place beyond the radius is an answer only when it is well known, located by the query, or named in full. */
+function isInScope(index: PlaceIndex, query: ParsedQuery, scope: SearchScope, match: AnchoredMatch): boolean {
+  const { subject, mask, pointId } = match;
+  if (pointId === null || index.locations.getPointDistanceM(pointId, scope.origin) <= scope.radiusM) return true;
+  if (subject.prominence >= PROMINENCE.wellKnown || mask !== subject.mask) return true;
+  return mask === query.mask && !subject.looseMask && !isDescription(query.words);
 }
 
 function isWholeName(query: ParsedQuery, { mask, looseMask, coverage, kindFit }: Match): boolean {
@@ -72,7 +86,7 @@ function listMatches(index: PlaceIndex, query: ParsedQuery, scope: SearchScope, 
     .concat(listKindMatches(index, query, anchors, scope.origin))
     .filter(({ placeId }) => scope.isIncluded(placeId))
     .map((subject) => applier.applyAnchors(subject))
-    .filter((match) => isPlausible(query, match));
+    .filter((match) => isPlausible(query, match) && isInScope(index, query, scope, match));
 }
 
 function getNameBonus(index: PlaceIndex, { subject }: AnchoredMatch): number {
@@ -83,6 +97,10 @@ function getNameBonus(index: PlaceIndex, { subject }: AnchoredMatch): number {
   return (
     COVERAGE_BONUS * coverage + PROMINENCE_BONUS * prominence * headShare ** 2 - (isBareStreet ? STREET_PENALTY : 0)
   );
+}
+
+function getBeyondRadiusPenalty({ prominence }: Match): number {
+  return prominence === PROMINENCE.landmark ? LANDMARK_BEYOND_RADIUS_PENALTY : BEYOND_RADIUS_PENALTY;
 }
 
 /** Scores the places that `query` may mean. A place can appear more than once. */
@@ -102,7 +120,7 @@ export function rankCandidates(index: PlaceIndex, query: ParsedQuery, scope: Sea
       const { placeId } = match.subject;
       const pointId = match.pointId ?? index.locations.findNearestPoint(placeId, scope.origin).pointId;
       const distanceM = index.locations.getPointDistanceM(pointId, scope.origin);
-      const distancePenalty = distanceM > scope.radiusM && !isTownName ? BEYOND_RADIUS_PENALTY : 0;
+      const distancePenalty = distanceM > scope.radiusM && !isTownName ? getBeyondRadiusPenalty(match.subject) : 0;
       const relevance = match.score / bestScore + getNameBonus(index, match) - distancePenalty;
       return { placeId, pointId, crossStreetId: match.crossStreetId, match, distanceM, relevance };
     });

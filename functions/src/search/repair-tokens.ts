@@ -9,12 +9,12 @@ const MAX_WORD_LENGTH = 24;
 const MIN_PART_LENGTH = 2;
 const REPEATED_LETTER = /(\D)\1{2,}/g;
 
-function isKnown(table: TermTable, { stem }: Token): boolean {
+export function isKnownToken(table: TermTable, { stem }: Token): boolean {
   return KIND_STEMS.has(stem) || listSynonyms(stem).length > 0 || findTerm(table, stem) !== undefined;
 }
 
 function needsRepair(table: TermTable, token: Token): boolean {
-  if (token.word.length > MAX_WORD_LENGTH || isNumber(token) || isKnown(table, token)) return false;
+  if (token.word.length > MAX_WORD_LENGTH || isNumber(token) || isKnownToken(table, token)) return false;
   return (
     findTermsByPrefix(table, token.stem).length === 0 &&
     !findTermsBySound(table, token.stem).some(({ isClose }) => isClose)
@@ -24,13 +24,13 @@ function needsRepair(table: TermTable, token: Token): boolean {
 function splitToken(table: TermTable, { word }: Token): Token[] | undefined {
   return range(MIN_PART_LENGTH, word.length - MIN_PART_LENGTH)
     .map((length) => [word.slice(0, length), word.slice(length)].map(createToken))
-    .findLast((parts) => parts.every((part) => isKnown(table, part)));
+    .findLast((parts) => parts.every((part) => isKnownToken(table, part)));
 }
 
 /** Undoes a held key, as in «سعووود». A word that is only one repeated letter is dropped. */
 function removeRepeatedLetters(table: TermTable, token: Token): Token[] {
   const word = token.word.replace(REPEATED_LETTER, '$1');
-  if (word === token.word || isKnown(table, token)) return [token];
+  if (word === token.word || isKnownToken(table, token)) return [token];
   return word.length > 1 ? [createToken(word)] : [];
 }
 

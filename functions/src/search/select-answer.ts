@@ -69,7 +69,7 @@ function listRelevant(index: PlaceIndex, query: ParsedQuery, candidates: Candida
   const isNeed =
     isGeneric(query, best) &&
     query.words.some(({ stem }) => PRODUCT_STEMS.has(stem)) &&
-    !isAddressKind(bestSubject.phrase.head?.kinds[0]);
+    !isAddressKind(getKind(index, best.placeId));
 
   function isListed({ placeId, relevance, match, crossStreetId }: Candidate): boolean {
     if (match.score < minScore || relevance < minRelevance) return false;

@@ -1,4 +1,4 @@
-import { createPlace, findNames, runSearch } from '@test/support/search-index';
+import { createDistrict, createPlace, findFirstRow, findNames, runSearch } from '@test/support/search-index';
 
 it.each([
   ['hamza on alef', 'اسواق الامل', 'أسواق الأمل'],
@@ -6,6 +6,10 @@ it.each([
   ['a final hamza', 'الشفا للعطور', 'الشفاء للعطور'],
   ['ه for ة', 'مكتبه جرير', 'مكتبة جرير'],
   ['ي for ى', 'الهدي للعطور', 'الهدى للعطور'],
+  ['ز for s', 'الفور سيزونز', 'Four Seasons'],
+  ['Arabic typed on the English layout', 'l;jfm [vdv', 'مكتبة جرير'],
+  ['an unfinished word typed on the English layout', 'hgkod', 'النخيل'],
+  ['English typed on the Arabic layout', 'ئشقش', 'Zara'],
   ['diacritics', 'مَكْتَبَةُ جَرِير', 'مكتبة جرير'],
   ['tatweel', 'جـــريـر', 'مكتبة جرير'],
   ['a missing article', 'نخيل', 'النخيل'],
@@ -26,7 +30,7 @@ it.each([
   ['filler words', 'وين أقرب جرير', 'مكتبة جرير'],
   ['a brand in Latin letters', 'albaik', 'البيك'],
   ['a brand with a separate article', 'Al Baik', 'البيك'],
-  ['a Latin name in Arabic letters', 'نوفوتيل', 'Novotel'],
+  ['a Latin name in Arabic letters', 'سوفيتيل', 'Sofitel'],
   ['another Latin spelling', 'Othman', 'Uthman'],
   ['g for ق', 'mugrin', 'مقرن'],
   ['an added space', 'نوفو تيل', 'نوفوتيل'],
@@ -40,6 +44,14 @@ it.each([
   ['transposed letters', 'غنراطة', 'غرناطة'],
 ])('matches %s', (_, query, name) => {
   expect(findNames([createPlace(name), createPlace('شيء آخر')], query)).toEqual([name]);
+});
+
+it.each([
+  ['اشبيليا', 'اشبيلية'],
+  ['diplomatic quarters', 'Diplomatic Quarter'],
+])('prefers, for "%s", the district %s to a shop with the ending as typed', (query, name) => {
+  const places = [createDistrict(name, [5, 0]), createPlace(`${query} الأولى للتجارة`)];
+  expect(findFirstRow(places, query).name).toBe(name);
 });
 
 it('lists no near miss beside an exact match', () => {
@@ -60,6 +72,14 @@ it('corrects a mistyped kind word', () => {
   ).toHaveLength(2);
 });
 
+it('reads a kind word typed on the English layout', () => {
+  expect(findNames([createPlace('دلة', 'hospital')], 'Lsjatn')).toEqual(['دلة']);
+});
+
+it('keeps the layout of a query that is a known name', () => {
+  expect(findNames([createPlace('Lush'), createPlace('معسا')], 'lush')).toEqual(['Lush']);
+});
+
 it('never matches a number fuzzily', () => {
   expect(findNames([createPlace('1234')], '1235')).toEqual([]);
 });
@@ -75,6 +95,7 @@ describe('isApproximate', () => {
     ['an exact name', 'واحة غرناطة', false],
     ['an unfinished name', 'واحة غرنا', false],
     ['a typo', 'واحة غرناظة', true],
+    ['another keyboard layout', ",hpm yvkh'm", true],
     ['an unknown word', 'واحة غرناطة الجميلة', true],
   ])('for %s, "%s", is %s', (_, query, isApproximate) => {
     expect(runSearch(PLACES, { query })).toMatchObject({ results: [{ name: 'واحة غرناطة' }], isApproximate });

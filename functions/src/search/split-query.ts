@@ -20,6 +20,7 @@ function createWordPattern(alternatives: string): RegExp {
 }
 
 const REWRITES = QUERY_REWRITES.map(([pattern, replacement]) => ({ pattern: createWordPattern(pattern), replacement }));
+const ANY_REWRITE = createWordPattern(QUERY_REWRITES.map(([pattern]) => pattern).join('|'));
 const IGNORED_TEXT = createWordPattern(
   'المملكه العربيه السعوديه|(?<=[,،] ?)السعوديه|(?:kingdom of )?saudi arabia|ksa|المنطقه الشرقيه|eastern province|' +
     '24 ?(?:ساعه|hours?|h)|مني(?<=(?:قريبه?|اقرب) .*)|(?:near|around|close to) me|كيف (?:اروح|اوصل|اذهب)',
@@ -36,7 +37,7 @@ const JUNCTION_WORDS = createWordPattern(
 );
 const PUNCTUATION = /[,،؛;()|/\n&×]|\s[-–]|[-–]\s/g;
 const PREPOSITIONS = createWordPattern(
-  'في|فرع|قرب|بالقرب من|(?:ال)?قريبه? من|جنب|بجانب|جوار|بجوار|عند|مقابل|خلف|ورا|داخل|حول|بعد|قبل|علي(?= (?:شارع|طريق|الدايري|الكورنيش))|' +
+  'في|فرع|قرب|بالقرب من|(?:ال)?قريبه? من|جنب|بجانب|جوار|بجوار|عند|مقابل|خلف|ورا|داخل|حول|بعد|قبل|قدام|حق|(?<=\\S )اللي (?:في|علي|عند|جنب)|علي(?= (?:شارع|طريق|الدايري|الكورنيش))|' +
     'in|on|near|around|next to|close to|opposite|behind|beside|inside',
 );
 /** An Arabic address word begins its part, and an English one ends it. */
@@ -51,6 +52,7 @@ function removeFiller(parts: Token[][]): Token[][] {
 }
 
 function applyRewrites(text: string): string {
+  if (text.search(ANY_REWRITE) < 0) return text;
   return REWRITES.reduce((result, { pattern, replacement }) => result.replace(pattern, replacement), text);
 }
 

@@ -1,13 +1,15 @@
 import { partition } from 'es-toolkit';
 import { PROMINENCE } from '../dataset/place-files';
 import { FULL_COVERAGE, getMatchPriority, type Match } from './match-phrases';
-import { isAddressKind } from './name-words';
+import { isAddressKind, isDescription } from './name-words';
 import type { ParsedQuery, WordMask } from './parse-query';
 import { getKind, type PlaceIndex } from './place-index';
 
 /** The share of its score that a place keeps when it is not of the kind that the query asks for. */
 const WRONG_KIND_FACTOR = 0.6;
 const WRONG_ADDRESS_KIND_FACTOR = 0.35;
+/** A branch wins only when it is at the address, and not merely near it. */
+const CHAIN_HINT_FACTOR = 0.2;
 const MIN_WRONG_KIND_COVERAGE = 0.5;
 /** Admits «النسيم» for «النسيم الشرقي». */
 const MIN_DISTRICT_COVERAGE = 0.45;
@@ -28,11 +30,15 @@ function getSoughtMask({ phrases, postcodeMask, mask: queryMask }: ParsedQuery, 
   return headMask === mask || isChain ? mask : queryMask;
 }
 
-/** «مطعم النخبة» may be mapped as a shop named «النخبة», but is neither «صيدلية النخبة» nor a side street. */
+/**
+ * «مطعم النخبة» may be mapped as a shop named «النخبة», but is neither «صيدلية النخبة» nor a side street. «مخرج 30» is
+ * only an exit.
+ */
 function isKindContradicted(
   index: PlaceIndex,
   { placeId, kindFit, coverage, coreCoverage, prominence, phrase }: Match,
 ): boolean {
+  if (kindFit === 0 && phrase.head?.kinds[0] === 'exit') return true;
   if (kindFit > 0 || isAddressKind(phrase.head?.kinds[0]) || prominence >= PROMINENCE.district) return false;
   return (
     isAddressKind(getKind(index, placeId)) ||
@@ -73,6 +79,17 @@ function dropAreaNamesakes(index: PlaceIndex, { towns, isJunction }: ParsedQuery
   });
 }
 
+/** In «برج العليا» and «باب السلام», the first word is no name, although some side street or shop is called that. */
+function isDescriptiveMatch({ phrase, mask, prominence }: Match): boolean {
+  const matchedWords = phrase.words.filter((word) => word.mask & mask);
+  return phrase.head === null && prominence < PROMINENCE.wellKnown && isDescription(matchedWords);
+}
+
+/** True for a chain that an address mentions as a direction: «حي السلامة شارع صاري جنب النهدي». */
+export function isChainHint({ phrases, hasPreposition }: ParsedQuery, { prominence }: Match): boolean {
+  return hasPreposition && prominence === PROMINENCE.chain && isAddressKind(phrases[0].head?.kinds[0]);
+}
+
 /** Keeps, for each place and set of words, the match of its best name, and of those the best `count`. */
 function selectBest(matches: Match[], count: number): Match[] {
   const getPriority = ({ score, coverage, prominence }: Match): number => getMatchPriority(score, coverage, prominence);
@@ -94,10 +111,11 @@ export function listSubjects(index: PlaceIndex, query: ParsedQuery, matches: Mat
   const subjects = matches
     .filter((match) => match.mask & soughtMask && !isKindContradicted(index, match))
     .filter((match) => !isRelatedKindInDistrict(match, districtMasks))
-    .map((match) => penalizeWrongKind(index, match));
+    .map((match) => penalizeWrongKind(index, match))
+    .map((match) => (isChainHint(query, match) ? { ...match, score: match.score * CHAIN_HINT_FACTOR } : match));
   const [complete, partial] = partition(subjects, ({ mask }) => mask === query.mask);
   const [streets, places] = partition(
-    dropAreaNamesakes(index, query, partial),
+    dropAreaNamesakes(index, query, partial).filter((match) => !isDescriptiveMatch(match)),
     ({ placeId }) => getKind(index, placeId) === 'street',
   );
   // The many namesakes of a later street must not displace the first, which is the subject of a junction.

@@ -1,7 +1,6 @@
 import { hasArabicLetter } from '@darbak/core/text';
 import getEditDistance from 'damerau-levenshtein';
 import { range } from 'es-toolkit';
-import { sortedIndex } from 'es-toolkit/compat';
 import type { TermTable } from '../dataset/place-search-table';
 import { listPronunciations } from './transliteration';
 
@@ -25,8 +24,20 @@ function hasMoreBitsThan(mask: number, maxBitCount: number): boolean {
   return remaining !== 0;
 }
 
+/** Returns the index of the first of `sortedValues` that is not below `value`. es-toolkit's is several times slower. */
+function findLowerBound(sortedValues: string[], value: string): number {
+  let low = 0;
+  let high = sortedValues.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (sortedValues[middle] < value) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
 function findSortedIndex(sortedValues: string[], value: string): number | undefined {
-  const index = sortedIndex(sortedValues, value);
+  const index = findLowerBound(sortedValues, value);
   return sortedValues[index] === value ? index : undefined;
 }
 
@@ -35,7 +46,7 @@ export function findTerm({ terms }: TermTable, stem: string): number | undefined
 }
 
 export function findTermsByPrefix({ terms, termIsProminent }: TermTable, prefix: string): number[] {
-  const termIds = range(sortedIndex(terms, prefix), sortedIndex(terms, `${prefix}\uffff`));
+  const termIds = range(findLowerBound(terms, prefix), findLowerBound(terms, `${prefix}\uffff`));
   return termIds.length > MAX_COMPLETION_COUNT ? termIds.filter((termId) => termIsProminent[termId]) : termIds;
 }
 
@@ -47,7 +58,7 @@ export function findTermsByTypo({ terms, termLetterMask }: TermTable, stem: stri
   if (typedLength < MIN_LENGTH_FOR_ONE_TYPO) return [];
   const maxEditCount = stem.length < MIN_LENGTH_FOR_TWO_TYPOS ? 1 : 2;
   const letterMask = getLetterMask(stem);
-  const firstArabicTermId = sortedIndex(terms, '\u0600');
+  const firstArabicTermId = findLowerBound(terms, '\u0600');
   const [startId, endId] = hasArabicLetter(stem) ? [firstArabicTermId, terms.length] : [0, firstArabicTermId];
   const termIds: number[] = [];
   for (let termId = startId; termId < endId; termId++) {

@@ -52,6 +52,7 @@ const AMBIGUOUS_SPELLINGS: [RegExp, string][] = [
   [/s$/, 'z'],
   [/ه$/, 'ت'],
   [/ز$/, 'س'],
+  [/ز/g, 'س'],
   [/ق/g, 'ج'],
 ];
 

@@ -22,6 +22,13 @@ const ARTICLE_WITH_ONE_LETTER = /^(?:ال(?=.$)|al(?=..?$))/;
 /** An article with one wrong letter or with its letters swapped. */
 const MISTYPED_ARTICLE = /^(?:ا.|.ل|لا|ا.ل|.ال)(?=...)/;
 
+/** Endings that vary within one word: «اشبيليا» and «اشبيلية», and an English plural. */
+const ENDING_VARIANTS: [RegExp, string][] = [
+  [/(?<=...ي)ا$/, 'ه'],
+  [/(?<=...ي)ه$/, 'ا'],
+  [/(?<=[a-z]{4})s$/, ''],
+];
+
 /** These two bound the cost of words whose variants are common words. */
 const MAX_WORD_POSTING_COUNT = 2500;
 const MAX_QUERY_POSTING_COUNT = 5000;
@@ -70,6 +77,9 @@ export function listWordVariants(
   if (index + 1 < words.length) addVariant(findTerm(table, stem + words[index + 1].word), QUALITY.joined);
   if (isHead) return variants;
 
+  for (const [ending, replacement] of ENDING_VARIANTS) {
+    if (ending.test(stem)) addVariant(findTerm(table, stem.replace(ending, replacement)), QUALITY.synonym);
+  }
   for (const { termId, isClose } of [...new Set([stem, word])].flatMap((form) => findTermsBySound(table, form))) {
     addVariant(termId, isClose ? QUALITY.sound : QUALITY.looseSound, 1, hasArabicLetter(stem));
   }

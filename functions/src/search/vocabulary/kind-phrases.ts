@@ -10,11 +10,11 @@ type KindPhraseRow = [kinds: PlaceKind[], phrases: string, relatedKinds?: PlaceK
 export const KIND_PHRASES: KindPhraseRow[] = [
   [['fuel'], 'بنزين, بانزين, وقود, ديزل, محروقات, بنزينة, محطة وقود, محطات وقود, محطة بنزين, محطات بنزين, محطة محروقات, ' +
     'محطة ديزل, محطة بترول, شيشة بنزين, بنزين 91, بنزين 95, ' +
-    'fuel, gas, petrol, diesel, gasoline, gas station, gas stations, petrol station, petrol pump, fuel station, filling station'],
+    'fuel, gas, petrol, diesel, gasoline, gas station, gas stations, petrol station, petrol pump, petrol bunk, fuel station, filling station'],
   [['fuel'], 'محطة, محطات', ['metro', 'train', 'bus', 'station']],
   [['charging'], 'شاحن, شاحن سيارات, شحن سيارات, محطة شحن, شاحن كهربائي, شحن كهربائي, شحن سيارات كهربائية, شاحن سيارة كهربائية, ' +
     'شاحن سيارات كهربائية, ev charger, ev charging, charging station'],
-  [['parking'], 'موقف, مواقف, موقف سيارات, مواقف سيارات, موقف سيارة, باركنج, باركنق, باركينج, أوقف, أركن, parking, car park, car parking, parking lot'],
+  [['parking'], 'موقف, مواقف, موقف سيارات, مواقف سيارات, موقف سيارة, حجز سيارات, باركنج, باركنق, باركينج, أوقف, أركن, parking, car park, car parking, parking lot'],
   [['tyres'], 'بنشر, بنشري, بناشر, كفر, كفرات, إطارات, إطارات سيارات, تغيير كفرات, ترصيص, tyres, tyre, tires, tire, tyre shop, tire shop, tire repair, tyre repair, puncture', ['carRepair']],
   [['carRepair'], 'ورشة, ورش, ورشة سيارات, ورش سيارات, ميكانيكي, ميكانيكي سيارات, ميكانيكا, كهربائي سيارات, صيانة سيارات, تصليح سيارات, ' +
     'إصلاح سيارات, سمكري, سمكرة, كراج, car repair, auto repair, car service, car workshop, mechanic, workshop, garage', ['tyres', 'carDealer', 'carService']],
@@ -25,7 +25,7 @@ export const KIND_PHRASES: KindPhraseRow[] = [
   [['carDealer'], 'معرض سيارات, معارض سيارات, وكالة سيارات, car dealer, car showroom', ['carRepair']],
   [['carInspection'], 'فحص دوري, فحص سيارات, فحص دوري للسيارات, فحص فني, vehicle inspection, mvpi'],
   [['restaurant'], 'مطعم, مطاعم, أكل, وجبات سريعة, بوفيه, كافتيريا, فطور, غداء, عشاء, جوعان, restaurant, restaurants, food, fast food, breakfast, lunch, dinner', ['cafe', 'bakery']],
-  [['cafe'], 'مقهى, مقاهي, قهوة, قهاوي, كافيه, كافي, كافيهات, كوفي, كوفيهات, كوفي شوب, قهوة مختصة, cafe, cafes, coffee, coffee shop', ['restaurant', 'bakery']],
+  [['cafe'], 'مقهى, مقاهي, قهوة, قهاوي, كافيه, كافي, كفي, كافيهات, كوفي, كوفيهات, كوفي شوب, قهوة مختصة, cafe, cafes, coffee, coffee shop, coffee place', ['restaurant', 'bakery']],
   [['bakery'], 'مخبز, مخابز, خبز, فرن, أفران, حلويات, bakery, bakeries, sweets', ['cafe', 'restaurant']],
   [['hospital'], 'مستشفى, مستشفيات, مشفى, hospital, hospitals', ['clinic']],
   [['hospital'], 'طوارئ, طوارئ مستشفى, مستشفى طوارئ, قسم طوارئ, إسعاف, emergency, emergency room, er'],
@@ -41,7 +41,7 @@ export const KIND_PHRASES: KindPhraseRow[] = [
   [['market', 'mall'], 'سوق, حراج, souq, souk, market', ['supermarket', 'grocery']],
   [['supermarket', 'market', 'mall'], 'أسواق, markets', ['grocery']],
   [['supermarket'], 'سوبرماركت, سوبر ماركت, هايبر, هايبرماركت, هايبر ماركت, supermarket, supermarkets, super market, hyper, hypermarket, hyper market', ['grocery', 'mall']],
-  [['grocery', 'supermarket'], 'بقالة, بقالات, تموينات, دكان, ماركت, ميني ماركت, مقاضي, grocery, groceries, grocery store, baqala, mini market, convenience store'],
+  [['grocery', 'supermarket'], 'بقالة, بقالات, تموينات, دكان, ماركت, ميني ماركت, مقاضي, grocery, groceries, grocery store, grocery shop, baqala, mini market, convenience store'],
   [['laundry'], 'مغسلة ملابس, مغاسل ملابس, غسيل ملابس, laundry, dry cleaning, dry cleaner'],
   [['laundry', 'carWash'], 'مغسلة, مغاسل'],
   [['barber'], 'حلاق, حلاقين, حلاقة, صالون, صالون حلاقة, حلاق رجالي, barber, barbershop, barber shop, haircut, salon', ['shop']],
@@ -54,7 +54,7 @@ export const KIND_PHRASES: KindPhraseRow[] = [
   [['school'], 'مدرسة, مدارس, school, schools', ['kindergarten']],
   [['kindergarten'], 'روضة أطفال, رياض أطفال, حضانة, kindergarten, nursery', ['school']],
   [['hotel'], 'فندق, فنادق, أوتيل, شقق, شقق مفروشة, شقق فندقية, شقق مخدومة, hotel, hotels'],
-  [['park'], 'حديقة, حدائق, حدايق, منتزه, متنزه, منتزهات, park, parks, garden', ['attraction']],
+  [['park'], 'حديقة, حدائق, حدايق, منتزه, متنزه, منتزهات, park, parks, garden, playground', ['attraction']],
   [['beach'], 'شاطئ, شواطئ, كورنيش, beach, corniche', ['park']],
   [['themePark'], 'ملاهي, مدينة ألعاب, مدينة ملاهي, theme park, amusement park', ['attraction']],
   [['museum'], 'متحف, متاحف, museum, museums', ['attraction']],
@@ -71,7 +71,7 @@ export const KIND_PHRASES: KindPhraseRow[] = [
   [['airport'], 'مطار, مطارات, airport', ['terminal']],
   [['metro'], 'مترو, ميترو, محطة مترو, محطات مترو, metro, metro station', ['train', 'station']],
   [['train'], 'قطار, محطة قطار, محطة قطارات, train, train station, railway station', ['metro', 'station']],
-  [['bus'], 'باص, باصات, حافلات, محطة باص, محطة باصات, محطة حافلات, موقف باصات, موقف حافلات, bus, bus station', ['station']],
+  [['bus'], 'باص, باصات, حافلات, محطة باص, محطة باصات, محطة حافلات, موقف باصات, موقف حافلات, bus, bus station, bus stop', ['station']],
   [['metro', 'train', 'bus', 'station'], 'station', ['fuel']],
   [['street'], 'شارع, ش, طريق, street, st, road, rd, highway, hwy, avenue, ave'],
   [['district'], 'حي, حارة, district, dist, neighbourhood, neighborhood'],

@@ -6,6 +6,7 @@ const NAME_WORDS =
   'برج أبراج tower towers, مركز سنتر center centre, قصر palace, قلعة حصن fort fortress castle, جبل mount mountain jabal, ' +
   'غار cave, وادي valley wadi, جزيرة island, جسر كوبري كبري bridge causeway, نفق أنفاق tunnel, دوار ميدان roundabout square, ' +
   'بوابة باب gate, صالة ترمنال تيرمنال terminal, مدينة سيتي city, قرية village, نافورة fountain, ميناء port, ' +
+  'ميقات miqat meeqat, مصحف قرآن quran, مطبعة طباعة printing, شهداء martyrs, بئر بير bir well, ' +
   'مقبرة مقابر cemetery, مكتبة library, وزارة ministry, محكمة court, أمانة بلدية municipality, إمارة emirate, جوازات passports, ' +
   'معهد institute, مصنع factory, منتجع resort, مجمع complex compound كمباوند, بارك park, مياه ماء water, ساعة clock, ' +
   'مطار airport, جامعة university, مستشفى hospital, مسجد جامع mosque masjid, سوق أسواق حراج souq souk market, قطار train, ' +
@@ -25,22 +26,28 @@ const NAME_WORDS =
   'ألمانيا ألمانية ألماني germany german, تركيا تركية turkey, صين صينية china, إمارات إماراتية uae emirates, ' +
   'كويت كويتية kuwait, أردن أردنية jordan, سودان سودانية sudan, يمن يمنية yemen, إندونيسيا إندونيسية indonesia';
 
-/** What a place sells or does. Each row includes the values of the map's `cuisine` and `shop` tags. */
-const PRODUCT_WORDS =
+/** Dishes and cuisines. Each row includes the values of the map's `cuisine` tag. */
+const FOOD_WORDS =
   'برجر برغر برقر همبرجر burger burgers, بيتزا pizza, شاورما شاورمة shawarma, مندي mandi, كبسة kabsa, بخاري bukhari, ' +
   'بروست بروستد broast broasted, دجاج chicken, مشويات مشاوي grill kebab barbecue, سمك أسماك seafood fish, فلافل طعمية falafel, ' +
-  'مطبق, معصوب, مظبي, حنيذ, برياني biryani, كنافة kunafa, ممشى walkway, سطحة ونش towing, ' +
+  'مطبق, معصوب, مظبي, حنيذ, مضغوط, جريش, برياني biryani, كنافة kunafa, ستيك steak, باستا pasta, ' +
   'فول فوال, فطائر فطاير معجنات, سوشي sushi, عصير عصيرات عصائر juice, شاي شاهي tea, دونات donut donuts, ' +
   'هندي indian, صيني chinese, إيطالي italian, لبناني lebanese, باكستاني pakistani, يمني yemeni, ياباني japanese, ' +
+  'سوري syrian, أفغاني afghan, تايلندي thai, مكسيكي mexican';
+
+/** What other places sell or do. Each row includes the values of the map's `shop` tag. */
+const PRODUCT_WORDS =
   'عطور عطورات perfume perfumes perfumery, ذهب مجوهرات jewelry gold, أثاث مفروشات furniture, ملابس أزياء clothes, ' +
   'أحذية shoes, ورد florist flowers, هدايا gift gifts, ألعاب toys, خياط خياطة tailor, ملحمة لحوم جزار butcher, ' +
-  'خضار خضروات فواكه greengrocer, مشغل تجميل كوافير beauty, مرور traffic';
+  'خضار خضروات فواكه greengrocer, مشغل تجميل كوافير beauty, مرور traffic, ممشى walkway, سطحة ونش towing';
 
 function parseRows(rows: string): string[][] {
   return rows.split(',').map((row) => tokenizeText(row).map(({ stem }) => stem));
 }
 
-const PRODUCT_ROWS = parseRows(PRODUCT_WORDS);
+const FOOD_ROWS = parseRows(FOOD_WORDS);
+const PRODUCT_ROWS = [...FOOD_ROWS, ...parseRows(PRODUCT_WORDS)];
+export const FOOD_STEMS = new Set(FOOD_ROWS.flat());
 export const PRODUCT_STEMS = new Set(PRODUCT_ROWS.flat());
 
 const SYNONYMS_BY_STEM = new Map<string, string[]>();

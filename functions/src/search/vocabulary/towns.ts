@@ -2,7 +2,7 @@ import { CITIES, type CityId } from '@darbak/core/cities';
 import type { LatLng } from '@darbak/core/geo';
 import { getNameKey } from '../normalize';
 
-/** A whole city, one of its sides, or one of the towns that share the bounds of Dammam. */
+/** A whole city, one of its sides, or one of the towns and resorts that share the bounds of Dammam. */
 export interface Town {
   type: 'city' | 'town';
   names: string[];
@@ -28,6 +28,15 @@ export const TOWNS: Town[] = [
   createTown('dammam', 26.285, 50.205, 6000, 'الخبر, Khobar, Khubar'),
   createTown('dammam', 26.32, 50.14, 4000, 'الظهران, Dhahran'),
   createTown('dammam', 26.56, 50.01, 6000, 'القطيف, Qatif'),
+  createTown('dammam', 26.479, 50.044, 2500, 'سيهات, Saihat'),
+  createTown('dammam', 26.644, 49.962, 2500, 'صفوى, Safwa'),
+  createTown(
+    'dammam',
+    26.2,
+    50.028,
+    6000,
+    'شاطئ نصف القمر, نصف القمر, هاف مون, هالف مون, هافمون, Half Moon, Half Moon Bay',
+  ),
 ];
 
 const CITY_SIDES: Town[] = [

@@ -7,8 +7,10 @@ import { test } from './fixtures';
 const FIELD = 'البحث عن مكان';
 const SEARCH_URL = `${FUNCTIONS_URL}/search`;
 const COURIER_MESSAGE = [
-  '1- أبو فهد، الباب الخلفي https://maps.google.com/?q=24.7743,46.7386',
-  '2- المستودع 24.6905, 46.6853',
+  '1- أبو فهد',
+  'https://maps.google.com/?q=24.7743,46.7386',
+  'الباب الخلفي',
+  '2- المستودع 24.69, 46.68',
   '3- سارة https://maps.app.goo.gl/x7Kq',
 ].join('\n');
 
@@ -79,6 +81,15 @@ test('shared locations', async ({ phone, captureScreen }) => {
   await captureScreen('search-link-with-name');
   await shareText(phone, 'H5J8+F5 الطائف');
   await captureScreen('search-ambiguous');
+  await shareText(phone, 'طريق أنس بن مالك، الملقا\nhttps://maps.app.goo.gl/x7Kq');
+  await waitForRows(phone);
+  await captureScreen('search-address-with-link');
+  await shareText(phone, 'المسجد النبوي');
+  await expect(phone.getText('ما تبحث عنه في')).toBeVisible();
+  await captureScreen('search-other-city');
+  await phone.tapButton('ابحث في المدينة المنورة');
+  await waitForRows(phone);
+  await captureScreen('search-in-other-city');
   await shareText(phone, COURIER_MESSAGE);
   await expect(phone.getButton(/^مشاركة (?!موقع \d)/)).toHaveCount(2);
   await captureScreen('search-message');

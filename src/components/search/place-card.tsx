@@ -6,7 +6,7 @@ import { View } from '@tamagui/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNamedPlace } from '@/hooks/search/use-pin-names';
-import { formatDistance } from '@/i18n/format';
+import { formatDistance, joinFacts } from '@/i18n/format';
 import { findCommuteRole } from '@/lib/commute/commute-places';
 import { useCommute } from '@/store/commute/use-commute';
 import { ROLE_ICONS } from '../commute/role-icons';
@@ -40,7 +40,8 @@ export function PlaceCard(props: PlaceCardProps): ReactNode {
   const { t } = useTranslation();
   const place = useNamedPlace(props.place);
   const role = useCommute((places) => findCommuteRole(places, place));
-  const facts = formatPlaceFacts(place, origin);
+  // Only the highlighted row has room to explain its caveat.
+  const facts = joinFacts(caveat && !isHighlighted ? t('search.imprecise') : null, formatPlaceFacts(place, origin));
   const distance = origin && formatDistance(distanceM ?? getDistanceM(origin, place));
 
   return (
@@ -97,7 +98,7 @@ export function PlaceCard(props: PlaceCardProps): ReactNode {
           ))}
         </Row>
       )}
-      {caveat && (
+      {caveat && isHighlighted && (
         <View padding={6} paddingTop={0}>
           <Banner message={t(`search.caveats.${caveat}`)} />
         </View>

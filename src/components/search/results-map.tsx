@@ -1,7 +1,9 @@
 import type { Place } from '@darbak/core/api/search';
+import { findNearestCity } from '@darbak/core/cities';
 import { getBounds, getBoundsAround, toPosition, type Bounds, type LatLng } from '@darbak/core/geo';
 import { createPinnedPlace } from '@darbak/core/places';
 import { View } from '@tamagui/core';
+import { groupBy, maxBy } from 'es-toolkit';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SearchForm } from '@/hooks/search/use-search-form';
@@ -27,13 +29,18 @@ const MIN_FRAME_RADIUS_M = 250;
 const PIN_HEIGHT = 48;
 const PADDING = 32;
 
-/** Frames every pasted location, or else the place that the text names, or else the nearest results and their centre. */
+/** Two cities in one frame leave no street visible. Of cities with equally many places, the first is taken. */
+function selectLargestCityGroup(places: Place[]): Place[] {
+  return maxBy(Object.values(groupBy(places, findNearestCity)), ({ length }) => length) ?? [];
+}
+
+/** Frames the pasted locations, or else the place that the text names, or else the nearest results and their centre. */
 function getFrame({ input, rows }: SearchOutcome, centre: LatLng): Bounds {
   const placeRows = rows.filter((row) => row.type === 'place');
   const places = placeRows.map(({ place }) => place);
   const primaryPlace = placeRows.find(({ isPrimary }) => isPrimary)?.place;
   const searchPoints = primaryPlace ? [primaryPlace] : [...places.slice(0, FRAMED_RESULT_COUNT), centre];
-  const points = input.type === 'locations' ? places : searchPoints;
+  const points = input.type === 'locations' ? selectLargestCityGroup(places) : searchPoints;
   const { west, south, east, north } = getBoundsAround(points[0], MIN_FRAME_RADIUS_M);
   return getBounds([...points, { lat: south, lng: west }, { lat: north, lng: east }]);
 }

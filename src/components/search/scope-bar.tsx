@@ -51,7 +51,9 @@ function ScopeChip({ form: { area, city, changeCriteria } }: { form: SearchForm 
 export function ScopeBar({ form, canShowMap }: { form: SearchForm; canShowMap: boolean }): ReactNode {
   const { t } = useTranslation();
   const { area, city, isCityCentre, isMapRequested } = form;
-  const originCaption = isCityCentre ? t('search.fromCentre', { city: CITIES[city].name }) : t('search.fromPosition');
+  // The chip beside the caption has the city's full name, so «مكة» and «المدينة» are enough.
+  const [shortName] = CITIES[city].name.split(' ');
+  const originCaption = isCityCentre ? t('search.fromCentre', { city: shortName }) : t('search.fromPosition');
 
   function toggleMap(): void {
     Keyboard.dismiss();
@@ -70,8 +72,8 @@ export function ScopeBar({ form, canShowMap }: { form: SearchForm; canShowMap: b
       <ScopeChip form={form} />
       {canShowMap && (
         <Chip
-          label={t(isMapRequested ? 'search.list' : 'search.map')}
-          accessibilityLabel={t(isMapRequested ? 'search.showList' : 'search.showMap')}
+          label={t(isMapRequested ? 'search.showList' : 'search.showMap')}
+          isIconOnly
           icon={isMapRequested ? List : MapIcon}
           onPress={toggleMap}
         />

@@ -59,7 +59,7 @@ export function SearchResults({ form, outcome, onSelect }: SearchResultsProps): 
         </View>
       )}
       ListHeaderComponent={<SearchNotices form={form} outcome={outcome} />}
-      ListFooterComponent={<SearchStatus outcome={outcome} />}
+      ListFooterComponent={<SearchStatus form={form} outcome={outcome} />}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

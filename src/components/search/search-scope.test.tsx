@@ -84,7 +84,7 @@ describe('a search in a suggested city', () => {
   });
 
   it('says where its distances count from', () => {
-    expect(screen.getByText('المسافات من وسط مكة المكرمة')).toBeOnTheScreen();
+    expect(screen.getByText('المسافات من وسط مكة')).toBeOnTheScreen();
   });
 
   it('ends when Search is closed', async () => {
@@ -93,6 +93,11 @@ describe('a search in a suggested city', () => {
     await pressControl('وقود');
     expect(getLastRequest()).toMatchObject(HOME);
   });
+});
+
+it('says that a place is in another city, not that nothing matched', async () => {
+  await typeQuery('المسجد النبوي');
+  expect(screen.getByText('ما تبحث عنه في المدينة المنورة')).toBeOnTheScreen();
 });
 
 it("searches from a position just outside a city's bounds", async () => {

@@ -12,8 +12,10 @@ import { StopsOffer } from '../route/stops-offer';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
-import { Search, SearchX, WifiOff } from '../ui/icons';
+import { MapIcon, Search, SearchX, WifiOff } from '../ui/icons';
 import { Card } from '../ui/layout';
+import type { Action } from '../ui/touchable';
+import { UnreadLineCard } from './unread-line-card';
 
 function PlaceholderRows({ rowCount }: { rowCount: number }): ReactNode {
   const { t } = useTranslation();
@@ -42,8 +44,24 @@ function PlaceholderRows({ rowCount }: { rowCount: number }): ReactNode {
   );
 }
 
-/** The end of the list: progress, a failure, or that nothing matched. */
-export function SearchStatus({ outcome }: { outcome: SearchOutcome }): ReactNode {
+interface SearchStateProps {
+  form: SearchForm;
+  outcome: SearchOutcome;
+}
+
+/** Returns the other city that the text names, with the action that moves the search there. */
+function useCitySuggestion({ form, outcome }: SearchStateProps): { cityName: string; action: Action } | null {
+  const { t } = useTranslation();
+  const city = outcome.search.response?.suggestedCity;
+  if (!city || city === form.city) return null;
+  const cityName = CITIES[city].name;
+  const onPress = (): void => form.changeCriteria({ chosenCity: city, area: undefined });
+  return { cityName, action: { label: t('search.searchIn', { city: cityName }), onPress } };
+}
+
+/** The end of the list: progress, a failure, or that nothing here matched. */
+export function SearchStatus({ form, outcome }: SearchStateProps): ReactNode {
+  const suggestion = useCitySuggestion({ form, outcome });
   const { t } = useTranslation();
   const { status, retrySearch } = outcome.search;
   const hasRows = outcome.rows.length > 0;
@@ -60,31 +78,34 @@ export function SearchStatus({ outcome }: { outcome: SearchOutcome }): ReactNode
   }
 
   if (hasRows) return null;
+  if (suggestion) {
+    const title = t('search.inOtherCity', { city: suggestion.cityName });
+    return <EmptyState icon={MapIcon} title={title} action={suggestion.action} />;
+  }
   return <EmptyState icon={SearchX} title={t('search.noResultsTitle')} body={t('search.noResultsBody')} />;
 }
 
-/** The start of the list: an offer of stops, that the results are approximate, and another city that the text names. */
-export function SearchNotices({ form, outcome }: { form: SearchForm; outcome: SearchOutcome }): ReactNode {
+/** The start of the list: offers, links that were left out of the search, and what qualifies the rows. */
+export function SearchNotices({ form, outcome }: SearchStateProps): ReactNode {
   const { t } = useTranslation();
-  const { isApproximate, suggestedCity } = outcome.search.response ?? {};
+  const { input, search, rows } = outcome;
+  const suggestion = useCitySuggestion({ form, outcome });
+  const unreadLinks = input.type === 'text' ? input.unreadLinks : [];
   return (
     <>
       <TypedRoleInvitation text={form.text} />
-      {outcome.input.type === 'locations' && <StopsOffer message={outcome.input.message} />}
-      {isApproximate && (
+      {input.type === 'locations' && <StopsOffer message={input.message} />}
+      {unreadLinks.map((line, index) => (
+        <View key={index} marginBottom={8}>
+          <UnreadLineCard line={{ ...line, text: line.url ?? line.text }} />
+        </View>
+      ))}
+      {search.response?.isApproximate && rows.length > 0 && (
         <View marginBottom={8}>
           <Banner message={t('search.approximate')} />
         </View>
       )}
-      {suggestedCity && suggestedCity !== form.city && (
-        <Button
-          tone="accent"
-          icon={Search}
-          label={t('search.searchIn', { city: CITIES[suggestedCity].name })}
-          marginBottom={8}
-          onPress={() => form.changeCriteria({ chosenCity: suggestedCity, area: undefined })}
-        />
-      )}
+      {suggestion && rows.length > 0 && <Button tone="accent" icon={Search} marginBottom={8} {...suggestion.action} />}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { findCity } from '@darbak/core/cities';
 import { createPointLink } from '@darbak/core/locations/links';
 import { createPinnedPlace } from '@darbak/core/places';
 import { TrueSheet } from '@lodev09/react-native-true-sheet';
@@ -9,7 +10,7 @@ import { getActiveTrip } from '@/store/navigation/use-navigation';
 import { useTripDraft } from '@/store/route/use-trip-draft';
 import { WORK } from '@dev/simulators/commute';
 import { planCommute } from '@test/support/fixtures';
-import { advanceTime, installAsGuest, pressControl, renderApp } from '@test/support/render-app';
+import { advanceTime, getCamera, installAsGuest, pressControl, renderApp } from '@test/support/render-app';
 import { listRowLabels, SEARCH_FIELD, setOnline } from '@test/support/search-screen';
 import { installApp, type TestServices } from '@test/support/test-services';
 
@@ -90,6 +91,33 @@ describe('with the app open', () => {
   it('lists an unreadable line beside a location', async () => {
     await shareText(`${MESSAGE}\nسارة ${SHORTENED_LINK}`);
     expect(screen.getByText(`سارة ${SHORTENED_LINK}`)).toBeOnTheScreen();
+  });
+
+  it('frames the city that has most of the locations', async () => {
+    await shareText('geo:24.7301,46.6702\ngeo:26.4445,50.1120\ngeo:26.2886,50.2130');
+    expect(findCity(getCamera().centre)).toBe('dammam');
+  });
+
+  it('names a location as its link does', async () => {
+    await shareText('https://maps.apple.com/?ll=24.7301,46.6702&q=Anjum+Hotel');
+    await pressControl(/^Anjum Hotel، (?!Anjum)/);
+    expect(useTripDraft.getState().draft?.destination).toMatchObject({ name: 'Anjum Hotel' });
+  });
+
+  it('marks each imprecise location of a list briefly', async () => {
+    await shareText('24.73, 46.67\n24.69, 46.68');
+    expect(screen.getAllByText(/موقع تقريبي/)).toHaveLength(2);
+  });
+
+  it('searches the address beside a shortened link, without uploading the link', async () => {
+    await shareText(`طريق العروبة\nالرياض\n${SHORTENED_LINK}`);
+    expect(services.api.listRequests('search').at(-1)).toMatchObject({ query: 'طريق العروبة، الرياض' });
+  });
+
+  it('still opens a shortened link beside an address', async () => {
+    await shareText(`طريق العروبة ${SHORTENED_LINK}`);
+    await pressControl('افتح الرابط');
+    expect([services.sharing.openedLinks, listRowLabels().length > 0]).toEqual([[SHORTENED_LINK], true]);
   });
 
   it('reads a link of over 500 characters', async () => {

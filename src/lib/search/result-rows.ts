@@ -44,14 +44,15 @@ export function listSearchRows(ownPlaces: Place[], response: SearchResponse | nu
   return leadingRows.length === 0 ? nearestRows : [...leadingRows, ...createSection('nearest', nearestRows)];
 }
 
-/** Ordinary text around a single location is its name or a greeting. Among several, it may be a missed address. */
+/** Ordinary text apart from a single location is a greeting. Among several, it may be a missed address. */
 export function listPastedRows({ locations, unreadLines }: ParsedMessage): ResultRow[] {
   const isSingle = locations.length === 1;
-  const placeRows = locations.map(({ point, ...details }): PlaceRow => ({
+  const placeRows = locations.map(({ point, name, note, caveat }): PlaceRow => ({
     type: 'place',
-    place: createPinnedPlace(point),
+    place: createPinnedPlace(point, name),
     isPrimary: isSingle,
-    ...details,
+    note: note === name ? undefined : note,
+    caveat,
   }));
   const unreadRows = unreadLines
     .filter(({ reason }) => !isSingle || reason !== 'no_location')

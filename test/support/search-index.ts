@@ -1,5 +1,5 @@
 import type { SearchRequest } from '@darbak/core/api/search';
-import { CITIES } from '@darbak/core/cities';
+import { CITIES, type CityId } from '@darbak/core/cities';
 import { interpolatePoint, movePoint } from '@darbak/core/geo';
 import type { PlaceKind } from '@darbak/core/place-kinds';
 import { range, sortBy } from 'es-toolkit';
@@ -34,8 +34,8 @@ export function createStreet(name: string, start: OffsetKm, end: OffsetKm): Plac
   return { ...createPlace(name, 'street', start, PROMINENCE.notable), streetCoordinates };
 }
 
-export function createTestIndex(places: PlaceRecord[]) {
-  return createPlaceIndex(buildSearchTable(places, []), () => null);
+export function createTestIndex(places: PlaceRecord[], remoteCities: [string, CityId][] = []) {
+  return createPlaceIndex(buildSearchTable(places, remoteCities), () => null);
 }
 
 export function runSearch(places: PlaceRecord[], request: Partial<SearchRequest>) {

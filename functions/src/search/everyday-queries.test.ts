@@ -46,6 +46,7 @@ it.each([
   ['طريق المطار باتجاه الشمال', 'طريق المطار'],
   ['where can i park', 'مواقف البلدية'],
   ['ابي اروح البحر', 'الكورنيش'],
+  ['رايح لبرج المملكه', 'برج المملكة'],
   ['الطريق الى المطار', 'المطار'],
   ['how do i get to kingdom tower', 'برج المملكة'],
   ['برج المملكككككه', 'برج المملكة'],
@@ -207,4 +208,24 @@ it('lists the sought kind, as approximate, when only another kind has the descri
     results: [{ name: 'مستوصف النور' }],
     isApproximate: true,
   });
+});
+
+it('does not read a compass word as part of a well-known road', () => {
+  const road = { ...createStreet('الكورنيش الشمالي', [0, 2], [0, 3]), prominence: PROMINENCE.wellKnown };
+  expect(findNames([createDistrict('العزيزية', [0, 2]), road], 'العزيزيه الشماليه')).toEqual(['العزيزية']);
+});
+
+it('ends the name of an exit at its number', () => {
+  const places = [createPlace('مخرج 10', 'exit', [0, 2]), createStreet('Eastern Ring Road', [0, 0], [0, 9])];
+  expect(runSearch(places, { query: 'exit 10 eastern ring road' }).isApproximate).toBe(false);
+});
+
+it('does not respell a chain that has no branch at the location', () => {
+  const places = [createDistrict('العليا', [0, 20]), createPlace('ساكو'), createPlace('ساسكو', 'fuel', [0, 20])];
+  expect(findFirstRow(places, 'ساكو العليا').name).toBe('ساكو');
+});
+
+it('lists a chain, not the well-known place after its name, when no branch is near that place', () => {
+  const places = [createPlace('التخصصي', 'hospital', [0, 20], PROMINENCE.wellKnown), createPlace('ساكو')];
+  expect(findNames(places, 'ساكو التخصصي')).toEqual(['ساكو']);
 });

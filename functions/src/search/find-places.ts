@@ -46,7 +46,7 @@ function findKindNamesake(index: PlaceIndex, query: ParsedQuery, origin: LatLng)
   const hasArticle = query.words[0].word !== query.words[0].stem;
   if (!hasArticle && !query.phrases[0].head?.kinds.some((kind) => UNIQUE_KINDS.includes(kind))) return null;
   const minProminence = hasArticle ? PROMINENCE.district : PROMINENCE.wellKnown;
-  const namesakes = matchPhrases(index, query, origin, false)
+  const namesakes = matchPhrases(index, query, origin)
     .filter(
       ({ placeId, coverage, prominence }) =>
         coverage >= FULL_COVERAGE && prominence >= minProminence && getKind(index, placeId) !== 'street',

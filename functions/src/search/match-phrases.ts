@@ -109,11 +109,16 @@ function createSpanningPhrase({ words, phrases }: ParsedQuery): Phrase {
   return createPhrase(words.map(demoteHead), phrases[0].head);
 }
 
-/** Returns the matches of every phrase. A place has one match for each of its names that matches. */
-export function matchPhrases(index: PlaceIndex, query: ParsedQuery, origin: LatLng, isRelaxed: boolean): Match[] {
+/**
+ * Returns the matches of every phrase. A place has one match for each of its names that matches. The words of
+ * `typoMask` are also read as typos of other words.
+ */
+export function matchPhrases(index: PlaceIndex, query: ParsedQuery, origin: LatLng, typoMask: WordMask = 0): Match[] {
   const { words, phrases } = query;
   const { namePlace, placeProminence, placeFirstPoint } = index.table;
-  const listVariants = memoize((mask: WordMask) => listWordVariants(index.table, words, Math.log2(mask), isRelaxed));
+  const listVariants = memoize((mask: WordMask) =>
+    listWordVariants(index.table, words, Math.log2(mask), (mask & typoMask) !== 0),
+  );
 
   function isNameCovered(nameId: number, percent: number): boolean {
     const coverage = getCoreCoverage(index, nameId, percent);

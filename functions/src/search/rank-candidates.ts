@@ -5,7 +5,7 @@ import { AnchorApplier, type AnchoredMatch } from './apply-anchors';
 import { listKindMatches } from './kind-matches';
 import { FULL_COVERAGE, isExactMatch, matchPhrases, type Match } from './match-phrases';
 import { isDescription, WEAK_WEIGHT } from './name-words';
-import { getWeight, type ParsedQuery } from './parse-query';
+import { getWeight, type ParsedQuery, type WordMask } from './parse-query';
 import { getKind, type LocatedPlace, type PlaceIndex } from './place-index';
 import { listSubjects } from './subjects';
 
@@ -14,6 +14,12 @@ export interface SearchScope {
   /** A place beyond this distance from `origin` is less relevant. */
   radiusM: number;
   isIncluded(placeId: number): boolean;
+}
+
+/** A second pass, which looks farther from each anchor. */
+interface Relaxation {
+  /** The words that may have a typo although the index knows them. */
+  typoMask: WordMask;
 }
 
 /** A possible answer to a query. */
@@ -76,12 +82,22 @@ function isWholeName(query: ParsedQuery, { mask, looseMask, coverage, kindFit }:
   return !hasLocation && mask === query.mask && looseMask === 0 && kindFit === 1 && coverage >= FULL_COVERAGE;
 }
 
-/** A relaxed search assumes that any word may have a typo, and looks farther from each anchor. */
-function listMatches(index: PlaceIndex, query: ParsedQuery, scope: SearchScope, isRelaxed: boolean): AnchoredMatch[] {
-  const matches = matchPhrases(index, query, scope.origin, isRelaxed);
+/** The name of a chain is spelled as intended: «ساكو» is no typo of «ساسكو». */
+function getTypoMask(query: ParsedQuery, matches: AnchoredMatch[]): WordMask {
+  const chain = matches.find(({ subject }) => subject.prominence === PROMINENCE.chain && isExactMatch(subject));
+  return query.mask & ~(chain?.subject.mask ?? 0);
+}
+
+function listMatches(
+  index: PlaceIndex,
+  query: ParsedQuery,
+  scope: SearchScope,
+  relaxation: Relaxation | null,
+): AnchoredMatch[] {
+  const matches = matchPhrases(index, query, scope.origin, relaxation?.typoMask ?? 0);
   // «مسجد قباء» names one mosque, and does not ask for every mosque in the district of that name.
   const anchors = matches.some((match) => isWholeName(query, match)) ? [] : listAnchors(index, query, matches);
-  const applier = new AnchorApplier(index, query, anchors, isRelaxed);
+  const applier = new AnchorApplier(index, query, anchors, relaxation !== null);
   return listSubjects(index, query, matches)
     .concat(listKindMatches(index, query, anchors, scope.origin))
     .filter(({ placeId }) => scope.isIncluded(placeId))
@@ -106,10 +122,10 @@ function getBeyondRadiusPenalty({ prominence }: Match): number {
 /** Scores the places that `query` may mean. A place can appear more than once. */
 export function rankCandidates(index: PlaceIndex, query: ParsedQuery, scope: SearchScope): Candidate[] {
   if (query.phrases.length === 0) return [];
-  let matches = listMatches(index, query, scope, false);
+  let matches = listMatches(index, query, scope, null);
   const isShort = query.words.length <= MAX_RELAXED_WORD_COUNT && query.phrases.length <= 2;
   if (isShort && !matches.some(({ mask }) => (mask | query.postcodeMask) === query.mask)) {
-    matches = listMatches(index, query, scope, true);
+    matches = listMatches(index, query, scope, { typoMask: getTypoMask(query, matches) });
   }
 
   const isTownName = query.towns.some(({ mask }) => mask === query.mask);

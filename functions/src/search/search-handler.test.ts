@@ -70,6 +70,7 @@ describe('another city', () => {
     ['riyadh', 'طريق مكة', null],
     ['riyadh', 'مكة', 'mecca'],
     ['medina', 'الحرم', null],
+    ['medina', 'ضصثق قريب من الحرم', null],
     ['riyadh', 'makkah haram', 'mecca'],
     ['riyadh', 'فندق قريب من الحرم المكي', 'mecca'],
     ['dammam', 'سوق السمك', null],

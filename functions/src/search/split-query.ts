@@ -43,6 +43,7 @@ const PREPOSITIONS = createWordPattern(
 /** An Arabic address word begins its part, and an English one ends it. */
 const LEADING_ADDRESS_WORDS = createWordPattern('(?<=\\S\\s+)[وب]?(شارع|طريق|حي|مخرج|exit)(?= +\\S)');
 const TRAILING_ADDRESS_WORDS = createWordPattern('(?<=[a-z\\d] +)(street|st|road|rd|district|dist)(?! +\\d{1,3}\\b)');
+const NUMBERED_EXIT = createWordPattern('(?:مخرج|exit) \\d{1,2}(?= +\\S)');
 
 function removeFiller(parts: Token[][]): Token[][] {
   // «أبي» means "I want" at the start of a query, and is part of a name elsewhere.
@@ -66,6 +67,7 @@ export function splitQuery(query: string): SplitQuery {
       .replace(JUNCTION_WORDS, ',')
       .replace(LEADING_ADDRESS_WORDS, ',$1')
       .replace(TRAILING_ADDRESS_WORDS, '$1,')
+      .replace(NUMBERED_EXIT, '$&,')
       .split(PUNCTUATION)
       .map(tokenizeText),
   )

@@ -18,16 +18,17 @@ const MAX_PARTIAL_COUNT = 200;
 const MAX_PARTIAL_STREET_COUNT = 12;
 
 /**
- * Returns the words of which a subject must match one. In «صيدلية في العليا» and «النهدي شارع حراء» they are the first
- * phrase, because the district or street itself is no answer.
+ * Returns the words of which a subject must match one. In «صيدلية في العليا» and «النهدي حراء» they are the leading kind
+ * or chain, because the district or street itself is no answer.
  */
 function getSoughtMask({ phrases, postcodeMask, mask: queryMask }: ParsedQuery, matches: Match[]): WordMask {
-  const [{ head, headMask, mask }] = phrases;
-  if (phrases.length !== 2 || postcodeMask || isAddressKind(head?.kinds[0])) return queryMask;
-  const isChain = matches.some(
-    (match) => match.mask === mask && !match.looseMask && match.prominence === PROMINENCE.chain,
+  const [{ head, headMask, mask, words }] = phrases;
+  if (phrases.length > 2 || postcodeMask || isAddressKind(head?.kinds[0])) return queryMask;
+  if (headMask === mask) return mask;
+  const chain = matches.find(
+    (match) => match.mask & words[0].mask && !match.looseMask && match.prominence === PROMINENCE.chain,
   );
-  return headMask === mask || isChain ? mask : queryMask;
+  return chain?.mask ?? queryMask;
 }
 
 /**
@@ -80,9 +81,10 @@ function dropAreaNamesakes(index: PlaceIndex, { towns, isJunction }: ParsedQuery
 }
 
 /** In «برج العليا» and «باب السلام», the first word is no name, although some side street or shop is called that. */
-function isDescriptiveMatch({ phrase, mask, prominence }: Match): boolean {
+function isDescriptiveMatch({ phrase, mask, prominence, coverage }: Match): boolean {
   const matchedWords = phrase.words.filter((word) => word.mask & mask);
-  return phrase.head === null && prominence < PROMINENCE.wellKnown && isDescription(matchedWords);
+  const isNickname = prominence >= PROMINENCE.wellKnown && coverage >= FULL_COVERAGE;
+  return phrase.head === null && !isNickname && isDescription(matchedWords);
 }
 
 /** True for a chain that an address mentions as a direction: «حي السلامة شارع صاري جنب النهدي». */

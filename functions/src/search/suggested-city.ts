@@ -4,8 +4,9 @@ import type { LatLng } from '@darbak/core/geo';
 import { PROMINENCE } from '../dataset/place-files';
 import type { AnchoredMatch } from './apply-anchors';
 import { FULL_COVERAGE } from './match-phrases';
+import { WEAK_WEIGHT } from './name-words';
 import { joinStems } from './normalize';
-import type { ParsedQuery, WordMask } from './parse-query';
+import { getWeight, type ParsedQuery, type WordMask } from './parse-query';
 import { getKind, type PlaceIndex } from './place-index';
 import { isAnchored, type Answer } from './select-answer';
 
@@ -21,13 +22,14 @@ function findNamedCity(query: ParsedQuery, answer: Answer | null): CityId | unde
   return query.towns.findLast(({ mask }) => mask === query.mask || !(mask & localNameMask))?.town.city;
 }
 
-/** True when the query is the whole name of a prominent place in this region. */
+/** True when the query, but for a title, is the whole name of a prominent place in this region. */
 function isNamedLocally(index: PlaceIndex, query: ParsedQuery, answer: Answer | null): boolean {
   if (!answer?.namedPlace || answer.isApproximate) return false;
   const { placeId, mask, coreCoverage, prominence } = answer.namedPlace.match.subject;
   const isUnlikely = getKind(index, placeId) === 'street' || answer.namedPlace.distanceM > SEARCH_RADIUS_M;
   const minProminence = isUnlikely ? PROMINENCE.wellKnown : PROMINENCE.notable;
-  return mask === query.mask && coreCoverage >= FULL_COVERAGE && prominence >= minProminence;
+  const isWholeQuery = getWeight(query.words, ~mask) <= WEAK_WEIGHT;
+  return isWholeQuery && coreCoverage >= FULL_COVERAGE && prominence >= minProminence;
 }
 
 /** Finds a well-known place of another region in the whole query, or in a location that nothing here explains. */

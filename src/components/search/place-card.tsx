@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useNamedPlace } from '@/hooks/search/use-pin-names';
 import { formatDistance, joinFacts } from '@/i18n/format';
 import { findCommuteRole } from '@/lib/commute/commute-places';
+import { formatNote } from '@/lib/route/planned-stop';
 import { useCommute } from '@/store/commute/use-commute';
 import { ROLE_ICONS } from '../commute/role-icons';
 import { StarButton } from '../favourites/star-button';
@@ -36,9 +37,10 @@ interface PlaceCardProps {
 }
 
 export function PlaceCard(props: PlaceCardProps): ReactNode {
-  const { origin, distanceM, isHighlighted, note, caveat, accessory, onPress } = props;
+  const { origin, distanceM, isHighlighted, caveat, accessory, onPress } = props;
   const { t } = useTranslation();
   const place = useNamedPlace(props.place);
+  const note = formatNote(props.note ?? '');
   const role = useCommute((places) => findCommuteRole(places, place));
   // Only the highlighted row has room to explain its caveat.
   const facts = joinFacts(caveat && !isHighlighted ? t('search.imprecise') : null, formatPlaceFacts(place, origin));
@@ -76,7 +78,7 @@ export function PlaceCard(props: PlaceCardProps): ReactNode {
             <Text variant="label" numberOfLines={2} maxWidth="100%">
               {place.name}
             </Text>
-            {Boolean(note) && (
+            {note !== '' && (
               <Text numberOfLines={3} maxWidth="100%">
                 {note}
               </Text>

@@ -13,7 +13,7 @@ export const FILLER_WORDS = createStemSet(
     'مفتوح مفتوحة فاتح فاتحة مناوبة مناوب رخيص رخيصة أرخص أفضل أحسن كويس هادي رقم محل محلات ' +
     'وش ايش عطني أعطني ورني أقدر أشتري أحط ألقى ألاقي نبي نبغى نروح تكفى عوائل عائلي فخم فخمة راقي نظيف نظيفة حكومي خاص ' +
     'يا اخوي اخي طيب بس حلو حلوة يكون تكون فيها فيهم اللي شغال شغالة يفتح تفتح ودنا وصلنا نوصل أوصل أبغا ابغي بدي ' +
-    'باتجاه اتجاه بيتنا بيتي ساكن ' +
+    'رايح رايحين باتجاه اتجاه بيتنا بيتي ساكن ' +
     'some any area entrance late can could you we going get ' +
     'nearest closest nearby me my to i want need find where is take go navigate directions please open now cheap best good no',
 );

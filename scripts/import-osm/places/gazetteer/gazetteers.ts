@@ -1,5 +1,5 @@
 import { CITIES, type CityId, type RegionId } from '@darbak/core/cities';
-import { uniqBy } from 'es-toolkit';
+import { partition, uniqBy } from 'es-toolkit';
 import { listSynonyms } from '@functions/search/vocabulary/synonyms';
 import { findTown } from '@functions/search/vocabulary/towns';
 import { getFullKey, getParsedName } from '../parsed-names';
@@ -24,19 +24,24 @@ function listNames(rows: GazetteerRow[]): string[] {
 }
 
 /** True for a name that any city may have, such as «سوق السمك» or «مستشفى العيون». */
-function isDescription(name: string): boolean {
+function isGenericName(name: string): boolean {
   return getParsedName(name).words.every(
     ({ isHead, stem }) => isHead || (listSynonyms(stem).length > 0 && !findTown(stem)),
   );
 }
 
-/** Lists the name keys of the well-known places outside `region`, each with its city. */
+function listNameKeys(city: CityId): string[] {
+  const { landmarks, places } = GAZETTEERS[city];
+  return [...listNames(landmarks), ...listNames(places).filter((name) => !isGenericName(name))].map(getFullKey);
+}
+
+/** Lists the name keys that only well-known places outside `region` have, each with its city. */
 export function listRemoteCities(region: RegionId): [string, CityId][] {
-  const cities = (Object.keys(GAZETTEERS) as CityId[]).filter((city) => CITIES[city].region !== region);
-  const entries = cities.flatMap((city) => {
-    const { landmarks, places } = GAZETTEERS[city];
-    const names = [...listNames(landmarks), ...listNames(places).filter((name) => !isDescription(name))];
-    return names.map((name): [string, CityId] => [getFullKey(name), city]);
-  });
-  return uniqBy(entries, ([key]) => key);
+  const [localCities, remoteCities] = partition(
+    Object.keys(GAZETTEERS) as CityId[],
+    (city) => CITIES[city].region === region,
+  );
+  const localKeys = new Set(localCities.flatMap(listNameKeys));
+  const entries = remoteCities.flatMap((city) => listNameKeys(city).map((key): [string, CityId] => [key, city]));
+  return uniqBy(entries, ([key]) => key).filter(([key]) => !localKeys.has(key));
 }

@@ -28,7 +28,7 @@ export const JEDDAH: CityGazetteer = {
     ['hospital', 'مستشفى الملك فيصل التخصصي, مستشفى الملك فيصل التخصصي ومركز الأبحاث-المبنى الرئيسي | التخصصي, المستشفى التخصصي', '21.56 39.148'],
     ['hospital', 'المركز الطبي الدولي | الطبي الدولي, IMC, International Medical Center'],
     ['hospital', 'مستشفى الدكتور سليمان فقيه, Dr. Soliman Fakeeh Hospital | مستشفى فقيه, Fakeeh Hospital'],
-    ['hospital', 'مستشفى جامعة الملك عبدالعزيز, مستشفى الجامعة | المستشفى الجامعي'],
+    ['hospital', 'مستشفى جامعة الملك عبدالعزيز, مستشفى الجامعة | المستشفى الجامعي, KAU Hospital, KAUH'],
     ['hospital', 'مستشفى عرفان, عرفان | مستشفى باقدو والدكتور عرفان, Erfan Hospital'],
     ['hospital', 'مستشفى بقشان | Bugshan Hospital'],
     ['hospital', 'مستشفى شرق جدة'],

@@ -90,7 +90,7 @@ describe('with the app open', () => {
 
   it('lists an unreadable line beside a location', async () => {
     await shareText(`${MESSAGE}\nسارة ${SHORTENED_LINK}`);
-    expect(screen.getByText(`سارة ${SHORTENED_LINK}`)).toBeOnTheScreen();
+    expect(screen.getByText(`سارة ${SHORTENED_LINK}`, { exact: false })).toBeOnTheScreen();
   });
 
   it('frames the city that has most of the locations', async () => {

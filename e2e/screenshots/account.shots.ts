@@ -6,6 +6,17 @@ import { SAMPLE_DATASET_DIRECTORY } from '@dev/paths';
 import { TEST_LOGIN } from '@dev/test-login';
 import { test } from './fixtures';
 
+test('full storage', async ({ page, phone, captureScreen }) => {
+  await phone.startAsGuest();
+  await phone.openTab('الإعدادات');
+  await page.evaluate(() => void (window.preview!.services.storage.isFull = true));
+  await page.getByRole('switch', { name: 'تنبيهات المفضلة' }).click();
+  await captureScreen('storage-toast');
+  await phone.openTab('الخريطة');
+  await expect(page.getByTestId('toast')).toBeHidden();
+  await captureScreen('storage-banner');
+});
+
 test('ended session', async ({ page, phone, captureScreen }) => {
   const login = { ...TEST_LOGIN, email: `${randomUUID().slice(0, 8)}@darbak.test` };
   const { uid } = await createUser(login);

@@ -31,6 +31,8 @@ export function SignInScreen(): ReactNode {
   const request = useMutation({
     mutationFn: ({ email, password }: Login) =>
       mode === 'reset' ? sendPasswordReset(services, email) : startSession(services, mode, email, password),
+    // During onboarding, the toast would cover the next screen's buttons.
+    onSuccess: () => mode !== 'reset' && usePreferences.getState().hasOnboarded && showToast(t('account.signedIn')),
   });
   const submitForm = (): Promise<void> =>
     handleSubmit((login) => {
@@ -39,10 +41,9 @@ export function SignInScreen(): ReactNode {
 
   useEffect(() => {
     if (!isSignedIn) return;
-    if (!usePreferences.getState().hasOnboarded) return router.replace('/location-permission');
-    router.dismissTo('/settings');
-    showToast(t('account.signedIn'));
-  }, [isSignedIn, t]);
+    if (usePreferences.getState().hasOnboarded) router.dismissTo('/settings');
+    else router.replace('/location-permission');
+  }, [isSignedIn]);
 
   function changeMode(newMode: LoginMode): void {
     setMode(newMode);
@@ -52,9 +53,6 @@ export function SignInScreen(): ReactNode {
 
   return (
     <Page title={t(`account.titles.${mode}`)}>
-      <Text variant="muted" paddingHorizontal={4}>
-        {t('account.benefit')}
-      </Text>
       <Row>
         {(['signIn', 'register'] as const).map((value) => (
           <Chip
@@ -107,6 +105,9 @@ export function SignInScreen(): ReactNode {
         <Button label={t(`account.submit.${mode}`)} isBusy={request.isPending} onPress={submitForm} />
       </Card>
       {mode === 'signIn' && <TextButton label={t('account.forgotPassword')} onPress={() => changeMode('reset')} />}
+      <Text variant="muted" paddingHorizontal={4}>
+        {t('account.benefit')}
+      </Text>
     </Page>
   );
 }

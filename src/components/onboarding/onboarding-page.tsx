@@ -10,7 +10,7 @@ export function OnboardingPage({
 }: ComponentProps<typeof CityIllustration> & { children: ReactNode }): ReactNode {
   return (
     <ScrollView bounces={false} contentContainerStyle={{ flexGrow: 1 }}>
-      <View flexGrow={1} minHeight={180} backgroundColor="$surface" aria-hidden>
+      <View flexGrow={1} minHeight={120} backgroundColor="$surface" aria-hidden>
         <CityIllustration subject={subject} />
       </View>
       <BottomPanel paddingTop={24} paddingHorizontal={20} gap={12}>

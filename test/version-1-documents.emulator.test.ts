@@ -1,6 +1,7 @@
 import { isPlainObject, mapValues } from 'es-toolkit';
 import { deleteApp, getApp } from 'firebase/app';
 import { inMemoryPersistence } from 'firebase/auth';
+import { z } from 'zod';
 import { createFirebaseServices } from '@/services/firebase/firebase-services';
 import { EMULATOR_BACKEND } from '@dev/addresses';
 import { createFakePhone } from '@dev/phone.fake';
@@ -15,6 +16,7 @@ import { submitReportVote } from '@functions/reports/report-votes';
 import { submitReport } from '@functions/reports/submit-report';
 import version1Documents from './support/documents-v1.json';
 import { advanceMinutes, context, createDraft, listDocuments, readFeed, readSegment } from './support/emulator';
+import version1Responses from './support/responses-v1.json';
 
 // Version 1's handlers wrote the fixture for these callers, so it never changes.
 const AUTHOR: Caller = { identity: 'user:driver', address: '192.0.2.1', token: null };
@@ -102,6 +104,15 @@ describe('the server', () => {
     advanceMinutes(45);
     await checkFavourites(context);
     expect(await listDocuments('alerts')).toHaveLength(1);
+  });
+
+  it('sends an alert that version 1 can read', async () => {
+    await context.firestore.recursiveDelete(context.firestore.collection('users/driver/alerts'));
+    await context.firestore.doc('alertStates/driver').delete();
+    await checkFavourites(context);
+    const [{ createdAt, ...fields }] = await listDocuments('alerts');
+    const message = { ...fields, createdAt: createdAt.toDate().toISOString() };
+    expect(z.fromJSONSchema(version1Responses.pushMessage).safeParse(message).error).toBeUndefined();
   });
 
   it('keeps monitoring the route', async () => {

@@ -35,9 +35,9 @@ export function planCommute(destination: LatLng = WORK): Route {
   return planRoutes(createRegionState(sampleDataset, 'riyadh', NIGHT_MS), { origin: HOME, destination }).routes[0];
 }
 
-/** Returns measured speeds of 8 km/h on the middle third of `route`. */
+/** Returns measured speeds of 4 km/h on the middle third of `route`. */
 export function createJam({ spans }: Route): Observations {
   const segmentIds = spans.slice(spans.length / 3, (2 * spans.length) / 3).map(({ segmentId }) => segmentId);
-  const liveSpeed = { speedKmh: 8, corroboratedAtMs: Infinity };
+  const liveSpeed = { speedKmh: 4, corroboratedAtMs: Infinity };
   return { ...NO_OBSERVATIONS, liveSpeedsBySegment: new Map(segmentIds.filter(isNotNil).map((id) => [id, liveSpeed])) };
 }

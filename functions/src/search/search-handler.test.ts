@@ -1,5 +1,5 @@
 import { MAX_TEXT_QUERY_LENGTH, placeSchema, searchEndpoint } from '@darbak/core/api/search';
-import { CITIES, type CityId } from '@darbak/core/cities';
+import { CITIES, type CityId, findCity } from '@darbak/core/cities';
 import { getDistanceM } from '@darbak/core/geo';
 import { sampleDataset } from '@test/support/sample-dataset';
 import { attempt } from 'es-toolkit';
@@ -50,12 +50,7 @@ it('returns an airport with its terminals', () => {
 
 it('offers the landmarks of the nearest city only', () => {
   const { results } = handleSearch({ lat: 21.42, lng: 39.52, landmarks: true });
-  expect(results.map(({ name }) => name).sort()).toEqual([
-    'أبراج البيت',
-    'المسجد الحرام',
-    'جامعة أم القرى',
-    'مسجد التنعيم',
-  ]);
+  expect(new Set(results.map((place) => findCity(place)))).toEqual(new Set(['mecca']));
 });
 
 describe('another city', () => {

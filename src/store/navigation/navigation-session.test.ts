@@ -39,7 +39,7 @@ it('speaks a turn inside a tunnel with the screen locked', async () => {
   driver = new TripDriver({ ...ROUTE, spans: ROUTE.spans.map((span) => ({ ...span, isTunnel: true })) });
   await driver.startTrip();
   const { offsetM, spokenText } = ROUTE.instructions[3];
-  await driver.driveRoute(0, ROUTE.instructions[2].offsetM + 30);
+  await driver.driveRoute(0, offsetM - 1000);
   await jest.advanceTimersByTimeAsync((offsetM / 15) * SECOND_MS);
   expect(driver.services.speech.spokenTexts.at(-1)).toContain(`داخل النفق، ${spokenText}`);
 });

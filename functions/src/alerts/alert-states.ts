@@ -1,7 +1,7 @@
 import type { AlertState } from '@darbak/core/alert-policy';
 import { getLocalDay, getTimeMs } from '@darbak/core/time';
 import { isEqual, mapValues } from 'es-toolkit';
-import { Timestamp, type DocumentReference, type DocumentSnapshot, type Transaction } from 'firebase-admin/firestore';
+import { Timestamp, type DocumentReference, type DocumentSnapshot, type WriteBatch } from 'firebase-admin/firestore';
 import type { Context } from '../context';
 
 /** By route id. */
@@ -26,16 +26,22 @@ function toStoredState({ lastStatus, lastAlertAtMs }: AlertState): StoredState {
   return { lastStatus, lastAlertAt: lastAlertAtMs === null ? null : Timestamp.fromMillis(lastAlertAtMs) };
 }
 
-/** `expiresAt` is a midnight, so unchanged `states` are written once a day. */
+/**
+ * Adds the write of `states` to `batch`, on the condition that the document has not changed since `snapshot`. Returns
+ * false when there is nothing to write. `expiresAt` is a midnight, so unchanged `states` are written once a day.
+ */
 export function writeAlertStates(
-  transaction: Transaction,
+  batch: WriteBatch,
   snapshot: DocumentSnapshot,
   states: AlertStates,
   nowMs: number,
-): void {
+): boolean {
   const expiresAt = Timestamp.fromMillis(getTimeMs(getLocalDay(nowMs) + LIFETIME_DAYS, 0));
   const document = { routes: mapValues(states, toStoredState), expiresAt };
-  if (!isEqual(document, snapshot.data())) transaction.set(snapshot.ref, document);
+  if (isEqual(document, snapshot.data())) return false;
+  if (snapshot.exists) batch.update(snapshot.ref, document, { lastUpdateTime: snapshot.updateTime });
+  else batch.create(snapshot.ref, document);
+  return true;
 }
 
 /** The app deletes the document with the user's last route, but version 1 does not, and gave it no `expiresAt`. */

@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { advanceMinutes, COMMUTE, context, listDocuments } from '@test/support/emulator';
-import { Query, Timestamp } from 'firebase-admin/firestore';
+import { range } from 'es-toolkit';
+import { Query, Timestamp, WriteBatch } from 'firebase-admin/firestore';
 import { checkFavourites } from './check-favourites';
 
 const ROUTE = { name: 'العمل', polyline: COMMUTE.polyline, schedule: null };
@@ -46,6 +48,26 @@ it("reads one page of a user's 490 documents", async () => {
   getDocuments.mockRestore();
   const documents = snapshots.flatMap(({ docs }) => docs).filter(({ ref }) => ref.parent.id === 'favouriteRoutes');
   expect(documents.length).toBe(100);
+});
+
+it('writes nothing in a run that changes no status', async () => {
+  await saveRoutes('driver', [ROUTE]);
+  await checkFavourites(context);
+  const commitBatch = jest.spyOn(WriteBatch.prototype, 'commit');
+  const runTransaction = jest.spyOn(context.firestore, 'runTransaction');
+  await checkFavourites(context);
+  const writeCount = commitBatch.mock.calls.length + runTransaction.mock.calls.length;
+  jest.restoreAllMocks();
+  expect(writeCount).toBe(0);
+});
+
+it('keeps the numbered document and 19 others among 60 documents of version 1', async () => {
+  const routes = context.firestore.collection('users/driver/favouriteRoutes');
+  await Promise.all(range(60).map(() => routes.doc(randomUUID()).set(ROUTE)));
+  await routes.doc('9').set({ ...ROUTE, routeId: 'a', phoneId: 'phone' });
+  await checkFavourites(context);
+  const ids = (await routes.listDocuments()).map(({ id }) => id);
+  expect([ids.length, ids.includes('9')]).toEqual([20, true]);
 });
 
 describe('at rush hour', () => {

@@ -1,14 +1,15 @@
 import { applyAlertPolicy } from '@darbak/core/alert-policy';
 import type { RouteEvaluation } from '@darbak/core/api/route';
 import type { RegionId } from '@darbak/core/cities';
-import type { MonitoredRoute, RouteChange } from '@darbak/core/route-alerts';
+import { routeChangeSchema, type MonitoredRoute, type RouteChange } from '@darbak/core/route-alerts';
 import { sumStaysS } from '@darbak/core/stays';
 import { memoize } from 'es-toolkit';
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { logger } from 'firebase-functions/v2';
 import type { Context } from '../context';
 import { groupIntoMap } from '../group-into-map';
 import { evaluatePolylines } from '../routing/evaluate-polyline';
-import { createRegionState, type RegionState } from '../routing/region-state';
+import { createRegionState, type RegionStateReader } from '../routing/region-state';
 import { readObservations } from '../traffic/observation-cache';
 import {
   deleteUnusedAlertStates,
@@ -35,18 +36,7 @@ function decideAlerts(
     const { state, shouldAlert } = applyAlertPolicy(previousState, evaluation.status, schedule, nowMs);
     states[routeId] = state;
     if (!shouldAlert || evaluation.status === 'unknown') continue;
-    const { status, durationS, usualDurationS, delayS, isExpected, isForecast = false } = evaluation;
-    changes.push({
-      routeId,
-      name,
-      stayS: sumStaysS(stays),
-      status,
-      durationS,
-      usualDurationS,
-      delayS,
-      isExpected,
-      isForecast,
-    });
+    changes.push(routeChangeSchema.parse({ ...evaluation, routeId, name, stayS: sumStaysS(stays) }));
   }
   return { states, changes };
 }
@@ -54,36 +44,46 @@ function decideAlerts(
 async function checkUser(
   context: Context,
   { userId, routes }: UserRoutes,
-  getRegionState: (region: RegionId) => Promise<RegionState>,
+  stateSnapshot: DocumentSnapshot,
+  getRegionState: RegionStateReader,
 ): Promise<void> {
   const polylines = routes.map(({ polyline }) => polyline);
   const stays = routes.map((route) => route.stays);
   const evaluations = await evaluatePolylines(polylines, getRegionState, stays);
   const evaluatedRoutes = routes.map((route, index) => ({ ...route, evaluation: evaluations[index] }));
-  const reference = getAlertStateReference(context, userId);
-  // The alert and the state that it changes are written together, so an overlapping or retried run sends no duplicate.
-  await context.firestore.runTransaction(async (transaction) => {
-    const snapshot = await transaction.get(reference);
-    const nowMs = context.getNowMs();
-    const userStates: AlertStates = {};
-    // A phone deletes the messages that it has handled, so no message mixes the routes of two phones.
-    for (const phoneRoutes of groupIntoMap(evaluatedRoutes, ({ phoneId }) => phoneId).values()) {
-      const { states, changes } = decideAlerts(readAlertStates(snapshot), phoneRoutes, nowMs);
-      Object.assign(userStates, states);
-      if (changes.length > 0) sendPush(context, transaction, userId, changes);
-    }
-    writeAlertStates(transaction, snapshot, userStates, nowMs);
-  });
+  const nowMs = context.getNowMs();
+  const batch = context.firestore.batch();
+  const userStates: AlertStates = {};
+  // A phone deletes the messages that it has handled, so no message mixes the routes of two phones.
+  for (const phoneRoutes of groupIntoMap(evaluatedRoutes, ({ phoneId }) => phoneId).values()) {
+    const { states, changes } = decideAlerts(readAlertStates(stateSnapshot), phoneRoutes, nowMs);
+    Object.assign(userStates, states);
+    if (changes.length > 0) sendPush(context, batch, userId, changes);
+  }
+  // The alerts are committed with the state's precondition, so an overlapping or retried run sends no duplicate.
+  if (writeAlertStates(batch, stateSnapshot, userStates, nowMs)) await batch.commit();
 }
 
+async function checkUsers(context: Context, users: UserRoutes[], getRegionState: RegionStateReader): Promise<void> {
+  const references = users.map(({ userId }) => getAlertStateReference(context, userId));
+  const snapshots = await context.firestore.getAll(...references);
+  const checks = users.map((user, index) => checkUser(context, user, snapshots[index], getRegionState));
+  const deletions = users.flatMap(({ surplusDocuments }) => surplusDocuments.map(({ ref }) => ref.delete()));
+  await Promise.all([...checks, ...deletions].map((job) => job.catch(logger.error)));
+}
+
+/** Each page is checked while the next one is read. */
 export async function checkFavourites(context: Context): Promise<void> {
   const getRegionState = memoize(async (region: RegionId) =>
     createRegionState(context.getDataset(), region, context.getNowMs(), await readObservations(context, region)),
   );
   const userIds = new Set<string>();
+  let pageCheck = Promise.resolve();
   for await (const users of generateUserPages(context.firestore)) {
     for (const { userId } of users) userIds.add(userId);
-    await Promise.all(users.map((user) => checkUser(context, user, getRegionState).catch(logger.error)));
+    await pageCheck;
+    pageCheck = checkUsers(context, users, getRegionState).catch(logger.error);
   }
+  await pageCheck;
   await deleteUnusedAlertStates(context, userIds);
 }

@@ -23,5 +23,10 @@ it.each(['isExpected', 'isForecast'])('words a change with %s as an estimate', (
 
 it('gives each route a line, with Latin names bidi-isolated', () => {
   const { body } = composeRouteAlert([CHANGE, { ...CHANGE, name: 'Gym', status: 'grey' }]);
-  expect(body.split('\n')[1]).toBe('\u2068Gym\u2069: جزء من المسار مغلق');
+  expect(body.split('\n')[1]).toBe('\u2068Gym\u2069: جزء من المسار مغلق. افتح المسار لترى البديل.');
+});
+
+it('names the road of a closure', () => {
+  const incident = { type: 'closure', isConfirmed: true, roadName: 'طريق العروبة' } as const;
+  expect(composeRouteAlert([{ ...CHANGE, status: 'grey', incident }]).body).toMatch(/^إغلاق على طريق العروبة/);
 });

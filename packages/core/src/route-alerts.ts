@@ -2,6 +2,7 @@ import { sha256 } from 'js-sha256';
 import { z } from 'zod';
 import { alertScheduleSchema } from './alert-policy';
 import { isoTimeSchema } from './api/endpoint';
+import { routeConditionsSchema } from './api/route';
 import { describeConditions } from './conditions-text';
 import { formatDuration } from './duration-text';
 import { polylineSchema } from './polyline';
@@ -30,7 +31,7 @@ export function getPhoneId(guestId: string, userId: string): string {
   return sha256(`phone/${guestId}/${userId}`);
 }
 
-const routeChangeSchema = z.object({
+export const routeChangeSchema = z.object({
   routeId: z.string(),
   name: z.string(),
   status: trafficLevelSchema,
@@ -43,6 +44,7 @@ const routeChangeSchema = z.object({
   /** True when typical speeds alone explain the status. */
   isExpected: z.boolean(),
   isForecast: z.boolean().optional(),
+  incident: routeConditionsSchema.shape.incident,
 });
 export type RouteChange = z.infer<typeof routeChangeSchema>;
 
@@ -55,19 +57,12 @@ export const pushMessageSchema = z.object({
 });
 export type PushMessage = z.infer<typeof pushMessageSchema>;
 
-function describeChange({
-  status,
-  durationS,
-  usualDurationS,
-  delayS,
-  stayS = 0,
-  isExpected,
-  isForecast,
-}: RouteChange): string {
-  if (status === 'grey') return 'جزء من المسار مغلق';
+function describeChange(change: RouteChange): string {
+  const { status, durationS, usualDurationS, stayS = 0, isExpected, isForecast } = change;
   const label = `${TRAFFIC_LEVEL_LABELS[status]} ${isExpected || isForecast ? 'متوقعة' : 'الآن'}`;
-  if (durationS === undefined || usualDurationS === undefined) return label;
-  return `${label}. ${formatDuration(durationS + stayS)}، ${describeConditions({ durationS, usualDurationS, delayS })}`;
+  const conditions = describeConditions({ ...change, durationS: durationS ?? 0, usualDurationS: usualDurationS ?? 0 });
+  if (status === 'grey') return `${conditions}. افتح المسار لترى البديل.`;
+  return durationS === undefined ? label : `${label}. ${formatDuration(durationS + stayS)}، ${conditions}`;
 }
 
 /** Routes that worsen in the same check share one notification. */

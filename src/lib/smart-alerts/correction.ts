@@ -88,7 +88,12 @@ export function adjustConditions<Conditions extends Pick<RouteConditions, 'durat
 ): Conditions {
   const ratio = getDurationRatio(correction);
   const { durationS, usualDurationS, delayS } = conditions;
-  return { ...conditions, durationS: durationS * ratio, usualDurationS: usualDurationS * ratio, delayS: delayS * ratio };
+  return {
+    ...conditions,
+    durationS: durationS * ratio,
+    usualDurationS: usualDurationS * ratio,
+    delayS: delayS * ratio,
+  };
 }
 
 export function predictDuration(

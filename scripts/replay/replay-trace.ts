@@ -15,6 +15,8 @@ import { INITIAL_TRACKER_STATE, trackLocations } from '@/lib/smart-alerts/visit-
 import { ApiError, type ApiClient } from '@/services/api-client';
 import { LocationThinner } from '@/services/location-thinner';
 import type { Services } from '@/services/services';
+import { useCommute } from '@/store/commute/use-commute';
+import { useFavourites } from '@/store/favourites/use-favourites';
 import { usePreferences } from '@/store/settings/use-preferences';
 import { syncSmartAlerts } from '@/store/smart-alerts/smart-alert-sync';
 import {
@@ -51,7 +53,7 @@ export function learnFromFixes(fixes: LocationFix[], initialHistory = EMPTY_HIST
   for (const batch of chunk(fixes, BATCH_SIZE)) {
     const { state, events } = trackLocations(trackerState, batch, Infinity);
     trackerState = state;
-    history = recordVisits(history, events, randomUUID);
+    history = recordVisits(history, events, { home: null, work: null }, randomUUID);
   }
   return history;
 }
@@ -79,7 +81,14 @@ export async function replayTrace(fixes: LocationFix[]): Promise<TraceResult> {
   const phone = createFakePhone({ getNowMs: () => nowMs, getMonotonicMs: () => nowMs }, {}, 'ios');
   phone.notifications.permission = 'granted';
   const services = { ...phone, api: OFFLINE_API as ApiClient } as Partial<Services> as Services;
-  for (const store of [usePreferences, useSmartAlerts, useVisitTracker, useScheduledAlerts]) {
+  for (const store of [
+    usePreferences,
+    useCommute,
+    useFavourites,
+    useSmartAlerts,
+    useVisitTracker,
+    useScheduledAlerts,
+  ]) {
     store.attachStorage(() => phone.storage.userData);
   }
 

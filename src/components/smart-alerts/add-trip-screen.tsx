@@ -4,33 +4,32 @@ import { WORKDAYS } from '@darbak/core/time';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { requestPlace } from '@/hooks/search/request-place';
 import { useServices } from '@/hooks/use-services';
 import { MIN_TRIP_DISTANCE_M } from '@/lib/smart-alerts/manual-trip';
 import { createSchedule, suggestReturnSchedule } from '@/lib/smart-alerts/schedule';
 import type { TripSchedule } from '@/lib/smart-alerts/smart-alert-types';
 import { requestNotifications } from '@/store/device/use-device';
-import { saveManualTrip, setManualTripEnd, useManualTrip } from '@/store/smart-alerts/use-manual-trip';
+import { saveManualTrip, useManualTrip } from '@/store/smart-alerts/use-manual-trip';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
-import { ArrowUpDown, CircleDot, MapPin } from '../ui/icons';
+import { ArrowUpDown } from '../ui/icons';
 import { Card } from '../ui/layout';
-import { LinkRow, RowGroup, ToggleRow } from '../ui/list';
+import { ToggleRow } from '../ui/list';
 import { Page } from '../ui/page';
 import { ScheduleFields } from './schedule-form';
+import { TripPlaceFields } from './trip-place-fields';
 
 const DEFAULT_SCHEDULE = createSchedule(WORKDAYS, 7 * 60);
 
 export function AddTripScreen(): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
-  const ends = useManualTrip();
+  const { from, stop, to } = useManualTrip();
   const [schedule, setSchedule] = useState(DEFAULT_SCHEDULE);
   const [returnSchedule, setReturnSchedule] = useState<TripSchedule>();
-  const { from, to } = ends;
   const hasWeekdays = schedule.weekdays.length > 0 && returnSchedule?.weekdays.length !== 0;
   const hasEnds = from !== null && to !== null;
-  const isUnconnected = hasEnds && !areConnected(from, to);
+  const isUnconnected = hasEnds && ![to, stop ?? to].every((place) => areConnected(from, place));
   const isTooClose = hasEnds && getDistanceM(from, to) < MIN_TRIP_DISTANCE_M;
 
   async function saveTrip(): Promise<void> {
@@ -41,22 +40,7 @@ export function AddTripScreen(): ReactNode {
 
   return (
     <Page title={t('smartAlerts.addTrip')}>
-      <RowGroup>
-        {(['from', 'to'] as const).map((field) => (
-          <LinkRow
-            key={field}
-            icon={field === 'from' ? CircleDot : MapPin}
-            title={t(`common.${field}`)}
-            subtitle={ends[field]?.name ?? t('smartAlerts.choosePlace')}
-            onPress={() =>
-              requestPlace({
-                role: field === 'from' ? 'origin' : 'destination',
-                onSelect: (place) => setManualTripEnd(field, place),
-              })
-            }
-          />
-        ))}
-      </RowGroup>
+      <TripPlaceFields />
       {isTooClose && <Banner tone="danger" message={t('smartAlerts.tooClose')} />}
       {isUnconnected && <Banner tone="danger" message={t('route.errors.unconnected_cities')} />}
       <Card>

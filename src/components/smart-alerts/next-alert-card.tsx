@@ -1,3 +1,4 @@
+import { formatDuration } from '@darbak/core/duration-text';
 import { View } from '@tamagui/core';
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
@@ -7,35 +8,37 @@ import { openDeparture } from '@/hooks/route/trip-links';
 import { formatClockTime, formatDay, joinFacts } from '@/i18n/format';
 import {
   describeAlternative,
-  describeComparison,
-  describeMargin,
-  formatTripDuration,
+  describeArrival,
+  describeDepartureConditions,
+  describePersonalRange,
   getTripName,
 } from '@/i18n/smart-alert-text';
 import { formatSource } from '@/i18n/source-text';
-import { isPersonal } from '@/lib/smart-alerts/correction';
-import type { UpcomingDeparture } from '@/lib/smart-alerts/upcoming-departures';
-import { StatusBadge } from '../ui/badge';
+import { findDepartureCrowdWarning, type UpcomingDeparture } from '@/lib/smart-alerts/upcoming-departures';
+import { RouteStatusBadge } from '../route/route-status-badge';
 import { Card, Row } from '../ui/layout';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
 
-function DurationDetails({ departure, isOverdue }: { departure: UpcomingDeparture; isOverdue: boolean }): ReactNode {
+function DurationDetails({ departure, nowMs }: { departure: UpcomingDeparture; nowMs: number }): ReactNode {
   const { t } = useTranslation();
-  const { arriveByMs, estimate, correction } = departure;
+  const { estimate, correction, duration } = departure;
   if (!estimate) return <Text color="$onBanner">{t('smartAlerts.estimatePending')}</Text>;
-  const sources = joinFacts(
+  const isOpen = estimate.status !== 'grey';
+  const captions = compact([
+    describeDepartureConditions(departure),
+    isOpen && describePersonalRange(departure),
     estimate.source !== 'typical' && formatSource(estimate),
-    isPersonal(correction) && t('smartAlerts.personalSource'),
-  );
+  ]);
   return (
     <>
-      <Text variant="label" color="$onBanner">
-        {formatTripDuration(departure)}
-      </Text>
-      {arriveByMs !== null && !isOverdue && <Text color="$onBanner">{describeMargin(departure)}</Text>}
-      {estimate.alternative && <Text color="$onBanner">{describeAlternative(estimate.alternative)}</Text>}
-      {compact([describeComparison(estimate), sources]).map((caption) => (
+      {isOpen && (
+        <Text variant="label" color="$onBanner">
+          {joinFacts(formatDuration(duration.expectedS), describeArrival(departure, nowMs))}
+        </Text>
+      )}
+      {estimate.alternative && <Text color="$onBanner">{describeAlternative(estimate.alternative, correction)}</Text>}
+      {captions.map((caption) => (
         <Text key={caption} variant="caption" color="$onBanner">
           {caption}
         </Text>
@@ -54,7 +57,7 @@ export function NextAlertCard({ departure }: { departure: UpcomingDeparture }): 
       <Card flex={1} backgroundColor="$banner" padding={18} gap={2}>
         <Row justifyContent="space-between">
           <Text color="$onBanner">{t('smartAlerts.nextDeparture')}</Text>
-          {estimate && <StatusBadge status={estimate.status} />}
+          {estimate && <RouteStatusBadge status={estimate.status} warning={findDepartureCrowdWarning(departure)} />}
         </Row>
         <Text variant="heading" color="$onBanner">
           {isOverdue
@@ -65,7 +68,7 @@ export function NextAlertCard({ departure }: { departure: UpcomingDeparture }): 
           {getTripName(departure)}
         </Text>
         <View height={1} marginVertical={8} backgroundColor="$onBanner" opacity={0.2} />
-        <DurationDetails departure={departure} isOverdue={isOverdue} />
+        <DurationDetails departure={departure} nowMs={nowMs} />
       </Card>
     </Touchable>
   );

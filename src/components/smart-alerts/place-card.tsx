@@ -4,7 +4,9 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getPlaceName } from '@/i18n/smart-alert-text';
+import { COMMUTE_ROLES } from '@/lib/commute/commute-places';
 import type { LearnedPlace, PlaceLabel } from '@/lib/smart-alerts/smart-alert-types';
+import { useCommute } from '@/store/commute/use-commute';
 import { updateLearnedPlace } from '@/store/smart-alerts/use-smart-alerts';
 import { BaseMap } from '../map/base-map';
 import { MarkerLayer } from '../map/marker-layer';
@@ -35,6 +37,7 @@ export function LearnedPlaceCard({
 }): ReactNode {
   const { t } = useTranslation();
   const name = getPlaceName(place);
+  const isAddress = useCommute((addresses) => COMMUTE_ROLES.some((role) => role === place.label && addresses[role]));
   return (
     <Card padding={0} gap={0} overflow="hidden">
       {showsMap && (
@@ -54,7 +57,7 @@ export function LearnedPlaceCard({
         </Touchable>
         <Confirmation
           name={name}
-          isConfirmed={place.confirmed}
+          isConfirmed={place.confirmed || isAddress}
           onConfirm={() => updateLearnedPlace(place.id, { confirmed: true })}
         />
         <MenuButton name={name} onPress={onMenuPress} />

@@ -1,9 +1,12 @@
 import { orderBy, xor } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { saveLearnedPlace } from '@/hooks/commute/commute-actions';
 import { showDeletionToast } from '@/hooks/favourites/favourite-actions';
 import { getPlaceName } from '@/i18n/smart-alert-text';
+import { COMMUTE_ROLES } from '@/lib/commute/commute-places';
 import { PLACE_LABELS, type LearnedPlace } from '@/lib/smart-alerts/smart-alert-types';
+import { useCommute } from '@/store/commute/use-commute';
 import { updateLearnedPlace } from '@/store/smart-alerts/use-smart-alerts';
 import { listCommuteMenuItems } from '../commute/learned-place-items';
 import { Pencil, Trash } from '../ui/icons';
@@ -17,19 +20,20 @@ const INITIAL_MAP_COUNT = 3;
 
 export function PlaceList({ places }: { places: LearnedPlace[] }): ReactNode {
   const { t } = useTranslation();
+  const addresses = useCommute();
   const [menuPlace, setMenuPlace] = useState<LearnedPlace>();
   const [toggledIds, setToggledIds] = useState<string[]>([]);
   const labelNames: string[] = PLACE_LABELS.map((label) => t(`smartAlerts.labels.${label}`));
 
   function listMenuItems(place: LearnedPlace): MenuItem[] {
-    /** Naming a place after a label also gives it that label. */
+    /** The name of a label sets that label, and moves Home or Work here if the user has set that elsewhere. */
     function saveName(name: string): void {
+      const label = PLACE_LABELS[labelNames.indexOf(name)];
+      const isLabel = label !== undefined && label !== 'other';
       setMenuPlace(undefined);
-      updateLearnedPlace(place.id, {
-        name,
-        label: PLACE_LABELS[labelNames.indexOf(name)] ?? place.label,
-        confirmed: true,
-      });
+      updateLearnedPlace(place.id, { name: isLabel ? null : name, label: label ?? place.label, confirmed: true });
+      const role = COMMUTE_ROLES.find((other) => other === label);
+      if (role && addresses[role] && label !== place.label) saveLearnedPlace(role, place);
     }
 
     function deletePlace(): void {

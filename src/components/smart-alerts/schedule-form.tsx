@@ -2,7 +2,7 @@ import { pick } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatMinuteOfDay, getWeekdayName } from '@/i18n/format';
-import { getScheduledMinute } from '@/lib/smart-alerts/schedule';
+import { convertSchedule, getScheduledMinute } from '@/lib/smart-alerts/schedule';
 import { TIME_KINDS, type TripSchedule } from '@/lib/smart-alerts/smart-alert-types';
 import { Button } from '../ui/button';
 import { Chip } from '../ui/chip';
@@ -14,6 +14,8 @@ import { WeekdayPicker } from '../ui/weekday-picker';
 
 interface ScheduleFieldsProps {
   schedule: TripSchedule;
+  /** The time by which a change between departure and arrival moves the schedule. */
+  durationS?: number;
   onChange: (schedule: TripSchedule) => void;
 }
 
@@ -48,7 +50,7 @@ function WeekdayTimeFields({ schedule, onChange }: ScheduleFieldsProps): ReactNo
   );
 }
 
-export function ScheduleFields({ schedule, onChange }: ScheduleFieldsProps): ReactNode {
+export function ScheduleFields({ schedule, durationS = 0, onChange }: ScheduleFieldsProps): ReactNode {
   const { t } = useTranslation();
   const [hasWeekdayTimes, setHasWeekdayTimes] = useState(Object.keys(schedule.minutesByWeekday).length > 0);
 
@@ -66,7 +68,7 @@ export function ScheduleFields({ schedule, onChange }: ScheduleFieldsProps): Rea
             tone="neutral"
             label={t(`smartAlerts.timeKinds.${timeKind}`)}
             isSelected={timeKind === schedule.timeKind}
-            onPress={() => onChange({ ...schedule, timeKind })}
+            onPress={() => onChange(convertSchedule(schedule, timeKind, durationS))}
           />
         ))}
       </Row>
@@ -88,19 +90,19 @@ export function ScheduleFields({ schedule, onChange }: ScheduleFieldsProps): Rea
   );
 }
 
-interface ScheduleFormProps {
+interface ScheduleFormProps extends Pick<ScheduleFieldsProps, 'durationS'> {
   initialSchedule: TripSchedule;
   onSave: (schedule: TripSchedule) => void;
 }
 
-export function ScheduleForm({ initialSchedule, onSave }: ScheduleFormProps): ReactNode {
+export function ScheduleForm({ initialSchedule, durationS, onSave }: ScheduleFormProps): ReactNode {
   const { t } = useTranslation();
   const [schedule, setSchedule] = useState(
     pick(initialSchedule, ['weekdays', 'minuteOfDay', 'minutesByWeekday', 'timeKind']),
   );
   return (
     <>
-      <ScheduleFields schedule={schedule} onChange={setSchedule} />
+      <ScheduleFields schedule={schedule} durationS={durationS} onChange={setSchedule} />
       <Button label={t('common.save')} disabled={schedule.weekdays.length === 0} onPress={() => onSave(schedule)} />
     </>
   );

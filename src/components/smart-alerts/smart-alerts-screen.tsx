@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNextDeparture } from '@/hooks/smart-alerts/use-next-departure';
 import { isReminder, listSmartAlertTrips } from '@/lib/smart-alerts/patterns';
+import { listLearnedPlaces } from '@/lib/smart-alerts/places';
 import { usePreferences } from '@/store/settings/use-preferences';
 import { useSmartAlerts, useVisitTracker } from '@/store/smart-alerts/use-smart-alerts';
 import { AlertBlockers, NotificationPermissionHint } from '../alert-blockers';
@@ -38,14 +39,14 @@ function SmartAlerts(): ReactNode {
         nextDeparture && <NotificationPermissionHint />
       )}
       {nextDeparture && <NextAlertCard departure={nextDeparture} />}
-      {!nextDeparture && trips.length === 0 && (
+      {!nextDeparture && !expectsAlerts && (
         <EmptyState icon={BellRing} title={t('smartAlerts.introTitle')} body={t('smartAlerts.introBody')} />
       )}
       <LearningCard trips={trips} />
       <ReminderList trips={allTrips} />
       <TripList trips={trips} />
       <Button tone="accent" icon={Plus} label={t('smartAlerts.addTrip')} onPress={() => router.push('/add-trip')} />
-      <PlaceList places={history.places.filter(({ isDeleted, isPicked }) => !isDeleted && !isPicked)} />
+      <PlaceList places={listLearnedPlaces(history.places)} />
       <Row alignItems="flex-start" padding={6}>
         <Icon icon={ShieldCheck} color="textMuted" size={18} />
         <Text variant="caption">{t('smartAlerts.privacy')}</Text>

@@ -87,7 +87,7 @@ it("adds the alert's whole minutes to the departure for its arrival time", async
   services.api.handlers.route = () => ({ routes: [{ ...planCommute(), durationS: 1190 }], preferredIndex: 0 });
   addTrip(services, SCHEDULE);
   await services.background.wakeApp();
-  expect(services.notifications.listPending()[0].body).toMatch(/المدة 20.دقيقة، والوصول نحو 7:50/);
+  expect(services.notifications.listPending()[0].body).toMatch(/المدة 20.دقيقة، الوصول 7:50/);
 });
 
 describe('the Smart Alerts screen', () => {
@@ -116,6 +116,13 @@ describe('the Smart Alerts screen', () => {
     await renderApp(services, '/smart-alerts');
     await setOnline(services, true);
     expect(screen.getByText(/كالمعتاد/)).toBeOnTheScreen();
+  });
+
+  it('says how late a driver is who has missed the time to leave', async () => {
+    addTrip(services, { ...SCHEDULE, timeKind: 'arrive' });
+    jest.setSystemTime(DEPARTURE_MS - 5 * MINUTE_MS);
+    await renderApp(services, '/smart-alerts');
+    expect(screen.getByText(/بتأخير .+ عن 7:30 ص/)).toBeOnTheScreen();
   });
 
   describe('ten minutes after a departure time', () => {

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useNowMs } from '@/hooks/device/use-now';
 import { showDeletionToast } from '@/hooks/favourites/favourite-actions';
 import { openSmartAlertTrip } from '@/hooks/route/trip-links';
 import { useServices } from '@/hooks/use-services';
@@ -7,25 +8,30 @@ import { getTripName } from '@/i18n/smart-alert-text';
 import type { SmartAlertTrip } from '@/lib/smart-alerts/patterns';
 import { isNearPlace } from '@/lib/smart-alerts/places';
 import { suggestReturnSchedule } from '@/lib/smart-alerts/schedule';
-import type { TripSchedule } from '@/lib/smart-alerts/smart-alert-types';
+import type { DeparturePattern, TripSchedule } from '@/lib/smart-alerts/smart-alert-types';
+import { predictTripDurationS } from '@/lib/smart-alerts/upcoming-departures';
 import { addReturnTrip } from '@/store/smart-alerts/use-manual-trip';
-import { reschedulePattern, updatePattern } from '@/store/smart-alerts/use-smart-alerts';
-import { ArrowUpDown, BellOff, BellRing, CalendarClock, MapIcon, MoonStar, Pencil, Trash } from '../ui/icons';
+import { reschedulePattern, updatePattern, useScheduledAlerts } from '@/store/smart-alerts/use-smart-alerts';
+import { ArrowUpDown, BellOff, CalendarClock, MapIcon, MoonStar, Pencil, Trash } from '../ui/icons';
 import { SectionTitle } from '../ui/list';
 import { MenuSheet, type MenuItem } from '../ui/menu-sheet';
 import { NameForm } from '../ui/name-form';
+import { MuteForm } from './mute-form';
 import { ScheduleForm } from './schedule-form';
 import { TripCard } from './trip-card';
 
 export function TripList({ trips }: { trips: SmartAlertTrip[] }): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
+  const nowMs = useNowMs();
+  const estimates = useScheduledAlerts((state) => state.estimates);
   const [menuTrip, setMenuTrip] = useState<SmartAlertTrip>();
   const closeMenu = (): void => setMenuTrip(undefined);
 
   function listMenuItems(trip: SmartAlertTrip): (MenuItem | false)[] {
     const { pattern } = trip;
     const { id, isMuted, skipsHolidays } = pattern;
+    const durationS = predictTripDurationS(trip, trips, estimates, nowMs);
     const hasReturnTrip = trips.some(
       ({ from, to }) => from.id !== trip.from.id && isNearPlace(trip.to, from) && isNearPlace(trip.from, to),
     );
@@ -40,9 +46,9 @@ export function TripList({ trips }: { trips: SmartAlertTrip[] }): ReactNode {
       addReturnTrip(services, trip, schedule);
     }
 
-    function saveName(name: string): void {
+    function saveChanges(changes: Partial<DeparturePattern>): void {
       closeMenu();
-      updatePattern(id, { name });
+      updatePattern(id, changes);
     }
 
     function deleteTrip(): void {
@@ -55,24 +61,24 @@ export function TripList({ trips }: { trips: SmartAlertTrip[] }): ReactNode {
       {
         icon: CalendarClock,
         title: t('smartAlerts.editSchedule'),
-        form: <ScheduleForm initialSchedule={pattern} onSave={saveSchedule} />,
+        form: <ScheduleForm initialSchedule={pattern} durationS={durationS} onSave={saveSchedule} />,
       },
       !hasReturnTrip && {
         icon: ArrowUpDown,
         title: t('smartAlerts.addReturnTrip'),
         form: <ScheduleForm initialSchedule={suggestReturnSchedule(pattern)} onSave={saveReturnTrip} />,
       },
-      { icon: Pencil, title: t('common.rename'), form: <NameForm initialName={getTripName(trip)} onSave={saveName} /> },
+      {
+        icon: Pencil,
+        title: t('common.rename'),
+        form: <NameForm initialName={getTripName(trip)} onSave={(name) => saveChanges({ name })} />,
+      },
       {
         icon: MoonStar,
         title: t(skipsHolidays ? 'smartAlerts.alertOnHolidays' : 'smartAlerts.skipHolidays'),
         onPress: () => updatePattern(id, { skipsHolidays: !skipsHolidays }),
       },
-      {
-        icon: isMuted ? BellRing : BellOff,
-        title: t(isMuted ? 'smartAlerts.unmute' : 'smartAlerts.mute'),
-        onPress: () => updatePattern(id, { isMuted: !isMuted }),
-      },
+      !isMuted && { icon: BellOff, title: t('smartAlerts.mute'), form: <MuteForm onSave={saveChanges} /> },
       { icon: Trash, tone: 'danger', title: t('common.delete'), onPress: deleteTrip },
     ];
   }

@@ -12,10 +12,10 @@ import { useUpcomingDepartures } from './use-next-departure';
 const MAX_DEPARTURE_GAP_MS = 2 * TIME_STEP_MS;
 
 /** Returns null unless `plan` and the departure's estimate describe the same path at about the same time. */
-function measureRoundingOffsetS({ pattern, estimate }: UpcomingDeparture, plan: RoutePlan): number | null {
+function measureRoundingOffsetS({ estimate }: UpcomingDeparture, draft: TripDraft, plan: RoutePlan): number | null {
   if (plan.status !== 'found' || !estimate?.comparison) return null;
   const route = plan.routes[plan.preferredIndex ?? 0];
-  const isUsualPath = plan.preferredIndex !== null || (pattern.trails.length === 0 && estimate.source === 'typical');
+  const isUsualPath = plan.preferredIndex !== null || (!draft.preferredPolyline && estimate.source === 'typical');
   const gapMs = Math.abs(Date.parse(route.departAt) - estimate.departAtMs);
   return isUsualPath && gapMs <= MAX_DEPARTURE_GAP_MS
     ? route.usualDurationS - estimate.comparison.usualDurationS
@@ -29,7 +29,8 @@ function measureRoundingOffsetS({ pattern, estimate }: UpcomingDeparture, plan: 
 export function usePreviewedDeparture(draft: TripDraft, plan: RoutePlan, nowMs: number): UpcomingDeparture | undefined {
   const departure = findDraftDeparture(useUpcomingDepartures(floorToMinute(nowMs)), draft);
   const patternId = departure?.pattern.id;
-  const roundingOffsetS = departure && isOwnDraft(departure, draft) ? measureRoundingOffsetS(departure, plan) : null;
+  const roundingOffsetS =
+    departure && isOwnDraft(departure, draft) ? measureRoundingOffsetS(departure, draft, plan) : null;
   useEffect(() => {
     if (patternId !== undefined && roundingOffsetS !== null) updatePattern(patternId, { roundingOffsetS });
   }, [patternId, roundingOffsetS]);

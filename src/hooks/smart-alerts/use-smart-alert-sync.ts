@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@darbak/core/time';
 import { useEffect } from 'react';
+import { useCommute } from '@/store/commute/use-commute';
 import { useDevice } from '@/store/device/use-device';
 import { usePreferences } from '@/store/settings/use-preferences';
 import { renewExactAlarms, syncSmartAlerts } from '@/store/smart-alerts/smart-alert-sync';
@@ -18,6 +19,7 @@ export function useSmartAlertSync(): void {
   const notifySmartAlerts = usePreferences((state) => state.notifySmartAlerts);
   const patterns = useSmartAlerts((state) => state.patterns);
   const places = useSmartAlerts((state) => state.places);
+  const addresses = useCommute();
 
   useEffect(() => {
     if (isForeground) syncSmartAlertTracking(services).catch(console.warn);
@@ -30,5 +32,5 @@ export function useSmartAlertSync(): void {
   useInterval(() => void syncSmartAlerts(services).catch(console.warn), MINUTE_MS);
   useEffect(() => {
     syncSmartAlerts(services).catch(console.warn);
-  }, [isOnline, notificationPermission, notifySmartAlerts, patterns, places, services]);
+  }, [addresses, isOnline, notificationPermission, notifySmartAlerts, patterns, places, services]);
 }

@@ -12,7 +12,7 @@ import type { DeparturePattern } from './smart-alert-types';
 
 /** The conditions on a pattern's usual path for one departure. */
 export const estimateSchema = routeConditionsSchema
-  .pick({ status: true, source: true, isForecast: true, durationS: true })
+  .pick({ status: true, source: true, isForecast: true, durationS: true, incident: true })
   .extend({
     patternId: z.string(),
     /** The pattern's scheduled time of departure or arrival. */
@@ -74,11 +74,12 @@ export function createEstimate(
   routes: Route[],
   usual: Route,
 ): Estimate {
-  const { status, source, isForecast, durationS, usualDurationS, delayS } = usual;
+  const { status, source, isForecast, durationS, incident, usualDurationS, delayS } = usual;
   const faster = status === 'green' ? null : findFasterRoute(routes, usual);
   const avoidsClosure = status === 'grey' && routes[0].status !== 'grey';
   const alternative = faster || avoidsClosure ? { via: routes[0].via, savingS: faster?.savingS ?? 0 } : null;
-  return { ...subject, status, source, isForecast, durationS, comparison: { usualDurationS, delayS }, alternative };
+  const comparison = { usualDurationS, delayS };
+  return { ...subject, status, source, isForecast, durationS, incident, comparison, alternative };
 }
 
 export function isEstimateFor(estimate: Estimate, patternId: string, scheduledAtMs: number): boolean {

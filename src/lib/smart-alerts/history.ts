@@ -1,5 +1,7 @@
+import { isRamadan } from '@darbak/core/calendar';
 import { getDistanceM } from '@darbak/core/geo';
 import { DAY_MS, getLocalDay, MINUTE_MS } from '@darbak/core/time';
+import type { CommutePlaces } from '../commute/commute-places';
 import { suggestLabels } from './labels';
 import { updatePatterns } from './pattern-learning';
 import { addVisit } from './places';
@@ -30,6 +32,18 @@ export function pruneHistory(history: SmartAlertHistory, nowMs: number): SmartAl
   return { visits, patterns, places: history.places.filter(({ id, isPicked }) => !isPicked || usedIds.includes(id)) };
 }
 
+/** Patterns are otherwise updated by a visit, and the user may stay at home from Ramadan until the first workday. */
+export function endRamadanRoutines(
+  history: SmartAlertHistory,
+  nowMs: number,
+  createId: () => string,
+): SmartAlertHistory {
+  const lastVisit = history.visits.at(-1);
+  if (!lastVisit || !isRamadan(getLocalDay(lastVisit.arrivedAtMs)) || isRamadan(getLocalDay(nowMs))) return history;
+  if (!history.patterns.some(({ isActive, season }) => isActive && season === 'ramadan')) return history;
+  return { ...history, patterns: updatePatterns(history, [], createId, nowMs) };
+}
+
 function continuesVisit(visit: Visit, event: VisitEvent): boolean {
   if (getDistanceM(visit, event) > MAX_INTERRUPTION_DISTANCE_M) return visit.arrivedAtMs === event.arrivedAtMs;
   return visit.leftAtMs === null || event.arrivedAtMs - visit.leftAtMs <= MAX_INTERRUPTION_MS;
@@ -52,9 +66,10 @@ function recordVisit(history: SmartAlertHistory, event: VisitEvent, createId: ()
 export function recordVisits(
   history: SmartAlertHistory,
   events: VisitEvent[],
+  addresses: CommutePlaces,
   createId: () => string,
 ): SmartAlertHistory {
   if (events.length === 0) return history;
   const updated = events.reduce((current, event) => recordVisit(current, event, createId), history);
-  return { ...updated, places: suggestLabels(updated) };
+  return { ...updated, places: suggestLabels(updated, addresses) };
 }

@@ -1,5 +1,4 @@
-import type { Place } from '@darbak/core/api/search';
-import { getRoutingPoint } from '@darbak/core/places';
+import type { LatLng } from '@darbak/core/geo';
 import { updateById } from '../update-by-id';
 import { updatePatterns } from './pattern-learning';
 import { createPattern } from './patterns';
@@ -14,13 +13,20 @@ import {
 /** Route requests round both ends to a 500 m grid, so nearer places could fall on one point. */
 export const MIN_TRIP_DISTANCE_M = 750;
 
-export function createPickedPlace(id: string, place: Place): LearnedPlace {
+export function createPickedPlace(
+  id: string,
+  { lat, lng, name }: LatLng & Pick<LearnedPlace, 'name'>,
+  role: LearnedPlace['role'],
+): LearnedPlace {
   return {
     ...NEW_ENTRY,
-    ...getRoutingPoint(place),
     id,
-    name: place.name,
-    label: 'other',
+    lat,
+    lng,
+    name,
+    label: role ?? 'other',
+    role,
+    vacatedAtMs: 0,
     visits: 0,
     isApproximate: false,
     isPicked: true,

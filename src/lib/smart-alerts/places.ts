@@ -24,6 +24,11 @@ export function isNearPlace(place: LearnedPlace, position: LatLng): boolean {
   return getDistanceM(place, position) <= (place.isPicked ? PICKED_RADIUS_M : APPROXIMATE_RADIUS_M);
 }
 
+/** Returns the places that the user sees and can edit. */
+export function listLearnedPlaces(places: LearnedPlace[]): LearnedPlace[] {
+  return places.filter(({ isDeleted, isPicked }) => !isDeleted && !isPicked);
+}
+
 export function findPlaceAt(places: LearnedPlace[], position: Position): LearnedPlace | undefined {
   const learnedPlaces = places.filter(({ isPicked }) => !isPicked);
   const nearest = minBy(learnedPlaces, (place) => getDistanceM(place, position));
@@ -53,7 +58,8 @@ function createPlace(id: string, visits: Visit[]): LearnedPlace {
   const exactVisits = visits.filter(({ isApproximate }) => !isApproximate);
   const isApproximate = exactVisits.length === 0;
   const position = getCentroid(isApproximate ? visits : exactVisits);
-  return { ...NEW_ENTRY, ...position, id, label: 'other', visits: visits.length, isApproximate, isPicked: false };
+  const fields = { label: 'other', visits: visits.length, isPicked: false, role: null, vacatedAtMs: 0 } as const;
+  return { ...NEW_ENTRY, ...position, ...fields, id, isApproximate };
 }
 
 /** Appends a visit, and counts it towards its place or learns a new place from it. */

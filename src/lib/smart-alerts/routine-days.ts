@@ -1,4 +1,5 @@
 import { ALL_WEEKDAYS, getWeekday, HOUR_MS, WORKDAYS } from '@darbak/core/time';
+import { dropRightWhile, keyBy, uniq } from 'es-toolkit';
 import type { Visit } from './smart-alert-types';
 
 /** One day of a routine: the trip was made at the routine's time (`kept`), at another time (`moved`) or not at all. */
@@ -7,7 +8,18 @@ export interface RoutineDay {
   outcome: 'kept' | 'moved' | 'missed';
 }
 
+/** The days since a routine last started. */
+interface Run {
+  days: RoutineDay[];
+  movedCount: number;
+  /** The days of the previous run, up to its last kept one. */
+  formerDays: RoutineDay[];
+}
+
+export const MIN_DEPARTURE_COUNT = 3;
 const MOVED_DAYS_TO_END = 3;
+/** Covers a school holiday, or the other weeks of a shift rotation. */
+const MAX_INTERRUPTION_DAYS = 21;
 const MIN_WEEKDAY_KEPT_SHARE = 0.5;
 /** Allows one late day or day off in a working week. */
 const MIN_WORKWEEK_KEPT_SHARE = 0.8;
@@ -18,7 +30,7 @@ const MAX_LATENESS_MS = HOUR_MS;
 /** True when a departure at `timeMs` is overdue at `nowMs`, and `visits` show that it would have been recorded. */
 export function wasObserved(visits: Visit[], timeMs: number, nowMs: number): boolean {
   const isAroundTime = ({ arrivedAtMs, leftAtMs }: Visit): boolean =>
-    arrivedAtMs - PRESENCE_MARGIN_MS <= timeMs && timeMs <= (leftAtMs ?? nowMs) + PRESENCE_MARGIN_MS;
+    arrivedAtMs <= timeMs && timeMs <= (leftAtMs ?? nowMs) + PRESENCE_MARGIN_MS;
   return timeMs + MAX_LATENESS_MS < nowMs && visits.some(isAroundTime);
 }
 
@@ -30,23 +42,43 @@ function listDaysOn(days: RoutineDay[], weekdays: number[]): RoutineDay[] {
   return days.filter(({ localDay }) => weekdays.includes(getWeekday(localDay)));
 }
 
-/**
- * Returns the days since the routine last started. It ends when the trip is `moved` on `MOVED_DAYS_TO_END` of its
- * weekdays in a row, or on as many as it was kept.
- */
-export function getCurrentRun(days: RoutineDay[]): RoutineDay[] {
-  let run: RoutineDay[] = [];
-  let movedCount = 0;
-  for (const day of days) {
-    run.push(day);
-    if (day.outcome === 'kept') movedCount = 0;
-    if (day.outcome !== 'moved') continue;
+function resumesRun({ formerDays }: Run, day: RoutineDay | undefined): boolean {
+  const lastDay = formerDays.at(-1);
+  if (!lastDay || day?.outcome !== 'kept' || day.localDay - lastDay.localDay > MAX_INTERRUPTION_DAYS) return false;
+  return selectWeekdays(formerDays).includes(getWeekday(day.localDay));
+}
 
-    const keptDays = listKeptDays(run);
-    if (listDaysOn(keptDays, [getWeekday(day.localDay)]).length > 0) movedCount += 1;
-    if (movedCount >= Math.min(MOVED_DAYS_TO_END, keptDays.length)) run = [];
+/** `hasResumption` is true when any routine of the trip resumes on `day`. */
+function extendRun(run: Run, day: RoutineDay | undefined, hasResumption: boolean): Run {
+  if (!day) return run;
+  if (resumesRun(run, day)) return { days: [...run.formerDays, day], movedCount: 0, formerDays: [] };
+  const days = [...run.days, day];
+  if (day.outcome !== 'moved') return { ...run, days, movedCount: day.outcome === 'kept' ? 0 : run.movedCount };
+
+  const keptDays = listKeptDays(days);
+  const isOwnWeekday = listDaysOn(keptDays, [getWeekday(day.localDay)]).length > 0;
+  const movedCount = run.movedCount + Number(isOwnWeekday);
+  const hasEnded = movedCount >= Math.min(MOVED_DAYS_TO_END, keptDays.length) || (isOwnWeekday && hasResumption);
+  if (!hasEnded) return { ...run, days, movedCount };
+  const formerDays =
+    keptDays.length >= MIN_DEPARTURE_COUNT ? dropRightWhile(days, ({ outcome }) => outcome !== 'kept') : run.formerDays;
+  return { days: [], movedCount: 0, formerDays };
+}
+
+/**
+ * Returns the days since each routine of one trip last started. A routine ends when the trip is `moved` on
+ * `MOVED_DAYS_TO_END` of its weekdays in a row, or on as many as it was kept. Within `MAX_INTERRUPTION_DAYS`, one kept
+ * day resumes it and ends the routine that replaced it.
+ */
+export function getCurrentRuns(daysByRoutine: RoutineDay[][]): RoutineDay[][] {
+  const calendars = daysByRoutine.map((days) => keyBy(days, ({ localDay }) => localDay));
+  const localDays = uniq(daysByRoutine.flat().map(({ localDay }) => localDay)).sort((first, second) => first - second);
+  let runs = calendars.map((): Run => ({ days: [], movedCount: 0, formerDays: [] }));
+  for (const localDay of localDays) {
+    const hasResumption = runs.some((run, index) => resumesRun(run, calendars[index][localDay]));
+    runs = runs.map((run, index) => extendRun(run, calendars[index][localDay], hasResumption));
   }
-  return run;
+  return runs.map(({ days }) => days);
 }
 
 /**

@@ -1,6 +1,7 @@
 import { getLocalDay, getTimeMs, WORKDAYS } from '@darbak/core/time';
 import { NIGHT_MS } from '@dev/times';
 import type { Departure } from './departures';
+import { findSeasonRoutines } from './ramadan';
 import { findRoutines } from './routines';
 
 const SUNDAY = getLocalDay(NIGHT_MS);
@@ -15,7 +16,7 @@ function findWeekdaysByHour(calendar: string, sunday = SUNDAY) {
   const departures = days.flatMap((day, index) =>
     Number(day) ? createDeparture(sunday + index, Number(day) * 60) : [],
   );
-  const routines = findRoutines(
+  const routines = findSeasonRoutines(
     departures,
     (timeMs) => days[getLocalDay(timeMs) - sunday] === '.',
     getTimeMs(sunday + days.length, 0) - 1,
@@ -38,7 +39,10 @@ it.each([
   ['survives leave that starts in midweek', '77777.. 77777.. 77..... ....... ...7', { 7: WORKDAYS }],
   ['survives two days at another time', '77777.. 99', { 7: WORKDAYS }],
   ['moves after three days at another time', '77777.. 77999', { 9: WORKDAYS }],
-  ['moves back after three days at the old time', '77777.. 99999.. 777', { 7: WORKDAYS }],
+  ['moves back after one day at the old time', '77777.. 99999.. 7', { 7: WORKDAYS }],
+  ['moves back with the weekdays that it had', '77778.. 77778.. 77778.. 9999... 7', { 7: [0, 1, 2, 3], 8: [4] }],
+  ['undoes a move back that lasted one day', '77777.. 99999.. 79', { 9: WORKDAYS }],
+  ['ignores one day at a time that ended a month ago', '77777.. 99999.. 99999.. 99999.. 99999.. 7', { 9: WORKDAYS }],
   ['separates two timetables', '79797.. 79797..', { 7: [0, 2, 4], 9: [1, 3] }],
   ['ignores departures that coincide among irregular ones', '73527.. 41673..', {}],
   ['ignores departures on a different weekday each week', '7...... ..7.... ....7..', {}],
@@ -66,6 +70,8 @@ describe('around Ramadan, which starts on the second Monday', () => {
   const RAMADAN = '9999.. 99999.. 99999.. 99999.. 99';
 
   it.each([
+    ['moves after its first day at another time', '77777.. 79', { 9: WORKDAYS }],
+    ['needs three days once the old time was kept in it', '77777.. 7799', { 7: WORKDAYS }],
     ['keeps the Ramadan time until its last day', `77777.. 7${RAMADAN}`, { 9: WORKDAYS }],
     ['returns to the earlier time at Eid', `77777.. 7${RAMADAN}.....`, { 7: WORKDAYS }],
     ['has the earlier time after the first workday', `77777.. 7${RAMADAN}..... 7`, { 7: WORKDAYS }],

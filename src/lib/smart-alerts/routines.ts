@@ -1,4 +1,4 @@
-import { getPublicHoliday, isRamadan } from '@darbak/core/calendar';
+import { getPublicHoliday } from '@darbak/core/calendar';
 import {
   ALL_WEEKDAYS,
   getLocalDay,
@@ -6,34 +6,40 @@ import {
   getTimeMs,
   getWeekday,
   MINUTE_MS,
+  MINUTES_PER_DAY,
   wrapMinuteOfDay,
 } from '@darbak/core/time';
-import { difference, intersection, maxBy, medianBy, uniq } from 'es-toolkit';
+import { difference, inRange, maxBy, medianBy, partition, uniq } from 'es-toolkit';
 import type { Departure } from './departures';
-import { getCurrentRun, selectWeekdays, type RoutineDay } from './routine-days';
+import { getCurrentRuns, MIN_DEPARTURE_COUNT, selectWeekdays, type RoutineDay } from './routine-days';
 import { getMinuteDifference } from './schedule';
 
 /** A time at which the user currently makes one trip. */
 export interface Routine {
   weekdays: number[];
   minuteOfDay: number;
+  /** The times that replace `minuteOfDay`, by weekday. */
+  minutesByWeekday: Record<string, number>;
   departures: Departure[];
 }
 
 /** True when a departure at `timeMs` would have been recorded. */
-type ObservationCheck = (timeMs: number) => boolean;
+export type ObservationCheck = (timeMs: number) => boolean;
 
 const TIME_TOLERANCE_MINUTES = 20;
-const MIN_DEPARTURE_COUNT = 3;
+/** An alert 15 minutes before the common time would miss the departures that differ from it by more. */
+const MIN_WEEKDAY_OFFSET_MINUTES = 15;
 const RECENT_DEPARTURE_COUNT = 15;
 
-function getOffsetMinutes({ departAtMs }: Departure, minuteOfDay: number): number {
+export function getOffsetMinutes({ departAtMs }: Departure, minuteOfDay: number): number {
   return getMinuteDifference(getMinuteOfDay(departAtMs), minuteOfDay);
 }
 
-function getMedianMinute(departures: Departure[]): number {
-  const referenceMinute = getMinuteOfDay(departures[0].departAtMs);
-  const offsetMinutes = medianBy(departures, (departure) => getOffsetMinutes(departure, referenceMinute));
+/** Uses the latest `RECENT_DEPARTURE_COUNT` departures. */
+export function getMedianMinute(departures: Departure[]): number {
+  const recentDepartures = departures.slice(-RECENT_DEPARTURE_COUNT);
+  const referenceMinute = getMinuteOfDay(recentDepartures[0].departAtMs);
+  const offsetMinutes = medianBy(recentDepartures, (departure) => getOffsetMinutes(departure, referenceMinute));
   return wrapMinuteOfDay(referenceMinute + Math.round(offsetMinutes));
 }
 
@@ -59,18 +65,17 @@ function listDaysOfWeeks(tripDays: number[]): number[] {
   return sundays.flatMap((sunday) => ALL_WEEKDAYS.map((weekday) => sunday + weekday));
 }
 
-function createRoutine(
+function listRoutineDays(
   cluster: Departure[],
   allDepartures: Departure[],
   isObserved: ObservationCheck,
   nowMs: number,
-): Routine {
-  const minuteOfDay = getMedianMinute(cluster.slice(-RECENT_DEPARTURE_COUNT));
+): RoutineDay[] {
+  const minuteOfDay = getMedianMinute(cluster);
   const getDay = (departure: Departure): number => getRoutineDay(departure, minuteOfDay);
   const keptDays = cluster.map(getDay);
   const tripDays = allDepartures.map(getDay);
-
-  const days = listDaysOfWeeks(tripDays).flatMap((localDay): RoutineDay | [] => {
+  return listDaysOfWeeks(tripDays).flatMap((localDay): RoutineDay | [] => {
     if (keptDays.includes(localDay)) return { localDay, outcome: 'kept' };
     const timeMs = getTimeMs(localDay, minuteOfDay);
     // A split shift makes the same trip twice a day, so an earlier trip today says nothing about a time still ahead.
@@ -78,44 +83,36 @@ function createRoutine(
     if (tripDays.includes(localDay)) return { localDay, outcome: 'moved' };
     return isObserved(timeMs) ? { localDay, outcome: 'missed' } : [];
   });
-  const run = getCurrentRun(days);
+}
+
+/** Returns the weekday's own time when its last departures were all earlier, or all later, than the other days'. */
+function findWeekdayMinute(weekday: number, departures: Departure[], minuteOfDay: number): number | undefined {
+  const [own, others] = partition(departures, (other) => getWeekday(getRoutineDay(other, minuteOfDay)) === weekday);
+  if (own.length < MIN_DEPARTURE_COUNT || others.length < MIN_DEPARTURE_COUNT) return undefined;
+  const offsets = own.slice(-MIN_DEPARTURE_COUNT).map((other) => getOffsetMinutes(other, getMedianMinute(others)));
+  const isDistinct = [1, -1].some((sign) => offsets.every((offset) => sign * offset > MIN_WEEKDAY_OFFSET_MINUTES));
+  const minute = minuteOfDay + getMinuteDifference(getMedianMinute(own.slice(-MIN_DEPARTURE_COUNT)), minuteOfDay);
+  return isDistinct && inRange(minute, MINUTES_PER_DAY) ? minute : undefined;
+}
+
+function createRoutine(cluster: Departure[], run: RoutineDay[]): Routine {
+  const minuteOfDay = getMedianMinute(cluster);
   const weekdays = selectWeekdays(run);
   const currentDays = run.map(({ localDay }) => localDay).filter((localDay) => weekdays.includes(getWeekday(localDay)));
-  return { weekdays, minuteOfDay, departures: cluster.filter((departure) => currentDays.includes(getDay(departure))) };
+  const departures = cluster.filter((departure) => currentDays.includes(getRoutineDay(departure, minuteOfDay)));
+  const weekdayMinutes = weekdays.map((weekday) => [weekday, findWeekdayMinute(weekday, departures, minuteOfDay)]);
+  const minutesByWeekday = Object.fromEntries(weekdayMinutes.filter(([, minute]) => minute !== undefined));
+  return { weekdays, minuteOfDay, minutesByWeekday, departures };
 }
 
-function createRoutines(departures: Departure[], isObserved: ObservationCheck, nowMs: number): Routine[] {
-  return clusterByTime(departures)
-    .map((cluster) => createRoutine(cluster, departures, isObserved, nowMs))
-    .filter((routine) => routine.departures.length >= MIN_DEPARTURE_COUNT);
-}
-
-function isInRamadan({ departAtMs }: Departure): boolean {
-  return isRamadan(getLocalDay(departAtMs));
-}
-
-function sharesWeekday(first: Routine, second: Routine): boolean {
-  return intersection(first.weekdays, second.weekdays).length > 0;
-}
-
-function hasSameTime(first: Routine, second: Routine): boolean {
+export function hasSameTime(first: Routine, second: Routine): boolean {
   return Math.abs(getMinuteDifference(first.minuteOfDay, second.minuteOfDay)) <= TIME_TOLERANCE_MINUTES;
 }
 
-/**
- * Finds the routines that are current at `nowMs` in the `departures` from one place to another, which are oldest
- * first. After Ramadan, a routine that was kept only in Ramadan is replaced by the one that preceded it.
- */
+/** Finds the routines that are current at `nowMs` in the `departures` from one place to another, oldest first. */
 export function findRoutines(departures: Departure[], isObserved: ObservationCheck, nowMs: number): Routine[] {
-  const routines = createRoutines(departures, isObserved, nowMs);
-  const ramadanRoutines = routines.filter((routine) => routine.departures.every(isInRamadan));
-  if (isRamadan(getLocalDay(nowMs)) || ramadanRoutines.length === 0) return routines;
-
-  const otherDepartures = departures.filter((departure) => !isInRamadan(departure));
-  const isObservedOutsideRamadan: ObservationCheck = (timeMs) => !isRamadan(getLocalDay(timeMs)) && isObserved(timeMs);
-  const resumed = createRoutines(otherDepartures, isObservedOutsideRamadan, nowMs)
-    .filter((routine) => ramadanRoutines.some((other) => sharesWeekday(routine, other)))
-    .filter((routine) => !routines.some((other) => hasSameTime(routine, other)));
-  const ended = ramadanRoutines.filter((routine) => resumed.some((other) => sharesWeekday(routine, other)));
-  return [...difference(routines, ended), ...resumed];
+  const clusters = clusterByTime(departures);
+  return getCurrentRuns(clusters.map((cluster) => listRoutineDays(cluster, departures, isObserved, nowMs)))
+    .map((run, index) => createRoutine(clusters[index], run))
+    .filter((routine) => routine.departures.length >= MIN_DEPARTURE_COUNT);
 }

@@ -1,6 +1,7 @@
 import { minuteOfDaySchema, weekdaysSchema } from '@darbak/core/alert-policy';
 import { latLngSchema } from '@darbak/core/geo';
 import { z } from 'zod';
+import { COMMUTE_ROLES } from '../commute/commute-places';
 
 export const PLACE_LABELS = ['home', 'work', 'university', 'other'] as const;
 export type PlaceLabel = (typeof PLACE_LABELS)[number];
@@ -48,14 +49,33 @@ export const learnedPlaceSchema = entrySchema.extend({
   isApproximate: z.boolean(),
   /** True for an end of a trip that the user picked. Learning never moves it or assigns a visit to it. */
   isPicked: z.boolean(),
+  /** Set while the place is the user's Home or Work. Its trips move when that address changes. */
+  role: z.enum(COMMUTE_ROLES).nullable().default(null),
+  /** When the user moved Home or Work away from here. Earlier trips from and to the place form no pattern. */
+  vacatedAtMs: z.number().default(0),
+  /** The name of a favourite at the place. */
+  savedName: z.string().optional(),
+  /** Distinguishes the places that have no name and no label. */
+  number: z.int().optional(),
 });
 export type LearnedPlace = z.infer<typeof learnedPlaceSchema>;
 
-const tripStopSchema = latLngSchema.extend({ stayS: z.number(), name: z.string().nullable() });
+const tripStopSchema = latLngSchema.extend({
+  stayS: z.number(),
+  /** Null for a learned stop. */
+  name: z.string().nullable(),
+  /** The name of a favourite at the stop. */
+  savedName: z.string().optional(),
+  note: z.string().optional(),
+});
 export type TripStop = z.infer<typeof tripStopSchema>;
 
 export const TIME_KINDS = ['depart', 'arrive'] as const;
 export type TimeKind = (typeof TIME_KINDS)[number];
+
+/** The part of the year in which a routine has been kept. */
+const seasonSchema = z.enum(['ordinary', 'ramadan', 'both']);
+export type Season = z.infer<typeof seasonSchema>;
 
 export const departurePatternSchema = entrySchema.extend({
   fromPlaceId: z.string(),
@@ -77,7 +97,14 @@ export const departurePatternSchema = entrySchema.extend({
   origin: z.enum(['learned', 'edited', 'manual']),
   /** False once the routine has ended. */
   isActive: z.boolean(),
+  /** True for a confirmed pattern whose routine has ended. It stays listed, and resumes with the routine. */
+  isSuspended: z.boolean().default(false),
+  season: seasonSchema.default('ordinary'),
   isMuted: z.boolean(),
+  /** The first local day after a temporary mute. */
+  unmuteDay: z.int().default(0),
+  /** True for a trip that was muted at first because it is walked or short. */
+  isLocal: z.boolean().default(false),
   /** Coarse outlines of the latest trips, by which the usual path is chosen. */
   trails: z.array(z.array(latLngSchema)),
   /** The usual path between the rounded ends. */

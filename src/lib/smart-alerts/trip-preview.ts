@@ -1,5 +1,5 @@
-import { toLatLng } from '@darbak/core/geo';
-import { createPath, slicePath } from '@darbak/core/path';
+import { toLatLng, type LatLng } from '@darbak/core/geo';
+import { createPath, projectOntoPath, slicePath } from '@darbak/core/path';
 import { getRoutingPoint } from '@darbak/core/places';
 import { decodePolyline, encodePolyline } from '@darbak/core/polyline';
 import { getLocalDay, HOUR_MS } from '@darbak/core/time';
@@ -13,15 +13,22 @@ import type { UpcomingDeparture } from './upcoming-departures';
 
 /** The usual path runs between grid points, so this much of each end can be a detour from the exact ends. */
 const ROUNDED_END_LENGTH_M = 1500;
+/** Exceeds the distance by which rounding moves a trip's end. */
+const MAX_TRAIL_GAP_M = 500;
 /** An alert comes at most this long before its scheduled time, which may therefore lie after midnight. */
 const MAX_ALERT_LEAD_MS = 3 * HOUR_MS;
 
-/** Returns the path that the alerts of `pattern` describe, or undefined when that is the fastest one. */
+/**
+ * Returns the path that the alerts of `pattern` describe, or undefined when the user has not driven it. The rounded
+ * ends can lie on other roads than the real ones.
+ */
 export function getPreviewPolyline(pattern: DeparturePattern, hasAlternative: boolean): string | undefined {
   const { selectedPolyline, usualPolyline, trails } = pattern;
   if (selectedPolyline !== null) return selectedPolyline;
-  if (usualPolyline === null || (trails.length === 0 && !hasAlternative)) return undefined;
+  if (usualPolyline === null) return undefined;
   const path = createPath(decodePolyline(usualPolyline));
+  const isOnPath = (point: LatLng): boolean => projectOntoPath(path, point).distanceM <= MAX_TRAIL_GAP_M;
+  if (!hasAlternative && !trails.some((trail) => trail.every(isOnPath))) return undefined;
   const endLengthM = Math.min(ROUNDED_END_LENGTH_M, path.lengthM / 3);
   return encodePolyline(slicePath(path, endLengthM, path.lengthM - endLengthM));
 }

@@ -1,12 +1,20 @@
+import type { WordedConditions } from '@darbak/core/conditions-text';
 import type { LatLng } from '@darbak/core/geo';
 import { createPath } from '@darbak/core/path';
 import { getTravelTimeS } from '@darbak/core/speed';
 import { DAY_MS, floorToMinute, getLocalDay, HOUR_MS, MINUTE_MS, SECOND_MS } from '@darbak/core/time';
-import { orderBy, partition, range, sortBy, uniqWith } from 'es-toolkit';
-import { findCorrection, predictDuration, type Correction, type PredictedDuration } from './correction';
+import { orderBy, partition, range, sortBy, sumBy, uniqWith } from 'es-toolkit';
+import { estimateCrowdWarning, type CrowdWarning } from '../prayer/holy-mosques';
+import {
+  adjustConditions,
+  findCorrection,
+  predictDuration,
+  type Correction,
+  type PredictedDuration,
+} from './correction';
 import { findEstimate, getModelDurationS, type Estimate } from './estimates';
 import { hasSameItinerary, isReminder, isUserScheduled, listSmartAlertTrips, type SmartAlertTrip } from './patterns';
-import { getPauseReason } from './pauses';
+import { getPauseReason, getSkipReason } from './pauses';
 import { isNearPlace } from './places';
 import { getScheduledTimeMs, isScheduledOn } from './schedule';
 import type { DeparturePattern, SmartAlertHistory } from './smart-alert-types';
@@ -49,11 +57,12 @@ const DUPLICATE_WINDOW_MS = 30 * MINUTE_MS;
 const GUESSED_SPEEDS_KMH = { street: 25, highway: 60 };
 const MAX_STREET_LENGTH_M = 15_000;
 
-function listScheduledDays(pattern: DeparturePattern, nowMs: number): number[] {
+function listScheduledDays(pattern: DeparturePattern, tracker: TrackerState, nowMs: number): number[] {
   const endMs = nowMs + (isUserScheduled(pattern) ? USER_HORIZON_DAYS : LEARNED_HORIZON_DAYS) * DAY_MS;
   return range(getLocalDay(nowMs), getLocalDay(endMs) + 1).filter((localDay) => {
     const timeMs = getScheduledTimeMs(pattern, localDay);
-    return timeMs > nowMs && timeMs <= endMs && isScheduledOn(pattern, localDay);
+    const isScheduled = timeMs > nowMs && timeMs <= endMs && isScheduledOn(pattern, localDay);
+    return isScheduled && getSkipReason(pattern, localDay, tracker) === null;
   });
 }
 
@@ -73,6 +82,17 @@ function planDeparture(trip: CorrectedTrip, localDay: number, estimates: Estimat
   const departAtMs = arriveByMs === null ? scheduledAtMs : floorToMinute(arriveByMs - duration.maxS * SECOND_MS);
   const times = { scheduledAtMs, arriveByMs, departAtMs, alertAtMs: departAtMs - ALERT_LEAD_MS };
   return { ...trip, ...times, id: `${pattern.id}/${localDay}`, estimate, duration };
+}
+
+/** Returns the time that `trip`, one of `trips`, needs before an arrival time on the day of `nowMs`. */
+export function predictTripDurationS(
+  trip: SmartAlertTrip,
+  trips: SmartAlertTrip[],
+  estimates: Estimate[],
+  nowMs: number,
+): number {
+  const correction = findCorrection(trips, estimates, trip);
+  return planDeparture({ ...trip, correction }, getLocalDay(nowMs), estimates).duration.maxS;
 }
 
 function hasLeft({ pattern, from, departAtMs }: UpcomingDeparture, position: LatLng | null, nowMs: number): boolean {
@@ -108,7 +128,21 @@ export function listUpcomingDepartures(state: SmartAlertState, nowMs: number): U
   const departures = trips
     .filter((trip) => getPauseReason(trip, state, nowMs) === null)
     .map((trip) => ({ ...trip, correction: findCorrection(trips, estimates, trip) }))
-    .flatMap((trip) => listScheduledDays(trip.pattern, nowMs).map((day) => planDeparture(trip, day, estimates)))
+    .flatMap((trip) =>
+      listScheduledDays(trip.pattern, tracker, nowMs).map((day) => planDeparture(trip, day, estimates)),
+    )
     .filter((departure) => !hasLeft(departure, position, nowMs));
   return sortBy(removeDuplicates(departures), ['departAtMs']).slice(0, MAX_PENDING_ALERTS);
+}
+
+/** Returns the conditions of `departure` for display. Null without an estimate, or with one that version 1 stored. */
+export function getDepartureConditions({ estimate, correction }: UpcomingDeparture): WordedConditions | null {
+  return estimate?.comparison ? adjustConditions({ ...estimate, ...estimate.comparison }, correction) : null;
+}
+
+export function findDepartureCrowdWarning(departure: UpcomingDeparture): CrowdWarning | null {
+  const { from, stops, to, pattern, departAtMs, duration } = departure;
+  const drivingS = duration.expectedS - sumBy(stops, ({ stayS }) => stayS);
+  const trip = { origin: from, stops, destination: to, polyline: pattern.usualPolyline };
+  return estimateCrowdWarning(trip, departAtMs, drivingS);
 }

@@ -4,7 +4,7 @@ import { getCentroid, isRecurringCrawl } from './crawl';
 import { PLACE_RADIUS_M } from './places';
 import type { ObservedStop, TripStop } from './smart-alert-types';
 
-const MIN_STOP_COUNT = 2;
+export const MIN_STOP_COUNT = 2;
 const MIN_TRIP_SHARE = 0.5;
 
 function clusterByPosition<Stop extends ObservedStop>(stops: Stop[]): Stop[][] {

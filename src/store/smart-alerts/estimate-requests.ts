@@ -26,6 +26,12 @@ export function saveEstimate(estimate: Estimate): void {
   useScheduledAlerts.setState(({ estimates }) => ({ estimates: [...estimates.filter(isKept), estimate] }));
 }
 
+export function deleteEstimates(patternId: string): void {
+  useScheduledAlerts.setState(({ estimates }) => ({
+    estimates: estimates.filter((estimate) => estimate.patternId !== patternId),
+  }));
+}
+
 /** Today's routes may all avoid a jam, so a departure within a day takes the typical traffic of a day later. */
 async function fetchUsualPolyline({ api, clock }: Services, departure: UpcomingDeparture): Promise<string> {
   const { pattern, departAtMs } = departure;
@@ -49,7 +55,11 @@ export async function fetchEstimate(services: Services, departure: UpcomingDepar
 
   const usual = selectUsualRoute(response, pattern);
   calibrateNewReminder(departure, usual);
-  if (usual.polyline !== departure.pattern.usualPolyline) updatePattern(pattern.id, { usualPolyline: usual.polyline });
+  if (usual.polyline !== departure.pattern.usualPolyline) {
+    // Real trip times are compared with the stored estimates, which must therefore all describe one path.
+    if (departure.pattern.usualPolyline !== null) deleteEstimates(pattern.id);
+    updatePattern(pattern.id, { usualPolyline: usual.polyline });
+  }
   const times = { scheduledAtMs: departure.scheduledAtMs, departAtMs, fetchedAtMs: clock.getNowMs() };
   saveEstimate(createEstimate({ ...times, patternId: pattern.id }, response.routes, usual));
 }

@@ -6,6 +6,7 @@ import type { Migration } from '../storage/record-format';
 
 /** The names that version 1 stored for a picked pin and for the user's position. */
 const V1_PLACEHOLDER_NAMES: unknown[] = ['موقع على الخريطة', 'موقعي الحالي'];
+const V1_LABEL_NAMES: Record<string, string> = { home: 'البيت', work: 'العمل' };
 
 /** Adds the result of `getFields` to each object in `list`. */
 function extendItems(list: unknown, getFields: Migration): unknown {
@@ -18,7 +19,9 @@ function extendItems(list: unknown, getFields: Migration): unknown {
 const migratePlaceV1: Migration = (place) => {
   const point = latLngSchema.safeParse(place).data;
   const name = point && V1_PLACEHOLDER_NAMES.includes(place.name) ? createPinnedPlace(point).name : place.name;
-  return { name, isPicked: place.visits === 0 };
+  const isPicked = place.visits === 0;
+  // A learned place is called by its label, which can change, so that is not stored as its name.
+  return { name: !isPicked && name === V1_LABEL_NAMES[place.label as string] ? null : name, isPicked };
 };
 
 /** The new fields of visits and patterns have schema defaults. */

@@ -1,9 +1,16 @@
 import { DAY_MS, getLocalDay, WORKDAYS } from '@darbak/core/time';
 import { createSchedule } from '@/lib/smart-alerts/schedule';
 import { NIGHT_MS } from '@dev/times';
-import { addTrip, installWithLearning, learnTrips, listMorningTrips, planWeek } from '@test/support/smart-alerts';
+import {
+  addTrip,
+  installWithLearning,
+  learnTrips,
+  listMorningTrips,
+  planWeek,
+  SUNDAY,
+} from '@test/support/smart-alerts';
 import type { TestServices } from '@test/support/test-services';
-import { resetVisitTracker, resumePattern, updatePattern } from './use-smart-alerts';
+import { resetVisitTracker, resumePattern, updatePattern, useSmartAlerts } from './use-smart-alerts';
 
 const FOUNDING_DAY_MS = Date.parse('2027-02-22T04:00+03:00');
 
@@ -36,7 +43,7 @@ it('pauses after two missed days', async () => {
 
 it('ends a pause on resumePattern', async () => {
   stayHome(3);
-  resumePattern(services, listMorningTrips()[0].pattern.id);
+  resumePattern(services, listMorningTrips()[0].pattern);
   expect(await hasAlertToday()).toBe(true);
 });
 
@@ -63,4 +70,21 @@ it.each([true, false])('follows skipsHolidays %s on a public holiday', async (sk
   updatePattern(listMorningTrips()[0].pattern.id, { skipsHolidays });
   jest.setSystemTime(FOUNDING_DAY_MS);
   expect(await hasAlertToday()).toBe(!skipsHolidays);
+});
+
+describe('a trip that is muted for a week at home', () => {
+  function muteAndStayHome(dayCount: number) {
+    stayHome(dayCount);
+    for (const { id } of useSmartAlerts.getState().patterns) updatePattern(id, { unmuteDay: SUNDAY + 7 });
+  }
+
+  it('sends no alert in that week', async () => {
+    muteAndStayHome(0);
+    expect(await hasAlertToday()).toBe(false);
+  });
+
+  it('alerts on the first day after it', async () => {
+    muteAndStayHome(7);
+    expect(await hasAlertToday()).toBe(true);
+  });
 });

@@ -6,7 +6,7 @@ import { decodePolyline } from '@darbak/core/polyline';
 import { floorToMinute, getLocalDay, getMinuteOfDay, getTimeMs, getWeekday } from '@darbak/core/time';
 import { isEqual } from 'es-toolkit';
 import { createEstimate } from '@/lib/smart-alerts/estimates';
-import { createManualPattern, createPickedPlace } from '@/lib/smart-alerts/manual-trip';
+import { createManualPattern } from '@/lib/smart-alerts/manual-trip';
 import { hasSameItinerary, listSmartAlertTrips, type SmartAlertTrip } from '@/lib/smart-alerts/patterns';
 import { createSchedule } from '@/lib/smart-alerts/schedule';
 import type {
@@ -20,12 +20,13 @@ import { extendTrail } from '@/lib/smart-alerts/visit-tracker';
 import type { Services } from '@/services/services';
 import { requestNotifications } from '../device/use-device';
 import { saveEstimate } from './estimate-requests';
+import { createTripEnd } from './picked-places';
 import { syncSmartAlerts } from './smart-alert-sync';
 import { updatePattern, useSmartAlerts } from './use-smart-alerts';
 
 interface ReminderKey {
   origin: Place;
-  stops: (Place & { stayS?: number })[];
+  stops: (Place & { stayS?: number; note?: string })[];
   destination: Place;
   timeKind: TimeKind;
   timeMs: number;
@@ -37,7 +38,7 @@ interface PlannedTrip extends ReminderKey {
 }
 
 function toTripStops(stops: ReminderKey['stops']): TripStop[] {
-  return stops.map((stop) => ({ ...getRoutingPoint(stop), name: stop.name, stayS: stop.stayS ?? 0 }));
+  return stops.map((stop) => ({ ...getRoutingPoint(stop), name: stop.name, stayS: stop.stayS ?? 0, note: stop.note }));
 }
 
 /** Returns the reminder for this destination and time, whatever its origin and stops. */
@@ -81,11 +82,12 @@ function createReminder(
   };
 }
 
-function saveReminder({ clock, device }: Services, trip: PlannedTrip): string {
+function saveReminder(services: Services, trip: PlannedTrip): string {
+  const { clock, device } = services;
   const { origin, destination, timeMs, route } = trip;
   const replaced = findReminder(useSmartAlerts.getState(), trip);
   if (replaced) cancelReminder(replaced.pattern.id);
-  const ends = [origin, destination].map((place) => createPickedPlace(device.createId(), place));
+  const ends = [origin, destination].map((place) => createTripEnd(services, place));
   const reminder = createReminder(device.createId(), ends, trip);
   const times = { scheduledAtMs: timeMs, departAtMs: Date.parse(route.departAt), fetchedAtMs: clock.getNowMs() };
   saveEstimate(createEstimate({ ...times, patternId: reminder.id }, [route], route));

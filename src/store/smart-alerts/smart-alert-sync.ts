@@ -1,7 +1,6 @@
 import { difference } from 'es-toolkit';
 import { needsEstimate } from '@/lib/smart-alerts/alert-updates';
 import { TIME_STEP_MS } from '@/lib/smart-alerts/estimates';
-import { isReminder } from '@/lib/smart-alerts/patterns';
 import { listUpcomingDepartures, type UpcomingDeparture } from '@/lib/smart-alerts/upcoming-departures';
 import { isTransientError } from '@/services/api-client';
 import { serializeCalls } from '@/services/serialize-calls';
@@ -9,13 +8,15 @@ import type { Services } from '@/services/services';
 import { usePreferences } from '../settings/use-preferences';
 import { invalidatePendingAlerts, scheduleAlerts } from './alert-scheduler';
 import { fetchEstimate } from './estimate-requests';
-import { removeExpiredEntries, useScheduledAlerts, useSmartAlerts, useVisitTracker } from './use-smart-alerts';
+import { refreshHistory } from './history-refresh';
+import { useScheduledAlerts, useSmartAlerts, useVisitTracker } from './use-smart-alerts';
 
-/** A reminder was requested on its own, so `notifySmartAlerts` does not apply to it. */
+/** Turning `notifySmartAlerts` off mutes each pattern, which has no effect on a reminder. */
 function listDueDepartures({ clock }: Services): UpcomingDeparture[] {
   const { estimates } = useScheduledAlerts.getState();
   const { patterns, ...history } = useSmartAlerts.getState();
-  const duePatterns = usePreferences.getState().notifySmartAlerts ? patterns : patterns.filter(isReminder);
+  const { notifySmartAlerts } = usePreferences.getState();
+  const duePatterns = notifySmartAlerts ? patterns : patterns.map((pattern) => ({ ...pattern, isMuted: true }));
   const state = { ...history, patterns: duePatterns, tracker: useVisitTracker.getState(), estimates };
   return listUpcomingDepartures(state, clock.getNowMs());
 }
@@ -30,7 +31,7 @@ function getRequestKey({ id, departAtMs }: UpcomingDeparture): string {
  * can suspend a background task at any time. Only an alert that would show at once waits for its estimate.
  */
 export const syncSmartAlerts = serializeCalls(async (services: Services): Promise<void> => {
-  removeExpiredEntries(services);
+  refreshHistory(services);
   const requestedKeys = new Set<string>();
   for (;;) {
     const nowMs = services.clock.getNowMs();

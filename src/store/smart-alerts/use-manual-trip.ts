@@ -1,20 +1,35 @@
 import type { Place } from '@darbak/core/api/search';
+import { getRoutingPoint } from '@darbak/core/places';
 import { create } from 'zustand';
-import { addManualPattern, createManualPattern, createPickedPlace } from '@/lib/smart-alerts/manual-trip';
+import { addManualPattern, createManualPattern } from '@/lib/smart-alerts/manual-trip';
 import type { SmartAlertTrip } from '@/lib/smart-alerts/patterns';
-import type { LearnedPlace, TripSchedule } from '@/lib/smart-alerts/smart-alert-types';
+import type { LearnedPlace, TripSchedule, TripStop } from '@/lib/smart-alerts/smart-alert-types';
 import type { Services } from '@/services/services';
+import { createTripEnd } from './picked-places';
 import { useSmartAlerts } from './use-smart-alerts';
 
-/** The ends of the trip that the user is adding by hand, which the Search screen fills in. */
-export const useManualTrip = create<{ from: Place | null; to: Place | null }>(() => ({ from: null, to: null }));
+interface ManualTrip {
+  from: Place | null;
+  stop: Place | null;
+  to: Place | null;
+}
+
+/** The length of a drop-off at a school. */
+const STOP_STAY_S = 300;
+
+/** The places of the trip that the user is adding by hand, which the Search screen fills in. */
+export const useManualTrip = create<ManualTrip>(() => ({ from: null, stop: null, to: null }));
 
 export function setManualTripEnd(end: 'from' | 'to', place: Place): void {
   useManualTrip.setState({ [end]: place });
 }
 
-function addTrip({ device }: Services, ends: LearnedPlace[], schedule: TripSchedule): void {
-  const pattern = createManualPattern(device.createId(), ends, schedule);
+export function setManualTripStop(stop: Place | null): void {
+  useManualTrip.setState({ stop });
+}
+
+function addTrip({ device }: Services, ends: LearnedPlace[], schedule: TripSchedule, stops: TripStop[] = []): void {
+  const pattern = { ...createManualPattern(device.createId(), ends, schedule), stops };
   useSmartAlerts.setState((history) => ({ patterns: addManualPattern(history, pattern, device.createId) }));
 }
 
@@ -29,9 +44,10 @@ export function addReturnTrip(
 export function saveManualTrip(services: Services, schedule: TripSchedule, returnSchedule?: TripSchedule): void {
   const ends = useManualTrip.getState();
   if (!ends.from || !ends.to) return;
-  const [from, to] = [ends.from, ends.to].map((place) => createPickedPlace(services.device.createId(), place));
+  const [from, to] = [ends.from, ends.to].map((place) => createTripEnd(services, place));
   useSmartAlerts.setState(({ places }) => ({ places: [...places, from, to] }));
-  addTrip(services, [from, to], schedule);
+  const stops = ends.stop ? [{ ...getRoutingPoint(ends.stop), name: ends.stop.name, stayS: STOP_STAY_S }] : [];
+  addTrip(services, [from, to], schedule, stops);
   if (returnSchedule) addReturnTrip(services, { from, to }, returnSchedule);
-  useManualTrip.setState({ from: null, to: null });
+  useManualTrip.setState(useManualTrip.getInitialState());
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { LocationFix } from '@/lib/location-fix';
 import { scheduledAlertSchema } from '@/lib/smart-alerts/alert-updates';
 import { estimateSchema } from '@/lib/smart-alerts/estimates';
-import { pruneHistory, recordVisits } from '@/lib/smart-alerts/history';
+import { recordVisits } from '@/lib/smart-alerts/history';
 import {
   departurePatternSchema,
   EMPTY_HISTORY,
@@ -15,6 +15,7 @@ import {
 import { INITIAL_TRACKER_STATE, trackerStateSchema, trackLocations } from '@/lib/smart-alerts/visit-tracker';
 import { updateById } from '@/lib/update-by-id';
 import type { Services } from '@/services/services';
+import { useCommute } from '../commute/use-commute';
 import { createPersistedStore } from '../storage/persistence';
 import { createListSchema } from '../storage/record-format';
 import { migrateAlertsV1, migrateHistoryV1, migrateTrackerV1 } from './migrations';
@@ -53,7 +54,7 @@ export function dismissExactAlarmOffer(): void {
 /** The history is written first: if the app dies between the two writes, the visit is reported again and merges. */
 export function learnFromLocations({ clock, device }: Services, fixes: LocationFix[]): void {
   const { state, events } = trackLocations(useVisitTracker.getState(), fixes, clock.getNowMs());
-  useSmartAlerts.setState((history) => recordVisits(history, events, device.createId));
+  useSmartAlerts.setState((history) => recordVisits(history, events, useCommute.getState(), device.createId));
   useVisitTracker.setState(state);
 }
 
@@ -66,11 +67,6 @@ export function resetVisitTracker(): void {
   useVisitTracker.setState(INITIAL_TRACKER_STATE);
 }
 
-/** An entry expires only when the server's clock agrees, because the phone's date can be wrong. */
-export function removeExpiredEntries({ api, clock }: Services): void {
-  useSmartAlerts.setState((history) => pruneHistory(history, Math.min(clock.getNowMs(), api.getLatestReplyMs() ?? 0)));
-}
-
 export function updateLearnedPlace(id: string, changes: Partial<LearnedPlace>): void {
   useSmartAlerts.setState(({ places }) => ({ places: updateById(places, id, changes) }));
 }
@@ -79,8 +75,10 @@ export function updatePattern(id: string, changes: Partial<DeparturePattern>): v
   useSmartAlerts.setState(({ patterns }) => ({ patterns: updateById(patterns, id, changes) }));
 }
 
-export function resumePattern({ clock }: Services, id: string): void {
-  updatePattern(id, { resumedAtMs: clock.getNowMs() });
+/** Ends each pause that the user can end. A time that is no longer observed becomes the user's own. */
+export function resumePattern(services: Services, pattern: DeparturePattern): void {
+  if (pattern.isSuspended) reschedulePattern(services, pattern, pattern);
+  updatePattern(pattern.id, { isMuted: false, isLocal: false, unmuteDay: 0, resumedAtMs: services.clock.getNowMs() });
 }
 
 /** From now on the schedule is the user's, and learning never changes it. */
@@ -89,6 +87,7 @@ export function reschedulePattern({ clock }: Services, { id, origin }: Departure
     ...schedule,
     origin: origin === 'manual' ? 'manual' : 'edited',
     confirmed: true,
+    isSuspended: false,
     resumedAtMs: clock.getNowMs(),
   });
 }

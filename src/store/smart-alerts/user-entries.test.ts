@@ -1,9 +1,11 @@
 import { movePoint } from '@darbak/core/geo';
 import { createPinnedPlace } from '@darbak/core/places';
 import { DAY_MS, getMinuteOfDay, getTimeMs, WORKDAYS } from '@darbak/core/time';
+import { HOLY_MOSQUES } from '@/lib/prayer/holy-mosques';
 import { createSchedule } from '@/lib/smart-alerts/schedule';
-import { HOME, WORK } from '@dev/simulators/commute';
+import { HOME, SCHOOL, WORK } from '@dev/simulators/commute';
 import { NIGHT_MS } from '@dev/times';
+import { planCommute } from '@test/support/fixtures';
 import {
   addTrip,
   installWithLearning,
@@ -16,7 +18,8 @@ import {
   wakeAppAt,
 } from '@test/support/smart-alerts';
 import type { TestServices } from '@test/support/test-services';
-import { reschedulePattern, updateLearnedPlace, updatePattern } from './use-smart-alerts';
+import { setManualTripStop } from './use-manual-trip';
+import { reschedulePattern, resumePattern, updateLearnedPlace, updatePattern } from './use-smart-alerts';
 
 const AT_SEVEN = createSchedule(WORKDAYS, 7 * 60);
 
@@ -137,4 +140,50 @@ it('alerts again when an arrival time becomes the departure time after its alert
   await wakeAppAt(services, getTimeMs(SUNDAY, 8 * 60 + 30));
   reschedulePattern(services, listMorningTrips()[0].pattern, createSchedule([0], 9 * 60));
   expect(await listMorningAlerts()).toMatchObject([{ fireAtMs: getTimeMs(SUNDAY, 8 * 60 + 45) }]);
+});
+
+describe('a confirmed trip after a week at another time', () => {
+  beforeEach(() => {
+    jest.setSystemTime(NIGHT_MS - 7 * DAY_MS);
+    learnTrips(services, planWeek(-2));
+    updatePattern(listMorningTrips()[0].pattern.id, { confirmed: true });
+    jest.setSystemTime(NIGHT_MS);
+    learnTrips(services, planWeek(-1, 9));
+  });
+
+  it('keeps its time beside the new one', () => {
+    expect(listMorningTrips().map(({ pattern }) => [pattern.minuteOfDay, pattern.confirmed])).toEqual([
+      [420, true],
+      [540, false],
+    ]);
+  });
+
+  it('sends no alert', async () => {
+    expect((await listMorningAlerts()).map(({ fireAtMs }) => getMinuteOfDay(fireAtMs))).not.toContain(405);
+  });
+
+  it('is the only trip again after one day at its time', () => {
+    jest.setSystemTime(NIGHT_MS + DAY_MS);
+    learnTrips(services, planWeek(0).slice(0, 2));
+    expect(listMorningTrips()).toMatchObject([{ pattern: { minuteOfDay: 420, confirmed: true, isSuspended: false } }]);
+  });
+
+  it('alerts again on resumePattern', async () => {
+    resumePattern(services, listMorningTrips()[0].pattern);
+    expect((await listMorningAlerts())[0].fireAtMs).toBe(getTimeMs(SUNDAY, 405));
+  });
+});
+
+it('keeps the stop of a hand-added trip that the user then drives without it', () => {
+  setManualTripStop(createPinnedPlace(SCHOOL, 'المدرسة'));
+  addTrip(services, AT_SEVEN);
+  learnTrips(services, planWeek(-1));
+  expect(listMorningTrips()).toMatchObject([{ stops: [{ name: 'المدرسة' }] }]);
+});
+
+it('warns of the crowds instead of calling the way to a holy mosque clear', async () => {
+  services.device.setOnline(true);
+  services.api.handlers.route = () => ({ routes: [{ ...planCommute(), status: 'green' }], preferredIndex: 0 });
+  addTrip(services, createSchedule([5], 11 * 60), createPinnedPlace(HOLY_MOSQUES[1].centre));
+  expect((await listMorningAlerts())[0].body).toMatch(/^يُتوقع زحام/);
 });

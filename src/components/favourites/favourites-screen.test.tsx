@@ -3,15 +3,16 @@ import { movePoint } from '@darbak/core/geo';
 import { createPinnedPlace } from '@darbak/core/places';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@darbak/core/time';
 import { act, screen } from 'expo-router/testing-library';
-import { openDestination } from '@/hooks/route/trip-links';
+import { openDestination, openRoutePreview } from '@/hooks/route/trip-links';
 import { t } from '@/i18n';
 import { formatArrivalTime } from '@/i18n/format';
 import type { FavouriteRoute } from '@/lib/favourites/favourite-types';
 import { HOLY_MOSQUES } from '@/lib/prayer/holy-mosques';
+import { setCommutePlace } from '@/store/commute/use-commute';
 import { addFavourite, createFavouriteRoute, setRouteNotify, useFavourites } from '@/store/favourites/use-favourites';
 import { getActiveTrip } from '@/store/navigation/use-navigation';
 import { useTripDraft } from '@/store/route/use-trip-draft';
-import { HOME } from '@dev/simulators/commute';
+import { HOME, WORK } from '@dev/simulators/commute';
 import { createJam, planCommute } from '@test/support/fixtures';
 import { advanceTime, installAsGuest, pressControl, renderApp, setSwitch, typeText } from '@test/support/render-app';
 import { getKerbPoint, planRound } from '@test/support/round';
@@ -120,6 +121,34 @@ it('words a forecast as a forecast', async () => {
   expect(screen.getByText(t('map.sources.forecast'), { exact: false })).toBeOnTheScreen();
 });
 
+it('names an accident on the saved path', async () => {
+  const incident = { type: 'accident', isConfirmed: true, roadName: 'طريق العروبة' };
+  services.api.handlers.getRouteStatuses = () => ({ statuses: [{ ...favourite.conditions, incident }] });
+  await renderApp(services, '/favourites');
+  expect(screen.getByText(/^حادث على طريق العروبة/)).toBeOnTheScreen();
+});
+
+describe('a route from a former Home', () => {
+  const newHome = movePoint(HOME, 240, 3000);
+  const setHome = (point: typeof HOME) =>
+    act(async () => setCommutePlace('home', { ...createPinnedPlace(point), isLearned: false }));
+
+  beforeEach(async () => {
+    await renderApp(services, '/favourites');
+    for (const point of [HOME, newHome]) await setHome(point);
+  });
+
+  it('moves to the new address with its name and alerts', async () => {
+    await pressControl('نقلها');
+    expect(useFavourites.getState().routes).toMatchObject([{ name: 'العمل', notify: true, origin: newHome }]);
+  });
+
+  it('is not offered a move once the change is undone', async () => {
+    await setHome(HOME);
+    expect(screen.queryByText(/عنوان البيت السابق/)).toBeNull();
+  });
+});
+
 it('names the server when a check fails online', async () => {
   services.api.isServerUp = false;
   await renderApp(services, '/favourites');
@@ -163,6 +192,12 @@ describe('Start', () => {
     expect(services.api.listRequests('route')).toMatchObject([{ origin: position }]);
   });
 
+  it("is not offered at the route's destination", async () => {
+    services.location.setPosition(WORK);
+    await renderApp(services, '/favourites');
+    expect(screen.queryByText('ابدأ')).toBeNull();
+  });
+
   it('opens Route Preview when the saved path no longer exists', async () => {
     services.api.handlers.route = () => ({ routes: [planCommute()], preferredIndex: null });
     await pressStart();
@@ -199,6 +234,16 @@ describe("Route Preview to a saved route's destination", () => {
     expect(screen.getByText(/مسار آخر إلى هذه الوجهة: «العمل»/)).toBeOnTheScreen();
   });
 
+  it('updates the saved route with a new stop', async () => {
+    const { stops } = planRound([getKerbPoint(2000)]);
+    await renderApp(services);
+    act(() => openRoutePreview({ origin: favourite.origin, stops, destination: favourite.destination }));
+    await advanceTime();
+    await pressControl('حفظ المسار');
+    await pressControl('تحديث «العمل»');
+    expect(useFavourites.getState().routes).toMatchObject([{ name: 'العمل', stops }]);
+  });
+
   it('replaces the saved route', async () => {
     await previewFrom(CITIES.riyadh.centre);
     await pressControl('حفظ المسار');
@@ -217,6 +262,12 @@ describe('a route with a stop', () => {
 
   it('counts the stay in its arrival time', () => {
     expect(screen.getByText(`الوصول ${formatArrivalTime(Date.now(), route.durationS + 300)}`)).toBeOnTheScreen();
+  });
+
+  it('starts without the stop once the driver has passed it', async () => {
+    await act(async () => services.location.setPosition(getKerbPoint(5000)));
+    await pressControl('ابدأ إلى المدرسة');
+    expect(getActiveTrip()?.route.legs).toHaveLength(1);
   });
 
   it('opens with its stop', async () => {

@@ -8,6 +8,7 @@ import { deleteFavourite } from '@/hooks/favourites/favourite-actions';
 import { useFavouriteCheck } from '@/hooks/favourites/use-favourite-monitoring';
 import { openDestination } from '@/hooks/route/trip-links';
 import { useServices } from '@/hooks/use-services';
+import { COMMUTE_ROLES } from '@/lib/commute/commute-places';
 import { requestBackgroundLocation, requestNotifications, useDevice } from '@/store/device/use-device';
 import { isFavouriteRoute, setRouteNotify, useFavourites, type Favourite } from '@/store/favourites/use-favourites';
 import { updatePreferences, usePreferences } from '@/store/settings/use-preferences';
@@ -21,6 +22,7 @@ import { Star, WifiOff } from '../ui/icons';
 import { SectionTitle } from '../ui/list';
 import { MenuButton } from '../ui/menu-sheet';
 import { PageFrame, useContentStyle } from '../ui/page';
+import { AddressChangeBanner } from './address-change-banner';
 import { FavouriteMenu, type MenuTarget } from './favourite-menu';
 import { RouteCard } from './route-card';
 import { SwipeRow } from './swipe-row';
@@ -102,6 +104,7 @@ export function FavouritesScreen(): ReactNode {
         ListHeaderComponent={
           <View gap={10}>
             <CommutePlaceList />
+            {COMMUTE_ROLES.map((role) => (<AddressChangeBanner key={role} role={role} />))}
             {routes.length > 0 && <OutdatedBanner />}
             {routes.some(({ notify }) => notify) && <AlertBlockers preference="notifyFavourites" />}
           </View>

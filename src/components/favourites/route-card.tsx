@@ -1,22 +1,29 @@
 import type { LevelSpan } from '@darbak/core/api/route';
-import { describeConditions } from '@darbak/core/conditions-text';
 import { formatDuration } from '@darbak/core/duration-text';
+import type { LatLng } from '@darbak/core/geo';
 import { sumStaysS } from '@darbak/core/stays';
+import { isolateBidi } from '@darbak/core/text';
 import { View } from '@tamagui/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServerNowMs } from '@/hooks/device/use-now';
+import { useSettledPosition } from '@/hooks/device/use-settled-position';
 import { useStartTrip } from '@/hooks/favourites/start-trip';
 import { openFavouriteRoute } from '@/hooks/route/trip-links';
-import { formatCrowdWarning } from '@/i18n/crowd-text';
+import { applyRoleName } from '@/i18n/commute-text';
+import { describeRouteConditions } from '@/i18n/crowd-text';
 import { formatAge, formatArrivalTime, formatSchedule, formatVia, joinFacts } from '@/i18n/format';
 import { formatSource } from '@/i18n/source-text';
 import type { FavouriteRoute } from '@/lib/favourites/favourite-types';
+import { isAtDestination, listRemainingStops } from '@/lib/favourites/route-position';
 import { hasRecentStatus } from '@/lib/favourites/status-age';
-import { findFavouriteCrowdWarning, getDisplayedStatus } from '@/lib/prayer/holy-mosques';
+import { findFavouriteCrowdWarning } from '@/lib/prayer/holy-mosques';
+import { adjustConditions } from '@/lib/smart-alerts/correction';
+import { useCommute } from '@/store/commute/use-commute';
 import { usePreferences } from '@/store/settings/use-preferences';
+import { useCorrection } from '@/store/smart-alerts/corrections';
 import { TOUCH_TARGET_SIZE } from '@/tamagui.config';
-import { StatusBadge } from '../ui/badge';
+import { RouteStatusBadge } from '../route/route-status-badge';
 import { Button } from '../ui/button';
 import { Navigation } from '../ui/icons';
 import { Card, Divider, Row } from '../ui/layout';
@@ -44,17 +51,18 @@ function TrafficStrip({ spans }: { spans: LevelSpan[] }): ReactNode {
 
 function RouteConditions({ route, nowMs }: { route: FavouriteRoute; nowMs: number }): ReactNode {
   const { t } = useTranslation();
-  const { conditions } = route;
-  if (!conditions) return <Text variant="muted">{t('favourites.roadsChanged')}</Text>;
+  const correction = useCorrection({ from: route.origin, to: route.destination });
+  if (!route.conditions) return <Text variant="muted">{t('favourites.roadsChanged')}</Text>;
 
+  const conditions = adjustConditions(route.conditions, correction);
   const totalS = conditions.durationS + sumStaysS(route.stays);
   const duration = formatDuration(totalS);
-  const crowdWarning = findFavouriteCrowdWarning(route, nowMs);
+  const description = describeRouteConditions(conditions, findFavouriteCrowdWarning(route, nowMs));
   if (!hasRecentStatus(route, nowMs)) return <Text variant="muted">{t('favourites.lastDuration', { duration })}</Text>;
   return (
     <>
       {conditions.status === 'grey' ? (
-        <Text marginBottom={4}>{t('favourites.closed')}</Text>
+        <Text marginBottom={4}>{t('favourites.closed', { closure: description })}</Text>
       ) : (
         <View marginBottom={4}>
           <Row alignItems="baseline" flexWrap="wrap" rowGap={0}>
@@ -62,7 +70,7 @@ function RouteConditions({ route, nowMs }: { route: FavouriteRoute; nowMs: numbe
             <Text>{t('favourites.arrival', { time: formatArrivalTime(nowMs, totalS) })}</Text>
           </Row>
           <Text variant="muted">
-            {crowdWarning ? formatCrowdWarning(crowdWarning) : describeConditions(conditions)}
+            {description}
           </Text>
         </View>
       )}
@@ -88,16 +96,31 @@ function NotifyRow({ route, onNotifyChange, onMenuPress }: RouteCardProps): Reac
   );
 }
 
+function StartButton({ route, position }: { route: FavouriteRoute; position: LatLng | null }): ReactNode {
+  const { t } = useTranslation();
+  const { name, destination, finalStop, polyline } = route;
+  const stops = listRemainingStops(route, position);
+  const { startTrip, isStarting } = useStartTrip({ stops, destination, finalStop, preferredPolyline: polyline });
+  return (
+    <Button
+      minHeight={TOUCH_TARGET_SIZE}
+      icon={Navigation}
+      label={t('route.start')}
+      aria-label={t('favourites.startTo', { name })}
+      isBusy={isStarting}
+      onPress={startTrip}
+    />
+  );
+}
+
 export function RouteCard(props: RouteCardProps): ReactNode {
   const { route } = props;
-  const { name, stops, destination, finalStop, polyline } = route;
+  const { name, stops } = route;
   const { t } = useTranslation();
   const nowMs = useServerNowMs();
-  const { startTrip, isStarting } = useStartTrip({ stops, destination, finalStop, preferredPolyline: polyline });
+  const position = useSettledPosition();
+  const origin = applyRoleName(route.origin, useCommute());
   const conditions = hasRecentStatus(route, nowMs) ? route.conditions : null;
-  const status = conditions
-    ? getDisplayedStatus(conditions.status, findFavouriteCrowdWarning(route, nowMs))
-    : 'unknown';
   const checked = t('favourites.checked', { age: formatAge(route.lastCheckedAtMs, nowMs) });
   return (
     <Card gap={8} paddingBottom={4}>
@@ -106,26 +129,19 @@ export function RouteCard(props: RouteCardProps): ReactNode {
           <Text variant="subtitle" numberOfLines={2}>
             {name}
           </Text>
-          <StatusBadge status={status} />
+          <RouteStatusBadge status={conditions?.status ?? 'unknown'} warning={findFavouriteCrowdWarning(route, nowMs)} />
         </Row>
         <RouteConditions route={route} nowMs={nowMs} />
         {stops.length > 0 && <RouteStops route={route} />}
       </Touchable>
       <Row marginVertical={2}>
         <View flex={1}>
-          <Text variant="caption" numberOfLines={1}>
-            {formatVia(route.via)}
+          <Text variant="caption" numberOfLines={2}>
+            {joinFacts(t('favourites.fromPlace', { name: isolateBidi(origin.name) }), formatVia(route.via))}
           </Text>
           <Text variant="caption">{joinFacts(conditions && formatSource(conditions), checked)}</Text>
         </View>
-        <Button
-          minHeight={TOUCH_TARGET_SIZE}
-          icon={Navigation}
-          label={t('route.start')}
-          aria-label={t('favourites.startTo', { name })}
-          isBusy={isStarting}
-          onPress={startTrip}
-        />
+        {!isAtDestination(position, route) && <StartButton route={route} position={position} />}
       </Row>
       <Divider />
       <NotifyRow {...props} />

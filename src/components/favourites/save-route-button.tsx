@@ -7,7 +7,7 @@ import { replaceRoute, saveFavourite } from '@/hooks/favourites/favourite-action
 import { useServices } from '@/hooks/use-services';
 import { formatVia } from '@/i18n/format';
 import type { FavouriteRoute } from '@/lib/favourites/favourite-types';
-import { findDuplicateRoute, hasSameStopDetails, isSavedPath, type RoutePlaces } from '@/lib/favourites/save-rules';
+import { findDuplicateRoute, findRouteBetween, hasSameStopDetails, isSavedPath, type RoutePlaces } from '@/lib/favourites/save-rules';
 import type { PreviewedTrip } from '@/lib/route/previewed-trip';
 import { createFavouriteRoute, useFavourites } from '@/store/favourites/use-favourites';
 import { showToast } from '@/store/ui/use-toast';
@@ -22,6 +22,7 @@ export function SaveRouteButton({ route, origin, stops, destination, finalStop }
   const services = useServices();
   const places: RoutePlaces = { stops, destination, finalStop };
   const duplicate = useFavourites(({ routes }) => findDuplicateRoute(routes, places));
+  const editedRoute = useFavourites(({ routes }) => findRouteBetween(routes, origin.place, destination));
   const isSaved =
     duplicate !== undefined &&
     isSavedPath(duplicate, origin.place, route.polyline) &&
@@ -64,11 +65,17 @@ export function SaveRouteButton({ route, origin, stops, destination, finalStop }
             <Button label={t('common.cancel')} tone="neutral" onPress={closeSheet} />
           </>
         ) : (
+<>
+          {editedRoute && (<>
+            <Button tone="accent" label={t('favourites.update', { name: isolateBidi(editedRoute.name) })} onPress={() => saveRoute(editedRoute.name, editedRoute)} />
+            <Text variant="muted">{t('favourites.orSaveNew')}</Text>
+          </>)}
           <NameForm
             initialName={destination.name}
             suggestions={t('favourites.suggestedNames', { returnObjects: true })}
             onSave={saveRoute}
           />
+</>
         )}
       </Sheet>
     </>

@@ -4,6 +4,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { deleteFavourite, saveFavourite } from '@/hooks/favourites/favourite-actions';
 import { useServices } from '@/hooks/use-services';
+import { findCommuteRole } from '@/lib/commute/commute-places';
+import { useCommute } from '@/store/commute/use-commute';
 import { createFavouritePlace, useFavourites } from '@/store/favourites/use-favourites';
 import { IconButton } from '../ui/button';
 import { Star } from '../ui/icons';
@@ -30,12 +32,17 @@ export function SavePlaceSheet({ place, ...sheet }: SheetControl & { place: Plac
   );
 }
 
-/** A place from the dataset is saved at once. A pin's name, which is its address, can be replaced first. */
+/**
+ * A place from the dataset is saved at once. A pin's name, which is its address, can be replaced first. Home and Work
+ * have no star, because Favourites lists them already.
+ */
 export function StarButton({ place }: { place: Place }): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
   const saved = useFavourites(({ places }) => places.find(({ providerId }) => providerId === place.providerId));
+  const isAddress = useCommute((addresses) => findCommuteRole(addresses, place) !== undefined);
   const [isNaming, setIsNaming] = useState(false);
+  if (isAddress && !saved) return null;
 
   function toggleStar(): void {
     if (saved) deleteFavourite(saved);

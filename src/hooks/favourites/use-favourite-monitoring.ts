@@ -1,7 +1,9 @@
 import { MINUTE_MS } from '@darbak/core/time';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { useCommute } from '@/store/commute/use-commute';
 import { useDevice } from '@/store/device/use-device';
+import { syncRouteAddresses } from '@/store/favourites/address-change';
 import { checkFavouriteRoutes, receivePushMessage } from '@/store/favourites/favourite-checks';
 import { syncGeofences } from '@/store/favourites/geofences';
 import { useFavourites } from '@/store/favourites/use-favourites';
@@ -34,8 +36,11 @@ export function useFavouriteMonitoring(): void {
         .map(({ id, name, schedule, accountId }) => [id, name, schedule, accountId ?? userId]),
     ),
   );
+  const { home, work } = useCommute();
   useFavouriteCheck();
   useAccountSync(monitoredRoutesKey);
+
+  useEffect(syncRouteAddresses, [home, work]);
 
   useEffect(() => {
     syncGeofences(services).catch(console.warn);

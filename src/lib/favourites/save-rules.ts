@@ -34,6 +34,11 @@ export function findDuplicateRoute(routes: FavouriteRoute[], places: RoutePlaces
   return routes.find((route) => hasSamePlaces(route, places));
 }
 
+/** Returns the saved route between the same ends, which a trip with other stops may be an edit of. */
+export function findRouteBetween(routes: FavouriteRoute[], origin: LatLng, destination: LatLng): FavouriteRoute | undefined {
+  return routes.find((route) => isSamePoint(route.origin, origin) && isSamePoint(route.destination, destination));
+}
+
 /** True when `route` already has the notes and stays of `places`. */
 export function hasSameStopDetails(route: FavouriteRoute, places: RoutePlaces): boolean {
   return isEqual(listStopDetails(route), listStopDetails(places));

@@ -2,7 +2,7 @@ import { movePoint } from '@darbak/core/geo';
 import { HOUR_MS, MINUTE_MS, toIsoString } from '@darbak/core/time';
 import type { TrafficLevel } from '@darbak/core/traffic-level';
 import type { FavouriteRoute } from '@/lib/favourites/favourite-types';
-import { HOME, WORK } from '@dev/simulators/commute';
+import { HOME, simulateStay, WORK } from '@dev/simulators/commute';
 import { NO_OBSERVATIONS } from '@functions/speed-model/observations';
 import { createJam, planCommute } from '@test/support/fixtures';
 import {
@@ -14,6 +14,7 @@ import {
   type TestServices,
 } from '@test/support/test-services';
 import { updatePreferences } from '../settings/use-preferences';
+import { learnFromLocations } from '../smart-alerts/use-smart-alerts';
 import { receivePushMessage } from './favourite-checks';
 import { syncGeofences } from './geofences';
 import { setRouteNotify, setRouteSchedule } from './use-favourites';
@@ -48,6 +49,7 @@ describe('a background wake', () => {
 
   it.each([
     ["the route's toggle is off", () => setRouteNotify(favourite.id, false)],
+    ['the user is at its destination', () => learnFromLocations(services, simulateStay(WORK, Date.now() - HOUR_MS, Date.now()))],
     ['alerts are off in Settings', () => updatePreferences({ notifyFavourites: false })],
     [
       'it is outside the alert hours',

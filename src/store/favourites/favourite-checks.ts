@@ -1,14 +1,21 @@
 import { applyAlertPolicy } from '@darbak/core/alert-policy';
 import { routeStatusesEndpoint } from '@darbak/core/api/route';
+import type { LatLng } from '@darbak/core/geo';
 import { composeRouteAlert, MAX_ALERT_AGE_MS, type PushMessage, type RouteChange } from '@darbak/core/route-alerts';
 import { sumStaysS } from '@darbak/core/stays';
 import { isWorseLevel } from '@darbak/core/traffic-level';
-import { attemptAsync, noop } from 'es-toolkit';
+import { attempt, attemptAsync, noop } from 'es-toolkit';
 import type { FavouriteRoute } from '@/lib/favourites/favourite-types';
+import { isAtDestination } from '@/lib/favourites/route-position';
 import type { NotificationTarget } from '@/lib/notification-target';
+import { adjustConditions } from '@/lib/smart-alerts/correction';
+import { getKnownPosition } from '@/lib/smart-alerts/visit-tracker';
 import { serializeCalls } from '@/services/serialize-calls';
 import type { Services } from '@/services/services';
+import { useDevice } from '../device/use-device';
 import { usePreferences } from '../settings/use-preferences';
+import { getCorrection } from '../smart-alerts/corrections';
+import { useVisitTracker } from '../smart-alerts/use-smart-alerts';
 import { useFavourites } from './use-favourites';
 
 type StatusUpdate = Omit<RouteChange, 'name'>;
@@ -17,16 +24,34 @@ export function isMonitored(route: FavouriteRoute): boolean {
   return route.notify && usePreferences.getState().notifyFavourites;
 }
 
+/** In the background, only learning knows the position. Its storage can be locked. */
+function findUserPosition(nowMs: number): LatLng | null {
+  const { isForeground, position } = useDevice.getState();
+  return isForeground ? position : attempt(() => getKnownPosition(useVisitTracker.getState(), nowMs))[1];
+}
+
+/** Gives the change the durations of the route's card. */
+function createChange(route: FavouriteRoute, update: StatusUpdate): RouteChange {
+  const change = { ...update, name: route.name, stayS: sumStaysS(route.stays) };
+  const { durationS, usualDurationS } = update;
+  if (durationS === undefined || usualDurationS === undefined) return change;
+  const [, correction] = attempt(() => getCorrection({ from: route.origin, to: route.destination }));
+  return adjustConditions({ ...change, durationS, usualDurationS }, correction);
+}
+
 /** Passes statuses from the phone's own checks and from the server through one cooldown, and notifies at most once. */
-async function applyStatuses({ api, push }: Services, updates: StatusUpdate[]): Promise<void> {
+async function applyStatuses({ api, clock, push }: Services, updates: StatusUpdate[]): Promise<void> {
   const nowMs = api.getServerNowMs();
+  const position = findUserPosition(clock.getNowMs());
   const changes: RouteChange[] = [];
   const routes = useFavourites.getState().routes.map((route) => {
     const update = updates.find(({ routeId }) => routeId === route.id);
     if (!update) return route;
-    if (!isMonitored(route)) return { ...route, alertState: { ...route.alertState, lastStatus: update.status } };
+    if (!isMonitored(route) || isAtDestination(position, route)) {
+ return { ...route, alertState: { ...route.alertState, lastStatus: update.status } };
+}
     const { state, shouldAlert } = applyAlertPolicy(route.alertState, update.status, route.schedule, nowMs);
-    if (shouldAlert) changes.push({ ...update, name: route.name, stayS: sumStaysS(route.stays) });
+    if (shouldAlert) changes.push(createChange(route, update));
     return { ...route, alertState: state };
   });
   useFavourites.setState({ routes });

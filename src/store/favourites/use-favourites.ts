@@ -1,8 +1,9 @@
 import type { AlertSchedule } from '@darbak/core/alert-policy';
 import type { Route } from '@darbak/core/api/route';
-import type { Place } from '@darbak/core/api/search';
+import { placeSchema, type Place } from '@darbak/core/api/search';
 import { encodeStays } from '@darbak/core/stays';
 import { identity, pick, sortBy } from 'es-toolkit';
+import { z } from 'zod';
 import {
   favouritePlaceSchema,
   favouriteRouteSchema,
@@ -19,8 +20,13 @@ import { createListSchema } from '../storage/record-format';
 export type Favourite = FavouritePlace | FavouriteRoute;
 
 export const useFavourites = createPersistedStore('favourites', {
-  schemas: { places: createListSchema(favouritePlaceSchema), routes: createListSchema(favouriteRouteSchema) },
-  initialState: { places: [], routes: [] },
+  schemas: {
+    places: createListSchema(favouritePlaceSchema),
+    routes: createListSchema(favouriteRouteSchema),
+    /** The Home and Work that `routes` were saved for. They differ from the current ones until the routes are moved. */
+    routeAddresses: z.object({ home: placeSchema.nullable(), work: placeSchema.nullable() }),
+  },
+  initialState: { places: [], routes: [], routeAddresses: { home: null, work: null } },
   // The fields that version 2 adds have schema defaults.
   migrations: [identity],
 });

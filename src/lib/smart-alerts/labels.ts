@@ -23,13 +23,15 @@ function getDurationMs({ arrivedAtMs, leftAtMs }: Visit): number {
   return (leftAtMs ?? Infinity) - arrivedAtMs;
 }
 
-function listVisitsTo({ id }: LearnedPlace, visits: Visit[]): Visit[] {
-  return visits.filter(({ placeId }) => placeId === id);
+/** Returns a function that lists those of `visits` that were made to a place. */
+function indexVisits(visits: Visit[]): (place: LearnedPlace) => Visit[] {
+  const visitsByPlaceId = groupBy(visits, ({ placeId }) => String(placeId));
+  return ({ id }) => visitsByPlaceId[id] ?? [];
 }
 
 function findLongestVisited(places: LearnedPlace[], visits: Visit[]): LearnedPlace | undefined {
-  const visitsByPlace = groupBy(visits, ({ placeId }) => String(placeId));
-  return maxBy(places, ({ id }) => sumBy(visitsByPlace[id] ?? [], getDurationMs));
+  const listVisitsTo = indexVisits(visits);
+  return maxBy(places, (place) => sumBy(listVisitsTo(place), getDurationMs));
 }
 
 function listRecentVisits(visits: Visit[]): Visit[] {
@@ -38,8 +40,8 @@ function listRecentVisits(visits: Visit[]): Visit[] {
 }
 
 function findHome(places: LearnedPlace[], visits: Visit[]): LearnedPlace | undefined {
-  const longVisits = visits.filter((visit) => getDurationMs(visit) >= MIN_LONGEST_HOME_STAY_MS);
-  const candidates = places.filter((place) => listVisitsTo(place, longVisits).length > 0);
+  const listLongVisitsTo = indexVisits(visits.filter((visit) => getDurationMs(visit) >= MIN_LONGEST_HOME_STAY_MS));
+  const candidates = places.filter((place) => listLongVisitsTo(place).length > 0);
   return findLongestVisited(candidates, listRecentVisits(visits));
 }
 
@@ -55,7 +57,8 @@ function areWorkVisits(visits: Visit[]): boolean {
 }
 
 function findWorkplace(places: LearnedPlace[], visits: Visit[]): LearnedPlace | undefined {
-  const candidates = places.filter((place) => areWorkVisits(listVisitsTo(place, visits)));
+  const listVisitsTo = indexVisits(visits);
+  const candidates = places.filter((place) => areWorkVisits(listVisitsTo(place)));
   const candidateVisits = visits.filter(({ placeId }) => candidates.some(({ id }) => id === placeId));
   return findLongestVisited(candidates, candidateVisits.slice(-RECENT_WORK_VISIT_COUNT));
 }
@@ -74,7 +77,7 @@ function inferLabels({ visits, places, patterns }: SmartAlertHistory): Map<Learn
   const workplace = findWorkplace(otherPlaces, visits);
   const isUniversity =
     workplace &&
-    medianBy(listVisitsTo(workplace, visits), getDurationMs) <= MAX_STUDY_STAY_MS &&
+    medianBy(indexVisits(visits)(workplace), getDurationMs) <= MAX_STUDY_STAY_MS &&
     hasSeveralTimetables(workplace, patterns);
   return new Map([
     [home, 'home'],

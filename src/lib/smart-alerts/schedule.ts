@@ -1,12 +1,15 @@
 import { getPublicHoliday } from '@darbak/core/calendar';
 import { getTimeMs, getWeekday, MINUTES_PER_DAY, SECOND_MS, wrapMinuteOfDay } from '@darbak/core/time';
-import { mapValues } from 'es-toolkit';
+import { mapValues, memoize } from 'es-toolkit';
 import type { DeparturePattern, TimeKind, TripSchedule } from './smart-alert-types';
 
 /** A trip within this of a scheduled time is the scheduled trip. */
 export const SCHEDULE_TOLERANCE_MINUTES = 45;
 const DEFAULT_RETURN_DELAY_HOURS = 9;
 const TIME_STEP_MINUTES = 5;
+
+/** Each trip asks about the same days at every sync, and the Hijri conversion is slow. */
+const isPublicHoliday = memoize((localDay: number) => getPublicHoliday(localDay) !== null);
 
 /** Returns a schedule with one departure time on all of `weekdays`. */
 export function createSchedule(weekdays: number[], minuteOfDay: number): TripSchedule {
@@ -50,5 +53,5 @@ export function getActualTimeMs({ timeKind }: TripSchedule, trip: { departAtMs: 
 
 export function isScheduledOn({ reminderDay, weekdays, skipsHolidays }: DeparturePattern, localDay: number): boolean {
   if (reminderDay !== null) return localDay === reminderDay;
-  return weekdays.includes(getWeekday(localDay)) && !(skipsHolidays && getPublicHoliday(localDay));
+  return weekdays.includes(getWeekday(localDay)) && !(skipsHolidays && isPublicHoliday(localDay));
 }

@@ -27,7 +27,8 @@ export function isMonitored(route: FavouriteRoute): boolean {
 /** In the background, only learning knows the position. Its storage can be locked. */
 function findUserPosition(nowMs: number): LatLng | null {
   const { isForeground, position } = useDevice.getState();
-  return isForeground ? position : attempt(() => getKnownPosition(useVisitTracker.getState(), nowMs))[1];
+  if (isForeground && position) return position;
+  return attempt(() => getKnownPosition(useVisitTracker.getState(), nowMs))[1];
 }
 
 /** Gives the change the durations of the route's card. */

@@ -37,4 +37,15 @@ test('smart alerts', async ({ page, phone, captureScreen }) => {
   await captureScreen('smart-alerts-trips');
   await phone.getText('زياراتك وأماكنك').scrollIntoViewIfNeeded();
   await captureScreen('smart-alerts-places');
+
+  await phone.tapButton('خيارات من العمل إلى البيت');
+  await phone.tapButton('كتم التنبيه');
+  await captureScreen('smart-alerts-mute');
+  await phone.tapButton('لمدة أسبوع');
+  await phone.getText('التنبيه مكتوم').evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await captureScreen('smart-alerts-muted');
+  await phone.tapButton('إضافة رحلة');
+  await captureScreen('add-trip-places');
+  for (const name of ['البيت', 'العمل']) await phone.tapButton(name);
+  await captureScreen('add-trip-stop');
 });

@@ -20,9 +20,11 @@ export const MIN_DEPARTURE_COUNT = 3;
 const MOVED_DAYS_TO_END = 3;
 /** Covers a school holiday, or the other weeks of a shift rotation. */
 const MAX_INTERRUPTION_DAYS = 21;
+/** Three departures in a row also happen by chance on irregular shifts. */
+const MIN_RESUMED_KEPT_COUNT = 4;
 const MIN_WEEKDAY_KEPT_SHARE = 0.5;
 /** Allows one late day or day off in a working week. */
-const MIN_WORKWEEK_KEPT_SHARE = 0.8;
+const MIN_REGULAR_KEPT_SHARE = 0.8;
 const MIN_WORKWEEK_WEEKDAY_COUNT = 3;
 const PRESENCE_MARGIN_MS = 12 * HOUR_MS;
 const MAX_LATENESS_MS = HOUR_MS;
@@ -42,24 +44,28 @@ function listDaysOn(days: RoutineDay[], weekdays: number[]): RoutineDay[] {
   return days.filter(({ localDay }) => weekdays.includes(getWeekday(localDay)));
 }
 
-function resumesRun({ formerDays }: Run, day: RoutineDay | undefined): boolean {
+/** Returns the weekdays of the former run when `day` resumes it, or else none. */
+function listResumedWeekdays({ formerDays }: Run, day: RoutineDay | undefined): number[] {
   const lastDay = formerDays.at(-1);
-  if (!lastDay || day?.outcome !== 'kept' || day.localDay - lastDay.localDay > MAX_INTERRUPTION_DAYS) return false;
-  return selectWeekdays(formerDays).includes(getWeekday(day.localDay));
+  if (!lastDay || day?.outcome !== 'kept' || day.localDay - lastDay.localDay > MAX_INTERRUPTION_DAYS) return [];
+  const weekdays = selectWeekdays(formerDays);
+  const ownDays = listDaysOn(formerDays, weekdays);
+  const wasRegular = listKeptDays(ownDays).length >= Math.max(MIN_RESUMED_KEPT_COUNT, ownDays.length * MIN_REGULAR_KEPT_SHARE);
+  return wasRegular && weekdays.includes(getWeekday(day.localDay)) ? weekdays : [];
 }
 
-/** `hasResumption` is true when any routine of the trip resumes on `day`. */
-function extendRun(run: Run, day: RoutineDay | undefined, hasResumption: boolean): Run {
+/** `resumedWeekdays` are those of the trip's routines that `day` resumes. */
+function extendRun(run: Run, day: RoutineDay | undefined, resumedWeekdays: number[]): Run {
   if (!day) return run;
-  if (resumesRun(run, day)) return { days: [...run.formerDays, day], movedCount: 0, formerDays: [] };
+  if (listResumedWeekdays(run, day).length > 0) return { days: [...run.formerDays, day], movedCount: 0, formerDays: [] };
   const days = [...run.days, day];
   if (day.outcome !== 'moved') return { ...run, days, movedCount: day.outcome === 'kept' ? 0 : run.movedCount };
 
   const keptDays = listKeptDays(days);
   const isOwnWeekday = listDaysOn(keptDays, [getWeekday(day.localDay)]).length > 0;
   const movedCount = run.movedCount + Number(isOwnWeekday);
-  const hasEnded = movedCount >= Math.min(MOVED_DAYS_TO_END, keptDays.length) || (isOwnWeekday && hasResumption);
-  if (!hasEnded) return { ...run, days, movedCount };
+  const isDisplaced = listDaysOn(keptDays, resumedWeekdays).length > 0;
+  if (movedCount < Math.min(MOVED_DAYS_TO_END, keptDays.length) && !isDisplaced) return { ...run, days, movedCount };
   const formerDays =
     keptDays.length >= MIN_DEPARTURE_COUNT ? dropRightWhile(days, ({ outcome }) => outcome !== 'kept') : run.formerDays;
   return { days: [], movedCount: 0, formerDays };
@@ -75,8 +81,8 @@ export function getCurrentRuns(daysByRoutine: RoutineDay[][]): RoutineDay[][] {
   const localDays = uniq(daysByRoutine.flat().map(({ localDay }) => localDay)).sort((first, second) => first - second);
   let runs = calendars.map((): Run => ({ days: [], movedCount: 0, formerDays: [] }));
   for (const localDay of localDays) {
-    const hasResumption = runs.some((run, index) => resumesRun(run, calendars[index][localDay]));
-    runs = runs.map((run, index) => extendRun(run, calendars[index][localDay], hasResumption));
+    const resumedWeekdays = runs.flatMap((run, index) => listResumedWeekdays(run, calendars[index][localDay]));
+    runs = runs.map((run, index) => extendRun(run, calendars[index][localDay], resumedWeekdays));
   }
   return runs.map(({ days }) => days);
 }
@@ -90,7 +96,7 @@ export function selectWeekdays(days: RoutineDay[]): number[] {
   const countKept = (weekdays: number[]): number => listKeptDays(listDaysOn(days, weekdays)).length;
   const isWorkweek =
     WORKDAYS.filter((weekday) => countKept([weekday]) > 0).length >= MIN_WORKWEEK_WEEKDAY_COUNT &&
-    countKept(WORKDAYS) / countDays(WORKDAYS) >= MIN_WORKWEEK_KEPT_SHARE;
+    countKept(WORKDAYS) / countDays(WORKDAYS) >= MIN_REGULAR_KEPT_SHARE;
 
   const weekdays = ALL_WEEKDAYS.filter((weekday) => {
     const isWorkday = WORKDAYS.includes(weekday);

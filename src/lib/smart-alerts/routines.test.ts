@@ -50,6 +50,10 @@ it.each([
   expect(findWeekdaysByHour(calendar)).toEqual(expected);
 });
 
+it('does not move back after one day to a time that was irregular', () => {
+  expect(findWeekdaysByHour('77797.. 97979.. 99999.. 7')[7]).toBeUndefined();
+});
+
 it('does not count the days of Eid as missed', () => {
   expect(findWeekdaysByHour('...77.. 7', getLocalDay(Date.parse('2027-05-16')))).toEqual({ 7: WORKDAYS });
 });

@@ -27,3 +27,22 @@ test('favourite route states', async ({ page, phone, captureScreen }) => {
   await phone.tapButton('ابدأ إلى الجامعة');
   await captureScreen('favourites-outdated');
 });
+
+test('a route from a former Home', async ({ page, phone, captureScreen }) => {
+  await phone.startAsGuest();
+  await phone.previewRouteTo('جامعة الملك سعود');
+  await phone.saveRoute('الجامعة');
+  await phone.returnToMap();
+  await phone.openTab('المفضلة');
+  await phone.tapButton('أضف عنوان البيت');
+  await phone.tapButton(/^موقعي الحالي/);
+  await phone.tapButton('خيارات عنوان البيت');
+  await phone.tapButton(/^تغيير/);
+  await page.getByRole('textbox').filter({ visible: true }).fill('المتحف الوطني');
+  await phone
+    .getButton(/^المتحف الوطني/)
+    .first()
+    .click();
+  await expect(phone.getButton('نقلها')).toBeVisible();
+  await captureScreen('favourites-former-home');
+});

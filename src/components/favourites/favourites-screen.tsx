@@ -104,7 +104,9 @@ export function FavouritesScreen(): ReactNode {
         ListHeaderComponent={
           <View gap={10}>
             <CommutePlaceList />
-            {COMMUTE_ROLES.map((role) => (<AddressChangeBanner key={role} role={role} />))}
+            {COMMUTE_ROLES.map((role) => (
+              <AddressChangeBanner key={role} role={role} />
+            ))}
             {routes.length > 0 && <OutdatedBanner />}
             {routes.some(({ notify }) => notify) && <AlertBlockers preference="notifyFavourites" />}
           </View>

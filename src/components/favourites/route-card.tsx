@@ -69,9 +69,7 @@ function RouteConditions({ route, nowMs }: { route: FavouriteRoute; nowMs: numbe
             <Text variant="heading">{duration}</Text>
             <Text>{t('favourites.arrival', { time: formatArrivalTime(nowMs, totalS) })}</Text>
           </Row>
-          <Text variant="muted">
-            {description}
-          </Text>
+          <Text variant="muted">{description}</Text>
         </View>
       )}
       <TrafficStrip spans={conditions.spans} />
@@ -129,7 +127,10 @@ export function RouteCard(props: RouteCardProps): ReactNode {
           <Text variant="subtitle" numberOfLines={2}>
             {name}
           </Text>
-          <RouteStatusBadge status={conditions?.status ?? 'unknown'} warning={findFavouriteCrowdWarning(route, nowMs)} />
+          <RouteStatusBadge
+            status={conditions?.status ?? 'unknown'}
+            warning={findFavouriteCrowdWarning(route, nowMs)}
+          />
         </Row>
         <RouteConditions route={route} nowMs={nowMs} />
         {stops.length > 0 && <RouteStops route={route} />}

@@ -7,7 +7,13 @@ import { replaceRoute, saveFavourite } from '@/hooks/favourites/favourite-action
 import { useServices } from '@/hooks/use-services';
 import { formatVia } from '@/i18n/format';
 import type { FavouriteRoute } from '@/lib/favourites/favourite-types';
-import { findDuplicateRoute, findRouteBetween, hasSameStopDetails, isSavedPath, type RoutePlaces } from '@/lib/favourites/save-rules';
+import {
+  findDuplicateRoute,
+  findRouteBetween,
+  hasSameStopDetails,
+  isSavedPath,
+  type RoutePlaces,
+} from '@/lib/favourites/save-rules';
 import type { PreviewedTrip } from '@/lib/route/previewed-trip';
 import { createFavouriteRoute, useFavourites } from '@/store/favourites/use-favourites';
 import { showToast } from '@/store/ui/use-toast';
@@ -65,17 +71,23 @@ export function SaveRouteButton({ route, origin, stops, destination, finalStop }
             <Button label={t('common.cancel')} tone="neutral" onPress={closeSheet} />
           </>
         ) : (
-<>
-          {editedRoute && (<>
-            <Button tone="accent" label={t('favourites.update', { name: isolateBidi(editedRoute.name) })} onPress={() => saveRoute(editedRoute.name, editedRoute)} />
-            <Text variant="muted">{t('favourites.orSaveNew')}</Text>
-          </>)}
-          <NameForm
-            initialName={destination.name}
-            suggestions={t('favourites.suggestedNames', { returnObjects: true })}
-            onSave={saveRoute}
-          />
-</>
+          <>
+            {editedRoute && (
+              <>
+                <Button
+                  tone="accent"
+                  label={t('favourites.update', { name: isolateBidi(editedRoute.name) })}
+                  onPress={() => saveRoute(editedRoute.name, editedRoute)}
+                />
+                <Text variant="muted">{t('favourites.orSaveNew')}</Text>
+              </>
+            )}
+            <NameForm
+              initialName={destination.name}
+              suggestions={t('favourites.suggestedNames', { returnObjects: true })}
+              onSave={saveRoute}
+            />
+          </>
         )}
       </Sheet>
     </>

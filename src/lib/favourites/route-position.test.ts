@@ -12,6 +12,9 @@ it.each([
   ['off the path', WORK, movePoint(WORK, 90, 3000), 1],
   ['on a road that the path takes in both directions', HOME, interpolatePoint(HOME, SCHOOL, 0.5), 1],
 ])('counts the remaining stops of a driver %s', (_, destination, position, expectedCount) => {
-  const route = { stops: [createStop(createPinnedPlace(SCHOOL))], polyline: encodePolyline([HOME, SCHOOL, destination]) };
+  const route = {
+    stops: [createStop(createPinnedPlace(SCHOOL))],
+    polyline: encodePolyline([HOME, SCHOOL, destination]),
+  };
   expect(listRemainingStops(route as FavouriteRoute, position)).toHaveLength(expectedCount);
 });

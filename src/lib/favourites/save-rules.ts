@@ -35,7 +35,11 @@ export function findDuplicateRoute(routes: FavouriteRoute[], places: RoutePlaces
 }
 
 /** Returns the saved route between the same ends, which a trip with other stops may be an edit of. */
-export function findRouteBetween(routes: FavouriteRoute[], origin: LatLng, destination: LatLng): FavouriteRoute | undefined {
+export function findRouteBetween(
+  routes: FavouriteRoute[],
+  origin: LatLng,
+  destination: LatLng,
+): FavouriteRoute | undefined {
   return routes.find((route) => isSamePoint(route.origin, origin) && isSamePoint(route.destination, destination));
 }
 

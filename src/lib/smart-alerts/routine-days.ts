@@ -50,14 +50,17 @@ function listResumedWeekdays({ formerDays }: Run, day: RoutineDay | undefined): 
   if (!lastDay || day?.outcome !== 'kept' || day.localDay - lastDay.localDay > MAX_INTERRUPTION_DAYS) return [];
   const weekdays = selectWeekdays(formerDays);
   const ownDays = listDaysOn(formerDays, weekdays);
-  const wasRegular = listKeptDays(ownDays).length >= Math.max(MIN_RESUMED_KEPT_COUNT, ownDays.length * MIN_REGULAR_KEPT_SHARE);
+  const wasRegular =
+    listKeptDays(ownDays).length >= Math.max(MIN_RESUMED_KEPT_COUNT, ownDays.length * MIN_REGULAR_KEPT_SHARE);
   return wasRegular && weekdays.includes(getWeekday(day.localDay)) ? weekdays : [];
 }
 
 /** `resumedWeekdays` are those of the trip's routines that `day` resumes. */
 function extendRun(run: Run, day: RoutineDay | undefined, resumedWeekdays: number[]): Run {
   if (!day) return run;
-  if (listResumedWeekdays(run, day).length > 0) return { days: [...run.formerDays, day], movedCount: 0, formerDays: [] };
+  if (listResumedWeekdays(run, day).length > 0) {
+    return { days: [...run.formerDays, day], movedCount: 0, formerDays: [] };
+  }
   const days = [...run.days, day];
   if (day.outcome !== 'moved') return { ...run, days, movedCount: day.outcome === 'kept' ? 0 : run.movedCount };
 

@@ -49,7 +49,10 @@ describe('a background wake', () => {
 
   it.each([
     ["the route's toggle is off", () => setRouteNotify(favourite.id, false)],
-    ['the user is at its destination', () => learnFromLocations(services, simulateStay(WORK, Date.now() - HOUR_MS, Date.now()))],
+    [
+      'the user is at its destination',
+      () => learnFromLocations(services, simulateStay(WORK, Date.now() - HOUR_MS, Date.now())),
+    ],
     ['alerts are off in Settings', () => updatePreferences({ notifyFavourites: false })],
     [
       'it is outside the alert hours',

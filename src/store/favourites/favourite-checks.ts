@@ -49,8 +49,8 @@ async function applyStatuses({ api, clock, push }: Services, updates: StatusUpda
     const update = updates.find(({ routeId }) => routeId === route.id);
     if (!update) return route;
     if (!isMonitored(route) || isAtDestination(position, route)) {
- return { ...route, alertState: { ...route.alertState, lastStatus: update.status } };
-}
+      return { ...route, alertState: { ...route.alertState, lastStatus: update.status } };
+    }
     const { state, shouldAlert } = applyAlertPolicy(route.alertState, update.status, route.schedule, nowMs);
     if (shouldAlert) changes.push(createChange(route, update));
     return { ...route, alertState: state };

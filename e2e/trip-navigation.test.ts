@@ -27,7 +27,7 @@ test('nothing covers the car at the start of a first trip', async ({ page }) => 
   await expect.poll(() => isRoutePointVisible(page, 0)).toBe(true);
 });
 
-test('nothing covers the next turn from 150 m while a notice shows', async ({ page, phone }) => {
+test('nothing covers the next turn from 150 m while offline', async ({ page, phone }) => {
   const turnM = await page.evaluate(() => window.preview!.getActiveTrip()!.guidance.instructionOffsetsM[2]);
   await phone.setOnline(false);
   await page.evaluate(() => window.preview!.car.setSignal(false));

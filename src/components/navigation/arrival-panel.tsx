@@ -61,7 +61,7 @@ function SpeedSharingQuestion(): ReactNode {
   );
 }
 
-/** It shows one of the skipped stops and the question, which together would not fit a small screen. */
+/** The question would not fit a small screen beside the figures or the skipped stops, so it shows without them. */
 export function ArrivalPanel({ trip, onEnd }: { trip: ActiveTrip; onEnd: () => void }): ReactNode {
   const { destination, isRound, route, state, summary } = trip;
   const { t } = useTranslation();

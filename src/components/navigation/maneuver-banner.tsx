@@ -66,6 +66,9 @@ function BannerCard({ renderIcon, distanceM, text, followUp }: BannerCardProps):
           {renderIcon(isCompact ? 40 : 64)}
           {isCompact && distance}
         </View>
+        {isCompact && (
+          <View width={1} alignSelf="stretch" marginVertical={4} backgroundColor="$onBanner" opacity={0.3} />
+        )}
         <View flex={1}>
           {!isCompact && distance}
           <OverlayText

@@ -116,7 +116,7 @@ function TripView({ trip }: { trip: ActiveTrip }): ReactNode {
       <StopsSheet
         trip={trip}
         onFinishStop={finishStopOnce}
-        onEnd={requestEnd}
+        onEnd={endTrip}
         isOpen={openSheet === 'stops'}
         onClose={closeSheet}
       />

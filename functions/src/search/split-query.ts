@@ -31,6 +31,7 @@ const ADDRESS_DETAILS = createWordPattern(
     '\\d+(?:st|nd|rd|th) floor|الرمز البريدي|الرقم الاضافي|رقم المبني|العنوان(?: الوطني| المختصر)?|\\d{4,}',
 );
 const ADDRESS_SIGNS = createWordPattern('شارع|طريق|حي|street|st|road|rd|district|dist|[a-z]{4}\\d{4}|\\d{5}');
+const SPACES = /[^\S\n]+/g;
 const POSTCODE = /(?<!\d)\d{5}(?!\d)/;
 const JUNCTION_WORDS = createWordPattern(
   'تقاطع|تقاطعه|(?:اشاره|ملتقي)(?=.* و)|(?:اشاره|ملتقي|دوار|كوبري|كبري)(?=.* مع )|مع|intersection|junction|corner of|with|x',
@@ -59,7 +60,7 @@ function applyRewrites(text: string): string {
 
 /** Splits a query at punctuation, prepositions and address words, so that each part names at most one street. */
 export function splitQuery(query: string): SplitQuery {
-  const text = applyRewrites(foldText(query).trim()).replace(IGNORED_TEXT, ' ');
+  const text = applyRewrites(foldText(query).trim().replace(SPACES, ' ')).replace(IGNORED_TEXT, ' ');
   const isAddress = text.search(ADDRESS_SIGNS) >= 0 || text.search(PUNCTUATION) >= 0;
   const parts = removeFiller(
     (isAddress ? text.replace(ADDRESS_DETAILS, ',') : text)

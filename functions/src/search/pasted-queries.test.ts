@@ -1,6 +1,6 @@
 import { CITIES } from '@darbak/core/cities';
 import { sampleDataset } from '@test/support/sample-dataset';
-import { createSearchHandler } from '../search/search-handler';
+import { createSearchHandler } from './search-handler';
 
 const searchFromRiyadh = (query: string) => createSearchHandler(sampleDataset)({ ...CITIES.riyadh.centre, query });
 

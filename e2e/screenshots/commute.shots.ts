@@ -1,3 +1,4 @@
+import { CITIES } from '@darbak/core/cities';
 import { expect } from '@playwright/test';
 import { noop } from 'es-toolkit';
 import { FUNCTIONS_URL } from '@dev/addresses';
@@ -54,6 +55,19 @@ test('Home and Work', async ({ page, phone, captureScreen }) => {
   await page.evaluate(() => void (window.preview!.services.location.access.areServicesEnabled = false));
   await expect(card).toContainText('من البيت');
   await captureScreen('commute-card-location-off');
+});
+
+test('a trip to a holy mosque', async ({ page, phone, captureScreen }) => {
+  await phone.startAsGuest(CITIES.medina.centre);
+  await phone.openTab('المفضلة');
+  await phone.tapButton('أضف عنوان البيت');
+  await phone.tapButton('تحديد على الخريطة');
+  await phone.tapButton('هذا بيتي');
+  await phone.openTab('الخريطة');
+  await phone.setPosition({ lat: 24.4405, lng: 39.6385 });
+  await phone.jumpToTime(Date.parse('2027-02-15T17:40+03:00'));
+  await expect(page.getByTestId('trip-card')).toContainText('الإفطار');
+  await captureScreen('commute-card-ramadan');
 });
 
 test('a regular trip', async ({ page, phone, captureScreen }) => {

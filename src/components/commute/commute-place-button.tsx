@@ -13,13 +13,11 @@ import { ROLE_ICONS } from './role-icons';
 
 interface CommutePlaceButtonProps {
   role: CommuteRole;
-  /** Replaces the address while the place is unset. */
-  invitation: string;
   onSelect: (place: Place) => void;
 }
 
 /** Selects Home or Work. While the place is unset, it opens Search to set it. */
-export function CommutePlaceButton({ role, invitation, onSelect }: CommutePlaceButtonProps): ReactNode {
+export function CommutePlaceButton({ role, onSelect }: CommutePlaceButtonProps): ReactNode {
   const { t } = useTranslation();
   const place = useCommute((places) => places[role]);
   const name = t(`commute.${role}.name`);
@@ -36,7 +34,7 @@ export function CommutePlaceButton({ role, invitation, onSelect }: CommutePlaceB
       <View flex={1} alignItems="flex-start">
         <Text variant="label">{name}</Text>
         <Text variant="caption" color={place ? '$textMuted' : '$accent'} numberOfLines={place ? 1 : 2} maxWidth="100%">
-          {address ?? invitation}
+          {address ?? t('commute.unset')}
         </Text>
       </View>
     </Touchable>

@@ -10,9 +10,10 @@ import { Row } from '../ui/layout';
 import { RowGroup } from '../ui/list';
 import { MenuButton, MenuSheet, type MenuItem } from '../ui/menu-sheet';
 import { CommutePlaceButton } from './commute-place-button';
+import { CommutePlaceTiles } from './commute-place-tiles';
 import { SuggestionBanner } from './suggestion-banner';
 
-/** Home and Work at the top of Favourites. */
+/** Home and Work at the top of Favourites. They share one row until either is set and needs a menu. */
 export function CommutePlaceList(): ReactNode {
   const { t } = useTranslation();
   const places = useCommute();
@@ -29,14 +30,18 @@ export function CommutePlaceList(): ReactNode {
 
   return (
     <>
-      <RowGroup>
-        {COMMUTE_ROLES.map((role) => (
-          <Row key={role} gap={0} marginInlineEnd={-10}>
-            <CommutePlaceButton role={role} invitation={t('commute.unsetHint')} onSelect={openDestination} />
-            {places[role] && <MenuButton name={t(`commute.${role}.address`)} onPress={() => setMenuRole(role)} />}
-          </Row>
-        ))}
-      </RowGroup>
+      {places.home || places.work ? (
+        <RowGroup>
+          {COMMUTE_ROLES.map((role) => (
+            <Row key={role} gap={0} marginInlineEnd={-10}>
+              <CommutePlaceButton role={role} onSelect={openDestination} />
+              {places[role] && <MenuButton name={t(`commute.${role}.address`)} onPress={() => setMenuRole(role)} />}
+            </Row>
+          ))}
+        </RowGroup>
+      ) : (
+        <CommutePlaceTiles roles={COMMUTE_ROLES} onSelect={openDestination} />
+      )}
       <SuggestionBanner />
       <MenuSheet
         title={menuRole && t(`commute.${menuRole}.address`)}

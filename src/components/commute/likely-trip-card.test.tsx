@@ -218,7 +218,7 @@ describe('with a trip that arrives by 8:30', () => {
     const { routes } = await services.api.call(routeEndpoint, services.api.listRequests('route').at(-1));
     services.api.observations = createJam(routes[0]);
     await advanceTime(MINUTE_MS + 1000);
-    expectCardText('أطول من المعتاد');
+    expectCardText('زحمة شديدة');
   });
 
   it('says to leave now after the arrival time has passed', async () => {
@@ -239,6 +239,17 @@ describe('with a trip that arrives by 8:30', () => {
   });
 });
 
+it('starts a learned trip to the new address after Work has changed', async () => {
+  const newWork = movePoint(WORK, 0, 3000);
+  learnCommute(services);
+  setHomeAndWork();
+  await renderApp(services);
+  act(() => setCommutePlace('work', { ...createPinnedPlace(newWork, 'المقر الجديد'), isLearned: false }));
+  await advanceTime();
+  await pressControl('ابدأ الرحلة إلى العمل');
+  expect(getActiveTrip()?.destination).toMatchObject(newWork);
+});
+
 describe('with a learned trip that stops at a school', () => {
   beforeEach(async () => {
     learnCommute(services, 8);
@@ -253,6 +264,8 @@ describe('with a learned trip that stops at a school', () => {
   });
 
   it('shows one duration and no range', () => expect(readText(/^· /)).toMatch(/^· \d+ دقيقة$/));
+
+  it('names the stop', () => expectCardText('في الطريق'));
 
   it('starts a route through the stop', async () => {
     await pressControl('ابدأ الرحلة إلى العمل');

@@ -17,11 +17,13 @@ import type { CommuteTrip, RegularTrip, ReminderTrip } from '@/lib/commute/likel
 import { getFreshness } from '@/lib/map/freshness';
 import { estimateCrowdWarning } from '@/lib/prayer/holy-mosques';
 import { adjustConditions } from '@/lib/smart-alerts/correction';
+import type { Estimate } from '@/lib/smart-alerts/estimates';
+import { findDepartureCrowdWarning, getDepartureConditions } from '@/lib/smart-alerts/upcoming-departures';
 import { getEstimateQuery, getFastestRouteQuery } from '@/store/commute/trip-queries';
 import { useCommute } from '@/store/commute/use-commute';
 import { usePreferences } from '@/store/settings/use-preferences';
 import { useCorrection } from '@/store/smart-alerts/corrections';
-import { TripCard } from './trip-card';
+import { TripCard, type TripFigures } from './trip-card';
 
 interface ImmediateTripCardProps {
   trip: CommuteTrip | ReminderTrip;
@@ -36,30 +38,28 @@ function RegularTripCard({ trip }: { trip: RegularTrip }): ReactNode {
   const showsPrayerTimes = usePreferences((state) => state.showsPrayerTimes);
   const { isFailing } = usePolledQuery(getEstimateQuery(useServices(), trip));
   const { departure } = trip;
-  const { estimate, from, to, stops, duration, correction, arriveByMs, pattern } = departure;
+  const { estimate, to, stops, duration, correction, arriveByMs } = departure;
   const departAtMs = Math.max(departure.departAtMs, nowMs);
-  const route = { origin: from, stops, destination: to, polyline: pattern.usualPolyline };
-  const warning = estimate ? estimateCrowdWarning(route, departAtMs, estimate.durationS) : null;
-  const conditions = estimate?.comparison && adjustConditions({ ...estimate, ...estimate.comparison }, correction);
-  const figures = estimate && {
-    duration: formatDuration(duration.expectedS),
-    status: estimate.status,
-    warning,
-    summary: conditions ? summarizeRouteConditions(conditions, warning) : formatSource(estimate),
-  };
-  const notes = [
-    estimate && describeLateness(departAtMs, duration.expectedS, arriveByMs),
-    estimate?.alternative && describeAlternative(estimate.alternative),
-    estimate && showsPrayerTimes ? describeIftar(departAtMs, duration.expectedS, to) : null,
-    stops.length > 0 ? describeStops(stops) : null,
-  ];
+
+  function getFigures({ status, source, isForecast, alternative }: Estimate): TripFigures {
+    const warning = findDepartureCrowdWarning({ ...departure, departAtMs });
+    const conditions = getDepartureConditions(departure);
+    const isAsUsual = !warning && source === 'typical';
+    const detail =
+      describeLateness(departAtMs, duration.expectedS, arriveByMs) ||
+      (alternative && describeAlternative(alternative, correction)) ||
+      (showsPrayerTimes && describeIftar(departAtMs, duration.expectedS, to)) ||
+      (isAsUsual && stops.length > 0 && describeStops(stops)) ||
+      (conditions ? summarizeRouteConditions(conditions, warning) : formatSource({ source, isForecast }));
+    return { duration: formatDuration(duration.expectedS), status, warning, detail };
+  }
+
   return (
     <TripCard
       tripId={trip.id}
       target={createRegularTripDraft(departure)}
-      figures={figures}
+      figures={estimate && getFigures(estimate)}
       timing={describeDepartureTime(departure, nowMs)}
-      note={notes.find(Boolean)}
       isFailing={isFailing}
       canStart={trip.isDue}
       onOpen={() => openDeparture(departure, nowMs)}
@@ -86,12 +86,11 @@ function ImmediateTripCard({ trip, origin, destination, arriveByMs }: ImmediateT
       : formatDuration(conditions.durationS),
     status: conditions.status,
     warning,
-    summary: summarizeRouteConditions(conditions, warning),
+    detail:
+      describeLateness(nowMs, conditions.durationS, arriveByMs) ||
+      (showsPrayerTimes && describeIftar(nowMs, conditions.durationS, destination)) ||
+      summarizeRouteConditions(conditions, warning),
   };
-  const notes = conditions && [
-    describeLateness(nowMs, conditions.durationS, arriveByMs),
-    showsPrayerTimes ? describeIftar(nowMs, conditions.durationS, destination) : null,
-  ];
   const timing =
     arriveByMs !== null && arriveByMs > nowMs ? { timeKind: 'arrive' as const, timeMs: arriveByMs } : undefined;
   return (
@@ -103,7 +102,6 @@ function ImmediateTripCard({ trip, origin, destination, arriveByMs }: ImmediateT
         origin && t('commute.card.fromPlace', { name: origin.name }),
         conditions && formatArrival(nowMs, conditions.durationS),
       )}
-      note={notes?.find(Boolean)}
       isFailing={isFailing}
       canStart
       onOpen={() => openRoutePreview({ origin, destination, timing })}

@@ -9,9 +9,8 @@ import { findNamedRole } from '@/i18n/commute-text';
 import { COMMUTE_ROLES } from '@/lib/commute/commute-places';
 import { useCommute } from '@/store/commute/use-commute';
 import { MapPin } from '../ui/icons';
-import { Card, Row } from '../ui/layout';
 import { LinkRow, RowGroup } from '../ui/list';
-import { CommutePlaceButton } from './commute-place-button';
+import { CommutePlaceTiles } from './commute-place-tiles';
 import { ROLE_ICONS } from './role-icons';
 import { SuggestionBanner } from './suggestion-banner';
 
@@ -36,13 +35,7 @@ export function SearchShortcuts({ onSelect }: { onSelect: (place: Place) => void
   if (roles.length === 0) return null;
   return (
     <>
-      <Row alignItems="stretch">
-        {roles.map((role) => (
-          <Card key={role} flex={1} flexDirection="row" paddingVertical={0} paddingHorizontal={10}>
-            <CommutePlaceButton role={role} invitation={t('commute.unset')} onSelect={onSelect} />
-          </Card>
-        ))}
-      </Row>
+      <CommutePlaceTiles roles={roles} onSelect={onSelect} />
       {!request && <SuggestionBanner />}
     </>
   );

@@ -15,11 +15,12 @@ import { X } from '../ui/icons';
 import { Divider, Row } from '../ui/layout';
 import { Touchable } from '../ui/touchable';
 
-interface TripFigures {
+export interface TripFigures {
   duration: string;
   status: TrafficLevel;
   warning: CrowdWarning | null;
-  summary: string;
+  /** The one fact that matters most, such as lateness, a faster road or the comparison with the usual duration. */
+  detail: string;
 }
 
 interface TripCardProps {
@@ -29,53 +30,71 @@ interface TripCardProps {
   /** Undefined while no duration is known. */
   figures: TripFigures | undefined;
   timing: string;
-  /** The one further fact that matters most, such as lateness or a faster road. */
-  note: string | null | undefined;
   isFailing: boolean;
   canStart: boolean;
   onOpen: () => void;
 }
 
-/** Returns spans for the text that contains them. */
-function Conditions({ figures, isFailing }: Pick<TripCardProps, 'figures' | 'isFailing'>): ReactNode {
+function ConditionsLine({ figures, isFailing }: Pick<TripCardProps, 'figures' | 'isFailing'>): ReactNode {
   const { t } = useTranslation();
   const isOnline = useDevice((state) => state.isOnline);
-  if (!figures) return isFailing ? t(isOnline ? 'commute.card.failed' : 'common.offline') : t('commute.card.loading');
-  if (isFailing) return t('commute.card.outdated');
+  if (isFailing) {
+    const failure = t(isOnline ? 'commute.card.failed' : 'common.offline');
+    return (
+      <Row justifyContent="space-between">
+        <CardText variant="caption">{figures ? t('commute.card.outdated') : failure}</CardText>
+        {isOnline && !figures && <TextButton label={t('common.retry')} onPress={retryFailedQueries} />}
+      </Row>
+    );
+  }
+  if (!figures) return <CardText variant="caption">{t('commute.card.loading')}</CardText>;
 
-  const { status, warning, summary } = figures;
-  // A crowd's summary already has the words of its status.
-  const isCrowd = isCrowdStatus(status, warning);
+  const { status, warning, detail } = figures;
+  const statusWord = formatRouteStatus(status, warning);
   return (
-    <>
-      <CardText variant="badge" color={`$${isCrowd ? 'orange' : status}Text`}>
-        {isCrowd ? summary : formatRouteStatus(status, warning)}
+    <CardText variant="caption" numberOfLines={2}>
+      <CardText variant="badge" color={`$${isCrowdStatus(status, warning) ? 'orange' : status}Text`}>
+        {statusWord}
       </CardText>
-      {!isCrowd && ` · ${summary}`}
-    </>
+      {/* A crowd's summary begins with its status word. */}
+      {detail.startsWith(statusWord) ? detail.slice(statusWord.length) : ` · ${detail}`}
+    </CardText>
   );
 }
 
 /** The upper part of the Map's card. */
 export function TripCard(props: TripCardProps): ReactNode {
-  const { tripId, target, figures, timing, note, isFailing, canStart, onOpen } = props;
+  const { tripId, target, figures, timing, isFailing, canStart, onOpen } = props;
   const { t } = useTranslation();
-  const isOnline = useDevice((state) => state.isOnline);
   const { startTrip, isStarting } = useStartTrip(target);
   const { name } = target.destination;
   return (
     <View testID="trip-card" paddingTop={6}>
       <Row gap={0} paddingInlineStart={14}>
-        <Touchable flex={1} gap={5} paddingInlineEnd={6} onPress={onOpen}>
-          <CardText variant="subtitle" numberOfLines={1}>
-            {name}
-          </CardText>
-          {figures && <CardText variant="subtitle" flexShrink={0} maxWidth="75%">{`· ${figures.duration}`}</CardText>}
+        <Touchable
+          flex={1}
+          flexDirection="column"
+          alignItems="stretch"
+          justifyContent="center"
+          gap={0}
+          onPress={onOpen}
+        >
+          <Row gap={5} paddingInlineEnd={6}>
+            <CardText variant="subtitle" numberOfLines={1}>
+              {name}
+            </CardText>
+            {figures && <CardText variant="subtitle" flexShrink={0} maxWidth="75%">{`· ${figures.duration}`}</CardText>}
+          </Row>
+          {timing !== '' && (
+            <CardText variant="badge" color="$accent">
+              {timing}
+            </CardText>
+          )}
         </Touchable>
         {canStart && (
           <Button
             minHeight={TOUCH_TARGET_SIZE}
-            paddingHorizontal={20}
+            paddingHorizontal={16}
             label={t('route.start')}
             aria-label={t('commute.card.start', { name })}
             isBusy={isStarting}
@@ -85,25 +104,7 @@ export function TripCard(props: TripCardProps): ReactNode {
         <IconButton icon={X} color="textMuted" label={t('commute.card.dismiss')} onPress={() => dismissTrip(tripId)} />
       </Row>
       <View paddingHorizontal={14} paddingBottom={6}>
-        <Row justifyContent="space-between">
-          <CardText variant="caption">
-            {timing !== '' && (
-              <>
-                <CardText variant="badge" color="$accent">
-                  {timing}
-                </CardText>
-                {' · '}
-              </>
-            )}
-            <Conditions figures={figures} isFailing={isFailing} />
-          </CardText>
-          {isFailing && isOnline && !figures && <TextButton label={t('common.retry')} onPress={retryFailedQueries} />}
-        </Row>
-        {note && (
-          <CardText variant="caption" color="$text" numberOfLines={2}>
-            {note}
-          </CardText>
-        )}
+        <ConditionsLine figures={figures} isFailing={isFailing} />
       </View>
       <Divider />
     </View>

@@ -154,7 +154,7 @@ it('warns of the crowds that the colours omit in Mecca before the Friday prayer'
   services = installAsGuest(Date.parse('2027-01-15T11:30+03:00'));
   services.location.setPosition(CITIES.mecca.centre);
   await renderApp(services);
-  expect(screen.getByText('زحام متوقع حول المسجد الحرام')).toBeOnTheScreen();
+  expect(screen.getByText('لا يشمل زحام الحرم')).toBeOnTheScreen();
 });
 
 it.each([

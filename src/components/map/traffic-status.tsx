@@ -3,7 +3,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCityCrowdWarning } from '@/hooks/map/use-city-crowd-warning';
 import type { TrafficView } from '@/hooks/map/use-traffic';
-import { formatCrowdSite } from '@/i18n/crowd-text';
 import { joinFacts } from '@/i18n/format';
 import { listTrafficSources } from '@/lib/map/traffic-features';
 import { retryFailedQueries } from '@/store/map/polling';
@@ -29,7 +28,7 @@ function useSummary({ data, freshness, isFailing }: TrafficView): string {
   if (!data) return t(isFailing ? 'map.trafficUnavailable' : 'map.loadingTraffic');
   if (isFailing) return joinFacts(t('common.outdated'), freshness === 'unknown' && t('map.trafficUnknown'));
   if (freshness !== 'fresh') return t('map.refreshing');
-  if (warning) return t('prayer.crowdSummary', { site: formatCrowdSite(warning) });
+  if (warning) return t('map.omitsCrowd');
   return t(`map.sourceSummaries.${listTrafficSources(data.traffic.sources)[0]}`);
 }
 

@@ -10,6 +10,8 @@ export interface CityTable {
   /** The direction of the street grid, clockwise from north. */
   gridBearingDeg: number;
   roads: [name: string, roadClass: MainRoadClass, line: Coordinates][];
+  /** Each lies where two centre lines cross. */
+  roundabouts: Coordinates;
   districts: Record<string, Coordinates>;
   landmarks: [name: string, englishName: string, tag: `${string}=${string}`, position: Coordinates][];
   /** Runs with the sea on its right. */

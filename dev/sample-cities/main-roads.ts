@@ -10,21 +10,28 @@ export interface RoadLine {
 }
 
 const SPEED_LIMITS: Record<MainRoadClass, string> = { motorway: '110', trunk: '90', primary: '70', secondary: '60' };
+const SERVICE_ROAD_TAGS = { highway: 'tertiary', oneway: 'yes' };
 const CARRIAGEWAY_OFFSET_M = 12;
+const SERVICE_ROAD_OFFSET_M = 32;
 /** A road that ends this close to another is meant to meet it. */
 const MAX_JOIN_DISTANCE_M = 500;
-/** Takes the end of a road across both carriageways of the one that it meets. */
+/** Takes the end of a road across every carriageway of the one that it meets. */
 const OVERSHOOT_M = 45;
+const MOTORWAY_OVERSHOOT_M = 80;
 
 function joinEnd(end: LatLng, previous: LatLng, otherRoads: RoadLine[]): LatLng {
-  const projections = otherRoads.map(({ points }) => {
-    const path = createPath(points);
-    return { path, ...projectOntoPath(path, end) };
+  const projections = otherRoads.map((road) => {
+    const path = createPath(road.points);
+    return { road, path, ...projectOntoPath(path, end) };
   });
   const nearest = minBy(projections, ({ distanceM }) => distanceM);
   if (!nearest || nearest.distanceM > MAX_JOIN_DISTANCE_M) return end;
   const junction = getPointAt(nearest.path, nearest.offsetM);
-  return movePoint(junction, getBearingDeg(previous, junction), OVERSHOOT_M);
+  return movePoint(
+    junction,
+    getBearingDeg(previous, junction),
+    isMotorway(nearest.road) ? MOTORWAY_OVERSHOOT_M : OVERSHOOT_M,
+  );
 }
 
 export function createCentreLines(tables: CityTable[]): RoadLine[] {
@@ -43,22 +50,33 @@ export function createCentreLines(tables: CityTable[]): RoadLine[] {
   });
 }
 
-function offsetToRight(points: LatLng[]): LatLng[] {
+function offsetToRight(points: LatLng[], offsetM: number): LatLng[] {
   return points.map((point, index) => {
     const bearingDeg = getBearingDeg(points[index - 1] ?? point, points[index + 1] ?? point);
-    return movePoint(point, bearingDeg + 90, CARRIAGEWAY_OFFSET_M);
+    return movePoint(point, bearingDeg + 90, offsetM);
   });
 }
 
-/** Returns the two carriageways of a road, and a U-turn lane at each end. */
-export function createCarriageways({ tags, points }: RoadLine): RoadLine[] {
-  const outbound = offsetToRight(points);
-  const inbound = offsetToRight(points.toReversed());
-  const laneTags = { highway: 'tertiary_link', oneway: 'yes' };
-  return [
-    { tags: { ...tags, oneway: 'yes' }, points: outbound },
-    { tags: { ...tags, oneway: 'yes' }, points: inbound },
-    { tags: laneTags, points: [outbound[outbound.length - 1], inbound[0]] },
-    { tags: laneTags, points: [inbound[inbound.length - 1], outbound[0]] },
-  ];
+export function isMotorway({ tags }: RoadLine): boolean {
+  return tags.highway === 'motorway';
+}
+
+/** Returns the lines of each direction of travel, from the centre outwards. A motorway has a service road too. */
+export function listCarriageways(centreLine: RoadLine): RoadLine[][] {
+  const { tags, points } = centreLine;
+  return [points, points.toReversed()].map((directedPoints) => {
+    const main = { tags: { ...tags, oneway: 'yes' }, points: offsetToRight(directedPoints, CARRIAGEWAY_OFFSET_M) };
+    const service = { tags: SERVICE_ROAD_TAGS, points: offsetToRight(directedPoints, SERVICE_ROAD_OFFSET_M) };
+    return isMotorway(centreLine) ? [main, service] : [main];
+  });
+}
+
+/** Returns the carriageways of a road, and a U-turn lane at each end. */
+export function createDividedRoad(centreLine: RoadLine): RoadLine[] {
+  const [outbound, inbound] = listCarriageways(centreLine);
+  const createUTurnLane = (from: RoadLine[], to: RoadLine[]): RoadLine => ({
+    tags: { highway: 'tertiary_link', oneway: 'yes' },
+    points: [...from.map(({ points }) => points[points.length - 1]).reverse(), ...to.map(({ points }) => points[0])],
+  });
+  return [...outbound, ...inbound, createUTurnLane(outbound, inbound), createUTurnLane(inbound, outbound)];
 }

@@ -38,11 +38,12 @@ const EVERYDAY_PLACES: [tag: string, count: number, names: string[]][] = [
   ['shop=hairdresser', 1, addPrefix('حلاق', BUSINESS_NAMES)],
 ];
 
-/** Each district gets one of these in turn, named after the district. */
-const SHARED_PLACES: [tag: string, prefix: string][] = [
-  ['amenity=hospital', 'مستشفى'],
-  ['amenity=police', 'مركز شرطة'],
-  ['amenity=charging_station', 'محطة شحن'],
+/** Each district gets one place of each row in turn, named after the district. */
+// prettier-ignore
+const SHARED_PLACES: [tag: string, prefix: string][][] = [
+  [['amenity=hospital', 'مستشفى'], ['amenity=police', 'مركز شرطة'], ['amenity=charging_station', 'محطة شحن']],
+  [['tourism=hotel', 'فندق'], ['shop=books', 'مكتبة'], ['shop=bakery', 'مخبز']],
+  [['shop=laundry', 'مغسلة ملابس'], ['leisure=fitness_centre', 'نادي لياقة'], ['amenity=post_office', 'بريد']],
 ];
 
 function parseTag(tag: string): Tags {
@@ -51,9 +52,11 @@ function parseTag(tag: string): Tags {
 
 function createDistrictPlaces(name: string, centre: LatLng, districtIndex: number): SamplePlace[] {
   const random = new Random(`${name}/${centre.lat}`);
-  const [sharedTag, prefix] = SHARED_PLACES[districtIndex % SHARED_PLACES.length];
-  const rows: typeof EVERYDAY_PLACES = [...EVERYDAY_PLACES, [sharedTag, 1, [`${prefix} ${name}`]]];
-  const everydayPlaces = rows.flatMap(([tag, count, names]) =>
+  const sharedPlaces: typeof EVERYDAY_PLACES = SHARED_PLACES.map((row) => {
+    const [tag, prefix] = row[districtIndex % row.length];
+    return [tag, 1, [`${prefix} ${name}`]];
+  });
+  const everydayPlaces = [...EVERYDAY_PLACES, ...sharedPlaces].flatMap(([tag, count, names]) =>
     range(count).map(() => ({
       ...movePoint(centre, random.getUniform(0, 360), random.getUniform(200, DISTRICT_RADIUS_M * 0.7)),
       tags: { ...parseTag(tag), name: random.pickItem(names) },

@@ -6,8 +6,10 @@ import { compact, zipObject } from 'es-toolkit';
 import { SAMPLE_DATASET_DIRECTORY } from '../paths';
 import { parseCoordinates, type CityTable } from './city-table';
 import { connectLines } from './intersections';
-import { createCarriageways, createCentreLines } from './main-roads';
+import { createCentreLines, createDividedRoad } from './main-roads';
 import { createPlaces } from './places';
+import { createRamps } from './ramps';
+import { createRing, cutAtIslands } from './roundabouts';
 import { createStreetGrid } from './street-grid';
 import { DAMMAM } from './tables/dammam';
 import { JEDDAH } from './tables/jeddah';
@@ -25,11 +27,24 @@ const TABLES: Record<CityId, CityTable> = {
 /** Above the ids of the road nodes. */
 const PLACE_IDS_PER_REGION = 1_000_000;
 
+function createRoads(cities: CityId[]): OsmWay[] {
+  const tables = cities.map((city) => TABLES[city]);
+  const centreLines = createCentreLines(tables);
+  const roundaboutCentres = tables.flatMap(({ roundabouts }) => parseCoordinates(roundabouts));
+  const lines = [
+    ...centreLines.flatMap(createDividedRoad),
+    ...createRamps(centreLines),
+    ...roundaboutCentres.map(createRing),
+    ...cities.flatMap((city) => createStreetGrid(TABLES[city], CITIES[city].centre, centreLines)),
+  ];
+  return connectLines(lines)
+    .flatMap((way) => cutAtIslands(way, roundaboutCentres))
+    .map((way, index) => ({ ...way, id: index + 1 }));
+}
+
 function createRegionElements(region: RegionId, regionIndex: number): RegionElements {
   const cities = listRegionCities(region);
   const tables = cities.map((city) => TABLES[city]);
-  const centreLines = createCentreLines(tables);
-  const streets = cities.flatMap((city) => createStreetGrid(TABLES[city], CITIES[city].centre, centreLines));
   const coastlines = compact(tables.map(({ coastline }) => coastline)).map((coastline): OsmWay => ({
     id: 0,
     tags: { natural: 'coastline' },
@@ -38,7 +53,7 @@ function createRegionElements(region: RegionId, regionIndex: number): RegionElem
   const firstPlaceId = (regionIndex + 1) * PLACE_IDS_PER_REGION;
   return {
     nodes: tables.flatMap(createPlaces).map((place, index) => ({ id: firstPlaceId + index, ...place })),
-    ways: [...connectLines([...centreLines.flatMap(createCarriageways), ...streets]), ...coastlines],
+    ways: [...createRoads(cities), ...coastlines],
     areas: [],
     restrictions: [],
   };

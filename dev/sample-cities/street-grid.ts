@@ -9,7 +9,7 @@ import {
 import { createPath, getPointAt, projectOntoPath, type Path } from '@darbak/core/path';
 import { range } from 'es-toolkit';
 import { parseCoordinates, type CityTable } from './city-table';
-import type { RoadLine } from './main-roads';
+import { isMotorway, type RoadLine } from './main-roads';
 import { HISTORICAL_NAMES } from './names';
 
 const BLOCK_LENGTH_M = 400;
@@ -29,12 +29,12 @@ export function createLandTest({ coastline }: CityTable): (point: LatLng) => boo
 }
 
 /** A street neither crosses a motorway nor runs along a main road. */
-function isObstructed(start: LatLng, end: LatLng, mainRoads: { path: Path; isMotorway: boolean }[]): boolean {
-  return mainRoads.some(({ path, isMotorway }) => {
+function isObstructed(start: LatLng, end: LatLng, mainRoads: { path: Path; hasBarrier: boolean }[]): boolean {
+  return mainRoads.some(({ path, hasBarrier }) => {
     const { distanceM, bearingDeg } = projectOntoPath(path, interpolatePoint(start, end, 0.5));
     const angleDeg = Math.abs(getTurnAngleDeg(bearingDeg, getBearingDeg(start, end)));
     const isParallel = Math.min(angleDeg, 180 - angleDeg) < MIN_CROSSING_ANGLE_DEG;
-    return isParallel ? distanceM < MIN_PARALLEL_DISTANCE_M : isMotorway && distanceM < BLOCK_LENGTH_M * 0.55;
+    return isParallel ? distanceM < MIN_PARALLEL_DISTANCE_M : hasBarrier && distanceM < BLOCK_LENGTH_M * 0.55;
   });
 }
 
@@ -44,10 +44,7 @@ export function createStreetGrid(table: CityTable, centre: LatLng, centreLines: 
   const isOnLand = createLandTest(table);
   const isBuiltUp = (point: LatLng): boolean =>
     districtCentres.some((district) => getDistanceM(district, point) < DISTRICT_RADIUS_M) && isOnLand(point);
-  const mainRoads = centreLines.map(({ tags, points }) => ({
-    path: createPath(points),
-    isMotorway: tags.highway === 'motorway',
-  }));
+  const mainRoads = centreLines.map((line) => ({ path: createPath(line.points), hasBarrier: isMotorway(line) }));
 
   return [table.gridBearingDeg, table.gridBearingDeg + 90].flatMap((bearingDeg, axisIndex) =>
     GRID_INDEXES.flatMap((lineIndex, nameIndex) => {

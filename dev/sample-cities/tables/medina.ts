@@ -20,6 +20,7 @@ export const MEDINA: CityTable = {
     ['طريق خالد بن الوليد', 'secondary', '24.468 39.585, 24.483 39.58, 24.493 39.582'],
     ['طريق الأمير عبدالمجيد', 'secondary', '24.452 39.59, 24.448 39.615, 24.457 39.636, 24.484 39.634'],
   ],
+  roundabouts: '24.44819 39.61383, 24.46798 39.63519, 24.49300 39.58200',
   districts: {
     'المنطقة المركزية': '24.468 39.611', قباء: '24.44 39.617', القبلتين: '24.485 39.582', العزيزية: '24.462 39.545',
     'سيد الشهداء': '24.497 39.615', الخالدية: '24.455 39.655', العريض: '24.485 39.645', العنبرية: '24.452 39.587',
@@ -34,5 +35,11 @@ export const MEDINA: CityTable = {
     ['مواقف المسجد النبوي', 'Prophet’s Mosque Parking', 'amenity=parking', '24.4655 39.611'],
     ['مواقف العنبرية', 'Anbariyah Parking', 'amenity=parking', '24.462 39.601'],
     ['جبل أحد', 'Mount Uhud', 'natural=peak', '24.506 39.613'],
+    ['جامعة طيبة', 'Taibah University', 'amenity=university', '24.479 39.545'],
+    ['قطار الحرمين السريع - المدينة المنورة', 'Haramain Station', 'train=yes', '24.471 39.697'],
+    ['مقبرة البقيع', 'Al Baqi Cemetery', 'landuse=cemetery', '24.467 39.616'],
+    ['ميقات ذي الحليفة', 'Miqat Dhul Hulayfah', 'amenity=place_of_worship', '24.414 39.543'],
+    ['مكتبة الملك عبدالعزيز', 'King Abdulaziz Library', 'amenity=library', '24.4695 39.6055'],
+    ['مستشفى الملك فهد', 'King Fahd Hospital', 'amenity=hospital', '24.495 39.58'],
   ],
 };

@@ -1,33 +1,24 @@
 import { mean, meanBy, sumBy } from 'es-toolkit';
-import { listEquivalentEdges, type RoadClass, type RoadGraph, type TurnTable } from '@functions/dataset/road-graph';
-import { CALIBRATION_CONGESTION, LOCAL_STREET_LOAD } from '@functions/speed-model/typical-congestion';
+import { listEquivalentEdges, type RoadClass, type RoadGraph } from '@functions/dataset/road-graph';
+import { interpolateValues } from '@functions/interpolate';
+import { LOCAL_STREET_LOAD } from '@functions/speed-model/typical-congestion';
 import { buildShortestPathTree, createTreeBuffers } from '../roads/shortest-path-tree';
 import type { Segment } from './segments';
 import { getEdgeUsage, getHomeWeights, fillTripShares, sampleEdges, type EdgeWeights } from './trip-sampling';
 
-interface Demand {
-  homeWeights: EdgeWeights;
-  placeWeights: EdgeWeights;
-  /** Forward turns give trips from the sampled homes, and reverse turns give trips to them. */
-  turns: TurnTable;
-}
-
 const USAGE_HOME_COUNT = 64;
-const CALIBRATION_HOME_COUNT = 8;
-const CALIBRATION_ROUND_COUNT = 3;
+/** Loads are scaled so that trips take this much longer at this congestion: the rush hour, when errors cost most. */
+export const PEAK_CONGESTION = 0.6;
+/** The extra time varies by about 20% between origins, which leaves the scale a standard error of under 4%. */
+const CALIBRATION_ORIGIN_COUNT = 32;
+const TRIAL_SCALES = [0.5, 1] as const;
 /** The load of a road that no sampled trip uses, relative to that of a road with average use. */
 const BASE_LOAD = 0.15;
 const USAGE_EXPONENT = 0.7;
 const MAX_LOAD = 4.5;
 const RELATIVE_CAPACITIES: Partial<Record<RoadClass, number>> = { motorway: 2, trunk: 1.7, primary: 1.2 };
 
-function getRelativeLoads(graph: RoadGraph, segments: Segment[], demand: Demand): number[] {
-  const usage = getEdgeUsage(
-    graph,
-    demand.turns,
-    sampleEdges(demand.homeWeights, USAGE_HOME_COUNT),
-    demand.placeWeights,
-  );
+function getRelativeLoads(graph: RoadGraph, segments: Segment[], usage: Float32Array): number[] {
   const saturations = segments.map(({ edges, road }) => {
     const meanUsage = meanBy(edges, (edge) => sumBy(listEquivalentEdges(graph, edge), (copy) => usage[copy]));
     return meanUsage / (road.isRamp ? 1 : (RELATIVE_CAPACITIES[road.roadClass] ?? 1));
@@ -57,32 +48,39 @@ function getMeanTimeS(tripShares: Float32Array, timesS: Float64Array): number {
   return meanTimeS;
 }
 
-/** Returns a function that measures the extra travel time of sampled trips, whose drivers avoid congested roads. */
-function createExtraTimeMeter(graph: RoadGraph, segments: Segment[], demand: Demand): (loads: number[]) => number {
-  const buffers = createTreeBuffers(graph.edgeLink.length);
-  const samples = sampleEdges(demand.homeWeights, CALIBRATION_HOME_COUNT).map((home) => {
-    const { timesS } = buildShortestPathTree(demand.turns, graph.edgeFreeFlowS, home, buffers);
-    const tripShares = fillTripShares(new Float32Array(timesS.length), demand.placeWeights, timesS);
-    return { home, tripShares, freeFlowTimeS: getMeanTimeS(tripShares, timesS) };
-  });
-
-  return (loads) => {
-    const durationsS = getCongestedDurations(graph, segments, loads, CALIBRATION_CONGESTION);
-    const congestedTimeS = sumBy(samples, ({ home, tripShares }) =>
-      getMeanTimeS(tripShares, buildShortestPathTree(demand.turns, durationsS, home, buffers).timesS),
-    );
-    return congestedTimeS / sumBy(samples, ({ freeFlowTimeS }) => freeFlowTimeS) - 1;
-  };
+/**
+ * Returns, for each of `durationSets`, the extra time over free flow of trips that take the fastest path. The published
+ * figures average over a whole city, so these trips join any two edges. Trips to places alone meet more congestion.
+ */
+function measureExtraTimes(graph: RoadGraph, durationSets: Float32Array[]): number[] {
+  const edgeCount = graph.edgeLink.length;
+  const buffers = createTreeBuffers(edgeCount);
+  const uniformWeights = new Float32Array(edgeCount).fill(1);
+  const tripShares = new Float32Array(edgeCount);
+  const congestedTotalsS = durationSets.map(() => 0);
+  let freeFlowTotalS = 0;
+  for (const origin of sampleEdges(uniformWeights, CALIBRATION_ORIGIN_COUNT)) {
+    const getTimesS = (durationsS: Float32Array): Float64Array =>
+      buildShortestPathTree(graph.turns, durationsS, origin, buffers).timesS;
+    const freeFlowTimesS = getTimesS(graph.edgeFreeFlowS);
+    freeFlowTotalS += getMeanTimeS(fillTripShares(tripShares, uniformWeights, freeFlowTimesS), freeFlowTimesS);
+    durationSets.forEach((durationsS, index) => {
+      congestedTotalsS[index] += getMeanTimeS(tripShares, getTimesS(durationsS));
+    });
+  }
+  return congestedTotalsS.map((totalS) => totalS / freeFlowTotalS - 1);
 }
 
-function getCalibratedLoads(graph: RoadGraph, segments: Segment[], demand: Demand): Float32Array {
-  const measureExtraTime = createExtraTimeMeter(graph, segments, demand);
-  let loads = getRelativeLoads(graph, segments, demand);
-  for (let round = 0; round < CALIBRATION_ROUND_COUNT; round++) {
-    const correction = CALIBRATION_CONGESTION / measureExtraTime(loads);
-    loads = loads.map((load) => Math.min(MAX_LOAD, load * correction));
-  }
-  return Float32Array.from(loads);
+/** The extra time is nearly linear in the scale, so two trials give the scale that yields `PEAK_CONGESTION`. */
+function calibrateLoads(graph: RoadGraph, segments: Segment[], relativeLoads: number[]): Float32Array {
+  const scaleLoads = (scale: number): Float32Array =>
+    Float32Array.from(relativeLoads, (load) => Math.min(MAX_LOAD, load * scale));
+  const [lowExtraTime, highExtraTime] = measureExtraTimes(
+    graph,
+    TRIAL_SCALES.map((scale) => getCongestedDurations(graph, segments, scaleLoads(scale), PEAK_CONGESTION)),
+  );
+  const fraction = (PEAK_CONGESTION - lowExtraTime) / (highExtraTime - lowExtraTime);
+  return scaleLoads(interpolateValues(...TRIAL_SCALES, fraction));
 }
 
 /** Mornings send trips from homes to places and evenings send them back, so the two directions of a road differ. */
@@ -93,5 +91,6 @@ export function getSegmentLoads(
   period: 'morning' | 'evening',
 ): Float32Array {
   const turns = period === 'morning' ? graph.turns : graph.reverseTurns;
-  return getCalibratedLoads(graph, segments, { homeWeights: getHomeWeights(graph), placeWeights, turns });
+  const usage = getEdgeUsage(graph, turns, sampleEdges(getHomeWeights(graph), USAGE_HOME_COUNT), placeWeights);
+  return calibrateLoads(graph, segments, getRelativeLoads(graph, segments, usage));
 }

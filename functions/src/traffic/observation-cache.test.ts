@@ -1,9 +1,12 @@
 import { MINUTE_MS } from '@darbak/core/time';
 import { NIGHT_MS } from '@dev/times';
+import { sampleDataset } from '@test/support/sample-dataset';
 import { delay } from 'es-toolkit';
 import type { Context } from '../context';
 import { readProfiles } from '../live-speeds/profiles/profile-documents';
 import { readLiveSpeeds } from '../live-speeds/snapshots';
+import { readIncidents } from '../reports/incidents';
+import { NO_OBSERVATIONS } from '../speed-model/observations';
 import { ObservationCache } from './observation-cache';
 
 jest.mock('firebase-functions/v2', () => ({ logger: { error: jest.fn() } }));
@@ -15,7 +18,8 @@ let cache: ObservationCache;
 
 beforeEach(() => {
   jest.useFakeTimers({ now: NIGHT_MS });
-  cache = new ObservationCache({ getNowMs: () => Date.now() } as Context);
+  jest.mocked(readIncidents).mockResolvedValue(NO_OBSERVATIONS);
+  cache = new ObservationCache({ getNowMs: () => Date.now(), getDataset: () => sampleDataset } as Context);
 });
 
 function queueRead(speedKmh: number, durationMs: number) {

@@ -6,6 +6,7 @@ import type { Context } from '../context';
 import { readProfiles } from '../live-speeds/profiles/profile-documents';
 import { readLiveSpeeds } from '../live-speeds/snapshots';
 import { readIncidents } from '../reports/incidents';
+import { addAccidentQueues } from '../speed-model/accident-queues';
 import { NO_OBSERVATIONS, type Observations } from '../speed-model/observations';
 
 type Reader = (context: Context, region: RegionId) => Promise<Partial<Observations>>;
@@ -20,8 +21,16 @@ interface RegionEntry {
 /** Leaves a new instance time to start and to load its dataset within the app's timeout of 8 s. */
 const MAX_WAIT_MS = 1500;
 
+async function readIncidentsWithQueues(context: Context, region: RegionId): Promise<Partial<Observations>> {
+  const { incidentsByEdge, incidentsBySegment } = await readIncidents(context, region);
+  return {
+    incidentsByEdge,
+    incidentsBySegment: addAccidentQueues(context.getDataset(), region, context.getNowMs(), incidentsBySegment),
+  };
+}
+
 const READERS: Reader[] = [
-  readIncidents,
+  readIncidentsWithQueues,
   async (context, region) => ({ liveSpeedsBySegment: await readLiveSpeeds(context, region) }),
   async (context, region) => ({ profiles: await readProfiles(context, region) }),
 ];

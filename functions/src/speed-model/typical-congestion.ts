@@ -1,5 +1,6 @@
-import type { RegionId } from '@darbak/core/cities';
-import { getLocalDay, getMinuteOfDay } from '@darbak/core/time';
+import { CITIES, listRegionCities, type RegionId } from '@darbak/core/cities';
+import { getLocalDay, getMinuteOfDay, getTimeMs } from '@darbak/core/time';
+import { getTimes } from 'suncalc';
 import { interpolateTable } from '../interpolate';
 import { CONGESTION_PERCENT, PROFILE_HOURS } from './congestion-profiles';
 import { getDayType } from './day-types';
@@ -19,15 +20,17 @@ export const LOCAL_STREET_LOAD = 0.5;
 const HOURS_UNTIL_MIDNIGHT = [...PROFILE_HOURS, 24];
 const EVENING_SHARE = { hours: [0, 3, 5, 9, 15, 18, 21, 24], shares: [0.8, 0.8, 0.1, 0.1, 0.9, 0.9, 0.6, 0.8] };
 
-/** The importer scales loads so that trips take this much longer when the congestion has this value. */
-export const CALIBRATION_CONGESTION = 0.45;
-/** Above it, drivers detour more, and the extra time of routed trips grows with this power of the congestion. */
-const EXTRA_TIME_EXPONENT = 0.9;
-
-/** Returns the congestion at which trips take `extraTime` longer, as a fraction of free flow. */
-function getCongestionForExtraTime(extraTime: number): number {
-  if (extraTime <= CALIBRATION_CONGESTION) return extraTime;
-  return CALIBRATION_CONGESTION * (extraTime / CALIBRATION_CONGESTION) ** (1 / EXTRA_TIME_EXPONENT);
+/** In Ramadan, the columns of 17:00, 18:00 and 19:00 stand for the rush before iftar, the meal and the time after it. */
+function listColumnHours(region: RegionId, localDay: number): number[] {
+  if (!getDayType(localDay).startsWith('ramadan')) return HOURS_UNTIL_MIDNIGHT;
+  const { lat, lng } = CITIES[listRegionCities(region)[0]].centre;
+  const sunsetMinute = getMinuteOfDay(Number(getTimes(new Date(getTimeMs(localDay, 12 * 60)), lat, lng).sunset));
+  const movedHours: Partial<Record<number, number>> = {
+    17: (sunsetMinute - 20) / 60,
+    18: (sunsetMinute + 10) / 60,
+    19: Math.max(19, (sunsetMinute + 40) / 60),
+  };
+  return HOURS_UNTIL_MIDNIGHT.map((hour) => movedHours[hour] ?? hour);
 }
 
 export function getTypicalCongestion(region: RegionId, timeMs: number): Congestion {
@@ -35,7 +38,7 @@ export function getTypicalCongestion(region: RegionId, timeMs: number): Congesti
   const hour = getMinuteOfDay(timeMs) / 60;
   const profiles = CONGESTION_PERCENT[region];
   const percents = [...profiles[getDayType(localDay)], profiles[getDayType(localDay + 1)][0]];
-  const total = getCongestionForExtraTime(interpolateTable(HOURS_UNTIL_MIDNIGHT, percents, hour) / 100);
+  const total = interpolateTable(listColumnHours(region, localDay), percents, hour) / 100;
   const eveningShare = interpolateTable(EVENING_SHARE.hours, EVENING_SHARE.shares, hour);
   return { morning: total * (1 - eveningShare), evening: total * eveningShare };
 }

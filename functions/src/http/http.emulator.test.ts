@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { deleteAccountEndpoint } from '@darbak/core/api/account';
+import { addressEndpoint } from '@darbak/core/api/address';
 import type { Endpoint } from '@darbak/core/api/endpoint';
 import {
   deleteReportEndpoint,
@@ -8,6 +9,7 @@ import {
   submitReportVoteEndpoint,
 } from '@darbak/core/api/reports';
 import { routeEndpoint, routeStatusesEndpoint } from '@darbak/core/api/route';
+import { searchAlongRouteEndpoint, stopOrderEndpoint } from '@darbak/core/api/route-stops';
 import { searchEndpoint } from '@darbak/core/api/search';
 import { submitSpeedSamplesEndpoint, trafficEndpoint, trafficGeometryEndpoint } from '@darbak/core/api/traffic';
 import { weatherEndpoint } from '@darbak/core/api/weather';
@@ -28,7 +30,16 @@ const WRITE_ENDPOINTS: Endpoint[] = [
   submitSpeedSamplesEndpoint,
   deleteAccountEndpoint,
 ];
-const POST_ENDPOINTS = [weatherEndpoint, searchEndpoint, routeEndpoint, routeStatusesEndpoint, ...WRITE_ENDPOINTS];
+const POST_ENDPOINTS = [
+  weatherEndpoint,
+  searchEndpoint,
+  addressEndpoint,
+  routeEndpoint,
+  routeStatusesEndpoint,
+  stopOrderEndpoint,
+  searchAlongRouteEndpoint,
+  ...WRITE_ENDPOINTS,
+];
 
 const http = create({ baseURL: FUNCTIONS_URL, validateStatus: null, headers: { 'Content-Type': 'application/json' } });
 const toRefusal = (status: number, code: string) => ({ status, data: { code, error: expect.any(String) } });

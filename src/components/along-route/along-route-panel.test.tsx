@@ -8,6 +8,7 @@ import { getActiveTrip } from '@/store/navigation/use-navigation';
 import { HOME, WORK } from '@dev/simulators/commute';
 import { planCommute } from '@test/support/fixtures';
 import { advanceTime, installAsGuest, pressControl, renderApp } from '@test/support/render-app';
+import { getKerbPoint, planRound } from '@test/support/round';
 import type { TestServices } from '@test/support/test-services';
 
 const ROUTE = planCommute();
@@ -45,6 +46,14 @@ it('makes the tapped choice the next stop', async () => {
   await pressControl('وقود في الطريق');
   await pressControl(CHOICE_NAME);
   expect(getActiveTrip()!.state.stops).toMatchObject([{ place: { kind: 'fuel' } }]);
+});
+
+it('adds a choice beyond the next stop after that stop', async () => {
+  const { route, stops, destination } = planRound([getKerbPoint(400)]);
+  act(() => startNavigation(services, route, destination, { stops }));
+  await pressControl('وقود في الطريق');
+  await pressControl(CHOICE_NAME);
+  expect(getActiveTrip()!.state.stops.map(({ place }) => place.kind)).toEqual(['location', 'fuel']);
 });
 
 it('returns to the progress panel once the stop is added', async () => {

@@ -4,8 +4,8 @@ import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStopChoices } from '@/hooks/along-route/use-stop-choices';
 import { getAddedMinutes, selectDrivingChoices, type StopChoice } from '@/lib/along-route/choices';
-import { getDrivingRange, getKindCriteria, type AlongRouteKind } from '@/lib/along-route/search-requests';
-import { addNextStop } from '@/store/navigation/navigation-session';
+import { getDrivingRange, getKindCriteria, joinLegs, type AlongRouteKind } from '@/lib/along-route/search-requests';
+import { addPlaceOnLeg } from '@/store/navigation/navigation-session';
 import type { ActiveTrip } from '@/store/navigation/use-navigation';
 import { SearchX, TriangleAlert } from '../ui/icons';
 import { BottomPanel, Row } from '../ui/layout';
@@ -56,7 +56,7 @@ function ChoiceCard({ choice, carOffsetM, onPress }: ChoiceCardProps): ReactNode
         {t('alongRoute.addedMinutes', { minutes: getAddedMinutes(choice) })}
       </Text>
       <Text {...CARD_TEXT_PROPS} variant="label">
-        {distance}
+        {choice.legIndex === 0 ? distance : t('alongRoute.afterStop')}
       </Text>
       <Text {...CARD_TEXT_PROPS} variant="caption" color="$text">
         {choice.place.name}
@@ -68,9 +68,13 @@ function ChoiceCard({ choice, carOffsetM, onPress }: ChoiceCardProps): ReactNode
 function DrivingChoices({ trip, selectedKind, onSelectKind }: AlongRoutePanelProps): ReactNode {
   const { t } = useTranslation();
   const { stops, offsetM } = trip.state;
-  const scope = { route: { ...trip.route, legs: [trip.route] }, range: getDrivingRange(offsetM) };
+  const route = joinLegs([trip.route, ...stops.slice(0, 1).map(({ onwardLeg }) => onwardLeg)]);
+  const scope = { route, range: getDrivingRange(offsetM) };
   const search = useStopChoices({ ...trip, stops }, scope, getKindCriteria(selectedKind));
-  const addition = useMutation({ mutationFn: addNextStop, onSuccess: () => onSelectKind(null) });
+  const addition = useMutation({
+    mutationFn: ({ place, legIndex }: StopChoice) => addPlaceOnLeg(place, legIndex),
+    onSuccess: () => onSelectKind(null),
+  });
 
   if (addition.isPending) return <StatusMessage message={t('alongRoute.adding')} />;
   if (addition.isError) {
@@ -88,7 +92,7 @@ function DrivingChoices({ trip, selectedKind, onSelectKind }: AlongRoutePanelPro
           key={choice.place.providerId}
           choice={choice}
           carOffsetM={offsetM}
-          onPress={() => addition.mutate(choice.place)}
+          onPress={() => addition.mutate(choice)}
         />
       ))}
     </Row>

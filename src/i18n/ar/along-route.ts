@@ -6,6 +6,7 @@ export const alongRoute = {
   field: 'اسم المكان أو نوعه',
   placeholder: 'مثل قهوة أو صراف أو البيك',
   ahead: 'بعد {{distance}}',
+  afterStop: 'بعد المحطة',
   here: 'بجوارك',
   detour: 'يزيد {{duration}}',
   noDetour: 'دون زيادة',

@@ -48,6 +48,12 @@ export function getKindCriteria(kind: AlongRouteKind): SearchCriteria {
   return category === 'other' ? { query: label } : { category };
 }
 
+/** Returns one route through `legs`, each of which has its own line. */
+export function joinLegs(legs: Pick<Route, 'polyline' | 'lengthM' | 'durationS'>[]): SearchScope['route'] {
+  const polyline = encodePolyline(legs.flatMap((leg) => decodePolyline(leg.polyline)));
+  return { polyline, lengthM: sumBy(legs, ({ lengthM }) => lengthM), legs };
+}
+
 function getLegStartM({ legs }: SearchScope['route'], legIndex: number): number {
   return sumBy(legs.slice(0, legIndex), ({ lengthM }) => lengthM);
 }

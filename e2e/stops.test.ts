@@ -31,6 +31,7 @@ test.describe('a trip with a stop', () => {
       .getButton(/الروضة/)
       .first()
       .click();
+    await phone.tapButton('محطة واحدة');
     await phone.tapButton(/^المحطة 1/);
     await phone.tapButton('ملاحظة ومدة التوقف');
     await phone.fillField('الملاحظة', 'البوابة الخلفية');
@@ -90,7 +91,7 @@ test.describe('a pasted round', () => {
       await phone.tapButton(label);
     }
     await phone.tapButton('عُد إليها');
-    await expect(phone.getButton(/^المحطة 1.*أبو خالد/)).toBeVisible();
+    await expect(phone.getButton(/^تغيير الوجهة: أبو خالد/)).toBeVisible();
     await expect(phone.getButton('ابدأ')).toBeVisible();
   });
 });

@@ -12,7 +12,7 @@ test.beforeEach(async ({ phone }) => {
 });
 
 test('on the way in Route Preview', async ({ phone, captureScreen }) => {
-  await phone.tapButton('وقود في الطريق');
+  await phone.tapButton('بحث في الطريق');
   await phone.getButton(CHOICE_NAME).first().waitFor();
   await captureScreen('along-route-list');
   await phone.fillField('اسم المكان أو نوعه', 'ظظظظ');
@@ -60,6 +60,6 @@ test('on the way with 20 stops', async ({ phone, captureScreen }) => {
       .join('\n'),
   );
   await phone.tapButton('اجعلها محطات في جولة');
-  await phone.tapButton('وقود في الطريق');
+  await phone.tapButton('بحث في الطريق');
   await captureScreen('along-route-full');
 });

@@ -10,7 +10,7 @@ import { MapPin, Search, TriangleAlert } from '../ui/icons';
 import { Row } from '../ui/layout';
 import { BareInput } from '../ui/text-field';
 import { ChoiceList } from './choice-list';
-import { KindBar, type KindSelection } from './kind-bar';
+import { KindBar } from './kind-bar';
 import { StatusMessage } from './status-message';
 
 interface ResultsProps {
@@ -40,24 +40,21 @@ function TextResults({ text, ...listProps }: ResultsProps & { text: string }): R
   return <ChoiceList {...listProps} range={WHOLE_ROUTE} criteria={{ query: input.query }} />;
 }
 
-/** Typing deselects the kind, and selecting a kind clears the text. */
-export function AlongRouteSearch({
-  selectedKind,
-  onSelectKind,
-  ...listProps
-}: ResultsProps & KindSelection): ReactNode {
+/** Opens on fuel. Typing deselects the kind, and selecting a kind clears the text. */
+export function AlongRouteSearch(listProps: ResultsProps): ReactNode {
   const { t } = useTranslation();
   const [text, setText] = useState('');
+  const [selectedKind, setSelectedKind] = useState<AlongRouteKind | null>('fuel');
 
   function typeText(newText: string): void {
     setText(newText);
-    onSelectKind(null);
+    setSelectedKind(null);
   }
 
   function selectKind(kind: AlongRouteKind | null): void {
     Keyboard.dismiss();
     setText('');
-    onSelectKind(kind);
+    setSelectedKind(kind);
   }
 
   return (
@@ -67,7 +64,6 @@ export function AlongRouteSearch({
         <BareInput
           aria-label={t('alongRoute.field')}
           placeholder={t('alongRoute.placeholder')}
-          autoFocus={selectedKind === null}
           autoCapitalize="none"
           autoCorrect={false}
           returnKeyType="search"

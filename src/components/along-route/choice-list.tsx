@@ -21,6 +21,7 @@ interface ChoiceListProps {
   criteria: SearchCriteria;
   /** Moves the places that satisfy it to the top of the list. */
   isPreferred?: (place: Place) => boolean;
+  getStayMinutes?: (choice: StopChoice) => number;
   onAdded: () => void;
 }
 
@@ -34,13 +35,15 @@ function ChoiceRow({ choice, onPress }: { choice: StopChoice; onPress: () => voi
 }
 
 /** Lists places along the previewed route. A tap makes one a stop on the leg that passes it. */
-export function ChoiceList({ preview, range, criteria, isPreferred, onAdded }: ChoiceListProps): ReactNode {
+export function ChoiceList(props: ChoiceListProps): ReactNode {
+  const { preview, range, criteria, isPreferred, getStayMinutes, onAdded } = props;
   const { t } = useTranslation();
   const { trip, waypointIndexes } = preview;
   const search = useStopChoices(trip, { route: trip.route, range, departAtMs: trip.departAtMs }, criteria);
 
-  function addChoice({ place, legIndex }: StopChoice): void {
-    addStopOnRoute(createStop(place), waypointIndexes[legIndex]);
+  function addChoice(choice: StopChoice): void {
+    const stop = createStop(choice.place, { stayMinutes: getStayMinutes?.(choice) ?? 0 });
+    addStopOnRoute(stop, waypointIndexes[choice.legIndex]);
     onAdded();
   }
 

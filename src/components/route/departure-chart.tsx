@@ -7,6 +7,7 @@ import { useDepartureBars, type DepartureBar } from '@/hooks/route/use-departure
 import type { FoundPreview } from '@/hooks/route/use-route-preview';
 import { formatClockTime } from '@/i18n/format';
 import { findBetterDeparture, isFlatForecast } from '@/lib/route/departure-chart';
+import { getTotalDurationS } from '@/lib/route/trip-times';
 import { setTripTiming } from '@/store/route/use-trip-draft';
 import { LoadingState } from '../ui/empty-state';
 import { Icon } from '../ui/icon';
@@ -51,21 +52,22 @@ function Bar({ bar, longestS, isSelected }: { bar: DepartureBar; longestS: numbe
 
 function Bars({ preview }: { preview: FoundPreview }): ReactNode {
   const { t } = useTranslation();
-  const { trip, nowMs } = preview;
+  const { trip, nowMs, correction } = preview;
   const bars = useDepartureBars(preview);
+  const durationS = getTotalDurationS(trip.route, correction);
   if (bars === 'loading') return <LoadingState label={t('common.loading')} />;
   if (bars === 'failed') return <Text variant="muted">{t('route.forecastFailed')}</Text>;
 
-  const longestS = Math.max(...bars.map(({ durationS }) => durationS));
+  const longestS = Math.max(...bars.map((bar) => bar.durationS));
   const laterBars = bars.filter(({ departAt }) => Date.parse(departAt) > trip.departAtMs);
-  const better = findBetterDeparture(laterBars, trip.route.durationS);
+  const better = findBetterDeparture(laterBars, durationS);
   return (
     <>
       <Text>
         {better
           ? t('route.waitSaves', {
               time: formatClockTime(Date.parse(better.departAt)),
-              duration: formatDuration(trip.route.durationS - better.durationS, 'genitive'),
+              duration: formatDuration(durationS - better.durationS, 'genitive'),
             })
           : t('route.noSaving')}
       </Text>

@@ -1,22 +1,10 @@
 import type { Instruction } from '@darbak/core/api/instructions';
 import { View } from '@tamagui/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatDistance } from '@/i18n/format';
 import { Row } from '../ui/layout';
-import { SectionTitle } from '../ui/list';
 import { Text } from '../ui/text';
 import { ManeuverIcon } from './maneuver-icon';
-
-export function InstructionList({ instructions }: { instructions: Instruction[] }): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <View>
-      <SectionTitle title={t('route.directions')} />
-      <InstructionRows instructions={instructions} />
-    </View>
-  );
-}
 
 export function InstructionRows({ instructions }: { instructions: Instruction[] }): ReactNode {
   return (

@@ -13,7 +13,7 @@ import { RowContent } from '../ui/list';
 import { Text } from '../ui/text';
 
 /** That of `RouteSummary`, so that the list below does not move while an edit is routed. */
-const SUMMARY_HEIGHT = 66;
+const SUMMARY_HEIGHT = 50;
 
 function describeProblem(plan: Exclude<PendingPlan, { status: 'loading' }>): ComponentProps<typeof EmptyState> {
   if (plan.status === 'offline') return { icon: WifiOff, title: t('common.offline'), body: t('route.offlineBody') };

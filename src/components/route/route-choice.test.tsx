@@ -6,7 +6,7 @@ import { decodePolyline } from '@darbak/core/polyline';
 import { screen } from 'expo-router/testing-library';
 import { useNavigation } from '@/store/navigation/use-navigation';
 import { HOME, WORK } from '@dev/simulators/commute';
-import { getSourceProps, installAsGuest, pressControl, pressFeature } from '@test/support/render-app';
+import { getSourceProps, installAsGuest, pressControl, pressFeature, tapMap } from '@test/support/render-app';
 import { getLastTripRequest, renderPreview } from '@test/support/route-preview';
 import { delayReplies, movePhone } from '@test/support/search-screen';
 import type { TestServices } from '@test/support/test-services';
@@ -28,6 +28,47 @@ it('starts on the chosen alternative after the car has moved', async () => {
   await pressControl('ابدأ');
   const points = decodePolyline(useNavigation.getState().trip!.route.polyline);
   expect(Math.max(...points.map((point) => projectOntoPath(chosenPath, point).distanceM))).toBeLessThan(30);
+});
+
+it('keeps the selected route after a tap on a road that an alternative shares', async () => {
+  await renderPreview(services);
+  const expected = getSourceProps('route').shape.geometry;
+  const [alternative] = getSourceProps('alternatives').shape.features;
+  await tapMap(fromPosition(alternative.geometry.coordinates[0]));
+  expect(getSourceProps('route').shape.geometry).toEqual(expected);
+});
+
+describe("an incident on the user's own route", () => {
+  async function renderIncident(type: 'accident' | 'closure', status: 'orange' | 'grey') {
+    const { route } = services.api.handlers;
+    const incident = { type, isConfirmed: true, roadName: 'طريق العروبة' };
+    services.api.handlers.route = (request) => {
+      const [fastest, own] = route(request)!.routes;
+      return { routes: [fastest, { ...own, status, incident }], preferredIndex: 1 };
+    };
+    await renderPreview(services);
+  }
+
+  it('is named under the headline', async () => {
+    await renderIncident('accident', 'orange');
+    expect(screen.getByText(/^حادث على طريق العروبة/)).toBeOnTheScreen();
+  });
+
+  it("is marked on the route's option", async () => {
+    await renderIncident('accident', 'orange');
+    expect(screen.getByRole('radio', { name: /^مسارك/ })).toHaveTextContent(/حادث/);
+  });
+
+  it('is named while another route is selected', async () => {
+    await renderIncident('closure', 'grey');
+    await pressControl(/^الأسرع/, 'radio');
+    expect(screen.getByText('في مسارك: إغلاق على طريق العروبة')).toBeOnTheScreen();
+  });
+
+  it('leaves a closed route without an arrival time', async () => {
+    await renderIncident('closure', 'grey');
+    expect(screen.queryByText(/الوصول \d|كالمعتاد/)).toBeNull();
+  });
 });
 
 describe('a lost reply after the car has moved', () => {

@@ -1,11 +1,13 @@
 import type { Route } from '@darbak/core/api/route';
 import { areConnected } from '@darbak/core/cities';
 import { getBounds, toPosition, type LatLng } from '@darbak/core/geo';
+import { createPath, projectOntoPath } from '@darbak/core/path';
 import { getRoutingPoint } from '@darbak/core/places';
 import { decodePolyline } from '@darbak/core/polyline';
 import { View } from '@tamagui/core';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import type { RoutePreview } from '@/hooks/route/use-route-preview';
+import { getFramedMetresPerPoint } from '@/lib/route/label-points';
 import { listWaypoints } from '@/lib/route/waypoints';
 import type { CameraHandle } from '@/services/map';
 import { chooseRoute } from '@/store/route/use-trip-draft';
@@ -18,12 +20,16 @@ import { StopPins } from './stop-pins';
 
 interface RouteMapProps {
   preview: RoutePreview;
-  /** The height of what covers the top of the map. */
+  /** The heights of what covers the top and the bottom of the map. */
   topInset: number;
+  bottomInset: number;
 }
 
-const PADDING = 48;
-const MIN_FRAME_HEIGHT = 24;
+/** The top padding has room for the destination's pin. */
+const PADDING = { top: 46, bottom: 12, side: 36 };
+const MIN_FRAME_HEIGHT = 40;
+/** A report farther than this from every route has no pin, which would only cover the routes. */
+const MAX_REPORT_DISTANCE_M = 100;
 const CITY_ZOOM = 12;
 const NO_ROUTES: Route[] = [];
 
@@ -33,32 +39,39 @@ function listFramedPoints(origin: LatLng, places: LatLng[]): LatLng[] {
   return connected.length > 0 ? [origin, ...connected] : places;
 }
 
-export function RouteMap({ preview, topInset }: RouteMapProps): ReactNode {
+export function RouteMap({ preview, topInset, bottomInset }: RouteMapProps): ReactNode {
   const cameraRef = useRef<CameraHandle>(null);
-  const [height, setHeight] = useState(0);
+  const [size, setSize] = useState({ width: 0, height: 0 });
   const { origin, draft, trip } = preview;
   const routes = preview.trip ? preview.plan.routes : NO_ROUTES;
   const { destination, finalStop } = trip ?? draft;
   const waypoints = listWaypoints(trip ?? draft);
   const stops = waypoints.filter(({ isStop }) => isStop);
-  const routePoints = routes.flatMap(({ polyline }) => decodePolyline(polyline));
+  const lines = routes.map(({ polyline }) => decodePolyline(polyline));
+  const paths = lines.map(createPath);
+  const isOnRoute = (point: LatLng): boolean =>
+    paths.some((path) => projectOntoPath(path, point).distanceM <= MAX_REPORT_DISTANCE_M);
   const places = waypoints.map(({ place }) => place);
-  const { west, south, east, north } = getBounds([...listFramedPoints(origin.place, places), ...routePoints]);
+  const bounds = getBounds([...listFramedPoints(origin.place, places), ...lines.flat()]);
+  const { west, south, east, north } = bounds;
+  const paddingTop = topInset + PADDING.top;
+  const paddingBottom = bottomInset + PADDING.bottom;
+  const frame = { width: size.width - 2 * PADDING.side, height: size.height - paddingTop - paddingBottom };
 
   useEffect(() => {
-    if (height < topInset + 2 * PADDING + MIN_FRAME_HEIGHT) return;
+    if (frame.height < MIN_FRAME_HEIGHT) return;
     const isPoint = west === east && south === north;
     cameraRef.current?.setCamera({
       ...(isPoint
         ? { centerCoordinate: [west, south], zoomLevel: CITY_ZOOM }
         : { bounds: { ne: [east, north], sw: [west, south] } }),
-      padding: { paddingTop: topInset + PADDING, paddingBottom: PADDING, paddingLeft: PADDING, paddingRight: PADDING },
+      padding: { paddingTop, paddingBottom, paddingLeft: PADDING.side, paddingRight: PADDING.side },
       animationDuration: 400,
     });
-  }, [west, south, east, north, height, topInset]);
+  }, [west, south, east, north, frame.height, paddingTop, paddingBottom]);
 
   return (
-    <View flex={1} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+    <View flex={1} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
       <BaseMap
         cameraRef={cameraRef}
         initialCamera={{ centerCoordinate: toPosition(destination), zoomLevel: CITY_ZOOM }}
@@ -69,7 +82,8 @@ export function RouteMap({ preview, topInset }: RouteMapProps): ReactNode {
           onPress={chooseRoute}
         />
         {trip && <RouteLine polyline={trip.route.polyline} spans={trip.route.spans} />}
-        <ReportPins />
+        <RouteLabels preview={preview} framedMetresPerPoint={getFramedMetresPerPoint(bounds, frame)} />
+        <ReportPins isShown={isOnRoute} />
         <MarkerLayer id="origin" shape="disc" markers={[{ point: origin.place, image: 'origin' }]} />
         <MarkerLayer
           id="destination"
@@ -77,10 +91,6 @@ export function RouteMap({ preview, topInset }: RouteMapProps): ReactNode {
           markers={finalStop ? [] : [{ point: destination, image: 'destination' }]}
         />
         <StopPins stops={stops.map(({ place }, index) => ({ point: getRoutingPoint(place), number: index + 1 }))} />
-        {/* The only route of a trip with stops has no label, which would cover a pin. */}
-        {trip && (stops.length === 0 || routes.length > 1) && (
-          <RouteLabels routes={routes} selected={trip.route} onPress={chooseRoute} />
-        )}
       </BaseMap>
     </View>
   );

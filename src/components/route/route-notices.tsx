@@ -1,66 +1,96 @@
-import { findCity } from '@darbak/core/cities';
-import { describeConditions } from '@darbak/core/conditions-text';
-import { formatDuration } from '@darbak/core/duration-text';
 import { View } from '@tamagui/core';
-import type { ReactNode } from 'react';
+import { compact } from 'es-toolkit';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { getStartBlocker } from '@/hooks/favourites/start-trip';
 import type { FoundPreview } from '@/hooks/route/use-route-preview';
-import { formatDistance, formatVia } from '@/i18n/format';
-import { findCrowdWarning } from '@/lib/prayer/holy-mosques';
-import { MIN_NOTED_GAP_M } from '@/lib/route/previewed-trip';
-import { getTotalStayS } from '@/lib/route/trip-times';
-import { chooseRoute } from '@/store/route/use-trip-draft';
-import { AdhanNotice } from '../prayer/adhan-notice';
-import { HolyMosqueNotice } from '../prayer/holy-mosque-notice';
-import { PersonalRangeNotice } from '../smart-alerts/personal-range-notice';
-import { Construction, Footprints, Gauge, RouteOff, Signpost, SquareParking, WifiOff, Zap } from '../ui/icons';
-import { ArrivalNotice } from './arrival-notice';
+import { useReminderTiming } from '@/hooks/route/use-trip-reminder';
+import { useServices } from '@/hooks/use-services';
+import { formatCrowdWarning } from '@/i18n/crowd-text';
+import { findTripAdhan, type TripAdhan } from '@/lib/prayer/trip-adhan';
+import { requestLocation, useDevice } from '@/store/device/use-device';
+import { useTripDraft } from '@/store/route/use-trip-draft';
+import { usePreferences } from '@/store/settings/use-preferences';
+import { CarParkSheet, findCarParkOffer } from '../prayer/car-park-sheet';
+import { formatAdhan, MosqueSheet } from '../prayer/mosque-sheet';
+import { MapPinOff, Mosque, RouteOff, TriangleAlert, WifiOff } from '../ui/icons';
 import { NoticeLine } from './notice-line';
-import { StopNotices } from './stop-notices';
+import {
+  getMissingStopsNotice,
+  getNextRoundNotice,
+  getOwnRouteNotice,
+  getReorderingNotice,
+  getTimingNotice,
+  listDestinationNotices,
+  listDetailNotices,
+  type Notice,
+} from './notices';
 
-const MIN_NOTED_SAVING_S = 60;
+/** From this height, an optional notice fits below the essential ones and leaves half the window to the map. */
+const TALL_WINDOW_HEIGHT = 780;
 
-/** The most important notice comes first, because a small screen shows only the first one or two without scrolling. */
-export function RouteNotices({ preview }: { preview: FoundPreview }): ReactNode {
+/** Says why Start is disabled. */
+function useBlockerNotice(preview: FoundPreview): Notice {
   const { t } = useTranslation();
-  const { plan, trip, isChoiceLost } = preview;
-  const { route, origin, destination } = trip;
-  const [recommended] = plan.routes;
-  const savingS = plan.routes.indexOf(route) === plan.preferredIndex ? route.durationS - recommended.durationS : 0;
-  const stayS = getTotalStayS(route);
-  const entersMecca = findCity(destination) === 'mecca' && findCity(origin.place) !== 'mecca';
+  const services = useServices();
+  const blocker = useDevice((device) => getStartBlocker(device, preview.trip.destination));
+  if (useReminderTiming(preview) || !blocker) return null;
+  const action = { label: t('common.turnOn'), onPress: () => requestLocation(services) };
+  return { icon: MapPinOff, message: t(`route.${blocker}`), action: blocker === 'needsLocation' ? action : undefined };
+}
+
+/** The collapsed panel shows every essential notice, and the first optional one where there is room for it. */
+export function RouteNotices({ preview, isExpanded }: { preview: FoundPreview; isExpanded: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const { plan, trip, crowdWarning, isChoiceLost } = preview;
+  const { height, fontScale } = useWindowDimensions();
+  const reordering = useTripDraft((state) => state.reordering);
+  const showsPrayerTimes = usePreferences((state) => state.showsPrayerTimes);
+  // The sheet keeps its own adhan, so that it stays open when that time passes.
+  const [openAdhan, setOpenAdhan] = useState<TripAdhan | null>(null);
+  const [showsCarParks, setShowsCarParks] = useState(false);
+  const adhan = showsPrayerTimes ? findTripAdhan(trip) : null;
+  const carParkOffer = findCarParkOffer(preview);
+
+  const timingNotice = getTimingNotice(preview);
+  const essential = compact<Notice>([
+    crowdWarning && {
+      icon: TriangleAlert,
+      message: formatCrowdWarning(crowdWarning),
+      action: carParkOffer ? { label: t('prayer.showCarParks'), onPress: () => setShowsCarParks(true) } : undefined,
+    },
+    timingNotice,
+    getMissingStopsNotice(preview),
+    isChoiceLost && { icon: RouteOff, isWarning: true, message: t('route.choiceLost') },
+    plan.isOutdated && { icon: WifiOff, message: t('common.outdated') },
+    useBlockerNotice(preview),
+    reordering && getReorderingNotice(reordering),
+    getNextRoundNotice(preview),
+  ]);
+  const optional = compact<Notice>([
+    getOwnRouteNotice(preview),
+    adhan && {
+      icon: Mosque,
+      message: t('prayer.duringTrip', formatAdhan(adhan)),
+      action: adhan.mosqueRange ? { label: t('prayer.findMosque'), onPress: () => setOpenAdhan(adhan) } : undefined,
+    },
+    ...listDestinationNotices(preview),
+  ]);
+  const hasRoom = essential.every((notice) => notice === timingNotice) || height / fontScale >= TALL_WINDOW_HEIGHT;
+  const others = isExpanded
+    ? [...optional, ...compact(listDetailNotices(preview))]
+    : optional.slice(0, hasRoom ? 1 : 0);
+
   return (
     <View>
-      {plan.isOutdated && <NoticeLine icon={WifiOff} message={t('common.outdated')} />}
-      {isChoiceLost && <NoticeLine icon={RouteOff} isWarning message={t('route.choiceLost')} />}
-      {route.status === 'grey' && <NoticeLine icon={Construction} isWarning message={t('route.closedNotice')} />}
-      <HolyMosqueNotice preview={preview} />
-      <StopNotices preview={preview} />
-      {!plan.isRetiming && <ArrivalNotice trip={trip} />}
-      {!plan.isRetiming && <PersonalRangeNotice preview={preview} />}
-      {savingS >= MIN_NOTED_SAVING_S && (
-        <NoticeLine
-          icon={Zap}
-          message={t('route.fasterAvailable', { duration: formatDuration(savingS, 'genitive') })}
-          action={{ label: t('route.showFaster'), onPress: () => chooseRoute(recommended.polyline) }}
-        />
+      {[...essential, ...others].map((notice) => (
+        <NoticeLine key={notice.message} {...notice} />
+      ))}
+      <MosqueSheet preview={preview} adhan={openAdhan} onClose={() => setOpenAdhan(null)} />
+      {carParkOffer && (
+        <CarParkSheet {...carParkOffer} isOpen={showsCarParks} onClose={() => setShowsCarParks(false)} />
       )}
-      <AdhanNotice preview={preview} />
-      {entersMecca && <NoticeLine message={t('route.meccaNotice')} />}
-      {route.destinationGapM >= MIN_NOTED_GAP_M && (
-        <NoticeLine
-          icon={Footprints}
-          message={t('route.destinationGap', { distance: formatDistance(route.destinationGapM) })}
-        />
-      )}
-      {stayS > 0 && (
-        <NoticeLine
-          icon={SquareParking}
-          message={t('route.stops.totalStay', { duration: formatDuration(stayS, 'genitive') })}
-        />
-      )}
-      {!findCrowdWarning(trip) && <NoticeLine icon={Gauge} message={describeConditions(route)} />}
-      {trip.stops.length === 0 && <NoticeLine icon={Signpost} message={formatVia(route.via)} />}
     </View>
   );
 }

@@ -3,8 +3,9 @@ import { createPinnedPlace } from '@darbak/core/places';
 import { screen } from 'expo-router/testing-library';
 import { useFavourites } from '@/store/favourites/use-favourites';
 import { HOME, WORK } from '@dev/simulators/commute';
+import { RUSH_HOUR_MS } from '@dev/times';
 import { getSourceProps, installAsGuest, pressControl, pressFeature, typeText } from '@test/support/render-app';
-import { renderPreview } from '@test/support/route-preview';
+import { renderDetails, renderPreview } from '@test/support/route-preview';
 import type { TestServices } from '@test/support/test-services';
 
 let services: TestServices;
@@ -17,6 +18,12 @@ it('selects an alternative that is tapped on the map', async () => {
   expect(getSourceProps('route').shape.geometry).toEqual(alternative.geometry);
 });
 
+it('requests no departure chart while the details are closed', async () => {
+  services = installAsGuest(RUSH_HOUR_MS);
+  await renderPreview(services);
+  expect(services.api.listRequests('route').filter(({ preferredPolyline }) => preferredPolyline)).toEqual([]);
+});
+
 it('swaps the origin and the destination', async () => {
   await renderPreview(services);
   await pressControl('تبديل نقطة الانطلاق والوجهة');
@@ -24,7 +31,7 @@ it('swaps the origin and the destination', async () => {
 });
 
 it('stars a dropped pin under a name', async () => {
-  await renderPreview(services);
+  await renderDetails(services);
   await pressControl(/في المفضلة$/);
   await typeText('الاسم', ' الاستراحة ');
   await pressControl('حفظ');

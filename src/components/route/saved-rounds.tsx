@@ -1,11 +1,13 @@
+import { getLocalDay } from '@darbak/core/time';
 import { View } from '@tamagui/core';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
+import { useServerNowMs } from '@/hooks/device/use-now';
 import { openRoutePreview } from '@/hooks/route/trip-links';
 import { useOpeningRequest } from '@/hooks/search/request-place';
-import { joinFacts } from '@/i18n/format';
+import { t } from '@/i18n';
+import { formatClockTime, formatDay, joinFacts } from '@/i18n/format';
 import { joinStopNames } from '@/lib/route/planned-stop';
 import { countStops, listWaypoints } from '@/lib/route/waypoints';
 import { deleteRound, saveRound, useSavedRounds, type SavedRound } from '@/store/route/use-saved-rounds';
@@ -18,9 +20,19 @@ import { SectionTitle } from '../ui/list';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
 
-function RoundCard({ round }: { round: SavedRound }): ReactNode {
-  const { t } = useTranslation();
-  const title = t('route.stops.count', { count: countStops(round) });
+const COLLAPSED_ROUND_COUNT = 3;
+
+function formatPlannedTime(plannedAtMs: number, nowMs: number): string {
+  const ageDays = getLocalDay(nowMs) - getLocalDay(plannedAtMs);
+  if (ageDays >= 7) return t('route.rounds.overAWeekAgo');
+  return `${ageDays === 1 ? t('route.rounds.yesterday') : formatDay(plannedAtMs, nowMs)} ${formatClockTime(plannedAtMs)}`;
+}
+
+function RoundCard({ round, nowMs }: { round: SavedRound; nowMs: number }): ReactNode {
+  const title = joinFacts(
+    t('route.stops.count', { count: countStops(round) }),
+    round.plannedAtMs !== undefined && formatPlannedTime(round.plannedAtMs, nowMs),
+  );
   const stopNames = joinStopNames(listWaypoints(round));
   const name = joinFacts(title, stopNames);
 
@@ -58,14 +70,20 @@ function RoundCard({ round }: { round: SavedRound }): ReactNode {
 
 /** A section of Search's suggestions. A round is no answer to another screen's request for one place. */
 export function SavedRounds(): ReactNode {
-  const { t } = useTranslation();
   const rounds = useSavedRounds((state) => state.rounds);
+  const nowMs = useServerNowMs();
+  const [showsAll, setShowsAll] = useState(false);
   if (useOpeningRequest() || rounds.length === 0) return null;
+  const shownRounds = showsAll ? rounds : rounds.slice(0, COLLAPSED_ROUND_COUNT);
+  const showAllAction = { label: t('route.rounds.showAll'), onPress: () => setShowsAll(true) };
   return (
     <>
-      <SectionTitle title={t('route.rounds.savedTitle')} />
-      {rounds.map((round) => (
-        <RoundCard key={round.roundId} round={round} />
+      <SectionTitle
+        title={t('route.rounds.savedTitle')}
+        action={shownRounds.length < rounds.length ? showAllAction : undefined}
+      />
+      {shownRounds.map((round) => (
+        <RoundCard key={round.roundId} round={round} nowMs={nowMs} />
       ))}
     </>
   );

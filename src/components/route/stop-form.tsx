@@ -2,28 +2,31 @@ import { formatDuration } from '@darbak/core/duration-text';
 import { toPlainLine } from '@darbak/core/text';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MAX_STAY_MINUTES, parseStayMinutes, type StopDetails } from '@/lib/route/planned-stop';
+import { isolatePhoneNumbers, MAX_STAY_MINUTES, parseStayMinutes, type StopDetails } from '@/lib/route/planned-stop';
 import { Button } from '../ui/button';
 import { Chip } from '../ui/chip';
 import { Row } from '../ui/layout';
+import { Toggle } from '../ui/list';
+import { Text } from '../ui/text';
 import { TextField } from '../ui/text-field';
 
 const SUGGESTED_STAY_MINUTES = [5, 10, 30];
 
-export function StopForm({
-  details,
-  onSave,
-}: {
+interface StopFormProps {
   details: StopDetails;
-  onSave: (details: StopDetails) => void;
-}): ReactNode {
+  hasOtherStops: boolean;
+  onSave: (details: StopDetails, isStayForAll: boolean) => void;
+}
+
+export function StopForm({ details, hasOtherStops, onSave }: StopFormProps): ReactNode {
   const { t } = useTranslation();
-  const [note, setNote] = useState(details.note);
+  const [note, setNote] = useState(isolatePhoneNumbers(details.note));
+  const [isStayForAll, setIsStayForAll] = useState(false);
   const [stayText, setStayText] = useState(details.stayMinutes > 0 ? String(details.stayMinutes) : '');
   const stayMinutes = parseStayMinutes(stayText);
 
   function saveDetails(): void {
-    if (stayMinutes !== null) onSave({ note: toPlainLine(note), stayMinutes });
+    if (stayMinutes !== null) onSave({ note: toPlainLine(note), stayMinutes }, isStayForAll);
   }
 
   return (
@@ -56,6 +59,12 @@ export function StopForm({
           />
         ))}
       </Row>
+      {hasOtherStops && (
+        <Row>
+          <Text flex={1}>{t('route.stops.stayForAll')}</Text>
+          <Toggle label={t('route.stops.stayForAll')} isOn={isStayForAll} onChange={setIsStayForAll} />
+        </Row>
+      )}
       <Button label={t('common.save')} disabled={stayMinutes === null} onPress={saveDetails} />
     </>
   );

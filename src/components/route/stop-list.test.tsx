@@ -12,9 +12,10 @@ import {
   pressControl,
   relaunchApp,
   renderApp,
+  setSwitch,
   typeText,
 } from '@test/support/render-app';
-import { getLastTripRequest, listLabels, renderPreview } from '@test/support/route-preview';
+import { getLastTripRequest, listLabels, renderDetails, renderPreview } from '@test/support/route-preview';
 import { SEARCH_FIELD, setOnline, typeQuery } from '@test/support/search-screen';
 import type { TestServices } from '@test/support/test-services';
 
@@ -28,7 +29,7 @@ function listNotes() {
 }
 
 describe('a trip with two stops', () => {
-  beforeEach(() => renderPreview(services, { stops: createDeliveries(2) }));
+  beforeEach(() => renderDetails(services, { stops: createDeliveries(2) }));
 
   function getArrivalMinute() {
     const [, hour, minute] = listLabels(/^الوجهة · /)[0].match(/الوصول (\d+):(\d+)/)!;
@@ -58,7 +59,7 @@ describe('a trip with two stops', () => {
 
   it('is reordered without dragging', async () => {
     await pressControl(/^المحطة 2/);
-    await pressControl('تقديم');
+    await pressControl('نقل إلى الأعلى');
     expect(getLastTripRequest(services).stops[0].lat).toBe(createDeliveries(2)[1].place.lat);
   });
 
@@ -69,6 +70,23 @@ describe('a trip with two stops', () => {
     await typeText('مدة التوقف بالدقائق', '١٢');
     await pressControl('حفظ');
     expect(getArrivalMinute()).toBe(arrivalMinute + 12);
+  });
+
+  it('gives every stop the stay of one', async () => {
+    await pressControl(/^المحطة 1/);
+    await pressControl(/^ملاحظة ومدة التوقف/);
+    await pressControl('10 دقائق');
+    await setSwitch('المدة نفسها لكل المحطات', true);
+    await pressControl('حفظ');
+    expect(getLastTripRequest(services).stops).toMatchObject([{ stayS: 600 }, { stayS: 600 }]);
+  });
+
+  it("shares a stop's own arrival time", async () => {
+    const shareText = jest.spyOn(services.device, 'shareText');
+    const [, time] = listLabels(/^المحطة 1/)[0].match(/الوصول (\d+:\d+)/)!;
+    await pressControl(/^المحطة 1/);
+    await pressControl('مشاركة وقت الوصول');
+    expect(shareText).toHaveBeenCalledWith(expect.stringContaining(time));
   });
 
   it('stays editable offline', async () => {
@@ -82,8 +100,17 @@ describe('a trip with two stops', () => {
 describe.each([0, 2])('a round with an unreachable stop at index %d', (index) => {
   beforeEach(() => renderPreview(services, createRound(createDeliveries(2).toSpliced(index, 0, JEDDAH_STOP))));
 
-  it('names that stop', () => {
-    expect(screen.getByText(/تعذّر الوصول إليه: فرع جدة/)).toBeOnTheScreen();
+  it('says that a location is missing', () => {
+    expect(screen.getByText('موقع واحد لم يدخل في المسار')).toBeOnTheScreen();
+  });
+
+  it('counts only the other stops', () => {
+    expect(screen.getByText('محطتان')).toBeOnTheScreen();
+  });
+
+  it('names that stop and the reason among the details', async () => {
+    await pressControl('عرض التفاصيل');
+    expect(listLabels(/^في مدينة أخرى · فرع جدة/)).toHaveLength(1);
   });
 
   it('starts with the other stops', async () => {
@@ -102,6 +129,7 @@ describe('a shared message', () => {
     await advanceTime();
     await advanceTime(250);
     await pressControl('اجعلها محطات في جولة');
+    await pressControl('عرض التفاصيل');
   }
 
   it("becomes a round with each line's text as a note", async () => {
@@ -119,8 +147,17 @@ describe('a shared message', () => {
     await acceptMessage(`${toMessage(createDeliveries(2))}\nأم سعد https://maps.app.goo.gl/x7Kq`);
     await relaunchApp(services);
     await pressControl(SEARCH_FIELD);
-    await pressControl(/^فتح جولة: محطتان/);
+    await pressControl(/^فتح جولة: محطتان · اليوم/);
+    await pressControl('عرض التفاصيل');
     expect(screen.getByText('الرابط المختصر لا يحمل الموقع')).toBeOnTheScreen();
+  });
+
+  it('makes an unread line a stop at a place from Search', async () => {
+    await acceptMessage(`${toMessage(createDeliveries(2))}\nطلب 3 https://maps.app.goo.gl/x7Kq`);
+    await pressControl(/^تحديد موقع/);
+    await typeQuery('جامعة الملك سعود');
+    await pressControl(/^جامعة الملك سعود/);
+    expect(listNotes()).toEqual(['طلب 1', 'طلب 2', 'طلب 3']);
   });
 });
 

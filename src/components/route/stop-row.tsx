@@ -1,11 +1,11 @@
 import { formatDuration } from '@darbak/core/duration-text';
-import { isolateBidi } from '@darbak/core/text';
 import { View } from '@tamagui/core';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Sortable from 'react-native-sortables';
 import { formatClockTime, formatDistance, joinFacts } from '@/i18n/format';
+import { getStopName, getStopSubtitle } from '@/lib/route/planned-stop';
 import { MIN_NOTED_GAP_M } from '@/lib/route/previewed-trip';
 import type { Waypoint } from '@/lib/route/waypoints';
 import type { StopProblem } from '@/store/route/plan-trip';
@@ -52,10 +52,10 @@ function StopMarker({ number, problem }: Pick<StopItem, 'number' | 'problem'>): 
 
 export function StopRow({ item, onPress }: { item: StopItem; onPress: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { place, note, stayMinutes, number, arrivalMs, gapM = 0, problem } = item;
+  const { stayMinutes, number, arrivalMs, gapM = 0, problem } = item;
   const stay = stayMinutes > 0 && t('route.stops.stay', { duration: formatDuration(stayMinutes * 60, 'genitive') });
   const gap = gapM >= MIN_NOTED_GAP_M && t('route.stops.gap', { distance: formatDistance(gapM) });
-  const details = joinFacts(isolateBidi(note), stay, gap);
+  const details = joinFacts(stay, getStopSubtitle(item), gap);
   const problemText = problem && t(`route.stops.problems.${problem}`);
   const time = arrivalMs === undefined ? undefined : formatClockTime(arrivalMs);
   const role = number === undefined ? t('route.stops.destination') : t('route.stops.numbered', { number });
@@ -63,7 +63,7 @@ export function StopRow({ item, onPress }: { item: StopItem; onPress: () => void
   return (
     <Row gap={0} backgroundColor="$surface" borderTopWidth={1} borderColor="$border">
       <Touchable
-        aria-label={joinFacts(problemText ?? role, place.name, details, time && t('route.arrivalAt', { time }))}
+        aria-label={joinFacts(problemText ?? role, getStopName(item), details, time && t('route.arrivalAt', { time }))}
         flex={1}
         gap={10}
         minHeight={52}
@@ -72,8 +72,8 @@ export function StopRow({ item, onPress }: { item: StopItem; onPress: () => void
       >
         <StopMarker number={number} problem={problem} />
         <View flex={1} alignItems="flex-start">
-          <Text variant="label" numberOfLines={1} maxWidth="100%">
-            {place.name}
+          <Text variant="label" numberOfLines={2} maxWidth="100%">
+            {getStopName(item)}
           </Text>
           {Boolean(details || problem) && (
             <Text variant="caption" color={problem ? '$danger' : '$textMuted'} numberOfLines={2} maxWidth="100%">

@@ -1,4 +1,3 @@
-import { getLocalDay } from '@darbak/core/time';
 import { useState, type ReactNode } from 'react';
 import { t } from '@/i18n';
 import { formatClockTime } from '@/i18n/format';
@@ -7,20 +6,21 @@ import { setTripTiming } from '@/store/route/use-trip-draft';
 import { Chip } from '../ui/chip';
 import { Clock } from '../ui/icons';
 import { Sheet } from '../ui/sheet';
-import { formatTripDay, TimingForm } from './timing-form';
+import { TimingForm } from './timing-form';
+import { formatTripTime } from './timing-text';
 
-function formatTiming({ timeKind, timeMs }: TripTiming, nowMs: number): string {
-  const isToday = getLocalDay(timeMs) === getLocalDay(nowMs);
-  const clockTime = t(`route.timing.clockTime.${timeKind}`, { time: formatClockTime(timeMs) });
-  const time = isToday ? clockTime : `${formatTripDay(timeMs, nowMs)} ${clockTime}`;
-  return t(`route.timing.chosen.${timeKind}`, { time });
+interface TimingChipProps {
+  draft: TripDraft;
+  nowMs: number;
+  isFloating: boolean;
 }
 
-export function TimingChip({ draft, nowMs }: { draft: TripDraft; nowMs: number }): ReactNode {
+export function TimingChip({ draft, nowMs, isFloating }: TimingChipProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const hasDeparturePassed = draft.timing?.timeKind === 'depart' && draft.timing.timeMs <= nowMs;
   const timing = hasDeparturePassed ? undefined : draft.timing;
-  const label = timing ? formatTiming(timing, nowMs) : t('route.timing.kinds.now');
+  const kind = t(`route.timing.kinds.${timing?.timeKind ?? 'now'}`);
+  const time = timing ? `${kind} ${formatTripTime(timing.timeMs, nowMs)}` : kind;
 
   function saveTiming(newTiming: TripTiming | undefined): void {
     setIsOpen(false);
@@ -30,10 +30,11 @@ export function TimingChip({ draft, nowMs }: { draft: TripDraft; nowMs: number }
   return (
     <>
       <Chip
-        tone={timing ? 'accent' : 'neutral'}
+        tone={isFloating ? 'surface' : 'neutral'}
         icon={Clock}
-        label={label}
-        accessibilityLabel={t('route.timing.change', { time: label })}
+        label={timing && isFloating ? formatClockTime(timing.timeMs) : time}
+        accessibilityLabel={t('route.timing.change', { time })}
+        isFloating={isFloating}
         onPress={() => setIsOpen(true)}
       />
       <Sheet isOpen={isOpen} title={t('route.timing.title')} onClose={() => setIsOpen(false)}>

@@ -2,7 +2,6 @@ import { getLocalDay, getMinuteOfDay, getTimeMs, HOUR_MS, MINUTE_MS } from '@dar
 import { range } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { t } from '@/i18n';
-import { formatDay } from '@/i18n/format';
 import type { TripDraft, TripTiming } from '@/lib/route/trip-draft';
 import { IftarChip } from '../prayer/iftar-chip';
 import { Button } from '../ui/button';
@@ -12,6 +11,7 @@ import { Text } from '../ui/text';
 import { FieldError } from '../ui/text-field';
 import { TimeStepper } from '../ui/time-stepper';
 import { Touchable } from '../ui/touchable';
+import { formatTripDay, MAX_DAY_OFFSET } from './timing-text';
 
 interface TimingFormProps {
   draft: TripDraft;
@@ -23,16 +23,9 @@ interface TimingFormProps {
 const KINDS = ['now', 'depart', 'arrive'] as const;
 type Kind = (typeof KINDS)[number];
 
-const MAX_DAY_OFFSET = 7;
 const HALF_DAY_MINUTES = 12 * 60;
 const HALF_HOUR_MS = 30 * MINUTE_MS;
 const SHEET_PADDING = 20;
-
-/** The last day on offer has today's weekday, so it is marked as next week's. */
-export function formatTripDay(timeMs: number, nowMs: number): string {
-  const day = formatDay(timeMs, nowMs);
-  return getLocalDay(timeMs) - getLocalDay(nowMs) < MAX_DAY_OFFSET ? day : t('route.timing.nextWeek', { weekday: day });
-}
 
 function KindSelector({ selected, onSelect }: { selected: Kind; onSelect: (kind: Kind) => void }): ReactNode {
   return (

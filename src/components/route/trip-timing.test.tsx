@@ -7,9 +7,10 @@ import { replaceWaypointPlace } from '@/store/route/stop-actions';
 import { useTripDraft } from '@/store/route/use-trip-draft';
 import { useScheduledAlerts, useSmartAlerts } from '@/store/smart-alerts/use-smart-alerts';
 import { WORK } from '@dev/simulators/commute';
+import { createDeliveries } from '@test/support/deliveries';
 import { advanceTime, installAsGuest, pressControl } from '@test/support/render-app';
-import { getLastTripRequest, listLabels, renderPreview } from '@test/support/route-preview';
-import { delayReplies } from '@test/support/search-screen';
+import { getLastTripRequest, listLabels, renderDetails, renderPreview } from '@test/support/route-preview';
+import { delayReplies, movePhone } from '@test/support/search-screen';
 import { grantPermissions, shiftPhoneClock, type TestServices } from '@test/support/test-services';
 
 const toMs = (time: string) => Date.parse(`2027-01-10T${time}:00+03:00`);
@@ -55,6 +56,12 @@ describe('the time sheet', () => {
   });
 });
 
+it("names next week's Friday in the feminine", async () => {
+  await renderPreview(installAsGuest(toMs('07:12') + 5 * DAY_MS));
+  await pressControl(/^وقت الرحلة/);
+  expect(screen.getByText('الجمعة القادمة')).toBeOnTheScreen();
+});
+
 describe('a reminder', () => {
   beforeEach(async () => {
     await renderArrivalBy('09:00');
@@ -82,6 +89,29 @@ describe('a reminder', () => {
     expect(listSmartAlertTrips(useSmartAlerts.getState())).toMatchObject([
       { to: { lat: expect.closeTo(carPark.lat, 4) } },
     ]);
+  });
+
+  it('moves to another time of the same day', async () => {
+    await pressControl(/^وقت الرحلة/);
+    await pressControl('وقت الوصول: تأخير ساعة');
+    await pressControl('تم');
+    await pressControl('انقل التذكير');
+    expect(listSmartAlertTrips(useSmartAlerts.getState())).toMatchObject([{ pattern: { minuteOfDay: 10 * 60 } }]);
+  });
+
+  it('stays when the same trip gets a reminder on another day', async () => {
+    await pressControl(/^وقت الرحلة/);
+    await pressControl('غدًا');
+    await pressControl('تم');
+    await pressControl('ذكّرني');
+    expect(listSmartAlertTrips(useSmartAlerts.getState())).toHaveLength(2);
+  });
+
+  it('gives way to Start once it has fired, also nearer to the destination', async () => {
+    jest.setSystemTime(useScheduledAlerts.getState().scheduledAlerts[0].fireAtMs);
+    await movePhone(services, movePoint(WORK, 0, 2000));
+    await advanceTime(MINUTE_MS);
+    expect(screen.getByRole('button', { name: 'ابدأ' })).toBeEnabled();
   });
 
   it('can be cancelled', async () => {
@@ -121,20 +151,20 @@ describe('the departure chart', () => {
   const BAR_TIMES = ['الآن', '7:30', '8:00', '8:30', '9:00', '9:30', '10:00'];
 
   it('has its bars on whole half hours', async () => {
-    await renderPreview(services);
+    await renderDetails(services);
     await advanceTime();
     expect(listBarTimes()).toEqual(BAR_TIMES);
   });
 
   it("plans the trip for a tapped bar's time", async () => {
-    await renderPreview(services);
+    await renderDetails(services);
     await advanceTime();
     await pressControl(/^الخروج 9:30/, 'radio');
     expect(getLastTripRequest(services).departAt).toBe(toIsoString(toMs('09:30')));
   });
 
   it('keeps its bars in place after a tap', async () => {
-    await renderPreview(services);
+    await renderDetails(services);
     await advanceTime();
     delayReplies(services, 'route', 3000);
     await pressControl(/^الخروج 9:30/, 'radio');
@@ -142,8 +172,15 @@ describe('the departure chart', () => {
     expect(listBarTimes()).toEqual(BAR_TIMES);
   });
 
+  it('counts the stays, as the headline does', async () => {
+    await renderDetails(services, { stops: [{ ...createDeliveries(1)[0], stayMinutes: 10 }] });
+    await advanceTime();
+    const duration = listLabels(/^الخروج الآن/)[0].split(': ')[1];
+    expect(screen.getByRole('heading', { name: duration })).toBeOnTheScreen();
+  });
+
   it('is collapsed at night', async () => {
-    await renderPreview(installAsGuest(toMs('01:30')));
+    await renderDetails(installAsGuest(toMs('01:30')));
     await advanceTime();
     expect(screen.getByRole('button', { name: 'أخرج الآن أم أنتظر؟' })).toBeCollapsed();
   });

@@ -4,11 +4,10 @@ import { getTripPlaces } from '@/i18n/smart-alert-text';
 import type { FavouriteRoute } from '@/lib/favourites/favourite-types';
 import { createStop, type PlannedStop } from '@/lib/route/planned-stop';
 import type { TripDraft, TripTiming } from '@/lib/route/trip-draft';
-import { createRound } from '@/lib/route/waypoints';
 import type { SmartAlertTrip } from '@/lib/smart-alerts/patterns';
 import { getDepartureTiming, getPreviewPolyline } from '@/lib/smart-alerts/trip-preview';
 import type { UpcomingDeparture } from '@/lib/smart-alerts/upcoming-departures';
-import { setTripDraft, syncSavedRound } from '@/store/route/use-trip-draft';
+import { createRoundDraft, setTripDraft } from '@/store/route/use-trip-draft';
 
 export function openRoutePreview(draft: TripDraft): void {
   setTripDraft(draft);
@@ -20,7 +19,7 @@ export function openDestination(destination: TripDraft['destination']): void {
 }
 
 export function openNewRound(stops: PlannedStop[], unreadLines?: UnreadLine[]): void {
-  openRoutePreview(syncSavedRound({ ...createRound(stops), unreadLines }));
+  openRoutePreview(createRoundDraft(stops, unreadLines));
 }
 
 export function openFavouriteRoute({ origin, stops, destination, finalStop, polyline }: FavouriteRoute): void {
@@ -31,7 +30,9 @@ export function createRegularTripDraft(trip: SmartAlertTrip): TripDraft {
   const { stops, ...ends } = getTripPlaces(trip);
   return {
     ...ends,
-    stops: stops.map(({ stayS, ...place }) => createStop(place, { stayMinutes: Math.round(stayS / 60) })),
+    stops: stops.map(({ stayS, note = '', ...place }) =>
+      createStop(place, { note, stayMinutes: Math.round(stayS / 60) }),
+    ),
   };
 }
 

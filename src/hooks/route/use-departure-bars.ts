@@ -2,9 +2,11 @@ import { routeEndpoint, type ForecastEntry, type RouteRequest } from '@darbak/co
 import { MINUTE_MS, toIsoString } from '@darbak/core/time';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { getChartPage, ROUND_BAR_COUNT } from '@/lib/route/departure-chart';
+import { getTotalDurationS } from '@/lib/route/trip-times';
 import { useServices } from '../use-services';
 import type { FoundPreview } from './use-route-preview';
 
+/** Unlike a `ForecastEntry`, its `durationS` is the total that the headline would show. */
 export interface DepartureBar extends ForecastEntry {
   isNow: boolean;
 }
@@ -30,7 +32,8 @@ function usePathForecast(
 }
 
 /** A route's own forecast counts half hours from its departure, so the round times take a request of their own. */
-export function useDepartureBars({ plan, trip, nowMs }: FoundPreview): DepartureBar[] | 'loading' | 'failed' {
+export function useDepartureBars(preview: FoundPreview): DepartureBar[] | 'loading' | 'failed' {
+  const { plan, trip, nowMs, correction } = preview;
   const { startMs, includesNow } = getChartPage(trip.departAtMs, nowMs);
   const { departAt, arriveBy, ...places } = plan.request;
   const request = { ...places, preferredPolyline: trip.route.polyline };
@@ -43,7 +46,12 @@ export function useDepartureBars({ plan, trip, nowMs }: FoundPreview): Departure
 
   if (roundQuery.isPlaceholderData && roundQuery.isPaused) return 'failed';
   if (!roundQuery.data) return roundQuery.isFetching ? 'loading' : 'failed';
-  const roundBars = roundQuery.data.slice(0, ROUND_BAR_COUNT).map((entry) => ({ ...entry, isNow: false }));
+  const toBar = (entry: ForecastEntry, isNow: boolean): DepartureBar => ({
+    ...entry,
+    durationS: getTotalDurationS({ legs: trip.route.legs, durationS: entry.durationS }, correction),
+    isNow,
+  });
+  const roundBars = roundQuery.data.slice(0, ROUND_BAR_COUNT).map((entry) => toBar(entry, false));
   const nowEntry = isPlannedForNow ? trip.route.forecast[0] : nowQuery.data?.[0];
-  return includesNow && nowEntry ? [{ ...nowEntry, isNow: true }, ...roundBars] : roundBars;
+  return includesNow && nowEntry ? [toBar(nowEntry, true), ...roundBars] : roundBars;
 }

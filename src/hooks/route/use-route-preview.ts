@@ -1,14 +1,17 @@
 import type { Route } from '@darbak/core/api/route';
+import { getRoutingPoint } from '@darbak/core/places';
 import { range } from 'es-toolkit';
+import { useEffect } from 'react';
+import { findCrowdWarning, type CrowdWarning } from '@/lib/prayer/holy-mosques';
 import type { PreviewedTrip, TripOrigin } from '@/lib/route/previewed-trip';
 import type { TripDraft } from '@/lib/route/trip-draft';
 import { getTripTimes } from '@/lib/route/trip-times';
 import { listWaypoints, toWaypointFields, type Waypoint } from '@/lib/route/waypoints';
-import { fitCorrection, listDurationRatios, type Correction } from '@/lib/smart-alerts/correction';
-import { listSmartAlertTrips } from '@/lib/smart-alerts/patterns';
+import type { Correction } from '@/lib/smart-alerts/correction';
 import type { UpcomingDeparture } from '@/lib/smart-alerts/upcoming-departures';
+import { setRoundDate } from '@/store/route/use-saved-rounds';
 import { useTripDraft } from '@/store/route/use-trip-draft';
-import { useScheduledAlerts, useSmartAlerts } from '@/store/smart-alerts/use-smart-alerts';
+import { useCorrection } from '@/store/smart-alerts/corrections';
 import { useServerNowMs } from '../device/use-now';
 import { usePreviewedDeparture } from '../smart-alerts/use-previewed-departure';
 import { useNamedStops } from './use-named-stops';
@@ -30,17 +33,14 @@ interface PreviewBase {
 export interface FoundPreview extends PreviewBase {
   plan: FoundPlan;
   trip: PreviewedTrip;
+  /** Adjusts each driving time that is shown. The routes keep the speed model's. */
+  correction: Correction | null;
+  crowdWarning: CrowdWarning | null;
   /** True when the route that the user picked no longer fits the roads. */
   isChoiceLost: boolean;
 }
 
 export type RoutePreview = FoundPreview | (PreviewBase & { plan: PendingPlan; trip: null });
-
-function useDriverCorrection(): Correction | null {
-  const history = useSmartAlerts();
-  const estimates = useScheduledAlerts((state) => state.estimates);
-  return fitCorrection(listSmartAlertTrips(history).flatMap((trip) => listDurationRatios(trip, estimates)));
-}
 
 function findChosenRoute({ routes, followed }: FoundPlan, chosenPolyline: string | null): Route | undefined {
   if (followed?.chosenPolyline === chosenPolyline) return routes[followed.index];
@@ -52,9 +52,13 @@ export function useRoutePreview(draft: TripDraft): RoutePreview {
   const plan = useRoutePlan(draft, origin);
   const waypoints = useNamedStops(listWaypoints(draft));
   const chosenPolyline = useTripDraft((state) => state.chosenPolyline);
-  const correction = useDriverCorrection();
+  const correction = useCorrection({ from: getRoutingPoint(origin.place), to: getRoutingPoint(draft.destination) });
   const nowMs = useServerNowMs();
   const departure = usePreviewedDeparture(draft, plan, nowMs);
+  useEffect(() => {
+    if (draft.roundId !== undefined) setRoundDate(draft.roundId, nowMs);
+  }, [draft.roundId, nowMs]);
+
   const problems = plan.status === 'found' ? plan.problems : {};
   const waypointIndexes = range(waypoints.length).filter((index) => !problems[index]);
   const base = { draft, origin, waypoints, problems, waypointIndexes, nowMs, departure };
@@ -66,7 +70,8 @@ export function useRoutePreview(draft: TripDraft): RoutePreview {
     route,
     origin,
     ...toWaypointFields(waypointIndexes.map((index) => waypoints[index])),
-    ...getTripTimes(route, draft.timing, nowMs, departure?.correction ?? correction),
+    ...getTripTimes(route, draft.timing, nowMs, correction),
   };
-  return { ...base, plan, trip, waypointIndexes, isChoiceLost: chosenPolyline !== null && !chosenRoute };
+  const isChoiceLost = chosenPolyline !== null && !chosenRoute;
+  return { ...base, plan, trip, correction, crowdWarning: findCrowdWarning(trip), isChoiceLost };
 }

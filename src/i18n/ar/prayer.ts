@@ -11,6 +11,8 @@ export const prayer = {
   setting: 'أوقات الصلاة',
   settingBody: 'مع الطقس، وعندما يحين الأذان أثناء رحلتك',
   beforeIftar: 'قبل الإفطار',
+  iftarAt: 'الإفطار {{time}}',
+  afterIftar: 'تتأخر نحو {{delay}} عن {{deadline}}',
   holyMosques: { mecca: 'المسجد الحرام', medina: 'المسجد النبوي' },
   crowdPeriods: { friday: 'وقت صلاة الجمعة', ramadan: 'في ليالي رمضان', eid: 'وقت صلاة العيد', hajj: 'في موسم الحج' },
   crowdNotice: 'يُتوقع زحام وإغلاقات حول {{mosque}} {{period}}، والمدة لا تشملها.',

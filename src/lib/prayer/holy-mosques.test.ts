@@ -79,6 +79,7 @@ describe('findCrowdWarning', () => {
   it.each([
     ['Jamarat', '2027-05-15', { lat: 21.4215, lng: 39.8727 }, { mosque: null, period: 'hajj' }],
     ['Arafat', '2027-05-15', { lat: 21.3548, lng: 39.9841 }, { mosque: null, period: 'hajj' }],
+    ['Al-Nuzha', '2027-05-15', { lat: 21.435, lng: 39.79 }, { mosque: MECCA, period: 'hajj' }],
     ['Arafat', '2027-04-15', { lat: 21.3548, lng: 39.9841 }, null],
   ])('for a trip to %s on %s returns the warning of that day', (_, day, point, expected) => {
     const legs = [{ place: createPinnedPlace(point), driveMinutes: 20 }];
@@ -98,6 +99,10 @@ describe('selectCarParks', () => {
     expect(listDistancesM([...unnamedCarParks, createCarPark(2800, 'مواقف كدي')])).toEqual([
       0, 450, 900, 1350, 1800, 2800,
     ]);
+  });
+
+  it("prefers an unnamed car park to a business's", () => {
+    expect(listDistancesM([createCarPark(100, 'family restaurant parking'), createCarPark(300)])).toEqual([300]);
   });
 
   it('omits a car park beyond CAR_PARK_RADIUS_M', () => {

@@ -1,6 +1,6 @@
-import type { Route } from '@darbak/core/api/route';
 import type { Place, SearchResult } from '@darbak/core/api/search';
 import { isHajjDay, isMeccaPermitDay, isRamadan } from '@darbak/core/calendar';
+import { findCity } from '@darbak/core/cities';
 import { getDistanceM, type LatLng } from '@darbak/core/geo';
 import { PLACE_KINDS } from '@darbak/core/place-kinds';
 import { decodePolyline } from '@darbak/core/polyline';
@@ -91,10 +91,13 @@ function findVisitWarning(start: Visit, arrivals: Visit[], polyline?: string | n
     if (warning) return { ...warning, legIndex };
   }
   const visits = [start, ...arrivals];
-  const crossesHajjSite =
-    visits.some(({ arriveAtMs }) => isHajjDay(getLocalDay(arriveAtMs))) &&
-    [...visits.map(({ place }) => place), ...decodePolyline(polyline ?? '')].some(isInHajjSite);
-  return crossesHajjSite ? { mosque: null, period: 'hajj' } : findMosqueWarning(start.place, start.arriveAtMs);
+  if (visits.some(({ arriveAtMs }) => isHajjDay(getLocalDay(arriveAtMs)))) {
+    const places = visits.map(({ place }) => place);
+    if ([...places, ...decodePolyline(polyline ?? '')].some(isInHajjSite)) return { mosque: null, period: 'hajj' };
+    // The speed model treats Hajj as a quiet holiday in all of Mecca.
+    if (places.some((place) => findCity(place) === 'mecca')) return { mosque: HOLY_MOSQUES[0], period: 'hajj' };
+  }
+  return findMosqueWarning(start.place, start.arriveAtMs);
 }
 
 /** Returns a warning when `trip` starts, stops or ends at a holy mosque in a crowd period, or crosses a Hajj site. */
@@ -119,17 +122,17 @@ export function findFavouriteCrowdWarning(route: FavouriteRoute, nowMs: number):
   return route.conditions && estimateCrowdWarning(route, nowMs, route.conditions.durationS);
 }
 
-/** The traffic model has no figures for the crowds, so a route with a `warning` is never shown as clear. */
-export function getDisplayedStatus(status: Route['status'], warning: CrowdWarning | null): Route['status'] | 'unknown' {
-  return status === 'green' && warning ? 'unknown' : status;
+/** Ranks a public car park's name first, then no name, then any other name, which is usually a business's. */
+function getNameRank({ name }: SearchResult): number {
+  if (name === PLACE_KINDS.parking.label) return 1;
+  return /موا?قف/.test(name) ? 0 : 2;
 }
 
-/** Selects car parks that lie apart from each other, preferring named ones, and returns them nearest first. */
+/** Selects car parks that lie apart from each other, by `getNameRank`, and returns them nearest first. */
 export function selectCarParks(results: SearchResult[]): SearchResult[] {
   const candidates = results.filter(({ kind, distanceM }) => kind === 'parking' && distanceM <= CAR_PARK_RADIUS_M);
-  const isUnnamed = ({ name }: SearchResult): boolean => name === PLACE_KINDS.parking.label;
   const carParks: SearchResult[] = [];
-  for (const candidate of sortBy(candidates, [isUnnamed, 'distanceM'])) {
+  for (const candidate of sortBy(candidates, [getNameRank, 'distanceM'])) {
     if (carParks.every((carPark) => getDistanceM(carPark, candidate) >= MIN_CAR_PARK_SPACING_M)) {
       carParks.push(candidate);
     }

@@ -66,3 +66,10 @@ export function findIftarArrivalMs(city: CityId, localDay: number, nowMs: number
   if (!isRamadan(localDay)) return null;
   return nowMs < maghrib - IFTAR_MARGIN_MS ? maghrib - IFTAR_MARGIN_MS : maghrib;
 }
+
+/** Returns the time of iftar when `arriveByMs` is one that `findIftarArrivalMs` gives, or else null. */
+export function findIftarMs(city: CityId, arriveByMs: number): number | null {
+  const localDay = getLocalDay(arriveByMs);
+  const { maghrib } = getPrayerTimesMs(city, localDay);
+  return isRamadan(localDay) && [maghrib, maghrib - IFTAR_MARGIN_MS].includes(arriveByMs) ? maghrib : null;
+}

@@ -3,7 +3,8 @@ import type { Place } from '@darbak/core/api/search';
 import { findNearestCity, type CityId } from '@darbak/core/cities';
 import { interpolatePoint, type LatLng } from '@darbak/core/geo';
 import { getLocalDay, MINUTE_MS } from '@darbak/core/time';
-import { clamp, range, sum } from 'es-toolkit';
+import { clamp, range, sum, sumBy } from 'es-toolkit';
+import type { StopChoice } from '../along-route/choices';
 import type { SearchRange } from '../along-route/search-requests';
 import type { PreviewedTrip } from '../route/previewed-trip';
 import { listAdhans, type Adhan } from './prayer-times';
@@ -21,6 +22,10 @@ const SEARCH_AFTER_MS = 10 * MINUTE_MS;
 const MIN_SEARCH_LENGTH_M = 2000;
 /** A visit to a mosque within this time of an adhan counts as a visit for that prayer. */
 const MAX_VISIT_GAP_MS = 30 * MINUTE_MS;
+/** From the adhan to the end of the congregation's prayer. Both are assumptions. */
+const PRAYER_MINUTES = 25;
+const FRIDAY_PRAYER_MINUTES = 45;
+const MIN_PRAYER_STAY_MINUTES = 10;
 
 function getDrivenDistanceM({ spans, lengthM }: Route, drivingS: number): number {
   let startM = 0;
@@ -98,4 +103,16 @@ export function findTripAdhan(trip: PreviewedTrip): TripAdhan | null {
     mosqueRange: hasMosqueVisit(trip, adhan) ? null : getMosqueRange(trip, adhan),
   }));
   return adhans.find(({ mosqueRange }) => mosqueRange !== null) ?? adhans.at(0) ?? null;
+}
+
+/** Returns the stay at the mosque of `choice` that lasts until the prayer of `adhan` has ended. */
+export function getPrayerStayMinutes(trip: PreviewedTrip, adhan: Adhan, { legIndex, offsetM }: StopChoice): number {
+  const { legs } = trip.route;
+  const visits = listVisits(trip);
+  const startMs = legIndex === 0 ? trip.departAtMs : visits[legIndex - 1].leaveAtMs;
+  const legOffsetM = offsetM - sumBy(legs.slice(0, legIndex), ({ lengthM }) => lengthM);
+  const arriveAtMs = startMs + ((visits[legIndex].arriveAtMs - startMs) * legOffsetM) / legs[legIndex].lengthM;
+  const waitMinutes = Math.round((adhan.timeMs - arriveAtMs) / MINUTE_MS);
+  const prayerMinutes = adhan.prayer === 'jumuah' ? FRIDAY_PRAYER_MINUTES : PRAYER_MINUTES;
+  return Math.max(MIN_PRAYER_STAY_MINUTES, waitMinutes + prayerMinutes);
 }

@@ -1,5 +1,8 @@
 import type { Place } from '@darbak/core/api/search';
+import { areConnected } from '@darbak/core/cities';
+import { getDistanceM, type LatLng } from '@darbak/core/geo';
 import { getRoutingPoint } from '@darbak/core/places';
+import { maxBy, partition, sortBy } from 'es-toolkit';
 import { createStop } from './planned-stop';
 import { isAtPlace } from './trip-ends';
 import { toWaypoint, type Waypoint } from './waypoints';
@@ -24,4 +27,15 @@ export function createOrderProblem(waypoints: Waypoint[], origin: Place, roundEn
   const stops = isReturn ? earlier : waypoints.map(toWaypoint);
   if (roundEnd === 'free') return { stops };
   return { stops, end: isReturn ? last : { ...createStop(origin), isStop: false } };
+}
+
+/**
+ * Returns up to `maxCount` of `stops`, and the rest. The rest are those around the stop farthest from `origin`, so that
+ * the two rounds cover different areas, and any in a city that no road leads to.
+ */
+export function splitRound(stops: Waypoint[], origin: LatLng, maxCount: number): [Waypoint[], Waypoint[]] {
+  const [connected, unconnected] = partition(stops, ({ place }) => areConnected(origin, place));
+  const farthest = maxBy(connected, ({ place }) => getDistanceM(origin, place))?.place ?? origin;
+  const sorted = sortBy(connected, [({ place }) => -getDistanceM(farthest, place)]);
+  return [sorted.slice(0, maxCount), [...sorted.slice(maxCount), ...unconnected]];
 }

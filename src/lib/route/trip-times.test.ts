@@ -17,6 +17,11 @@ it("counts a stop's stay in later arrivals only", () => {
   expect(arrivalTimesMs).toEqual([toMs('07:05'), toMs('07:30')]);
 });
 
+it("adjusts the driving time of a departure now by the driver's own trips, and not the stay", () => {
+  const correction = { meanRatio: 1.5, ratioDeviation: 0.15 };
+  expect(getTripTimes(SCHOOL_RUN, undefined, toMs('07:00'), correction).arriveAtMs).toBe(toMs('07:40'));
+});
+
 it('departs now once the chosen departure has passed', () => {
   const timing = { timeKind: 'depart', timeMs: toMs('06:30') } as const;
   expect(getTripTimes(SCHOOL_RUN, timing, toMs('07:00'), null).departAtMs).toBe(toMs('07:00'));
@@ -33,7 +38,7 @@ describe('with an arrival time', () => {
     const correction = { meanRatio: 1.5, ratioDeviation: 0.15 };
     expect(getTripTimes(SCHOOL_RUN, ARRIVE_BY_EIGHT, toMs('06:00'), correction)).toMatchObject({
       departAtMs: toMs('07:14'),
-      outlook: { range: { earliestMs: toMs('07:51'), latestMs: toMs('08:00') } },
+      arriveAtMs: toMs('07:54'),
     });
   });
 

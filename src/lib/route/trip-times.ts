@@ -2,7 +2,7 @@ import type { Route } from '@darbak/core/api/route';
 import { toWholeMinutes } from '@darbak/core/duration-text';
 import { floorToMinute, MINUTE_MS, SECOND_MS } from '@darbak/core/time';
 import { sumBy } from 'es-toolkit';
-import { predictDuration, type Correction } from '../smart-alerts/correction';
+import { getDurationRatio, isPersonal, predictDuration, type Correction } from '../smart-alerts/correction';
 import type { TripTiming } from './trip-draft';
 
 type TimedRoute = Pick<Route, 'durationS' | 'legs'>;
@@ -11,9 +11,6 @@ export interface ArrivalOutlook {
   /** `tight`: leaving now is expected to be in time, but with less than the margin. */
   status: 'onTime' | 'tight' | 'late';
   arriveByMs: number;
-  marginS: number;
-  /** The likely arrival times, once the phone has timed the driver's own trips. */
-  range: { earliestMs: number; latestMs: number } | null;
 }
 
 export interface TripTimes {
@@ -30,16 +27,27 @@ export function getTotalStayS({ legs }: TimedRoute): number {
   return sumBy(legs, ({ stayS = 0 }) => stayS);
 }
 
-export function getTotalDurationS(route: TimedRoute): number {
-  return route.durationS + getTotalStayS(route);
+/** Returns the duration that is shown: the driving time as `correction` adjusts it, plus the stays. */
+export function getTotalDurationS(route: TimedRoute, correction: Correction | null): number {
+  return route.durationS * getDurationRatio(correction) + getTotalStayS(route);
+}
+
+/** Returns the likely total durations, or null unless the driver's own trips between these ends have been timed. */
+export function getPersonalRange(
+  route: TimedRoute,
+  correction: Correction | null,
+): { minS: number; maxS: number } | null {
+  if (!isPersonal(correction)) return null;
+  const { minS, maxS } = predictDuration(route.durationS, { stops: [], correction });
+  return { minS: minS + getTotalStayS(route), maxS: maxS + getTotalStayS(route) };
 }
 
 /** Adds whole minutes, so that each time agrees with the duration that is shown beside it. */
-function getTimesFrom({ legs }: TimedRoute, departAtMs: number, durationRatio = 1): TripTimes {
+function getTimesFrom({ legs }: TimedRoute, departAtMs: number, correction: Correction | null): TripTimes {
   const arrivalTimesMs: number[] = [];
   let elapsedS = 0;
   for (const { durationS, stayS = 0 } of legs) {
-    elapsedS += durationS * durationRatio;
+    elapsedS += durationS * getDurationRatio(correction);
     arrivalTimesMs.push(departAtMs + toWholeMinutes(elapsedS) * MINUTE_MS);
     elapsedS += stayS;
   }
@@ -48,19 +56,11 @@ function getTimesFrom({ legs }: TimedRoute, departAtMs: number, durationRatio = 
 
 /** Uses the margin of a reminder, so that the screen and the notification agree on when to leave. */
 function getTimesUntil(route: TimedRoute, arriveByMs: number, nowMs: number, correction: Correction | null): TripTimes {
-  const { minS, expectedS, maxS } = predictDuration(route.durationS, { stops: [], correction });
+  const { maxS } = predictDuration(route.durationS, { stops: [], correction });
   const leaveByMs = floorToMinute(arriveByMs - (maxS + getTotalStayS(route)) * SECOND_MS);
-  const times = getTimesFrom(route, Math.max(nowMs, leaveByMs), correction?.meanRatio);
-  const getArrivalMs = (drivingS: number): number => times.arriveAtMs + (drivingS - expectedS) * SECOND_MS;
-
+  const times = getTimesFrom(route, Math.max(nowMs, leaveByMs), correction);
   const statusWithoutMargin = floorToMinute(times.arriveAtMs) <= arriveByMs ? 'tight' : 'late';
-  const outlook: ArrivalOutlook = {
-    status: leaveByMs > nowMs ? 'onTime' : statusWithoutMargin,
-    arriveByMs,
-    marginS: maxS - expectedS,
-    range: correction && { earliestMs: getArrivalMs(minS), latestMs: getArrivalMs(maxS) },
-  };
-  return { ...times, outlook };
+  return { ...times, outlook: { status: leaveByMs > nowMs ? 'onTime' : statusWithoutMargin, arriveByMs } };
 }
 
 export function getTripTimes(
@@ -70,5 +70,5 @@ export function getTripTimes(
   correction: Correction | null,
 ): TripTimes {
   if (timing?.timeKind === 'arrive') return getTimesUntil(route, timing.timeMs, nowMs, correction);
-  return getTimesFrom(route, Math.max(nowMs, timing?.timeMs ?? nowMs));
+  return getTimesFrom(route, Math.max(nowMs, timing?.timeMs ?? nowMs), correction);
 }

@@ -1,7 +1,9 @@
+import type { LatLng } from '@darbak/core/geo';
 import { createPinnedPlace } from '@darbak/core/places';
-import { createStop } from '@/lib/route/planned-stop';
+import { createStop, type PlannedStop } from '@/lib/route/planned-stop';
 import { createOrderProblem } from '@/lib/route/stop-order';
 import { countStops, createRound, listWaypoints } from '@/lib/route/waypoints';
+import { ApiError } from '@/services/api-client';
 import { HOME, WORK } from '@dev/simulators/commute';
 import { createDeliveries } from '@test/support/deliveries';
 import { installApp, restartApp, type TestServices } from '@test/support/test-services';
@@ -17,7 +19,7 @@ import {
   updateStop,
 } from './stop-actions';
 import { useSavedRounds } from './use-saved-rounds';
-import { endTripAt, requireDraft, setTripDraft, swapTripEnds, syncSavedRound } from './use-trip-draft';
+import { createRoundDraft, endTripAt, requireDraft, setTripDraft, swapTripEnds } from './use-trip-draft';
 
 const OFFICE = createPinnedPlace(WORK, 'office');
 const START = createPinnedPlace(HOME, 'start');
@@ -33,7 +35,7 @@ function listNames(trip = requireDraft()) {
 }
 
 function openRound(stopCount: number) {
-  setTripDraft(syncSavedRound(createRound(createDeliveries(stopCount))));
+  setTripDraft(createRoundDraft(createDeliveries(stopCount)));
 }
 
 describe('addStopOnRoute', () => {
@@ -121,11 +123,54 @@ describe('a round', () => {
     expect(listNames(useSavedRounds.getState().rounds[0])).toEqual(['طلب 3', 'طلب 1', 'طلب 2']);
   });
 
+  it('replaces a saved round that has the same stops', () => {
+    openRound(3);
+    openRound(3);
+    expect(useSavedRounds.getState().rounds).toHaveLength(1);
+  });
+
   it('survives another trip with a stop', () => {
     openRound(3);
     setTripDraft({ origin: null, destination: OFFICE });
     addStop(createStop(START));
     expect(useSavedRounds.getState().rounds.map(countStops)).toEqual([1, 3]);
+  });
+});
+
+describe('the best order of more than 20 stops', () => {
+  const deliveries = createDeliveries(22);
+  const listExtraNotes = () => requireDraft().extraStops?.map(({ note }) => note);
+
+  async function orderRound(stops: PlannedStop[]) {
+    setTripDraft(createRound(stops));
+    await applyBestOrder(
+      services.api,
+      { origin: HOME },
+      createOrderProblem(listWaypoints(requireDraft()), START, 'free'),
+      [],
+    );
+  }
+
+  it('leaves the farthest stops to the next round', async () => {
+    await orderRound(deliveries.toReversed());
+    expect(listExtraNotes()).toEqual(['طلب 21', 'طلب 22']);
+  });
+
+  it('gives no slot to a stop that the server refuses', async () => {
+    const { getStopOrder } = services.api.handlers;
+    services.api.handlers.getStopOrder = (request) => {
+      const stopIndex = request.stops.findIndex(({ lat }: LatLng) => lat === deliveries[0].place.lat);
+      if (stopIndex !== -1) throw new ApiError('no_road_nearby', undefined, undefined, stopIndex);
+      return getStopOrder(request);
+    };
+    await orderRound(deliveries);
+    expect(listExtraNotes()).toEqual(['طلب 22', 'طلب 1']);
+  });
+
+  it('restores both rounds on undo', async () => {
+    await orderRound(deliveries.toReversed());
+    undoBestOrder();
+    expect(listExtraNotes()).toEqual(['طلب 2', 'طلب 1']);
   });
 });
 

@@ -1,12 +1,12 @@
 import { MAX_STOP_COUNT } from '@darbak/core/api/route';
 import type { Place } from '@darbak/core/api/search';
 import type { UnreadLine } from '@darbak/core/locations/message';
-import { isolateBidi } from '@darbak/core/text';
+import { toPlainLine } from '@darbak/core/text';
 import { t } from '@/i18n';
-import type { PlannedStop, StopDetails } from '@/lib/route/planned-stop';
-import { countFreeStops, createRound, insertStops, listWaypoints, toWaypointFields } from '@/lib/route/waypoints';
+import { createStop, type PlannedStop, type StopDetails } from '@/lib/route/planned-stop';
+import { countFreeStops, insertStops, listWaypoints, toWaypointFields } from '@/lib/route/waypoints';
 import { hideToast, showToast, useToast } from '../ui/use-toast';
-import { amendTrip, replanTrip, requireDraft, setTripDraft, syncSavedRound, useTripDraft } from './use-trip-draft';
+import { amendTrip, createRoundDraft, replanTrip, requireDraft, setTripDraft, useTripDraft } from './use-trip-draft';
 
 /** Returns false, and tells the user why, when the trip has `MAX_STOP_COUNT` stops. */
 export function checkStopLimit(): boolean {
@@ -42,7 +42,15 @@ export function openNextRound(): void {
   const { extraStops } = requireDraft();
   if (!extraStops?.length) return;
   amendTrip({ extraStops: undefined });
-  setTripDraft(syncSavedRound(createRound(extraStops)));
+  setTripDraft(createRoundDraft(extraStops));
+}
+
+/** Makes the unread line at `index` a stop at `place`, with the line's text as its note. */
+export function locateUnreadLine(index: number, place: Place): void {
+  const { unreadLines = [] } = requireDraft();
+  const { text, url = '' } = unreadLines[index];
+  amendTrip({ unreadLines: unreadLines.filter((_, otherIndex) => otherIndex !== index) });
+  addPastedStops([createStop(place, { note: toPlainLine(text.replace(url, '')) })], []);
 }
 
 export function clearUnreadLines(): void {
@@ -70,13 +78,23 @@ export function updateStop(index: number, details: StopDetails): void {
   amendTrip(toWaypointFields(waypoints));
 }
 
+/** Applies to the stops of the next round too. */
+export function updateAllStays(stayMinutes: number): void {
+  const draft = requireDraft();
+  const waypoints = listWaypoints(draft).map((waypoint) => (waypoint.isStop ? { ...waypoint, stayMinutes } : waypoint));
+  amendTrip({
+    ...toWaypointFields(waypoints),
+    extraStops: draft.extraStops?.map((stop) => ({ ...stop, stayMinutes })),
+  });
+}
+
 /** Undo restores the whole list, so its toast is hidden as soon as the draft changes again. */
 export function removeWaypoint(index: number, name: string): void {
   const waypoints = listWaypoints(requireDraft());
   replanTrip(toWaypointFields(waypoints.filter((_, otherIndex) => otherIndex !== index)));
 
   const undoAction = { label: t('common.undo'), onPress: () => replanTrip(toWaypointFields(waypoints)) };
-  showToast(t('common.deleted', { name: isolateBidi(name) }), undoAction);
+  showToast(t('common.deleted', { name }), undoAction);
   const unsubscribe = useTripDraft.subscribe(() => {
     unsubscribe();
     if (useToast.getState().toast?.action === undoAction) hideToast();

@@ -1,25 +1,41 @@
 import { MAX_STOP_COUNT } from '@darbak/core/api/route';
 import type { Place } from '@darbak/core/api/search';
+import type { UnreadLine } from '@darbak/core/locations/message';
 import { create } from 'zustand';
-import { createStop } from '@/lib/route/planned-stop';
+import { createStop, type PlannedStop } from '@/lib/route/planned-stop';
 import type { TripOrigin } from '@/lib/route/previewed-trip';
 import type { TripDraft, TripTiming } from '@/lib/route/trip-draft';
 import { startFromPosition, swapEnds } from '@/lib/route/trip-ends';
-import { countStops, listWaypoints, toWaypointFields, type WaypointFields } from '@/lib/route/waypoints';
+import { countStops, createRound, listWaypoints, toWaypointFields, type WaypointFields } from '@/lib/route/waypoints';
 import { useDevice } from '../device/use-device';
-import { createRoundId, deleteRound, saveRound } from './use-saved-rounds';
+import { createRoundId, deleteRound, findEqualRoundId, saveRound } from './use-saved-rounds';
+
+export interface Reordering {
+  /** With `savedWithReturn` and `regrouped`, the trip's total changes by another amount than `savingS`. */
+  outcome: 'saved' | 'savedWithReturn' | 'regrouped' | 'unchanged';
+  savingS: number;
+  previous: WaypointFields & Pick<TripDraft, 'extraStops'>;
+}
 
 interface TripDraftState {
   draft: TripDraft | null;
   /** The route that the user picked. It is a path and not an index, because a refresh can reorder the routes. */
   chosenPolyline: string | null;
   /** The outcome of the best order, until the next edit. */
-  reordering: { savingS: number; previous: WaypointFields } | null;
+  reordering: Reordering | null;
   /** The waypoints before `replaceWaypointPlace`, until the next edit. Their reminder moves to the new ones. */
   replacedWaypoints: WaypointFields | null;
+  /** The latest time of this draft that had a reminder, which can be moved to another time of that day. */
+  remindedTiming: TripTiming | null;
 }
 
-const INITIAL_STATE: TripDraftState = { draft: null, chosenPolyline: null, reordering: null, replacedWaypoints: null };
+const INITIAL_STATE: TripDraftState = {
+  draft: null,
+  chosenPolyline: null,
+  reordering: null,
+  replacedWaypoints: null,
+  remindedTiming: null,
+};
 
 export const useTripDraft = create<TripDraftState>(() => INITIAL_STATE);
 
@@ -34,7 +50,7 @@ export function requireDraft(): TripDraft {
 }
 
 /** Saves a draft that has stops, and returns it with its `roundId`. A round whose stops are gone is deleted. */
-export function syncSavedRound(draft: TripDraft): TripDraft {
+function syncSavedRound(draft: TripDraft): TripDraft {
   if (countStops(draft) === 0 && !draft.extraStops?.length) {
     if (draft.roundId !== undefined) deleteRound(draft.roundId);
     return draft;
@@ -42,6 +58,12 @@ export function syncSavedRound(draft: TripDraft): TripDraft {
   const round = { ...draft, roundId: draft.roundId ?? createRoundId() };
   saveRound(round);
   return round;
+}
+
+/** Returns a saved draft of a round from the current position. It replaces a saved round with the same stops. */
+export function createRoundDraft(stops: PlannedStop[], unreadLines?: UnreadLine[]): TripDraft {
+  const round = { ...createRound(stops), unreadLines };
+  return syncSavedRound({ ...round, roundId: findEqualRoundId(round) });
 }
 
 /** For an edit after which the known path and the chosen route still apply. */
@@ -63,6 +85,10 @@ export function chooseRoute(chosenPolyline: string): void {
 
 export function setTripTiming(timing: TripTiming | undefined): void {
   useTripDraft.setState({ draft: { ...requireDraft(), timing } });
+}
+
+export function setRemindedTiming(remindedTiming: TripTiming): void {
+  useTripDraft.setState({ remindedTiming });
 }
 
 export function changeTripEnds(ends: Partial<Pick<TripDraft, 'origin' | 'destination'>>): void {

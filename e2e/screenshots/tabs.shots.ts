@@ -12,6 +12,7 @@ test('favourites', async ({ page, phone, captureScreen }) => {
     ['المتحف الوطني', 'العمل'],
   ]) {
     await phone.previewRouteTo(query);
+    await phone.tapButton('عرض التفاصيل');
     await phone.tapButton(/^حفظ .* في المفضلة/);
     await phone.saveRoute(name);
     await phone.returnToMap();

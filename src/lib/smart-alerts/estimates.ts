@@ -31,6 +31,8 @@ const GRID_STEP_DEG = { lat: 0.0045, lng: 0.005 };
 export const TIME_STEP_MS = 15 * MINUTE_MS;
 /** Limits the influence of one outlier in a trail. */
 const MAX_TRAIL_DISTANCE_M = 1000;
+/** Keeps the known path when the trails, whose points are 1 km apart, fit another about equally well. */
+const PATH_CHANGE_COST_M = 200;
 /** Another weekday's traffic is taken to differ as much as that of a time this far away. */
 const OTHER_WEEKDAY_PENALTY_MINUTES = 30;
 const MIN_DURATION_S = 60;
@@ -61,12 +63,14 @@ export function createLongestLegRequest(trip: SmartAlertTrip, departAtMs: number
 
 /** Returns the route nearest to the user's recent trips. Without any, it is the known path or else the recommended. */
 export function selectUsualRoute({ routes, preferredIndex }: RouteResponse, { trails }: DeparturePattern): Route {
-  if (trails.length === 0) return routes[preferredIndex ?? 0];
+  const knownRoute = routes[preferredIndex ?? 0];
+  if (trails.length === 0) return knownRoute;
   const getDeviationM = ({ polyline }: Route): number => {
     const path = createPath(decodePolyline(polyline));
     return sumBy(trails.flat(), (point) => Math.min(MAX_TRAIL_DISTANCE_M, projectOntoPath(path, point).distanceM));
   };
-  return minBy(routes, getDeviationM) ?? routes[0];
+  const getCostM = (route: Route): number => getDeviationM(route) + (route === knownRoute ? 0 : PATH_CHANGE_COST_M);
+  return minBy(routes, getCostM) ?? knownRoute;
 }
 
 export function createEstimate(

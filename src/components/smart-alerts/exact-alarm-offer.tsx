@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '@/hooks/use-services';
 import { useDevice } from '@/store/device/use-device';
-import { usePreferences } from '@/store/settings/use-preferences';
-import { dismissExactAlarmOffer, useScheduledAlerts } from '@/store/smart-alerts/use-smart-alerts';
+import { updatePreferences, usePreferences } from '@/store/settings/use-preferences';
+import { useScheduledAlerts } from '@/store/smart-alerts/use-smart-alerts';
 import { ConfirmSheet } from '../ui/confirm-sheet';
 
 /**
@@ -19,7 +19,7 @@ export function ExactAlarmOffer(): ReactNode {
   const hasBackgroundAccess = useDevice((state) => state.locationAccess?.background === 'granted');
   const isLearning = usePreferences((state) => state.smartAlerts) && hasBackgroundAccess;
   const hasAlerts = useScheduledAlerts((state) => state.scheduledAlerts.length > 0);
-  const hasSeenOffer = useScheduledAlerts((state) => state.hasSeenExactAlarmOffer);
+  const hasSeenOffer = usePreferences((state) => state.hasSeenExactAlarmOffer);
   if (!openExactAlarmSettings) return null;
   return (
     <ConfirmSheet
@@ -27,7 +27,7 @@ export function ExactAlarmOffer(): ReactNode {
       title={t('smartAlerts.exactAlarmTitle')}
       body={t('smartAlerts.exactAlarmBody')}
       action={{ label: t('common.openSettings'), onPress: openExactAlarmSettings }}
-      onClose={dismissExactAlarmOffer}
+      onClose={() => updatePreferences({ hasSeenExactAlarmOffer: true })}
     />
   );
 }

@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import type { LocationFix } from '@/lib/location-fix';
 import { scheduledAlertSchema } from '@/lib/smart-alerts/alert-updates';
 import { estimateSchema } from '@/lib/smart-alerts/estimates';
@@ -41,15 +40,10 @@ export const useScheduledAlerts = createPersistedStore('alerts', {
   schemas: {
     estimates: createListSchema(estimateSchema),
     scheduledAlerts: createListSchema(scheduledAlertSchema),
-    hasSeenExactAlarmOffer: z.boolean(),
   },
-  initialState: { estimates: [], scheduledAlerts: [], hasSeenExactAlarmOffer: false },
+  initialState: { estimates: [], scheduledAlerts: [] },
   migrations: [migrateAlertsV1],
 });
-
-export function dismissExactAlarmOffer(): void {
-  useScheduledAlerts.setState({ hasSeenExactAlarmOffer: true });
-}
 
 /** The history is written first: if the app dies between the two writes, the visit is reported again and merges. */
 export function learnFromLocations({ clock, device }: Services, fixes: LocationFix[]): void {

@@ -1,6 +1,6 @@
 import { CITIES, CITY_IDS, type CityId } from '@darbak/core/cities';
-import { createRegionState } from '@functions/routing/region-state';
 import { planRoutes } from '@functions/routing/plan-routes';
+import { createRegionState } from '@functions/routing/region-state';
 import { sampleDataset } from '@test/support/sample-dataset';
 import { memoize } from 'es-toolkit';
 import { Random } from '../random';

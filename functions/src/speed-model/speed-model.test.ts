@@ -39,7 +39,7 @@ describe('typical speeds', () => {
     ['the night of Eid al-Adha', '2027-05-16T21:00', 0.25],
     ['a morning of the summer school holiday', '2027-07-11T07:00', 0.15],
     ['the night of National Day', '2027-09-23T21:00', 0.85],
-    ['a Ramadan weekend on Founding Day in Ramadan', '2027-02-22T10:00', 0.01],
+    ['a weekend on Founding Day in Ramadan', '2027-02-22T10:00', 0.01],
   ])('follow the profile of %s', (_, time, expected) => {
     expect(getCongestion(Date.parse(`${time}+03:00`))).toBeCloseTo(expected);
   });

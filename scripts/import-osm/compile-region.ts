@@ -11,7 +11,7 @@ import { estimateEdgeReach } from './roads/edge-reach';
 import { parseRoad } from './roads/road-tags';
 import { shareTypedArrays } from './shared-memory';
 import { buildSegmentGeometry } from './traffic/segment-geometry';
-import { getCongestedDurations } from './traffic/segment-loads';
+import { getCongestedDurations, PEAK_CONGESTION } from './traffic/segment-loads';
 import { buildSegmentTable } from './traffic/segment-table';
 import { buildSegments, type Segment } from './traffic/segments';
 import { getPlaceWeights, type EdgeWeights } from './traffic/trip-sampling';
@@ -31,8 +31,6 @@ export interface RegionRoads {
   cityCounts: CityCounts[];
   warnings: string[];
 }
-
-const PEAK_CONGESTION = 0.6;
 
 function countRoads(graph: RoadGraph, city: CityId): Pick<CitySummary, 'roadLengthKm' | 'edgeCount'> {
   const links = range(graph.linkRoad.length).filter((link) => findCity(getLinkPoints(graph, link)[0]) === city);

@@ -15,7 +15,15 @@ import { withdrawReport } from '@functions/reports/report-ownership';
 import { submitReportVote } from '@functions/reports/report-votes';
 import { submitReport } from '@functions/reports/submit-report';
 import version1Documents from './support/documents-v1.json';
-import { advanceMinutes, context, createDraft, listDocuments, readFeed, readSegment } from './support/emulator';
+import {
+  advanceMinutes,
+  COMMUTE,
+  context,
+  createDraft,
+  listDocuments,
+  readFeed,
+  readSegment,
+} from './support/emulator';
 import version1Responses from './support/responses-v1.json';
 
 // Version 1's handlers wrote the fixture for these callers, so it never changes.
@@ -81,6 +89,13 @@ describe('the app', () => {
 });
 
 describe('the server', () => {
+  // The fixture's coordinates are on version 1's sample roads, so the closure and the route move to today's.
+  beforeEach(async () => {
+    const { lat, lng, headingDeg } = createDraft();
+    await context.firestore.doc(`reports/${CLOSURE_ID}`).update({ lat, lng, headingDeg });
+    await context.firestore.doc(`users/driver/favouriteRoutes/${ROUTE_ID}`).update({ polyline: COMMUTE.polyline });
+  });
+
   it('closes the road of the confirmed closure', async () => {
     expect(await readSegment()).toMatchObject({ level: 'grey' });
   });

@@ -41,7 +41,7 @@ test('smart alerts', async ({ page, phone, captureScreen }) => {
   await phone.tapButton('خيارات من العمل إلى البيت');
   await phone.tapButton('كتم التنبيه');
   await captureScreen('smart-alerts-mute');
-  await phone.tapButton('لمدة أسبوع');
+  await phone.tapButton('كتم لمدة أسبوع');
   await phone.getText('التنبيه مكتوم').evaluate((element) => element.scrollIntoView({ block: 'center' }));
   await captureScreen('smart-alerts-muted');
   await phone.tapButton('إضافة رحلة');

@@ -95,7 +95,7 @@ describe('a trip added by hand', () => {
   it('sends no alert today once it is muted for today', async () => {
     await pressControl(/^خيارات من/);
     await pressControl('كتم التنبيه');
-    await pressControl('اليوم فقط');
+    await pressControl('كتم اليوم فقط');
     expect(services.notifications.listPending()[0].fireAtMs).toBe(Date.parse('2027-01-11T06:45+03:00'));
   });
 

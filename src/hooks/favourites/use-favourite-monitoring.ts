@@ -33,7 +33,7 @@ export function useFavouriteMonitoring(): void {
     JSON.stringify(
       routes
         .filter(({ notify }) => notify && notifyFavourites)
-        .map(({ id, name, schedule, accountId }) => [id, name, schedule, accountId ?? userId]),
+        .map(({ id, name, polyline, schedule, accountId }) => [id, name, polyline, schedule, accountId ?? userId]),
     ),
   );
   const { home, work } = useCommute();

@@ -3,7 +3,6 @@ import { interpolatePoint, movePoint } from '@darbak/core/geo';
 import { encodePolyline } from '@darbak/core/polyline';
 import { HOME, WORK } from '@dev/simulators/commute';
 import { selectUsualRoute } from './estimates';
-import type { DeparturePattern } from './smart-alert-types';
 
 const DETOUR_POINT = movePoint(interpolatePoint(HOME, WORK, 0.5), 120, 2000);
 const ROUTES = [
@@ -15,6 +14,5 @@ it.each([
   ['keeps the known path when the trails fit another equally well', [HOME, WORK], 1, 1],
   ['leaves the known path when the trails follow another', [HOME, DETOUR_POINT, WORK], 0, 1],
 ])('%s', (_, trail, preferredIndex, expectedIndex) => {
-  const pattern = { trails: [trail] } as DeparturePattern;
-  expect(selectUsualRoute({ routes: ROUTES, preferredIndex }, pattern)).toBe(ROUTES[expectedIndex]);
+  expect(selectUsualRoute({ routes: ROUTES, preferredIndex }, { trails: [trail] })).toBe(ROUTES[expectedIndex]);
 });

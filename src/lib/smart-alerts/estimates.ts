@@ -62,7 +62,10 @@ export function createLongestLegRequest(trip: SmartAlertTrip, departAtMs: number
 }
 
 /** Returns the route nearest to the user's recent trips. Without any, it is the known path or else the recommended. */
-export function selectUsualRoute({ routes, preferredIndex }: RouteResponse, { trails }: DeparturePattern): Route {
+export function selectUsualRoute(
+  { routes, preferredIndex }: RouteResponse,
+  { trails }: Pick<DeparturePattern, 'trails'>,
+): Route {
   const knownRoute = routes[preferredIndex ?? 0];
   if (trails.length === 0) return knownRoute;
   const getDeviationM = ({ polyline }: Route): number => {

@@ -1,10 +1,9 @@
 import { routeEndpoint } from '@darbak/core/api/route';
 import { placeSchema, type Place } from '@darbak/core/api/search';
-import { getRoutingPoint } from '@darbak/core/places';
 import { COMMUTE_ROLES, type CommutePlaces, type CommuteRole } from '@/lib/commute/commute-places';
 import type { FavouriteRoute } from '@/lib/favourites/favourite-types';
 import { isAtRouteEnd } from '@/lib/favourites/route-position';
-import { toRequestStop } from '@/lib/route/planned-stop';
+import { createRouteRequest } from '@/lib/favourites/route-request';
 import type { Services } from '@/services/services';
 import { useCommute } from '../commute/use-commute';
 import { createFavouriteRoute, replaceFavouriteRoute, useFavourites } from './use-favourites';
@@ -52,13 +51,9 @@ export function syncRouteAddresses(): void {
 export async function moveRoutes(services: Services, change: AddressChange): Promise<void> {
   const moveEnd = (end: Place): Place => (isAtRouteEnd(end, change.formerAddress) ? change.address : end);
   for (const route of change.routes) {
-    const [origin, destination] = [route.origin, route.destination].map(moveEnd);
-    const { routes } = await services.api.call(routeEndpoint, {
-      origin: getRoutingPoint(origin),
-      stops: route.stops.map(toRequestStop),
-      destination: getRoutingPoint(destination),
-    });
-    replaceFavouriteRoute(route, createFavouriteRoute(services, { ...route, origin, destination }, routes[0]));
+    const moved = { ...route, origin: moveEnd(route.origin), destination: moveEnd(route.destination) };
+    const { routes } = await services.api.call(routeEndpoint, createRouteRequest(moved));
+    replaceFavouriteRoute(route, createFavouriteRoute(services, moved, routes[0]));
   }
   acceptAddress(change.role, change.address);
 }

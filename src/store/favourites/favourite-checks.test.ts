@@ -1,10 +1,14 @@
 import { movePoint } from '@darbak/core/geo';
+import { createPinnedPlace } from '@darbak/core/places';
+import { decodePolyline, encodePolyline } from '@darbak/core/polyline';
 import { HOUR_MS, MINUTE_MS, toIsoString } from '@darbak/core/time';
 import type { TrafficLevel } from '@darbak/core/traffic-level';
+import { pick } from 'es-toolkit';
 import type { FavouriteRoute } from '@/lib/favourites/favourite-types';
 import { HOME, simulateStay, WORK } from '@dev/simulators/commute';
 import { NO_OBSERVATIONS } from '@functions/speed-model/observations';
 import { createJam, planCommute } from '@test/support/fixtures';
+import { measureJam } from '@test/support/smart-alerts';
 import {
   grantPermissions,
   installApp,
@@ -15,9 +19,9 @@ import {
 } from '@test/support/test-services';
 import { updatePreferences } from '../settings/use-preferences';
 import { learnFromLocations } from '../smart-alerts/use-smart-alerts';
-import { receivePushMessage } from './favourite-checks';
+import { checkFavouriteRoutes, receivePushMessage } from './favourite-checks';
 import { syncGeofences } from './geofences';
-import { setRouteNotify, setRouteSchedule } from './use-favourites';
+import { setRouteNotify, setRouteSchedule, updateFavouriteRoute, useFavourites } from './use-favourites';
 
 const JAM = createJam(planCommute());
 let services: TestServices;
@@ -62,6 +66,31 @@ describe('a background wake', () => {
     disableAlerts();
     await wakeAppWith(JAM);
     expect(services.push.sent).toEqual([]);
+  });
+});
+
+describe('a route whose path no longer fits the roads', () => {
+  beforeEach(() => {
+    const points = decodePolyline(favourite.polyline).map((point) => movePoint(point, 45, 150));
+    updateFavouriteRoute(favourite.id, { polyline: encodePolyline(points) });
+    measureJam(services, planCommute());
+  });
+
+  it('takes the nearest path between its ends, although another is faster now', async () => {
+    await services.background.wakeApp();
+    expect(useFavourites.getState().routes).toMatchObject([pick(favourite, ['id', 'name', 'notify', 'polyline'])]);
+  });
+
+  it('alerts in the same check', async () => {
+    await services.background.wakeApp();
+    expect(services.push.sent).toHaveLength(1);
+  });
+
+  it('is planned once per app run when the server refuses its ends', async () => {
+    updateFavouriteRoute(favourite.id, { destination: createPinnedPlace({ lat: 20, lng: 50 }) });
+    await checkFavouriteRoutes(services);
+    await checkFavouriteRoutes(services);
+    expect(services.api.listRequests('route')).toHaveLength(1);
   });
 });
 

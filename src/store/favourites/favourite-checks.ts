@@ -16,6 +16,7 @@ import { useDevice } from '../device/use-device';
 import { usePreferences } from '../settings/use-preferences';
 import { getCorrection } from '../smart-alerts/corrections';
 import { useVisitTracker } from '../smart-alerts/use-smart-alerts';
+import { repairRoute } from './route-repair';
 import { useFavourites } from './use-favourites';
 
 type StatusUpdate = Omit<RouteChange, 'name'>;
@@ -65,7 +66,7 @@ async function applyStatuses({ api, clock, push }: Services, updates: StatusUpda
 }
 
 /** Refreshes the status of every saved route with one request. */
-export const checkFavouriteRoutes = serializeCalls(async (services: Services): Promise<void> => {
+async function refreshStatuses(services: Services): Promise<void> {
   const checkedRoutes = useFavourites.getState().routes;
   if (checkedRoutes.length === 0) return;
   const polylines = checkedRoutes.map(({ polyline }) => polyline);
@@ -83,6 +84,14 @@ export const checkFavouriteRoutes = serializeCalls(async (services: Services): P
   });
   useFavourites.setState({ routes });
   await applyStatuses(services, updates);
+}
+
+/** Refreshes the statuses, and again after repairing the routes that have none. */
+export const checkFavouriteRoutes = serializeCalls(async (services: Services): Promise<void> => {
+  await refreshStatuses(services);
+  const brokenRoutes = useFavourites.getState().routes.filter(({ conditions }) => conditions === null);
+  const results = await Promise.all(brokenRoutes.map((route) => repairRoute(services, route)));
+  if (results.includes(true)) await refreshStatuses(services);
 });
 
 /**

@@ -26,7 +26,6 @@ interface FooterLayout {
 
 const MARGIN = 12;
 const GAP = 8;
-const OVERLAY_PROPS = { position: 'absolute', left: MARGIN, right: MARGIN } as const;
 
 export function useFooterLayout(): FooterLayout {
   const [cardHeight, setCardHeight] = useState(TOUCH_TARGET_SIZE);
@@ -63,14 +62,15 @@ export function MapFooter({ traffic, layout }: { traffic: TrafficView; layout: F
   const { t } = useTranslation();
   const services = useServices();
   return (
-    <>
-      <Row
-        {...OVERLAY_PROPS}
-        bottom={layout.controlsBottom}
-        alignItems="flex-end"
-        justifyContent="space-between"
-        pointerEvents="box-none"
-      >
+    <View
+      position="absolute"
+      left={MARGIN}
+      right={MARGIN}
+      bottom={layout.cardBottom}
+      gap={GAP}
+      pointerEvents="box-none"
+    >
+      <Row alignItems="flex-end" justifyContent="space-between" pointerEvents="box-none">
         <DataCredit isSample={traffic.data?.traffic.isSample ?? false} />
         <View gap={GAP} pointerEvents="box-none">
           <IconButton icon={LocateFixed} label={t('map.locate')} isFloating onPress={() => locateUser(services)} />
@@ -78,8 +78,6 @@ export function MapFooter({ traffic, layout }: { traffic: TrafficView; layout: F
         </View>
       </Row>
       <Card
-        {...OVERLAY_PROPS}
-        bottom={layout.cardBottom}
         isFloating
         testID="map-card"
         padding={0}
@@ -89,6 +87,6 @@ export function MapFooter({ traffic, layout }: { traffic: TrafficView; layout: F
         <LikelyTripCard />
         <TrafficStatus traffic={traffic} />
       </Card>
-    </>
+    </View>
   );
 }

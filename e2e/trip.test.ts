@@ -20,7 +20,6 @@ test('acceptance check 5: route preview', async ({ page, phone }) => {
   await phone.previewRouteTo(DESTINATION);
   await expect(phone.getText(/^[\d.]+ كم · الوصول/)).toBeVisible();
   await expect(page.getByRole('heading', { name: /^\d+ (دقيقة|دقائق)$/ })).toBeVisible();
-  await phone.tapButton('عرض التفاصيل');
   const instruction = page.getByRole('listitem').first();
   await expect(instruction).toContainText('انطلق');
   const iconBox = await instruction.locator('svg').boundingBox();

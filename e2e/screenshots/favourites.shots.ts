@@ -1,6 +1,25 @@
 import { expect } from '@playwright/test';
 import { test } from './fixtures';
 
+test('a route from a former Home', async ({ page, phone, captureScreen }) => {
+  await phone.startAsGuest();
+  await phone.previewRouteTo('جامعة الملك سعود');
+  await phone.saveRoute('الجامعة');
+  await phone.returnToMap();
+  await phone.openTab('المفضلة');
+  await phone.tapButton('أضف عنوان البيت');
+  await phone.tapButton(/^موقعي الحالي/);
+  await phone.tapButton('خيارات عنوان البيت');
+  await phone.tapButton(/^تغيير/);
+  await page.getByRole('textbox').filter({ visible: true }).fill('المتحف الوطني');
+  await phone
+    .getButton(/^المتحف الوطني/)
+    .first()
+    .click();
+  await expect(phone.getButton('نقلها')).toBeVisible();
+  await captureScreen('favourites-former-home');
+});
+
 test('favourite route states', async ({ page, phone, captureScreen }) => {
   await phone.startAsGuest();
   await phone.previewRouteTo('جامعة الملك سعود');
@@ -26,23 +45,4 @@ test('favourite route states', async ({ page, phone, captureScreen }) => {
   await expect(phone.getText('آخر مدة معروفة')).toBeVisible();
   await phone.tapButton('ابدأ إلى الجامعة');
   await captureScreen('favourites-outdated');
-});
-
-test('a route from a former Home', async ({ page, phone, captureScreen }) => {
-  await phone.startAsGuest();
-  await phone.previewRouteTo('جامعة الملك سعود');
-  await phone.saveRoute('الجامعة');
-  await phone.returnToMap();
-  await phone.openTab('المفضلة');
-  await phone.tapButton('أضف عنوان البيت');
-  await phone.tapButton(/^موقعي الحالي/);
-  await phone.tapButton('خيارات عنوان البيت');
-  await phone.tapButton(/^تغيير/);
-  await page.getByRole('textbox').filter({ visible: true }).fill('المتحف الوطني');
-  await phone
-    .getButton(/^المتحف الوطني/)
-    .first()
-    .click();
-  await expect(phone.getButton('نقلها')).toBeVisible();
-  await captureScreen('favourites-former-home');
 });

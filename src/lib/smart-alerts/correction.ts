@@ -42,7 +42,7 @@ function getTotalStayS(stops: TripStop[]): number {
 }
 
 /** Only the usual stays are subtracted, so that their variation widens the margin. */
-export function listDurationRatios({ pattern, stops }: SmartAlertTrip, estimates: Estimate[]): number[] {
+function listDurationRatios({ pattern, stops }: SmartAlertTrip, estimates: Estimate[]): number[] {
   return pattern.recentTrips.flatMap((trip) => {
     const estimate = findEstimate(estimates, pattern.id, getActualTimeMs(pattern, trip));
     return estimate ? (trip.durationS - getTotalStayS(stops)) / getModelDurationS(estimate, pattern) : [];

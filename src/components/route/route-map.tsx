@@ -26,7 +26,7 @@ interface RouteMapProps {
 }
 
 /** The top padding has room for the destination's pin. */
-const PADDING = { top: 46, bottom: 12, side: 36 };
+const PADDING = { top: 44, bottom: 8, side: 36 };
 const MIN_FRAME_HEIGHT = 40;
 /** A report farther than this from every route has no pin, which would only cover the routes. */
 const MAX_REPORT_DISTANCE_M = 100;

@@ -2,8 +2,8 @@ import { View } from '@tamagui/core';
 import { compact } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { getStartBlocker } from '@/hooks/favourites/start-trip';
+import { useIsTallWindow } from '@/hooks/route/use-is-tall-window';
 import type { FoundPreview } from '@/hooks/route/use-route-preview';
 import { useReminderTiming } from '@/hooks/route/use-trip-reminder';
 import { useServices } from '@/hooks/use-services';
@@ -27,9 +27,6 @@ import {
   type Notice,
 } from './notices';
 
-/** From this height, an optional notice fits below the essential ones and leaves half the window to the map. */
-const TALL_WINDOW_HEIGHT = 780;
-
 /** Says why Start is disabled. */
 function useBlockerNotice(preview: FoundPreview): Notice {
   const { t } = useTranslation();
@@ -44,7 +41,7 @@ function useBlockerNotice(preview: FoundPreview): Notice {
 export function RouteNotices({ preview, isExpanded }: { preview: FoundPreview; isExpanded: boolean }): ReactNode {
   const { t } = useTranslation();
   const { plan, trip, crowdWarning, isChoiceLost } = preview;
-  const { height, fontScale } = useWindowDimensions();
+  const isTall = useIsTallWindow();
   const reordering = useTripDraft((state) => state.reordering);
   const showsPrayerTimes = usePreferences((state) => state.showsPrayerTimes);
   // The sheet keeps its own adhan, so that it stays open when that time passes.
@@ -77,7 +74,9 @@ export function RouteNotices({ preview, isExpanded }: { preview: FoundPreview; i
     },
     ...listDestinationNotices(preview),
   ]);
-  const hasRoom = essential.every((notice) => notice === timingNotice) || height / fontScale >= TALL_WINDOW_HEIGHT;
+  const hasRoom =
+    isTall ||
+    (!trip.destination.terminals && essential.every((notice) => notice === timingNotice && !notice.isWarning));
   const others = isExpanded
     ? [...optional, ...compact(listDetailNotices(preview))]
     : optional.slice(0, hasRoom ? 1 : 0);

@@ -7,6 +7,7 @@ import type { TripDraft } from '@/lib/route/trip-draft';
 import { countStops } from '@/lib/route/waypoints';
 import { useTripDraft } from '@/store/route/use-trip-draft';
 import { TOUCH_TARGET_SIZE } from '@/tamagui.config';
+import { ORNAMENT_AREA } from '../map/ornament-layout';
 import { ExactAlarmOffer } from '../smart-alerts/exact-alarm-offer';
 import { BottomPanel, PANEL_OVERLAP, Row, TopOverlay } from '../ui/layout';
 import { PendingState } from './pending-plan';
@@ -30,7 +31,7 @@ function RoutePreview({ draft }: { draft: TripDraft }): ReactNode {
         <RouteMap
           preview={preview}
           topInset={top + OVERLAY_MARGIN + ENDS_BAR_HEIGHT}
-          bottomInset={PANEL_OVERLAP + (showsChips ? TOUCH_TARGET_SIZE : 0)}
+          bottomInset={PANEL_OVERLAP + (showsChips ? TOUCH_TARGET_SIZE : ORNAMENT_AREA.height)}
         />
         {showsChips && (
           <Row position="absolute" bottom={PANEL_OVERLAP + 2} insetInlineEnd={12} gap={6} pointerEvents="box-none">

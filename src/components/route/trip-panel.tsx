@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import { useIsTallWindow } from '@/hooks/route/use-is-tall-window';
 import type { RoutePreview } from '@/hooks/route/use-route-preview';
 import { ExpandablePanel } from './expandable-panel';
+import { InstructionRows } from './instruction-list';
 import { PendingAction, PendingSummary } from './pending-plan';
 import { RouteActions } from './route-actions';
 import { RouteNotices } from './route-notices';
@@ -18,6 +20,7 @@ interface TripPanelProps {
 
 export function TripPanel({ preview, isExpanded, onExpandedChange }: TripPanelProps): ReactNode {
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const showsFirstDirection = useIsTallWindow() && !isExpanded && preview.trip?.stops.length === 0;
   return (
     <ExpandablePanel
       scrollRef={scrollRef}
@@ -30,6 +33,9 @@ export function TripPanel({ preview, isExpanded, onExpandedChange }: TripPanelPr
       {preview.trip && <RouteOptions preview={preview} />}
       <ItineraryChips preview={preview} onToggleStops={() => onExpandedChange(!isExpanded)} />
       {preview.trip && <RouteNotices preview={preview} isExpanded={isExpanded} />}
+      {showsFirstDirection && preview.trip && (
+        <InstructionRows instructions={preview.trip.route.instructions.slice(0, 1)} />
+      )}
       {isExpanded && <TripDetails preview={preview} scrollRef={scrollRef} />}
     </ExpandablePanel>
   );

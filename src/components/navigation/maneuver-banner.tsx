@@ -30,14 +30,15 @@ const MIN_ESTIMATED_DISTANCE_M = 20;
 
 function FollowUpRow({ instruction }: { instruction: Instruction }): ReactNode {
   const { t } = useTranslation();
+  const variant = useIsCompactLayout() ? 'badge' : 'label';
   return (
     <Row paddingHorizontal={14} paddingVertical={4}>
-      <OverlayText variant="badge" color="$onBanner" flexShrink={0}>
+      <OverlayText variant={variant} color="$onBanner" flexShrink={0}>
         {t('navigation.then')}
       </OverlayText>
       <ManeuverIcon maneuver={instruction} color="onBanner" size={22} />
       {/* `spokenText` has no Latin name, whose start a right-to-left line would truncate. */}
-      <OverlayText variant="badge" color="$onBanner">
+      <OverlayText variant={variant} color="$onBanner">
         {/[a-z]/i.test(instruction.text) ? instruction.spokenText : instruction.text}
       </OverlayText>
     </Row>

@@ -110,10 +110,6 @@ export function addStops(stops: PlannedStop[]): Promise<void> {
   return runCommand(({ stopPlanner }, trip) => stopPlanner.addStops(trip, stops));
 }
 
-export function addNextStop(place: Place): Promise<void> {
-  return addPlaceOnLeg(place, 0);
-}
-
 export function addPlaceOnLeg(place: Place, legIndex: number): Promise<void> {
   return runCommand(({ stopPlanner }, trip) => stopPlanner.addPlaceOnLeg(trip, placeSchema.parse(place), legIndex));
 }

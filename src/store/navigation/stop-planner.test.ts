@@ -2,7 +2,7 @@ import { createPinnedPlace } from '@darbak/core/places';
 import { createStop } from '@/lib/route/planned-stop';
 import { getKerbPoint, planRound } from '@test/support/round';
 import { TripDriver } from '@test/support/trip-driver';
-import { addNextStop, addPlaceOnLeg, addStops, finishStop, goToStop, restoreStop } from './navigation-session';
+import { addPlaceOnLeg, addStops, finishStop, goToStop, restoreStop } from './navigation-session';
 import { getActiveTrip, useSavedTrip } from './use-navigation';
 
 const ROUND = planRound([2000, 4500, 6000, 7500, 9000].map(getKerbPoint));
@@ -54,20 +54,20 @@ it('addPlaceOnLeg inserts before the end of that leg', async () => {
   expect(listStopNumbers()).toEqual([1, null, 2, 3, 4, 5]);
 });
 
-describe('addNextStop', () => {
+describe('addPlaceOnLeg on the current leg', () => {
   it('keeps the numbers of the planned stops', async () => {
-    await addNextStop(STATION);
+    await addPlaceOnLeg(STATION, 0);
     expect(listStopNumbers()).toEqual([null, 1, 2, 3, 4, 5]);
   });
 
   it('names the place on arrival', async () => {
-    await addNextStop(STATION);
+    await addPlaceOnLeg(STATION, 0);
     await driver.driveLeg();
     expect(driver.services.speech.spokenTexts.at(-1)).toBe('وصلت إلى ساسكو');
   });
 
   it('does not keep the place as a skipped stop', async () => {
-    await addNextStop(STATION);
+    await addPlaceOnLeg(STATION, 0);
     finishStop('skipped');
     expect(getState().pastStops).toMatchObject([{ outcome: 'cancelled' }]);
   });
@@ -75,27 +75,27 @@ describe('addNextStop', () => {
   it('leaves the trip unchanged when it rejects offline', async () => {
     const trip = getActiveTrip();
     driver.services.device.setOnline(false);
-    await expect(addNextStop(STATION)).rejects.toThrow();
+    await expect(addPlaceOnLeg(STATION, 0)).rejects.toThrow();
     expect(getActiveTrip()).toBe(trip);
   });
 
   it('resolves both calls of a double tap with one added stop', async () => {
-    await Promise.all([addNextStop(STATION), addNextStop(STATION)]);
+    await Promise.all([addPlaceOnLeg(STATION, 0), addPlaceOnLeg(STATION, 0)]);
     expect(listStopNumbers()).toEqual([null, 1, 2, 3, 4, 5]);
   });
 
   it('rejects when a stop is skipped before the reply', async () => {
-    const request = addNextStop(STATION);
+    const request = addPlaceOnLeg(STATION, 0);
     finishStop('skipped');
     await expect(request).rejects.toThrow('The stops changed');
   });
 });
 
-describe('addNextStop at a stop', () => {
+describe('addPlaceOnLeg at a stop', () => {
   beforeEach(async () => {
     await driver.driveRoute(615, ROUND.route.legs[0].lengthM);
     await driver.waitInPlace(5);
-    await addNextStop(createPinnedPlace(getKerbPoint(3500), 'ساسكو'));
+    await addPlaceOnLeg(createPinnedPlace(getKerbPoint(3500), 'ساسكو'), 0);
   });
 
   it('inserts after that stop', () => {

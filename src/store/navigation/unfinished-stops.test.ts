@@ -9,7 +9,7 @@ import { TripDriver } from '@test/support/trip-driver';
 import { useSavedRounds } from '../route/use-saved-rounds';
 import { useToast } from '../ui/use-toast';
 import {
-  addNextStop,
+  addPlaceOnLeg,
   addStops,
   endNavigation,
   finishStop,
@@ -72,7 +72,10 @@ describe('a round with one stop skipped, one done and one remaining', () => {
   });
 
   it('omits a place that was added on the way', async () => {
-    await addNextStop({ ...createPinnedPlace(getKerbPoint(3000), 'ساسكو'), providerId: 'node/1', category: 'fuel' });
+    await addPlaceOnLeg(
+      { ...createPinnedPlace(getKerbPoint(3000), 'ساسكو'), providerId: 'node/1', category: 'fuel' },
+      0,
+    );
     endNavigation(driver.services);
     expect(listSavedRounds()).toEqual([UNFINISHED_ROUND]);
   });

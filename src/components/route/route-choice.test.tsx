@@ -43,7 +43,7 @@ describe("an incident on the user's own route", () => {
     const { route } = services.api.handlers;
     const incident = { type, isConfirmed: true, roadName: 'طريق العروبة' };
     services.api.handlers.route = (request) => {
-      const [fastest, own] = route(request)!.routes;
+      const [fastest, own = fastest] = route(request)!.routes;
       return { routes: [fastest, { ...own, status, incident }], preferredIndex: 1 };
     };
     await renderPreview(services);
@@ -67,6 +67,7 @@ describe("an incident on the user's own route", () => {
 
   it('leaves a closed route without an arrival time', async () => {
     await renderIncident('closure', 'grey');
+    expect(screen.getByRole('heading', { name: 'المسار مغلق' })).toBeOnTheScreen();
     expect(screen.queryByText(/الوصول \d|كالمعتاد/)).toBeNull();
   });
 });

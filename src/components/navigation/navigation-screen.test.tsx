@@ -42,7 +42,7 @@ it("shows the trip's duration on the Arrived card", async () => {
 
 it('says how late the arrival is for a trip with a deadline', async () => {
   const arriveByMs = floorToMinute(Date.now()) + (toWholeMinutes(ROUTE.durationS) - 11) * MINUTE_MS;
-  act(() => startNavigation(services, ROUTE, createPinnedPlace(WORK), { outlook: { arriveByMs } }));
+  await act(async () => startNavigation(services, ROUTE, createPinnedPlace(WORK), { outlook: { arriveByMs } }));
   expect(screen.getByText('تتأخر نحو 11 دقيقة')).toBeOnTheScreen();
 });
 
@@ -87,7 +87,7 @@ it('keeps the report sheet usable on arrival', async () => {
 
 it('shows the weak-signal notice when locations stop at a standstill', async () => {
   // renderApp replaced the timers that the first trip had started.
-  act(() => startNavigation(services, ROUTE, createPinnedPlace(WORK)));
+  await act(async () => startNavigation(services, ROUTE, createPinnedPlace(WORK)));
   await advanceTime(5000);
   expect(screen.getByText(/إشارة الموقع ضعيفة/)).toBeOnTheScreen();
 });

@@ -128,7 +128,7 @@ it('marks a later stop done where the car has parked', async () => {
 
 it("dials the phone number in a stop's note", async () => {
   const stops = ROUND.stops.map((stop) => ({ ...stop, note: 'سعد 054 111 2233' }));
-  act(() => startNavigation(services, ROUND.route, ROUND.destination, { stops }));
+  await act(async () => startNavigation(services, ROUND.route, ROUND.destination, { stops }));
   await finishLeg();
   await pressControl('اتصال');
   expect(services.sharing.openedLinks).toEqual(['tel:+966541112233']);

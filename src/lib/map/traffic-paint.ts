@@ -46,8 +46,7 @@ export function createPaint(levels: TrafficLevel[], previous?: TrafficPaint): Tr
  */
 export function updatePaint(levels: TrafficLevel[], previous: TrafficPaint): TrafficPaint {
   const changedIndexes = range(levels.length).filter((index) => levels[index] !== previous.levels[index]);
-  const snapshot = createSnapshot(previous.snapshot.id, levels);
-  const filterCost = (snapshot.orange.length + snapshot.red.length) / INDEXES_PER_UPDATE;
+  const filterCost = levels.filter((level) => level !== 'green').length / INDEXES_PER_UPDATE;
   if (changedIndexes.length <= clamp(filterCost, UPDATE_COUNT_LIMITS.min, UPDATE_COUNT_LIMITS.max)) {
     return {
       ...previous,
@@ -58,5 +57,10 @@ export function updatePaint(levels: TrafficLevel[], previous: TrafficPaint): Tra
   }
   const outdatedIndexes = intersection(changedIndexes, previous.overriddenIndexes);
   if (outdatedIndexes.length > MAX_CORRECTION_COUNT) return createPaint(levels, previous);
-  return { ...previous, snapshot, levels, changedIndexes: outdatedIndexes };
+  return {
+    ...previous,
+    snapshot: createSnapshot(previous.snapshot.id, levels),
+    levels,
+    changedIndexes: outdatedIndexes,
+  };
 }

@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '@darbak/core/time';
-import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStopChoices } from '@/hooks/along-route/use-stop-choices';
+import { useStopChange } from '@/hooks/navigation/use-stop-change';
 import { getAddedMinutes, selectDrivingChoices, type StopChoice } from '@/lib/along-route/choices';
 import { getDrivingRange, getKindCriteria, joinLegs, type AlongRouteKind } from '@/lib/along-route/search-requests';
 import { addPlaceOnLeg } from '@/store/navigation/navigation-session';
@@ -71,9 +71,9 @@ function DrivingChoices({ trip, selectedKind, onSelectKind }: AlongRoutePanelPro
   const route = joinLegs([trip.route, ...stops.slice(0, 1).map(({ onwardLeg }) => onwardLeg)]);
   const scope = { route, range: getDrivingRange(offsetM) };
   const search = useStopChoices({ ...trip, stops }, scope, getKindCriteria(selectedKind));
-  const addition = useMutation({
-    mutationFn: ({ place, legIndex }: StopChoice) => addPlaceOnLeg(place, legIndex),
-    onSuccess: () => onSelectKind(null),
+  const addition = useStopChange(async ({ place, legIndex }: StopChoice) => {
+    await addPlaceOnLeg(place, legIndex);
+    onSelectKind(null);
   });
 
   if (addition.isPending) return <StatusMessage message={t('alongRoute.adding')} />;

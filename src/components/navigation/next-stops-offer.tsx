@@ -1,8 +1,8 @@
 import { MAX_STOP_COUNT } from '@darbak/core/api/route';
-import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
+import { useStopChange } from '@/hooks/navigation/use-stop-change';
 import { useNamedStops } from '@/hooks/route/use-named-stops';
 import { t } from '@/i18n';
 import type { PlannedStop } from '@/lib/route/planned-stop';
@@ -21,7 +21,7 @@ function returnToTrip(): void {
 export function NextStopsOffer({ stops, freeCount }: { stops: PlannedStop[]; freeCount: number }): ReactNode {
   const isOverLimit = stops.length > freeCount;
   const addedStops = useNamedStops(isOverLimit ? [] : stops);
-  const { mutate, isPending, error } = useMutation({ mutationFn: addStops });
+  const { mutate, isPending, error } = useStopChange(addStops);
   if (isOverLimit) return <NoticeLine isWarning message={t('navigation.stops.overLimit', { max: MAX_STOP_COUNT })} />;
   return (
     <>

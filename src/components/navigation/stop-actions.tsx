@@ -1,6 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStopChange } from '@/hooks/navigation/use-stop-change';
 import type { FinishStop } from '@/hooks/navigation/use-stop-completion';
 import { useServices } from '@/hooks/use-services';
 import type { NumberedStop, StopOutcome } from '@/lib/navigation/trip-stops';
@@ -29,7 +29,7 @@ const BUTTON_PROPS = { tone: 'neutral', flexGrow: 1, minHeight: TOUCH_TARGET_SIZ
 /** A button for a change that needs a new route. Its failure shows on a line of its own. */
 function RoutedAction({ kind, stop, onDone }: StopActionsProps & { kind: 'goNow' | 'restore' }): ReactNode {
   const { t } = useTranslation();
-  const { mutate, isPending, error } = useMutation({ mutationFn: kind === 'goNow' ? goToStop : restoreStop });
+  const { mutate, isPending, error } = useStopChange(kind === 'goNow' ? goToStop : restoreStop);
   return (
     <>
       <Button

@@ -1,8 +1,10 @@
 import { routeStatusesEndpoint } from '@darbak/core/api/route';
 import { HOUR_MS, MINUTE_MS } from '@darbak/core/time';
+import { delay } from 'es-toolkit';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { formatArrivalTime } from '@/i18n/format';
 import { getEndPoint } from '@/lib/navigation/guidance';
+import { ApiError } from '@/services/api-client';
 import { startNavigation } from '@/store/navigation/navigation-session';
 import { getActiveTrip } from '@/store/navigation/use-navigation';
 import { createDeliveries, toMessage } from '@test/support/deliveries';
@@ -161,6 +163,15 @@ describe('locations that are shared during the trip', () => {
     await shareMessage(toMessage(createDeliveries(1)));
     await pressControl(ADD_BUTTON);
     expect(screen).toHavePathname('/navigation');
+  });
+
+  it('report a failure in Navigation when the driver has returned before the timeout', async () => {
+    await shareMessage(toMessage(createDeliveries(1)));
+    services.api.handlers.route = () => delay(8000).then(() => Promise.reject(new ApiError('unreachable')));
+    await pressControl(ADD_BUTTON);
+    await pressControl('عُد إليها');
+    await advanceTime(8000);
+    expect(screen.getByText(/ومسارك لم يتغير/)).toBeOnTheScreen();
   });
 
   it('are refused with the reason when one is in another city', async () => {

@@ -16,6 +16,7 @@ import type { Services } from '@/services/services';
 import { useCommute } from '../commute/use-commute';
 import { useDevice } from '../device/use-device';
 import { getCorrection } from '../smart-alerts/corrections';
+import { StopsChangedError } from './stop-planner';
 import { TripRecorder } from './trip-recorder';
 import { TripSession } from './trip-session';
 import { saveUnfinishedStops } from './unfinished-stops';
@@ -106,8 +107,16 @@ export function finishStop(outcome: StopOutcome, stop?: NumberedStop): void {
   if (trip && index >= 0) useSession.getState().session?.removeStop(trip, { index, outcome, hasDrivenOn: false });
 }
 
-export function addStops(stops: PlannedStop[]): Promise<void> {
-  return runCommand(({ stopPlanner }, trip) => stopPlanner.addStops(trip, stops));
+/** Plans again if the same trip's stops change before the reply. */
+export async function addStops(stops: PlannedStop[]): Promise<void> {
+  const { session } = useSession.getState();
+  try {
+    await runCommand(({ stopPlanner }, trip) => stopPlanner.addStops(trip, stops));
+  } catch (error) {
+    const isTripRunning = useSession.getState().session === session && getActiveTrip()?.state.status !== 'arrived';
+    if (!(error instanceof StopsChangedError && isTripRunning)) throw error;
+    await addStops(stops);
+  }
 }
 
 export function addPlaceOnLeg(place: Place, legIndex: number): Promise<void> {

@@ -31,6 +31,13 @@ describe('addStops', () => {
     expect(driver.services.speech.spokenTexts.at(-1)).toBe('أضفنا المحطة السادسة بعد المحطة الرابعة');
   });
 
+  it('adds the order when another stop is cancelled before the reply', async () => {
+    const request = addStops([createOrder(8200)]);
+    finishStop('cancelled', getState().stops[1]);
+    await request;
+    expect(listStopNumbers()).toEqual([1, 3, 4, 6, 5]);
+  });
+
   it('adds an order that is shared twice only once', async () => {
     await addStops([createOrder(8200)]);
     await addStops([createOrder(8200)]);

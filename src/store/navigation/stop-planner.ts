@@ -22,6 +22,8 @@ export class StopRequestError extends Error {
   }
 }
 
+export class StopsChangedError extends Error {}
+
 /** Adds and reorders the stops of one trip. Each method rejects with the trip unchanged. */
 export class StopPlanner {
   private pendingChange: { orders: NumberedStop[][]; result: Promise<void> } | null = null;
@@ -80,7 +82,9 @@ export class StopPlanner {
       orders.map(async (stops) => ({ stops, route: await this.requestRoute(earlier, stops) })),
     );
     const trip = getActiveTrip();
-    if (!trip || !hasSameStops(earlier, trip)) throw new Error('The stops changed while the route was being requested');
+    if (!trip || !hasSameStops(earlier, trip)) {
+      throw new StopsChangedError('The stops changed while the route was being requested');
+    }
 
     const { route, stops } = minBy(candidates, (candidate) => candidate.route.durationS)!;
     const pastStops = trip.state.pastStops.filter(({ stop }) => !stops.map(getStopKey).includes(getStopKey(stop)));

@@ -67,7 +67,10 @@ export function formatArrival(nowMs: number, durationS: number): string {
 export function describeDepartureTime(departure: UpcomingDeparture, nowMs: number): string {
   const { departAtMs, arriveByMs, estimate, duration } = departure;
   if (departAtMs <= nowMs) {
-    return joinFacts(t('smartAlerts.leaveNow'), estimate && formatArrival(nowMs, duration.expectedS));
+    return joinFacts(
+      t('smartAlerts.leaveNow'),
+      estimate && estimate.status !== 'grey' && formatArrival(nowMs, duration.expectedS),
+    );
   }
   return joinFacts(
     getLocalDay(departAtMs) !== getLocalDay(nowMs) && formatDay(departAtMs, nowMs),

@@ -7,6 +7,7 @@ import { DAY_MS, getLocalDay, MINUTE_MS, WORKDAYS } from '@darbak/core/time';
 import { act, screen } from 'expo-router/testing-library';
 import { roundToGrid } from '@/lib/smart-alerts/estimates';
 import { setCommutePlace } from '@/store/commute/use-commute';
+import { addFavourite, createFavouriteRoute } from '@/store/favourites/use-favourites';
 import { pickCity } from '@/store/map/use-city';
 import { startNavigation } from '@/store/navigation/navigation-session';
 import { getActiveTrip } from '@/store/navigation/use-navigation';
@@ -118,6 +119,22 @@ describe('with Home and Work', () => {
     services.api.handlers.route = () => ({ routes, preferredIndex: null });
     await renderApp(services);
     expectCardText('مغلق · إغلاق على المسار');
+  });
+
+  it('gives a closed route no duration', async () => {
+    services.api.handlers.route = () => ({ routes: [{ ...planCommute(), status: 'grey' }], preferredIndex: null });
+    await renderApp(services);
+    expect(queryCard()).not.toHaveTextContent(/دقيقة|الوصول/);
+  });
+
+  it('names a closure on the saved route that the fastest route avoids', async () => {
+    const ends = { origin: createPinnedPlace(HOME), destination: createPinnedPlace(WORK) };
+    const route = createFavouriteRoute(services, { ...ends, name: 'الدوام' }, planCommute());
+    const incident = { type: 'closure', isConfirmed: true, roadName: 'طريق العروبة' };
+    addFavourite(route);
+    services.api.handlers.getRouteStatuses = () => ({ statuses: [{ ...route.conditions, status: 'grey', incident }] });
+    await renderApp(services);
+    expectCardText('في مسارك: إغلاق على طريق العروبة');
   });
 
   it('repeats a failed request on a tap', async () => {

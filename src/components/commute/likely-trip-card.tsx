@@ -1,19 +1,21 @@
 import type { Place } from '@darbak/core/api/search';
+import { describeIncident } from '@darbak/core/conditions-text';
 import { formatDuration } from '@darbak/core/duration-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLikelyTrip } from '@/hooks/commute/use-likely-trip';
-import { useNowMs } from '@/hooks/device/use-now';
+import { useNowMs, useServerNowMs } from '@/hooks/device/use-now';
 import { useSettledPosition } from '@/hooks/device/use-settled-position';
 import { usePolledQuery } from '@/hooks/map/use-polled-query';
 import { createRegularTripDraft, openDeparture, openRoutePreview } from '@/hooks/route/trip-links';
 import { useServices } from '@/hooks/use-services';
 import { describeDepartureTime, describeIftar, describeLateness, formatArrival, nameByRole } from '@/i18n/commute-text';
 import { summarizeRouteConditions } from '@/i18n/crowd-text';
-import { joinFacts } from '@/i18n/format';
+import { formatVia, joinFacts } from '@/i18n/format';
 import { describeAlternative, describeStops } from '@/i18n/smart-alert-text';
 import { formatSource } from '@/i18n/source-text';
 import type { CommuteTrip, RegularTrip, ReminderTrip } from '@/lib/commute/likely-trip';
+import { findSavedRouteIncident } from '@/lib/commute/saved-route-incident';
 import { getFreshness } from '@/lib/map/freshness';
 import { estimateCrowdWarning } from '@/lib/prayer/holy-mosques';
 import { adjustConditions } from '@/lib/smart-alerts/correction';
@@ -21,6 +23,7 @@ import type { Estimate } from '@/lib/smart-alerts/estimates';
 import { findDepartureCrowdWarning, getDepartureConditions } from '@/lib/smart-alerts/upcoming-departures';
 import { getEstimateQuery, getFastestRouteQuery } from '@/store/commute/trip-queries';
 import { useCommute } from '@/store/commute/use-commute';
+import { useFavourites } from '@/store/favourites/use-favourites';
 import { usePreferences } from '@/store/settings/use-preferences';
 import { useCorrection } from '@/store/smart-alerts/corrections';
 import { TripCard, type TripFigures } from './trip-card';
@@ -79,6 +82,13 @@ function ImmediateTripCard({ trip, origin, destination, arriveByMs }: ImmediateT
   const conditions =
     data && getFreshness(ageMs, isFailing) !== 'unknown' ? adjustConditions(data, correction) : undefined;
   const warning = conditions ? estimateCrowdWarning({ origin: start, destination }, nowMs, conditions.durationS) : null;
+  const savedRoutes = useFavourites((state) => state.routes);
+  const ownIncident = findSavedRouteIncident(savedRoutes, { from: start, to: destination }, useServerNowMs());
+  const detourText =
+    data &&
+    !data.incident &&
+    ownIncident &&
+    joinFacts(formatVia(data.via), t('route.ownIncident', { incident: describeIncident(ownIncident) }));
   const isApproximate = trip.origin.isRounded || trip.destination.isRounded;
   const figures = conditions && {
     duration: isApproximate
@@ -88,6 +98,7 @@ function ImmediateTripCard({ trip, origin, destination, arriveByMs }: ImmediateT
     warning,
     detail:
       describeLateness(nowMs, conditions.durationS, arriveByMs) ||
+      detourText ||
       (showsPrayerTimes && describeIftar(nowMs, conditions.durationS, destination)) ||
       summarizeRouteConditions(conditions, warning),
   };
@@ -100,7 +111,7 @@ function ImmediateTripCard({ trip, origin, destination, arriveByMs }: ImmediateT
       figures={figures}
       timing={joinFacts(
         origin && t('commute.card.fromPlace', { name: origin.name }),
-        conditions && formatArrival(nowMs, conditions.durationS),
+        conditions && conditions.status !== 'grey' && formatArrival(nowMs, conditions.durationS),
       )}
       isFailing={isFailing}
       canStart

@@ -83,7 +83,9 @@ export function TripCard(props: TripCardProps): ReactNode {
             <CardText variant="subtitle" numberOfLines={1}>
               {name}
             </CardText>
-            {figures && <CardText variant="subtitle" flexShrink={0} maxWidth="75%">{`· ${figures.duration}`}</CardText>}
+            {figures && figures.status !== 'grey' && (
+              <CardText variant="subtitle" flexShrink={0} maxWidth="75%">{`· ${figures.duration}`}</CardText>
+            )}
           </Row>
           {timing !== '' && (
             <CardText variant="badge" color="$accent">

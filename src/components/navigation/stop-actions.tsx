@@ -29,7 +29,10 @@ const BUTTON_PROPS = { tone: 'neutral', flexGrow: 1, minHeight: TOUCH_TARGET_SIZ
 /** A button for a change that needs a new route. Its failure shows on a line of its own. */
 function RoutedAction({ kind, stop, onDone }: StopActionsProps & { kind: 'goNow' | 'restore' }): ReactNode {
   const { t } = useTranslation();
-  const { mutate, isPending, error } = useStopChange(kind === 'goNow' ? goToStop : restoreStop);
+  const { mutate, isPending, error } = useStopChange(async (target: NumberedStop) => {
+    await (kind === 'goNow' ? goToStop(target) : restoreStop(target));
+    onDone();
+  });
   return (
     <>
       <Button
@@ -37,7 +40,7 @@ function RoutedAction({ kind, stop, onDone }: StopActionsProps & { kind: 'goNow'
         tone="accent"
         label={t(`navigation.stops.${kind}`)}
         isBusy={isPending}
-        onPress={() => mutate(stop, { onSuccess: onDone })}
+        onPress={() => mutate(stop)}
       />
       {error && <Banner tone="danger" message={describeStopFailure(error)} />}
     </>

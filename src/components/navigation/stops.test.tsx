@@ -112,6 +112,14 @@ describe('a later stop in the list', () => {
     expect(getActiveTrip()!.state.stops.map(({ number }) => number)).toEqual(expectedNumbers);
   });
 
+  it('closes the list after «اذهب إليها الآن» with a slow reply', async () => {
+    const { route } = services.api.handlers;
+    services.api.handlers.route = (request) => delay(1000).then(() => route(request));
+    await pressControl('اذهب إليها الآن');
+    await advanceTime(2000);
+    expect(screen.queryByText('بقية الرحلة')).toBeNull();
+  });
+
   it('shares its own arrival', async () => {
     await pressControl('مشاركة وقت الوصول');
     const time = formatArrivalTime(Date.now(), ROUND.route.legs[0].durationS + 300 + ROUND.route.legs[1].durationS);

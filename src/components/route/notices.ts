@@ -34,8 +34,10 @@ export function getTimingNotice({ plan, trip, nowMs }: FoundPreview): Notice {
 
 /** Counts the stops that cannot be reached and the pasted lines without a location. The list gives each reason. */
 export function getMissingStopsNotice({ draft, problems }: FoundPreview): Notice {
-  const count = Object.keys(problems).length + (draft.unreadLines?.length ?? 0);
-  return count > 0 && { icon: MapPinOff, isWarning: true, message: t('route.stops.missing', { count }) };
+  const problemCount = Object.keys(problems).length;
+  const count = problemCount + (draft.unreadLines?.length ?? 0);
+  const message = t(problemCount > 0 ? 'route.stops.missing' : 'route.rounds.unread', { count });
+  return count > 0 && { icon: MapPinOff, isWarning: true, message };
 }
 
 export function getNextRoundNotice({ draft: { extraStops = [] } }: FoundPreview): Notice {

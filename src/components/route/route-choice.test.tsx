@@ -59,14 +59,14 @@ describe("an incident on the user's own route", () => {
     expect(screen.getByRole('radio', { name: /^مسارك/ })).toHaveTextContent(/حادث/);
   });
 
-  it('is named while another route is selected', async () => {
+  it('is named beside the open route that is selected in its place', async () => {
     await renderIncident('closure', 'grey');
-    await pressControl(/^الأسرع/, 'radio');
     expect(screen.getByText('في مسارك: إغلاق على طريق العروبة')).toBeOnTheScreen();
   });
 
   it('leaves a closed route without an arrival time', async () => {
     await renderIncident('closure', 'grey');
+    await pressControl(/^مسارك/, 'radio');
     expect(screen.getByRole('heading', { name: 'المسار مغلق' })).toBeOnTheScreen();
     expect(screen.queryByText(/الوصول \d|كالمعتاد/)).toBeNull();
   });

@@ -82,8 +82,8 @@ export function RouteMap({ preview, topInset, bottomInset }: RouteMapProps): Rea
           onPress={chooseRoute}
         />
         {trip && <RouteLine polyline={trip.route.polyline} spans={trip.route.spans} />}
-        <RouteLabels preview={preview} framedMetresPerPoint={getFramedMetresPerPoint(bounds, frame)} />
         <ReportPins isShown={isOnRoute} />
+        <RouteLabels preview={preview} framedMetresPerPoint={getFramedMetresPerPoint(bounds, frame)} />
         <MarkerLayer id="origin" shape="disc" markers={[{ point: origin.place, image: 'origin' }]} />
         <MarkerLayer
           id="destination"

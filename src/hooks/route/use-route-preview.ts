@@ -42,6 +42,11 @@ export interface FoundPreview extends PreviewBase {
 
 export type RoutePreview = FoundPreview | (PreviewBase & { plan: PendingPlan; trip: null });
 
+function getDefaultRoute({ routes, preferredIndex }: FoundPlan, selectsRecommended = false): Route {
+  const ownRoute = routes[preferredIndex ?? 0];
+  return selectsRecommended || ownRoute.status === 'grey' ? routes[0] : ownRoute;
+}
+
 function findChosenRoute({ routes, followed }: FoundPlan, chosenPolyline: string | null): Route | undefined {
   if (followed?.chosenPolyline === chosenPolyline) return routes[followed.index];
   return routes.find(({ polyline }) => polyline === chosenPolyline);
@@ -65,7 +70,7 @@ export function useRoutePreview(draft: TripDraft): RoutePreview {
   if (plan.status !== 'found') return { ...base, plan, trip: null };
 
   const chosenRoute = findChosenRoute(plan, chosenPolyline);
-  const route = chosenRoute ?? plan.routes[draft.selectsRecommended ? 0 : (plan.preferredIndex ?? 0)];
+  const route = chosenRoute ?? getDefaultRoute(plan, draft.selectsRecommended);
   const trip: PreviewedTrip = {
     route,
     origin,

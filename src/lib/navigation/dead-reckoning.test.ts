@@ -2,6 +2,7 @@ import { movePoint } from '@darbak/core/geo';
 import { range } from 'es-toolkit';
 import { simulateDrive } from '@dev/simulators/drive';
 import { createRoute, runMachine, TURN } from '@test/support/guidance-machine';
+import { applyTick, switchRoute } from './state-machine';
 
 const ROUTE = createRoute([[0, 3000], [90, 1000]]); // prettier-ignore
 const INPUTS = [...simulateDrive(ROUTE.path, { endM: 300 }), ...range(21_000, 200_000, 1000)];
@@ -60,6 +61,12 @@ it.each([
 ])('keeps a turn %s until a location confirms it', (_, endM) => {
   const tunnel = createRoute([[0, 1500], [90, 2000], [0, 500]], { portalsM: [300, endM] }); // prettier-ignore
   expect(runMachine(tunnel, INPUTS).state.instructionIndex).toBe(1);
+});
+
+it('continues the estimate on a route that is adopted inside a tunnel', () => {
+  const tunnel = createRoute([[0, 3000], [90, 1000]], { portalsM: [1, 3000] }); // prettier-ignore
+  const { state } = runMachine(tunnel, [...simulateDrive(tunnel.path, { endM: 300 }), 30_000]);
+  expect(applyTick(tunnel, switchRoute(state, 30_000), 40_000).state.offsetM).toBeCloseTo(150, 0);
 });
 
 it('passes a turn at the entrance of a tunnel', () => {

@@ -1,7 +1,7 @@
 import { getBearingDeg, getDistanceM, toLatLng } from '@darbak/core/geo';
 import { getBearingAt, getPointAt } from '@darbak/core/path';
 import { HOUR_MS, SECOND_MS } from '@darbak/core/time';
-import { range } from 'es-toolkit';
+import { pick, range } from 'es-toolkit';
 import { getTravelHeadingDeg, type LocationFix } from '../location-fix';
 import { getAnnouncement } from './announcements';
 import { estimateOffsetM, findUnconfirmedIndex } from './dead-reckoning';
@@ -83,12 +83,14 @@ export function restoreNavigationState(guidance: Guidance, nowMs: number, progre
 
 /** Continues the trip on a new route, which was requested from the car's position at `plannedAtMs`. */
 export function switchRoute(state: NavigationState, plannedAtMs: number): NavigationState {
+  // Without locations, dead reckoning has no other source of the speed.
+  const motion = state.isEstimated ? pick(state.match, ['speedMps', 'isMoving']) : {};
   return {
     ...state,
     status: 'onRoute',
     instructionIndex: 1,
     offsetM: 0,
-    match: createMatch(0, plannedAtMs),
+    match: { ...createMatch(0, plannedAtMs), ...motion },
     approachDistanceM: state.status === 'onRoute' ? null : Infinity,
     deviatedAtMs: null,
     announced: DEPARTURE_ANNOUNCED,

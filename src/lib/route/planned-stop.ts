@@ -33,9 +33,9 @@ export function parseStayMinutes(text: string): number | null {
   return /^\d*$/.test(digits) && Number(digits) <= MAX_STAY_MINUTES ? Number(digits) : null;
 }
 
-/** Without a left-to-right isolate, Arabic text reverses the groups of a phone number. `toPlainLine` removes it. */
+/** Keeps the groups of a phone number left to right and on one line inside Arabic text. `toPlainLine` undoes it. */
 export function isolatePhoneNumbers(text: string): string {
-  return text.replace(PHONE_NUMBER, '\u2066$&\u2069');
+  return text.replace(PHONE_NUMBER, (number) => `\u2066${number.replace(/ /g, '\u00a0')}\u2069`);
 }
 
 /** Returns `note` for display. The result must not go through `isolateBidi` again, which removes its isolates. */

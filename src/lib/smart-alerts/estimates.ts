@@ -84,7 +84,9 @@ export function createEstimate(
   const { status, source, isForecast, durationS, incident, usualDurationS, delayS } = usual;
   const faster = status === 'green' ? null : findFasterRoute(routes, usual);
   const avoidsClosure = status === 'grey' && routes[0].status !== 'grey';
-  const alternative = faster || avoidsClosure ? { via: routes[0].via, savingS: faster?.savingS ?? 0 } : null;
+  // A short bypass of an incident is still mostly on the incident's road.
+  const via = routes[0].via === incident?.roadName ? null : routes[0].via;
+  const alternative = faster || avoidsClosure ? { via, savingS: faster?.savingS ?? 0 } : null;
   const comparison = { usualDurationS, delayS };
   return { ...subject, status, source, isForecast, durationS, incident, comparison, alternative };
 }

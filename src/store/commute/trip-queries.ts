@@ -1,4 +1,4 @@
-import { routeConditionsSchema, routeEndpoint, type RouteConditions } from '@darbak/core/api/route';
+import { routeConditionsSchema, routeEndpoint, type Route, type RouteConditions } from '@darbak/core/api/route';
 import { MINUTE_MS } from '@darbak/core/time';
 import { keepPreviousData, type UseQueryOptions } from '@tanstack/react-query';
 import type { CommuteTrip, RegularTrip, ReminderTrip } from '@/lib/commute/likely-trip';
@@ -9,7 +9,7 @@ import { getUptimeMs } from '../map/uptime';
 import { fetchEstimate } from '../smart-alerts/estimate-requests';
 import { syncSmartAlerts } from '../smart-alerts/smart-alert-sync';
 
-type PolledConditions = RouteConditions & Polled;
+type PolledConditions = RouteConditions & Pick<Route, 'via'> & Polled;
 
 /** Current traffic says little about a departure that is hours away. */
 const LATER_TRIP_REFRESH_INTERVAL_MS = 30 * MINUTE_MS;
@@ -25,7 +25,7 @@ export function getFastestRouteQuery(
     queryKey: ['fastest-route', request],
     queryFn: async () => {
       const { routes } = await api.call(routeEndpoint, request);
-      return { ...routeConditionsSchema.parse(routes[0]), receivedAtUptimeMs: getUptimeMs(clock) };
+      return { ...routeConditionsSchema.parse(routes[0]), via: routes[0].via, receivedAtUptimeMs: getUptimeMs(clock) };
     },
     // A moving car changes `request.origin` every 500 m.
     placeholderData: keepPreviousData,

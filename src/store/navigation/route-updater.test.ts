@@ -125,6 +125,13 @@ describe('a closure', () => {
     expect(getActiveTrip()!.route.spans.map((span) => span.segmentId)).not.toContain(segmentId);
   });
 
+  it('is reviewed again 10 s after a failed request', async () => {
+    services.api.isServerUp = false;
+    addClosureAt(8000);
+    await driver.driveRoute(0, 180);
+    expect(services.api.listRequests('route')).toMatchObject([{ hasNewReports: true }, { hasNewReports: true }]);
+  });
+
   it('is avoided although the best route has another closure', async () => {
     editRouteResponses(({ routes: [route] }) => ({
       routes: [1, 2].map((closureCount) => ({ ...route, closureCount })),

@@ -22,7 +22,7 @@ interface RouteReply {
   response: RouteResponse | null;
 }
 
-const REROUTE_RETRY_MS = 10 * SECOND_MS;
+const RETRY_INTERVAL_MS = 10 * SECOND_MS;
 const REVIEW_INTERVAL_MS = MINUTE_MS;
 /** Nearer to the end of a leg than this, no other route can save anything. */
 const MIN_REMAINING_M = 300;
@@ -32,6 +32,7 @@ export class RouteUpdater {
   private pendingRequest: RouteRequest | null = null;
   private requestedAtMs: number;
   private hasReportedClosure = false;
+  private hasUnreviewedClosure = false;
 
   constructor(
     private readonly services: Services,
@@ -40,21 +41,23 @@ export class RouteUpdater {
     this.requestedAtMs = services.clock.getMonotonicMs();
   }
 
-  /** Retries a failed recalculation, and reviews the rest of the route each minute and after each new closure. */
+  /** Reviews the route each minute and after each new closure. Retries a failed recalculation or closure review. */
   async updateWhenDue(trip: ActiveTrip): Promise<void> {
     const { guidance, state } = trip;
     if (this.pendingRequest) return;
     const elapsedMs = this.services.clock.getMonotonicMs() - this.requestedAtMs;
     if (state.status === 'offRoute' || needsDirectRoute(trip)) {
-      if (elapsedMs >= REROUTE_RETRY_MS) await this.recalculateRoute(trip);
+      if (elapsedMs >= RETRY_INTERVAL_MS) await this.recalculateRoute(trip);
     } else if (
       state.deviatedAtMs === null &&
       !state.isEstimated &&
       !isParked(state) &&
       guidance.path.lengthM - state.offsetM > MIN_REMAINING_M
     ) {
-      const hasNewReports = this.reportWatcher.takeNewClosure(trip);
-      if (hasNewReports || elapsedMs >= REVIEW_INTERVAL_MS) await this.reviewRoute(trip, hasNewReports);
+      const hasNewClosure = this.reportWatcher.takeNewClosure(trip);
+      this.hasUnreviewedClosure ||= hasNewClosure;
+      const intervalMs = this.hasUnreviewedClosure ? RETRY_INTERVAL_MS : REVIEW_INTERVAL_MS;
+      if (hasNewClosure || elapsedMs >= intervalMs) await this.reviewRoute(trip);
     }
   }
 
@@ -87,10 +90,13 @@ export class RouteUpdater {
     return isOnSameRoute && hasSameStops(earlier, trip) ? { trip, response } : null;
   }
 
-  private async reviewRoute(earlier: ActiveTrip, hasNewReports: boolean): Promise<void> {
+  private async reviewRoute(earlier: ActiveTrip): Promise<void> {
+    const hasNewReports = this.hasUnreviewedClosure;
     const closures = this.reportWatcher.listClosuresAhead(earlier);
     const reply = await this.requestRoutes(earlier, { ...createReviewRequest(earlier), hasNewReports });
-    if (!reply?.response || reply.response.preferredIndex === null) return;
+    if (!reply?.response) return;
+    this.hasUnreviewedClosure = false;
+    if (reply.response.preferredIndex === null) return;
 
     const { trip } = reply;
     const { routes, preferredIndex } = reply.response;

@@ -56,6 +56,12 @@ it('goToStop keeps the order of the other stops', async () => {
   expect(listStopNumbers()).toEqual([4, 1, 2, 3, 5]);
 });
 
+it('goToStop says the new next stop', async () => {
+  await goToStop(getState().stops[3]);
+  await jest.advanceTimersByTimeAsync(0);
+  expect(driver.services.speech.spokenTexts.at(-1)).toBe('محطتك التالية: المحطة الرابعة');
+});
+
 it('addPlaceOnLeg inserts before the end of that leg', async () => {
   await addPlaceOnLeg(createPinnedPlace(getKerbPoint(3000)), 1);
   expect(listStopNumbers()).toEqual([1, null, 2, 3, 4, 5]);

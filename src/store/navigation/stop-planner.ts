@@ -61,16 +61,14 @@ export class StopPlanner {
   /** Makes `stop`, which may be a past one, the first of those that the car has not reached. */
   moveStopFirst(trip: ActiveTrip, stop: NumberedStop): Promise<void> {
     const otherStops = listUnreachedStops(trip.state).filter((other) => getStopKey(other) !== getStopKey(stop));
-    return this.changeStops(trip, [[stop, ...otherStops]], []);
+    return this.changeStops(trip, [[stop, ...otherStops]], [stop]);
   }
 
   /** A repeated call with the same `orders`, as from a double tap, shares the pending result. */
   private changeStops(trip: ActiveTrip, orders: NumberedStop[][], addedStops: NumberedStop[]): Promise<void> {
     if (this.pendingChange && isEqual(this.pendingChange.orders, orders)) return this.pendingChange.result;
     const result = this.adoptFastestOrder(trip, orders)
-      .then((stops) => {
-        if (addedStops.length > 0) announceNotice(this.services, getStopsAddedText(addedStops, stops));
-      })
+      .then((stops) => announceNotice(this.services, getStopsAddedText(addedStops, stops)))
       .finally(() => (this.pendingChange = null));
     this.pendingChange = { orders, result };
     return result;

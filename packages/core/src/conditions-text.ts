@@ -22,7 +22,7 @@ export function getStatedExtraMinutes(durationS: number, usualDurationS: number)
   return Math.abs(extraMinutes) < MIN_STATED_DIFFERENCE_MINUTES ? 0 : extraMinutes;
 }
 
-export function describeUsualDifference({ durationS, usualDurationS }: Durations): string {
+function describeUsualDifference({ durationS, usualDurationS }: Durations): string {
   const extraMinutes = getStatedExtraMinutes(durationS, usualDurationS);
   if (extraMinutes === 0) return 'كالمعتاد في هذا الوقت';
   return `${extraMinutes > 0 ? 'أطول' : 'أسرع'} من المعتاد ${formatDifference(Math.abs(extraMinutes))}`;

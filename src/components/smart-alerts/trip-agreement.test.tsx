@@ -88,6 +88,15 @@ it("adds the alert's whole minutes to the departure for its arrival time", async
   expect(services.notifications.listPending()[0].body).toMatch(/المدة 20.دقيقة، الوصول 7:50/);
 });
 
+it("plans a tapped reminder from the driver's position", async () => {
+  const ends = { origin: createPinnedPlace(HOME, 'الشقة'), destination: createPinnedPlace(WORK, 'العيادة') };
+  await addReminder(services, { ...ends, stops: [], route: planCommute(), timeKind: 'depart', timeMs: DEPARTURE_MS });
+  services.location.setPosition(movePoint(HOME, 0, 5000));
+  await renderApp(services);
+  await tapNextAlert();
+  expect(requireDraft()).toMatchObject({ origin: null, preferredPolyline: undefined });
+});
+
 describe('the Smart Alerts screen', () => {
   it('reopens a reminder on the path that was selected', async () => {
     const route = planCommute();

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import type { NotificationTarget } from '@/lib/notification-target';
-import { listSmartAlertTrips } from '@/lib/smart-alerts/patterns';
+import { isReminder, listSmartAlertTrips } from '@/lib/smart-alerts/patterns';
 import { getTripTiming } from '@/lib/smart-alerts/trip-preview';
 import type { Services } from '@/services/services';
 import { useFavourites } from '@/store/favourites/use-favourites';
 import { getActiveTrip } from '@/store/navigation/use-navigation';
 import { useSmartAlerts } from '@/store/smart-alerts/use-smart-alerts';
-import { openFavouriteRoute, openSmartAlertTrip } from '../route/trip-links';
+import { openDueReminder, openFavouriteRoute, openSmartAlertTrip } from '../route/trip-links';
 import { useServices } from '../use-services';
 
 /** A tap never leaves a running navigation. A target that has been deleted opens its tab. */
@@ -16,7 +16,8 @@ async function openTarget(services: Services, target: NotificationTarget): Promi
   if (target.type === 'departure') {
     const trip = listSmartAlertTrips(useSmartAlerts.getState()).find(({ pattern }) => pattern.id === target.patternId);
     if (!trip) return router.navigate('/smart-alerts');
-    return openSmartAlertTrip(trip, target.hasAlternative, getTripTiming(trip.pattern, services.clock.getNowMs()));
+    const openTrip = isReminder(trip.pattern) ? openDueReminder : openSmartAlertTrip;
+    return openTrip(trip, target.hasAlternative, getTripTiming(trip.pattern, services.clock.getNowMs()));
   }
   const routeId = target.type === 'favouriteRoute' ? target.routeId : null;
   const route = useFavourites.getState().routes.find(({ id }) => id === routeId);

@@ -1,12 +1,14 @@
 import type { UnreadLine } from '@darbak/core/locations/message';
 import { router } from 'expo-router';
 import { getTripPlaces } from '@/i18n/smart-alert-text';
+import { isAtPlace } from '@/lib/commute/commute-places';
 import type { FavouriteRoute } from '@/lib/favourites/favourite-types';
 import { createStop, type PlannedStop } from '@/lib/route/planned-stop';
 import type { TripDraft, TripTiming } from '@/lib/route/trip-draft';
 import type { SmartAlertTrip } from '@/lib/smart-alerts/patterns';
 import { getDepartureTiming, getPreviewPolyline } from '@/lib/smart-alerts/trip-preview';
 import type { UpcomingDeparture } from '@/lib/smart-alerts/upcoming-departures';
+import { canLocate, useDevice } from '@/store/device/use-device';
 import { createRoundDraft, setTripDraft } from '@/store/route/use-trip-draft';
 
 export function openRoutePreview(draft: TripDraft): void {
@@ -42,6 +44,20 @@ export function openSmartAlertTrip(trip: SmartAlertTrip, selectsRecommended: boo
     timing,
     preferredPolyline: getPreviewPolyline(trip.pattern, selectsRecommended),
     selectsRecommended,
+  });
+}
+
+/** The driver is about to leave, perhaps not from the reminder's origin, so the trip starts at the current position. */
+export function openDueReminder(reminder: SmartAlertTrip, hasAlternative: boolean, timing?: TripTiming): void {
+  const device = useDevice.getState();
+  const { origin, ...draft } = createRegularTripDraft(reminder);
+  const isAway = origin && device.position && !isAtPlace(device.position, origin);
+  openRoutePreview({
+    ...draft,
+    origin: canLocate(device) ? null : origin,
+    timing,
+    preferredPolyline: isAway ? undefined : getPreviewPolyline(reminder.pattern, hasAlternative),
+    selectsRecommended: hasAlternative,
   });
 }
 

@@ -48,7 +48,6 @@ export { default as MessageSquareText } from 'lucide-react-native/icons/message-
 export { default as Minus } from 'lucide-react-native/icons/minus';
 export { default as MoonStar } from 'lucide-react-native/icons/moon-star';
 export { default as Mosque } from 'lucide-react-native/icons/mosque';
-export { default as Move } from 'lucide-react-native/icons/move';
 export { default as Navigation } from 'lucide-react-native/icons/navigation';
 export { default as Pencil } from 'lucide-react-native/icons/pencil';
 export { default as Pill } from 'lucide-react-native/icons/pill';

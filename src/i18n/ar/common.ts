@@ -8,7 +8,6 @@ export const common = {
   cancel: 'إلغاء',
   save: 'حفظ',
   done: 'تم',
-  ok: 'حسنًا',
   delete: 'حذف',
   rename: 'إعادة تسمية',
   undo: 'تراجع',

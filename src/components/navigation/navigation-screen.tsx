@@ -44,6 +44,7 @@ function TripView({ trip }: { trip: ActiveTrip }): ReactNode {
   const [hadGuidance, setHadGuidance] = useState(hasGuidance);
   const hasArrived = trip.state.status === 'arrived';
   const hasTallPanel = !hasGuidance || question !== null || searchedKind !== null;
+  const toastPosition = hasTallPanel ? { top: mapHeight - PANEL_OVERLAP + 8 } : { bottom: insets.bottom + 4 };
   const endTrip = (): void => endNavigation(services);
   const closeSheet = (): void => setOpenSheet(null);
   const requestEnd = (): void => (hasStops(trip.state) ? setOpenSheet('end') : endTrip());
@@ -108,8 +109,8 @@ function TripView({ trip }: { trip: ActiveTrip }): ReactNode {
           <KindBar selectedKind={null} onSelectKind={setSearchedKind} />
         </ProgressPanel>
       )}
-      {/* Over the panel, a toast covers none of the map. */}
-      <View position="absolute" top={mapHeight - PANEL_OVERLAP + 8} left={12} right={12} pointerEvents="box-none">
+      {/* A toast covers a tall panel's title or the row of kinds, and never the map, the time or a main button. */}
+      <View position="absolute" {...toastPosition} left={12} right={12} pointerEvents="box-none">
         <InlineToast />
       </View>
       <StepsSheet trip={trip} isOpen={openSheet === 'steps'} onClose={closeSheet} />

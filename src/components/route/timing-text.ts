@@ -29,11 +29,12 @@ export function describeOutlook(trip: PreviewedTrip, { status, arriveByMs }: Arr
   const deadlineMs = iftarMs ?? arriveByMs;
   const deadline = t(iftarMs ? 'prayer.iftarAt' : 'route.timing.deadline', { time: formatTripTime(deadlineMs, nowMs) });
   const delayS = (floorToMinute(trip.arriveAtMs) - deadlineMs) / SECOND_MS;
-  if (delayS > 0)
-    {return t(iftarMs ? 'prayer.afterIftar' : 'route.timing.late', {
+  if (delayS > 0) {
+    return t(iftarMs ? 'prayer.afterIftar' : 'route.timing.late', {
       deadline,
       delay: formatDuration(delayS, 'genitive'),
-    });}
+    });
+  }
   if (status !== 'onTime') return t('route.timing.tight', { deadline });
   return t('route.timing.onTime', { deadline, time: formatClockTime(trip.arriveAtMs) });
 }

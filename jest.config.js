@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const { compilerOptions } = require('./tsconfig.json');
 
 const PATH_ALIASES = Object.fromEntries(
@@ -57,6 +58,8 @@ const UNIT_IGNORE_PATTERNS = ['/node_modules/', '\\.emulator\\.test', '/services
 
 module.exports = {
   testTimeout: 180_000,
+  // Jest's default leaves one core idle, which on two cores doubles the time.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   projects: [
     createNodeProject('unit', { testMatch: ['**/*.test.ts'], testPathIgnorePatterns: UNIT_IGNORE_PATTERNS }),
     createNodeProject('unit-ios', {
